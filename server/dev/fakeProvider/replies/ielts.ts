@@ -1,0 +1,3 @@
+import type { ReplyBuilders } from './replyBuilder.js';
+
+export const IELTS_REPLY_BUILDERS: ReplyBuilders = {};

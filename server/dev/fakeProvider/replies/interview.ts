@@ -1,0 +1,3 @@
+import type { ReplyBuilders } from './replyBuilder.js';
+
+export const INTERVIEW_REPLY_BUILDERS: ReplyBuilders = {};

@@ -1,0 +1,20 @@
+import { Sequelize } from 'sequelize';
+
+import { initAuthToken } from './AuthToken.js';
+import { initQuotaLease } from './QuotaLease.js';
+import { initUser } from './User.js';
+import { initUserEntitlement } from './UserEntitlement.js';
+
+/** Creates the connection pool and binds every model to it. */
+export function createSequelize(databaseUrl: string): Sequelize {
+  const sequelize = new Sequelize(databaseUrl, {
+    logging: false,
+    pool: { max: 10, acquire: 10_000 },
+    define: { underscored: true, timestamps: false },
+  });
+  initUser(sequelize);
+  initAuthToken(sequelize);
+  initUserEntitlement(sequelize);
+  initQuotaLease(sequelize);
+  return sequelize;
+}

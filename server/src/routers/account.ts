@@ -1,0 +1,14 @@
+import { defineRoute, type Route } from './route.js';
+import { accountSchema } from '../schemas/account.js';
+import { getAccount } from '../services/account/getAccount.js';
+
+export const ACCOUNT_ROUTES: Route[] = [
+  defineRoute({
+    method: 'get',
+    path: '/account',
+    operationId: 'getAccount',
+    summary: 'Get the user, their entitlement and their quota usage',
+    response: accountSchema,
+    handle: ({ userId }) => getAccount(userId),
+  }),
+];

@@ -1,0 +1,34 @@
+import { randomBytes } from 'node:crypto';
+
+import { calculateSha256 } from '../../domain/hashing.js';
+import { AuthToken } from '../../models/AuthToken.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const TOKEN_LIFETIME_MS = 30 * DAY_MS;
+
+function calculateExpiry(): Date {
+  return new Date(Date.now() + TOKEN_LIFETIME_MS);
+}
+
+export async function issueAuthToken(userId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await AuthToken.create({
+    tokenHash: calculateSha256(token),
+    userId,
+    expiresAt: calculateExpiry(),
+  });
+  return token;
+}
+
+/** A token expires 30 days after its last use. The new expiry is written at most once a day. */
+export async function findUserIdByToken(token: string): Promise<string | null> {
+  const authToken = await AuthToken.findByPk(calculateSha256(token));
+  if (!authToken) return null;
+
+  const remainingMs = authToken.expiresAt.getTime() - Date.now();
+  if (remainingMs <= 0) return null;
+  if (remainingMs < TOKEN_LIFETIME_MS - DAY_MS) {
+    await authToken.update({ expiresAt: calculateExpiry() });
+  }
+  return authToken.userId;
+}

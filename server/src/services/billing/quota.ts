@@ -1,0 +1,140 @@
+import { randomUUID } from 'node:crypto';
+import { Op, type Transaction, type WhereOptions } from 'sequelize';
+
+import { getEntitlement } from './entitlements.js';
+import type { Config } from '../../config.js';
+import type { AppContext } from '../../context.js';
+import { ApiError } from '../../domain/ApiError.js';
+import { getQuotaPeriod, getQuotaRenewalDate } from '../../domain/billing/quotaPeriod.js';
+import { calculateHmac } from '../../domain/hashing.js';
+import { QuotaLease } from '../../models/QuotaLease.js';
+import { User } from '../../models/User.js';
+import type { Quota, QuotaKind, QuotaLimits } from '../../schemas/account.js';
+
+/** Outlasts the slowest evaluation: 10 s of PDF parsing and a 45 s provider call. */
+const LEASE_DURATION_MS = 90_000;
+const MAX_FREE_REPEAT_COUNT = 3;
+
+export type QuotaRequest = {
+  userId: string;
+  kind: QuotaKind;
+  recordId: string;
+  /** The validated request body. Its hash identifies a repeat. */
+  input: unknown;
+};
+
+const IS_COMMITTED: WhereOptions<QuotaLease> = { expiresAt: null };
+
+function buildActiveLeaseFilter(): WhereOptions<QuotaLease> {
+  return { [Op.or]: [IS_COMMITTED, { expiresAt: { [Op.gt]: new Date() } }] };
+}
+
+export function getQuotaLimits(config: Config): QuotaLimits {
+  return {
+    interviews: config.FREE_INTERVIEWS,
+    ieltsEvaluations: config.FREE_IELTS_EVALUATIONS,
+    cvAnalyses: config.FREE_CV_ANALYSES,
+  };
+}
+
+export async function getQuota(userId: string): Promise<Quota> {
+  const now = new Date();
+  const period = getQuotaPeriod(now);
+  const rows = await QuotaLease.count({
+    where: { userId, period, ...IS_COMMITTED },
+    distinct: true,
+    col: 'unit_id',
+    group: ['kind'],
+  });
+  const getUsedCount = (kind: QuotaKind): number =>
+    rows.find((row) => row.kind === kind)?.count ?? 0;
+
+  return {
+    period,
+    renewsAt: getQuotaRenewalDate(now).toISOString(),
+    interviews: getUsedCount('interviews'),
+    ieltsEvaluations: getUsedCount('ieltsEvaluations'),
+    cvAnalyses: getUsedCount('cvAnalyses'),
+  };
+}
+
+/** Throws `quota_exceeded` unless the user is Premium or has an unreserved unit of `kind`. */
+export async function assertQuotaAvailable(
+  context: AppContext,
+  userId: string,
+  kind: QuotaKind,
+  transaction?: Transaction,
+): Promise<void> {
+  const limit = getQuotaLimits(context.config)[kind];
+  const unitCount = await QuotaLease.count({
+    where: { userId, kind, period: getQuotaPeriod(new Date()), ...buildActiveLeaseFilter() },
+    distinct: true,
+    col: 'unit_id',
+    transaction,
+  });
+  if (unitCount < limit) return;
+
+  const entitlement = await getEntitlement(userId, transaction);
+  if (!entitlement.active) {
+    throw new ApiError('quota_exceeded', `The free plan allows ${limit} ${kind} per month`);
+  }
+}
+
+function reserveLease(context: AppContext, request: QuotaRequest): Promise<QuotaLease> {
+  const { userId, kind, recordId } = request;
+  const inputHash = calculateHmac(context.config.APP_SECRET, [JSON.stringify(request.input)]);
+  const requestKey = { userId, kind, recordId, inputHash };
+
+  return context.sequelize.transaction(async (transaction) => {
+    const user = await User.findByPk(userId, { lock: transaction.LOCK.UPDATE, transaction });
+    if (!user) throw new ApiError('unauthorized', 'The account no longer exists');
+
+    const earlierLeases = await QuotaLease.findAll({
+      where: { ...requestKey, ...buildActiveLeaseFilter() },
+      order: [['id', 'DESC']],
+      transaction,
+    });
+    const [latestLease] = earlierLeases;
+    const unitLeaseCount = earlierLeases.filter(
+      (lease) => lease.unitId === latestLease?.unitId,
+    ).length;
+    const repeatedLease = unitLeaseCount <= MAX_FREE_REPEAT_COUNT ? latestLease : undefined;
+    if (!repeatedLease) await assertQuotaAvailable(context, userId, kind, transaction);
+
+    return QuotaLease.create(
+      {
+        ...requestKey,
+        unitId: repeatedLease?.unitId ?? randomUUID(),
+        period: repeatedLease?.period ?? getQuotaPeriod(new Date()),
+        expiresAt: new Date(Date.now() + LEASE_DURATION_MS),
+      },
+      { transaction },
+    );
+  });
+}
+
+/** Reserves a unit, runs `evaluate` outside the transaction, and keeps the unit only on success. */
+export async function runWithQuotaUnit<Result>(
+  context: AppContext,
+  request: QuotaRequest,
+  evaluate: () => Promise<Result>,
+): Promise<Result> {
+  const lease = await reserveLease(context, request);
+  try {
+    const result = await evaluate();
+    await lease.update({ expiresAt: null });
+    return result;
+  } catch (error) {
+    await lease.destroy();
+    throw error;
+  }
+}
+
+/** Whether an evaluation of `recordId` has succeeded for this user. */
+export async function hasEvaluatedRecord(
+  userId: string,
+  kind: QuotaKind,
+  recordId: string,
+): Promise<boolean> {
+  return (await QuotaLease.count({ where: { userId, kind, recordId, ...IS_COMMITTED } })) > 0;
+}

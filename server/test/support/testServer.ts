@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import supertest from 'supertest';
+import { afterAll, beforeEach } from 'vitest';
+
+import { getTestDatabaseUrl } from './databaseUrl.js';
+import { buildFakeEnvironment } from '../../dev/fakeEnvironment.js';
+import { FakeProvider } from '../../dev/fakeProvider/FakeProvider.js';
+import { listenOnLoopback } from '../../dev/listenOnLoopback.js';
+import { parseConfig } from '../../src/config.js';
+import { createContext } from '../../src/context.js';
+import { createApp } from '../../src/createApp.js';
+import { createLogger } from '../../src/logger.js';
+
+/** Starts the API and a fake provider for one test file. Call it once, at the top level. */
+export async function startTestServer(environment = {}) {
+  const provider = new FakeProvider();
+  const providerServer = await listenOnLoopback(provider.app);
+  const logLines: string[] = [];
+  const config = parseConfig({
+    ...buildFakeEnvironment(providerServer.url),
+    DATABASE_URL: getTestDatabaseUrl(),
+    // Rate-limit keys derive from the secret, so test files do not share limits.
+    APP_SECRET: randomUUID(),
+    ...environment,
+  });
+  const logger = createLogger('info', { write: (line) => logLines.push(line) });
+  const context = createContext(config, logger);
+  const apiServer = await listenOnLoopback(createApp(context));
+
+  beforeEach(() => {
+    provider.reset();
+    logLines.length = 0;
+  });
+  afterAll(async () => {
+    await Promise.all([apiServer.close(), providerServer.close()]);
+    await context.sequelize.close();
+  });
+
+  const api = supertest(apiServer.url);
+  return {
+    url: apiServer.url,
+    api,
+    context,
+    provider,
+    logLines,
+    sendAuthenticatedGet: (user, path) => api.get(path).auth(user.token, { type: 'bearer' }),
+    sendAuthenticatedPost: (user, path, body?) =>
+      api.post(path).auth(user.token, { type: 'bearer' }).send(body),
+  };
+}

@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+
+import { getQuotaPeriod } from '../../src/domain/billing/quotaPeriod.js';
+import { QuotaLease } from '../../src/models/QuotaLease.js';
+import { User } from '../../src/models/User.js';
+import { UserEntitlement } from '../../src/models/UserEntitlement.js';
+import { issueAuthToken } from '../../src/services/account/authTokens.js';
+
+function buildCommittedLeases(userId, kind, leaseCount) {
+  return Array.from({ length: leaseCount }, () => ({
+    userId,
+    kind,
+    unitId: randomUUID(),
+    recordId: randomUUID(),
+    inputHash: randomUUID(),
+    period: getQuotaPeriod(new Date()),
+    expiresAt: null,
+  }));
+}
+
+export async function createUser({
+  usedInterviewCount = 0,
+  usedIeltsEvaluationCount = 0,
+  usedCvAnalysisCount = 0,
+  isPremium = false,
+} = {}) {
+  const { id, email } = await User.create({ email: `${randomUUID()}@example.com` });
+  await QuotaLease.bulkCreate([
+    ...buildCommittedLeases(id, 'interviews', usedInterviewCount),
+    ...buildCommittedLeases(id, 'ieltsEvaluations', usedIeltsEvaluationCount),
+    ...buildCommittedLeases(id, 'cvAnalyses', usedCvAnalysisCount),
+  ]);
+  if (isPremium) await UserEntitlement.create({ userId: id, productId: 'test', expiresAt: null });
+  return { id, email, token: await issueAuthToken(id) };
+}
