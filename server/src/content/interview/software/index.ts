@@ -1,0 +1,20 @@
+import type { RoleFamily } from '../../../domain/interview/catalog.js';
+import { SHARED_BEHAVIORAL_COMPETENCIES } from '../shared/behavioral.js';
+import { SHARED_HR_COMPETENCIES } from '../shared/hr.js';
+import { BEHAVIORAL_COMPETENCIES } from './behavioral.js';
+import { DESIGN_PROBLEMS } from './designProblems.js';
+import { HR_COMPETENCIES } from './hr.js';
+import { TECHNICAL_COMPETENCIES } from './technical.js';
+
+export const SOFTWARE_FAMILY: RoleFamily = {
+  id: 'software',
+  name: 'Software engineering',
+  rubric:
+    'Technical correctness, reasoning about trade-offs, testing and debugging discipline, security, and how systems behave at scale and under failure.',
+  competencies: {
+    hr: [...SHARED_HR_COMPETENCIES, ...HR_COMPETENCIES],
+    behavioral: [...SHARED_BEHAVIORAL_COMPETENCIES, ...BEHAVIORAL_COMPETENCIES],
+    technical: TECHNICAL_COMPETENCIES,
+  },
+  designProblems: DESIGN_PROBLEMS,
+};
