@@ -1,0 +1,49 @@
+import { COMMON_SUFFIX_PATTERN, COMMON_WORDS } from './commonWords.js';
+import type { TextRange } from './findQuote.js';
+
+export type Token = TextRange & { text: string; stem: string };
+
+// "Node.js", "AT&T" and "C++" are one token each. The "s" of a possessive is not a token.
+const TOKEN_PATTERN = /(?<!\p{L}['’]|[\p{L}\p{M}\p{N}])[\p{L}\p{M}\p{N}]+(?:[.&]\p{L}+)?[+#]*/gu;
+const SENTENCE_BOUNDARY_PATTERN = /(?:^|[.!?:\n•])[\s"'“”‘’(*–—-]*$/u;
+const SENTENCE_BOUNDARY_WINDOW_LENGTH = 12;
+
+/** Maps the inflections and spellings of a word to one form: "organised" and "organizes". */
+function getStem(word: string): string {
+  return word
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .toLowerCase()
+    .replace(/(?<=\p{L}{3})(?:ing|ed|es|e|s)$/u, '')
+    .replace(/(?<=\p{L}{2}[iy])z$/u, 's');
+}
+
+const COMMON_STEMS = new Set(COMMON_WORDS.map(getStem));
+
+export function splitTokens(text: string): Token[] {
+  return Array.from(text.matchAll(TOKEN_PATTERN), (match) => ({
+    text: match[0],
+    stem: getStem(match[0]),
+    startIndex: match.index,
+    endIndex: match.index + match[0].length,
+  }));
+}
+
+function isSentenceStart(text: string, { startIndex }: Token): boolean {
+  const windowStartIndex = Math.max(0, startIndex - SENTENCE_BOUNDARY_WINDOW_LENGTH);
+  return SENTENCE_BOUNDARY_PATTERN.test(text.slice(windowStartIndex, startIndex));
+}
+
+function isName(text: string, token: Token): boolean {
+  if (token.text === 'I' || !/\p{L}/u.test(token.text)) return false;
+  const hasNameSpelling = /.[\p{Lu}\p{N}+#]|\p{N}/u.test(token.text);
+  if (hasNameSpelling) return true;
+  if (!/^\p{Lu}/u.test(token.text)) return false;
+  if (!isSentenceStart(text, token)) return true;
+  return !COMMON_STEMS.has(token.stem) && !COMMON_SUFFIX_PATTERN.test(token.text);
+}
+
+/** Finds proper nouns, acronyms and product names by their spelling. */
+export function findNames(text: string): Token[] {
+  return splitTokens(text).filter((token) => isName(text, token));
+}
