@@ -1,0 +1,156 @@
+import type { ListeningSet } from '@/domain/ielts/questionSet';
+
+export const SEAGRASS_MEADOWS: ListeningSet = {
+  id: 'listening-seagrass-meadows',
+  part: 4,
+  title: 'Seagrass meadows',
+  introduction: 'A marine biology lecturer talks about seagrass and how it can be restored.',
+  speakers: [{ name: 'Lecturer', voice: 'female_1' }],
+  script: [
+    {
+      speakerName: 'Lecturer',
+      text: "Good afternoon. Most people have heard about the threats to coral reefs, but today I want to discuss a habitat that gets far less publicity, and that is the seagrass meadow. I'll explain what it is, why it matters, and what's being done to bring it back.",
+    },
+    {
+      speakerName: 'Lecturer',
+      text: 'Seagrass is often confused with seaweed, but the two are quite different. Seaweeds are algae, which simply grip the surface of a rock. Seagrasses are descended from land plants, and like their relatives on land they have roots, which draw nutrients from the seabed. They even produce flowers.',
+    },
+    {
+      speakerName: 'Lecturer',
+      text: "They grow along the coasts of every continent except Antarctica, and between them they tolerate a wide range of temperatures. What they can't do without is light, and that's why they are mostly confined to shallow water.",
+    },
+    {
+      speakerName: 'Lecturer',
+      text: "So why should we care? First, the meadows are full of life. A few large animals, such as green turtles, graze on the leaves. But for the fishing industry, their real value is as a nursery. Young cod, for instance, can hide there until they're big enough to survive in open water.",
+    },
+    {
+      speakerName: 'Lecturer',
+      text: 'Second, the long, flexible leaves take some of the energy out of the waves, while the plants hold the sand in place. Beaches that lie behind a healthy meadow therefore tend to suffer less erosion, and this protection costs nothing.',
+    },
+    {
+      speakerName: 'Lecturer',
+      text: "And third, there's the climate. When the plants die, some of the carbon they've absorbed is buried in the mud. Because that mud contains very little oxygen, decay is extremely slow, and the carbon may stay there for centuries.",
+    },
+    {
+      speakerName: 'Lecturer',
+      text: 'Unfortunately, meadows have been shrinking in many parts of the world. Disease has played a part, and so has the building of ports. But one of the most widespread problems begins inland, with fertiliser. It washes off the fields and into the sea, where it feeds tiny algae that turn the water cloudy.',
+    },
+    {
+      speakerName: 'Lecturer',
+      text: "There's also more direct damage. In popular sailing areas, you can see bare circles on the seabed, each with a mooring at the centre. People tend to blame the boats' propellers, but the circles are actually made by chains, which drag round and round as the tide turns.",
+    },
+    {
+      speakerName: 'Lecturer',
+      text: 'The remedy there is quite simple. Floats can be attached to hold everything clear of the bottom, and the plants will often return by themselves.',
+    },
+    {
+      speakerName: 'Lecturer',
+      text: 'Where a meadow has disappeared entirely, though, it has to be replanted. Let me describe a project that our own department runs in Carrick Sound. We collect seeds by hand in late summer, and keep them in tanks over the winter.',
+    },
+    {
+      speakerName: 'Lecturer',
+      text: 'In the first year, we just scattered them from a boat, and almost none came up. We assumed that the current had carried them off, until our underwater cameras showed that they were being eaten by crabs. Now we plant them in small cloth bags, which rot away once the shoots are established.',
+    },
+    {
+      speakerName: 'Lecturer',
+      text: "We also need to measure our progress. Initially we sent down divers, which was accurate but terribly slow, and the satellite pictures we tried weren't detailed enough. These days we rely on drones, which can photograph the whole bay during a single low tide.",
+    },
+    {
+      speakerName: 'Lecturer',
+      text: "The results are encouraging, but I should end with a warning. Replanting is expensive, and many attempts fail. It's far cheaper to look after the meadows that we still have, and that's the subject of this week's reading.",
+    },
+  ],
+  questions: [
+    {
+      format: 'text',
+      type: 'note_completion',
+      prompt: 'Unlike seaweed, seagrass takes in nutrients through its ____',
+      wordLimit: { maxWordCount: 1, allowsNumber: false },
+      answerKey: ['roots'],
+      explanation: '"Takes in" paraphrases "draw". Seaweed only grips the rock.',
+      evidenceQuote: 'they have roots, which draw nutrients from the seabed',
+    },
+    {
+      format: 'text',
+      type: 'note_completion',
+      prompt: 'Grows in shallow water because it needs ____',
+      wordLimit: { maxWordCount: 1, allowsNumber: false },
+      answerKey: ['light', 'sunlight'],
+      explanation: '"Can\'t do without" means "needs". Temperature is not the limit.',
+      evidenceQuote: "What they can't do without is light",
+    },
+    {
+      format: 'text',
+      type: 'note_completion',
+      prompt: 'Benefits: acts as a ____ for fish',
+      wordLimit: { maxWordCount: 1, allowsNumber: false },
+      answerKey: ['nursery'],
+      explanation: 'A nursery is a place where young fish can grow safely.',
+      evidenceQuote: 'their real value is as a nursery',
+    },
+    {
+      format: 'text',
+      type: 'note_completion',
+      prompt: 'Benefits: reduces the ____ of beaches',
+      wordLimit: { maxWordCount: 1, allowsNumber: false },
+      answerKey: ['erosion'],
+      explanation: '"Reduces" paraphrases "suffer less".',
+      evidenceQuote: 'tend to suffer less erosion',
+    },
+    {
+      format: 'text',
+      type: 'note_completion',
+      prompt: 'Benefits: carbon stays buried because the mud lacks ____',
+      wordLimit: { maxWordCount: 1, allowsNumber: false },
+      answerKey: ['oxygen'],
+      explanation: '"Lacks" paraphrases "contains very little".',
+      evidenceQuote: 'that mud contains very little oxygen',
+    },
+    {
+      format: 'text',
+      type: 'note_completion',
+      prompt: 'Threats: ____ from farmland leads to cloudy water',
+      wordLimit: { maxWordCount: 1, allowsNumber: false },
+      answerKey: ['fertiliser', 'fertilisers'],
+      explanation:
+        'The fertiliser comes from fields. The algae that it feeds are already in the sea.',
+      evidenceQuote: 'begins inland, with fertiliser',
+    },
+    {
+      format: 'text',
+      type: 'note_completion',
+      prompt: 'Threats: bare circles are caused by ____',
+      wordLimit: { maxWordCount: 1, allowsNumber: false },
+      answerKey: ['chains'],
+      explanation: 'People blame propellers, but "actually" introduces the real cause.',
+      evidenceQuote: 'the circles are actually made by chains',
+    },
+    {
+      format: 'text',
+      type: 'short_answer',
+      prompt: "What caused the loss of the project's seeds in the first year?",
+      wordLimit: { maxWordCount: 2, allowsNumber: false },
+      answerKey: ['crabs'],
+      explanation: 'The team wrongly assumed that the current was responsible.',
+      evidenceQuote: 'they were being eaten by crabs',
+    },
+    {
+      format: 'text',
+      type: 'short_answer',
+      prompt: 'What are the seeds now planted in?',
+      wordLimit: { maxWordCount: 3, allowsNumber: false },
+      answerKey: ['(small) (cloth) bags'],
+      explanation: 'The tanks are only for storing seeds over the winter.',
+      evidenceQuote: 'we plant them in small cloth bags',
+    },
+    {
+      format: 'text',
+      type: 'short_answer',
+      prompt: 'What does the team now use to monitor the meadow?',
+      wordLimit: { maxWordCount: 2, allowsNumber: false },
+      answerKey: ['drones'],
+      explanation: 'Divers and satellite pictures were earlier methods.',
+      evidenceQuote: 'These days we rely on drones',
+    },
+  ],
+};

@@ -1,0 +1,156 @@
+import type { ListeningSet } from '@/domain/ielts/questionSet';
+
+export const SOUND_IN_BUILDINGS: ListeningSet = {
+  id: 'listening-sound-in-buildings',
+  part: 4,
+  title: 'Designing buildings for the ear',
+  introduction: 'An architecture lecturer talks about sound in buildings.',
+  speakers: [{ name: 'Lecturer', voice: 'male_1' }],
+  script: [
+    {
+      speakerName: 'Lecturer',
+      text: 'Architects are trained to think with their eyes. We present our ideas as drawings, and our buildings are judged from photographs. This morning I want to persuade you to think with your ears as well, because the way a room sounds can decide whether it succeeds or fails.',
+    },
+    {
+      speakerName: 'Lecturer',
+      text: "Let's begin with the basics. When sound meets a surface, some is absorbed and some bounces back. The time it takes to die away is called the reverberation time, and it depends chiefly on two things. One is the materials, and the other is the volume of the room. Colour, needless to say, makes no difference.",
+    },
+    {
+      speakerName: 'Lecturer',
+      text: "There's no single ideal figure. In a stone cathedral, a note may hang in the air for many seconds, which is glorious for a choir. But the same effect is disastrous for speech, since each syllable is blurred by the one before.",
+    },
+    {
+      speakerName: 'Lecturer',
+      text: 'Concert halls pose a special difficulty, because the audience itself absorbs sound. An orchestra that rehearses in an empty hall could get a nasty surprise in the evening. The solution lies in the seats, which are padded so that they soak up about as much sound as a person does.',
+    },
+    {
+      speakerName: 'Lecturer',
+      text: "But most of you will never design a concert hall, so let's consider some more ordinary buildings, starting with schools. Adults are good at guessing a word that they've missed. Children are much less able to fill the gaps, because they have a smaller vocabulary, so a noisy classroom affects them far more.",
+    },
+    {
+      speakerName: 'Lecturer',
+      text: "Teachers suffer too, and many strain their voices. Schools often respond by laying carpet, which does reduce the scraping of furniture. However, the most effective surface to treat is usually the ceiling, as it's large, unobstructed and out of reach of small hands.",
+    },
+    {
+      speakerName: 'Lecturer',
+      text: 'Next, hospitals. Here, hard surfaces are chosen for the sake of hygiene, and they reflect the noise of every trolley and alarm. Staff may find it harder to concentrate, but for patients the most serious consequence is the loss of sleep, which the body needs in order to recover.',
+    },
+    {
+      speakerName: 'Lecturer',
+      text: 'Restaurants are an interesting case. The fashion for bare brick and concrete has removed the curtains and tablecloths that once softened the sound. Diners raise their voices to be heard, so their neighbours do the same, and the level climbs all evening.',
+    },
+    {
+      speakerName: 'Lecturer',
+      text: "One owner that I advised was sure his customers wouldn't accept any change to the look of the place. So we hid panels of wool underneath the tables. We'd considered foam, but he wanted a natural material. Nobody noticed them, and the complaints stopped.",
+    },
+    {
+      speakerName: 'Lecturer',
+      text: "In open-plan offices, surprisingly, the problem can be too little noise. People soon get used to a steady hum, such as ventilation. What they can't ignore is conversation, because the brain insists on following it, and in a quiet room it carries a long way.",
+    },
+    {
+      speakerName: 'Lecturer',
+      text: "Some firms therefore add sound deliberately, through loudspeakers. Music divides opinion, as you can imagine. In our own department's trial, we played several recordings, including wind and birds, and the one that staff liked best was rain.",
+    },
+    {
+      speakerName: 'Lecturer',
+      text: "That brings me to my final point. All these remedies were applied after the building was finished, when they're at their most expensive. It's much better to get the layout right at the start. If you avoid putting a bedroom next to a lift shaft, for example, you won't have to pay to insulate it.",
+    },
+    {
+      speakerName: 'Lecturer',
+      text: 'So, for next week, choose a room on the campus, sit in it for ten minutes with your eyes shut, and write down everything that you hear.',
+    },
+  ],
+  questions: [
+    {
+      format: 'text',
+      type: 'note_completion',
+      prompt: "Reverberation time depends on a room's materials and its ____",
+      wordLimit: { maxWordCount: 1, allowsNumber: false },
+      answerKey: ['volume', 'size'],
+      explanation: 'Here "volume" means the size of the space, not loudness.',
+      evidenceQuote: 'the other is the volume of the room',
+    },
+    {
+      format: 'text',
+      type: 'note_completion',
+      prompt: 'Long reverberation suits singing but not ____',
+      wordLimit: { maxWordCount: 1, allowsNumber: false },
+      answerKey: ['speech'],
+      explanation: 'The choir is the singing in the note, and "but" introduces the contrast.',
+      evidenceQuote: 'the same effect is disastrous for speech',
+    },
+    {
+      format: 'text',
+      type: 'note_completion',
+      prompt:
+        'Concert halls: special ____ keep the sound similar whether the hall is full or empty',
+      wordLimit: { maxWordCount: 1, allowsNumber: false },
+      answerKey: ['seats', 'seating'],
+      explanation: 'Padded seats absorb about as much sound as the people who would sit in them.',
+      evidenceQuote: 'The solution lies in the seats',
+    },
+    {
+      format: 'text',
+      type: 'note_completion',
+      prompt: 'Schools: children struggle to guess missed words because of their limited ____',
+      wordLimit: { maxWordCount: 1, allowsNumber: false },
+      answerKey: ['vocabulary'],
+      explanation: '"Limited" paraphrases "smaller".',
+      evidenceQuote: 'they have a smaller vocabulary',
+    },
+    {
+      format: 'text',
+      type: 'note_completion',
+      prompt: 'Schools: treating the ____ gives the best results',
+      wordLimit: { maxWordCount: 1, allowsNumber: false },
+      answerKey: ['ceiling', 'ceilings'],
+      explanation: 'Carpet helps, but "however" introduces the better choice.',
+      evidenceQuote: 'the most effective surface to treat is usually the ceiling',
+    },
+    {
+      format: 'text',
+      type: 'note_completion',
+      prompt: 'Hospitals: the worst effect on patients is a lack of ____',
+      wordLimit: { maxWordCount: 1, allowsNumber: false },
+      answerKey: ['sleep'],
+      explanation: 'Poor concentration is the effect on staff, not patients.',
+      evidenceQuote: 'the most serious consequence is the loss of sleep',
+    },
+    {
+      format: 'text',
+      type: 'note_completion',
+      prompt: 'Restaurants: one owner solved the problem with hidden panels made of ____',
+      wordLimit: { maxWordCount: 1, allowsNumber: false },
+      answerKey: ['wool'],
+      explanation: 'Foam was considered but rejected.',
+      evidenceQuote: 'we hid panels of wool underneath the tables',
+    },
+    {
+      format: 'text',
+      type: 'note_completion',
+      prompt: 'Offices: the most distracting sound is ____',
+      wordLimit: { maxWordCount: 1, allowsNumber: false },
+      answerKey: ['conversation', 'conversations'],
+      explanation: 'A sound that you cannot ignore is distracting. People get used to ventilation.',
+      evidenceQuote: "What they can't ignore is conversation",
+    },
+    {
+      format: 'text',
+      type: 'note_completion',
+      prompt: 'Offices: in a trial, workers preferred a recording of ____',
+      wordLimit: { maxWordCount: 1, allowsNumber: false },
+      answerKey: ['rain'],
+      explanation: 'Wind and birds were also played, but "liked best" matches "preferred".',
+      evidenceQuote: 'the one that staff liked best was rain',
+    },
+    {
+      format: 'text',
+      type: 'note_completion',
+      prompt: 'Conclusion: planning the ____ early saves money',
+      wordLimit: { maxWordCount: 1, allowsNumber: false },
+      answerKey: ['layout'],
+      explanation: '"Early" paraphrases "at the start".',
+      evidenceQuote: 'get the layout right at the start',
+    },
+  ],
+};
