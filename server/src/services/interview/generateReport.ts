@@ -1,0 +1,99 @@
+import { buildAnswerInput, buildContextInput } from './promptInput.js';
+import { findRoleFamily } from '../../content/interview/index.js';
+import { findTranscriptQuote } from '../../domain/interview/answerQuotes.js';
+import { calculateOverallScore } from '../../domain/interview/calculateOverallScore.js';
+import { findDesignProblem } from '../../domain/interview/designProblems.js';
+import { isAnswered } from '../../domain/interview/turns.js';
+import { removeUnsupportedClaims } from '../../domain/interview/unsupportedClaims.js';
+import {
+  REPORT_PROMPT,
+  type ReportInput,
+  type ReportReply,
+  type SpeechInput,
+} from '../../prompts/interview/report.js';
+import type { LanguageModel } from '../../providers/languageModel.js';
+import type { InterviewTurn } from '../../schemas/interview.js';
+import type { Observation, Report, ReportRequest } from '../../schemas/interviewReport.js';
+
+const MAX_LIST_LENGTH = 3;
+const FALLBACK_COMMENT = 'Based on the wording of your answers.';
+
+/** Undefined for a typed answer. Either mode can contain both spoken and typed answers. */
+function buildSpeechInput(request: ReportRequest, turn: InterviewTurn): SpeechInput | undefined {
+  const hasMeasurements = request.turns.some(({ delivery }) => delivery);
+  const isSpoken = hasMeasurements
+    ? turn.delivery !== undefined
+    : request.mode === 'voice' && turn.answerDurationSec > 0;
+  if (!isSpoken) return undefined;
+
+  return {
+    durationSec: turn.answerDurationSec,
+    ...turn.delivery,
+    // A count of 0 may only mean that the transcriber dropped the fillers.
+    fillerCount: turn.delivery?.fillerCount || undefined,
+  };
+}
+
+function buildReportInput(request: ReportRequest): ReportInput {
+  const family = findRoleFamily(request.role);
+  const competencyIds = request.turns.map((turn) => turn.competencyId);
+  const problem = findDesignProblem(family.designProblems, competencyIds);
+
+  return {
+    ...buildContextInput(request, family, problem),
+    answers: [...request.turns.entries()]
+      .filter(([, turn]) => isAnswered(turn))
+      .map(([turnIndex, turn]) => ({
+        turnIndex,
+        ...buildAnswerInput(request, family, turn),
+        speech: buildSpeechInput(request, turn),
+      })),
+    skippedQuestions: request.turns.filter((turn) => turn.isSkipped).map((turn) => turn.question),
+  };
+}
+
+function buildReport(reply: ReportReply, input: ReportInput, turns: InterviewTurn[]): Report {
+  const hasSpokenAnswer = input.answers.some(({ speech }) => speech);
+
+  const verifyCriterion = (name: keyof Report['criteria']): Report['criteria'][typeof name] => ({
+    score: reply.criteria[name].score,
+    comment:
+      removeUnsupportedClaims(reply.criteria[name].comment, hasSpokenAnswer) || FALLBACK_COMMENT,
+  });
+  const verifyObservations = (observations: ReportReply['strengths']): Observation[] =>
+    observations
+      .slice(0, MAX_LIST_LENGTH)
+      .map(({ text, quote, turnIndex }) => ({
+        text: removeUnsupportedClaims(text, hasSpokenAnswer),
+        quote: findTranscriptQuote(turns, quote, turnIndex),
+      }))
+      .filter(({ text }) => text !== '');
+
+  return {
+    overall: calculateOverallScore(Object.values(reply.criteria).map(({ score }) => score)),
+    criteria: {
+      clarity: verifyCriterion('clarity'),
+      confidence: verifyCriterion('confidence'),
+      structure: verifyCriterion('structure'),
+      relevance: verifyCriterion('relevance'),
+      delivery: verifyCriterion('delivery'),
+    },
+    strengths: verifyObservations(reply.strengths),
+    improvements: verifyObservations(reply.improvements),
+    suggestions: reply.suggestions.slice(0, MAX_LIST_LENGTH).map((suggestion) => ({
+      ...suggestion,
+      turnIndex: input.answers.find(({ turnIndex }) => turnIndex === suggestion.turnIndex)
+        ?.turnIndex,
+    })),
+  };
+}
+
+export async function generateReport(
+  model: LanguageModel,
+  request: ReportRequest,
+  signal: AbortSignal,
+): Promise<Report> {
+  const input = buildReportInput(request);
+  const reply = await model.generateReply({ prompt: REPORT_PROMPT, input, signal });
+  return buildReport(reply, input, request.turns);
+}
