@@ -1,19 +1,35 @@
 import pg from 'pg';
+import { ConnectionError, Sequelize } from 'sequelize';
+
+const UNKNOWN_DATABASE_CODE = '3D000';
+
+async function runStatement(databaseUrl: string, sql: string): Promise<void> {
+  const sequelize = new Sequelize(databaseUrl, {
+    logging: false,
+    dialectOptions: { connectionTimeoutMillis: 5000 },
+  });
+  try {
+    await sequelize.query(sql);
+  } finally {
+    await sequelize.close();
+  }
+}
+
+function isUnknownDatabaseError(error: unknown): boolean {
+  const cause = error instanceof ConnectionError ? error.parent : undefined;
+  return cause instanceof pg.DatabaseError && cause.code === UNKNOWN_DATABASE_CODE;
+}
 
 /** Creates the database that `databaseUrl` names, unless it exists. */
 export async function createDatabase(databaseUrl: string): Promise<void> {
-  const url = new URL(databaseUrl);
-  const databaseName = decodeURIComponent(url.pathname.slice(1));
-  url.pathname = '/postgres';
-
-  const client = new pg.Client({ connectionString: url.href, connectionTimeoutMillis: 5000 });
-  await client.connect();
   try {
-    const result = await client.query('SELECT FROM pg_database WHERE datname = $1', [databaseName]);
-    if (result.rowCount === 0) {
-      await client.query(`CREATE DATABASE ${pg.escapeIdentifier(databaseName)}`);
-    }
-  } finally {
-    await client.end();
+    await runStatement(databaseUrl, 'SELECT 1');
+  } catch (error) {
+    if (!isUnknownDatabaseError(error)) throw error;
+
+    const url = new URL(databaseUrl);
+    const databaseName = decodeURIComponent(url.pathname.slice(1));
+    url.pathname = '/postgres';
+    await runStatement(url.href, `CREATE DATABASE ${pg.escapeIdentifier(databaseName)}`);
   }
 }

@@ -1,22 +1,58 @@
+import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
 const requiredTextSchema = z.string({ error: 'is missing' });
 
+export function isLoopbackUrl(url: URL): boolean {
+  return LOOPBACK_HOSTNAMES.includes(url.hostname);
+}
+
 const providerUrlSchema = requiredTextSchema.pipe(z.url({ abort: true })).refine((value) => {
-  const { protocol, hostname } = new URL(value);
-  return protocol === 'https:' || (protocol === 'http:' && LOOPBACK_HOSTNAMES.includes(hostname));
+  const url = new URL(value);
+  return url.protocol === 'https:' || (url.protocol === 'http:' && isLoopbackUrl(url));
 }, 'must be an https address, or http on loopback');
 
 const countSchema = z.coerce.number().int().min(0);
 
-const environmentSchema = z.object({
+const listSchema = z.string().transform((value) => value.split(',').map((item) => item.trim()));
+
+const privateKeySchema = z.string().transform((pem, context) => {
+  try {
+    // Many hosts store a multi-line value on one line, with literal \n.
+    return createPrivateKey(pem.replaceAll('\\n', '\n'));
+  } catch {
+    context.addIssue('must be a private key in PEM format');
+    return z.NEVER;
+  }
+});
+
+const APPLE_VARIABLES = [
+  'APPLE_CLIENT_ID',
+  'APPLE_TEAM_ID',
+  'APPLE_KEY_ID',
+  'APPLE_PRIVATE_KEY',
+] as const;
+
+const variablesSchema = z.object({
   PORT: countSchema.max(65_535).default(4000),
   DATABASE_URL: requiredTextSchema.pipe(z.url({ protocol: /^postgres(ql)?$/ })),
   APP_SECRET: requiredTextSchema.min(32, 'must have at least 32 characters'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   TRUSTED_PROXY_COUNT: countSchema.default(0),
+
+  SMTP_URL: requiredTextSchema.pipe(z.url({ protocol: /^smtps?$/ })),
+  SMTP_FROM: requiredTextSchema,
+  SIGN_IN_HOURLY_LIMIT_PER_IP: countSchema.min(1).default(1000),
+
+  GOOGLE_CLIENT_IDS: listSchema.optional(),
+  GOOGLE_KEY_SET_URL: providerUrlSchema.default('https://www.googleapis.com/oauth2/v3/certs'),
+  APPLE_BASE_URL: providerUrlSchema.default('https://appleid.apple.com'),
+  APPLE_CLIENT_ID: z.string().optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_PRIVATE_KEY: privateKeySchema.optional(),
 
   FREE_INTERVIEWS: countSchema.default(3),
   FREE_IELTS_EVALUATIONS: countSchema.default(5),
@@ -30,6 +66,14 @@ const environmentSchema = z.object({
   AUDIO_MODEL_BASE_URL: providerUrlSchema,
   AUDIO_MODEL_API_KEY: requiredTextSchema,
   AUDIO_MODEL_NAME: requiredTextSchema,
+});
+
+const environmentSchema = variablesSchema.superRefine((variables, context) => {
+  const missingNames = APPLE_VARIABLES.filter((name) => !variables[name]);
+  if (missingNames.length === APPLE_VARIABLES.length) return;
+  for (const name of missingNames) {
+    context.addIssue({ code: 'custom', path: [name], message: 'is missing' });
+  }
 });
 
 export type Config = z.infer<typeof environmentSchema>;

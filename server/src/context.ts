@@ -3,13 +3,19 @@ import type { Sequelize } from 'sequelize';
 
 import type { Config } from './config.js';
 import { createSequelize } from './models/createSequelize.js';
+import { type AppleClient, createAppleClient } from './providers/appleClient.js';
+import { createIdTokenVerifier, type IdTokenVerifier } from './providers/idTokenVerifier.js';
 import { createLanguageModel, type LanguageModel } from './providers/languageModel.js';
+import { createMailer, type Mailer } from './providers/mailer.js';
 
 /** The dependencies that routes and services receive. */
 export type AppContext = {
   config: Config;
   logger: Logger;
   sequelize: Sequelize;
+  mailer: Mailer;
+  idTokenVerifier: IdTokenVerifier;
+  appleClient: AppleClient;
   languageModel: LanguageModel;
   audioLanguageModel: LanguageModel;
 };
@@ -19,6 +25,9 @@ export function createContext(config: Config, logger: Logger): AppContext {
     config,
     logger,
     sequelize: createSequelize(config.DATABASE_URL),
+    mailer: createMailer(config.SMTP_URL, config.SMTP_FROM),
+    idTokenVerifier: createIdTokenVerifier(config),
+    appleClient: createAppleClient(config),
     languageModel: createLanguageModel({
       baseUrl: config.MODEL_BASE_URL,
       apiKey: config.MODEL_API_KEY,

@@ -1,7 +1,9 @@
 import { Sequelize } from 'sequelize';
 
 import { initAuthToken } from './AuthToken.js';
+import { initIdentity } from './Identity.js';
 import { initQuotaLease } from './QuotaLease.js';
+import { initSignInCode } from './SignInCode.js';
 import { initUser } from './User.js';
 import { initUserEntitlement } from './UserEntitlement.js';
 
@@ -13,6 +15,8 @@ export function createSequelize(databaseUrl: string): Sequelize {
     define: { underscored: true, timestamps: false },
   });
   initUser(sequelize);
+  initIdentity(sequelize);
+  initSignInCode(sequelize);
   initAuthToken(sequelize);
   initUserEntitlement(sequelize);
   initQuotaLease(sequelize);

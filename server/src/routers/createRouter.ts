@@ -10,8 +10,8 @@ import { limitUserRate } from '../middleware/limitUserRate.js';
 const DEFAULT_MAX_BODY_BYTES = 512 * 1024;
 const MAX_REPORTED_ISSUE_COUNT = 5;
 
-function parseBody(schema: z.ZodType, body: unknown): unknown {
-  const result = schema.safeParse(body);
+export function parseInput<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+  const result = schema.safeParse(input);
   if (result.success) return result.data;
 
   const descriptions = result.error.issues
@@ -32,7 +32,7 @@ function createDisconnectSignal(response: Response): AbortSignal {
 function createHandler(route: Route, context: AppContext): RequestHandler {
   return async (request, response) => {
     const result = await route.handle({
-      body: route.body && parseBody(route.body, request.body),
+      body: route.body && parseInput(route.body, request.body),
       userId: response.locals.userId,
       token: response.locals.token,
       signal: createDisconnectSignal(response),

@@ -15,25 +15,43 @@ export const MODEL_RATE_LIMITS: RateLimit[] = [
   { name: 'model_daily', maxCount: 5000, windowSec: DAY_SEC },
 ];
 
-/** Counts one event for `subject`, which is stored as an HMAC. Throws once the limit is passed. */
-export async function consumeRateLimit(
+/** Every key starts with the HMAC of its owner, the first part of its subject. */
+function buildKeyPrefix(context: AppContext, subject: string[]): string {
+  return calculateHmac(context.config.APP_SECRET, subject.slice(0, 1));
+}
+
+function buildKey(context: AppContext, rateLimit: RateLimit, subject: string[]): string {
+  return `${rateLimit.name}:${calculateHmac(context.config.APP_SECRET, subject)}`;
+}
+
+function createLimiter(
   context: AppContext,
   rateLimit: RateLimit,
   subject: string[],
-): Promise<void> {
-  const limiter = new RateLimiterPostgres({
+): RateLimiterPostgres {
+  return new RateLimiterPostgres({
     storeClient: context.sequelize,
     storeType: 'sequelize',
     tableName: 'rate_limits',
     tableCreated: true,
     clearExpiredByTimeout: false,
-    keyPrefix: rateLimit.name,
+    keyPrefix: buildKeyPrefix(context, subject),
     points: rateLimit.maxCount,
     duration: rateLimit.windowSec,
   });
+}
 
+/**
+ * Counts one event for `subject`, which is stored as an HMAC. Throws once the limit is passed.
+ * `subject` starts with its owner: a user id, an email address or an IP address.
+ */
+export async function consumeRateLimit(
+  context: AppContext,
+  rateLimit: RateLimit,
+  subject: string[],
+): Promise<void> {
   try {
-    await limiter.consume(calculateHmac(context.config.APP_SECRET, subject));
+    await createLimiter(context, rateLimit, subject).consume(buildKey(context, rateLimit, subject));
   } catch (error) {
     if (!(error instanceof RateLimiterRes)) throw error;
     throw new ApiError(
@@ -42,4 +60,35 @@ export async function consumeRateLimit(
       Math.ceil(error.msBeforeNext / 1000),
     );
   }
+}
+
+/** Takes back one event that `consumeRateLimit` counted. */
+export async function refundRateLimit(
+  context: AppContext,
+  rateLimit: RateLimit,
+  subject: string[],
+): Promise<void> {
+  await createLimiter(context, rateLimit, subject).reward(buildKey(context, rateLimit, subject));
+}
+
+/** Counts one event, runs `action`, and takes the event back if `action` fails. */
+export async function runWithRateLimit<Result>(
+  context: AppContext,
+  rateLimit: RateLimit,
+  subject: string[],
+  action: () => Promise<Result>,
+): Promise<Result> {
+  await consumeRateLimit(context, rateLimit, subject);
+  try {
+    return await action();
+  } catch (error) {
+    await refundRateLimit(context, rateLimit, subject);
+    throw error;
+  }
+}
+
+export async function deleteRateLimits(context: AppContext, owner: string): Promise<void> {
+  await context.sequelize.query('DELETE FROM rate_limits WHERE key LIKE $1', {
+    bind: [`${buildKeyPrefix(context, [owner])}:%`],
+  });
 }

@@ -3,21 +3,20 @@ import supertest from 'supertest';
 import { afterAll, beforeEach } from 'vitest';
 
 import { getTestDatabaseUrl } from './databaseUrl.js';
-import { buildFakeEnvironment } from '../../dev/fakeEnvironment.js';
-import { FakeProvider } from '../../dev/fakeProvider/FakeProvider.js';
 import { listenOnLoopback } from '../../dev/listenOnLoopback.js';
+import { startStandIns } from '../../dev/standIns.js';
 import { parseConfig } from '../../src/config.js';
 import { createContext } from '../../src/context.js';
 import { createApp } from '../../src/createApp.js';
 import { createLogger } from '../../src/logger.js';
 
-/** Starts the API and a fake provider for one test file. Call it once, at the top level. */
+/** Starts the API and its stand-ins for one test file. Call it once, at the top level. */
 export async function startTestServer(environment = {}) {
-  const provider = new FakeProvider();
-  const providerServer = await listenOnLoopback(provider.app);
+  const standIns = await startStandIns();
+  const { provider, smtpSink, identityProvider } = standIns;
   const logLines: string[] = [];
   const config = parseConfig({
-    ...buildFakeEnvironment(providerServer.url),
+    ...standIns.environment,
     DATABASE_URL: getTestDatabaseUrl(),
     // Rate-limit keys derive from the secret, so test files do not share limits.
     APP_SECRET: randomUUID(),
@@ -29,10 +28,12 @@ export async function startTestServer(environment = {}) {
 
   beforeEach(() => {
     provider.reset();
+    smtpSink.reset();
+    identityProvider.reset();
     logLines.length = 0;
   });
   afterAll(async () => {
-    await Promise.all([apiServer.close(), providerServer.close()]);
+    await Promise.all([apiServer.close(), standIns.close()]);
     await context.sequelize.close();
   });
 
@@ -42,6 +43,8 @@ export async function startTestServer(environment = {}) {
     api,
     context,
     provider,
+    smtpSink,
+    identityProvider,
     logLines,
     sendAuthenticatedGet: (user, path) => api.get(path).auth(user.token, { type: 'bearer' }),
     sendAuthenticatedPost: (user, path, body?) =>

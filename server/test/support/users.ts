@@ -1,22 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { getQuotaPeriod } from '../../src/domain/billing/quotaPeriod.js';
+import { buildCommittedLeases } from '../../dev/quotaUsage.js';
 import { QuotaLease } from '../../src/models/QuotaLease.js';
 import { User } from '../../src/models/User.js';
 import { UserEntitlement } from '../../src/models/UserEntitlement.js';
 import { issueAuthToken } from '../../src/services/account/authTokens.js';
-
-function buildCommittedLeases(userId, kind, leaseCount) {
-  return Array.from({ length: leaseCount }, () => ({
-    userId,
-    kind,
-    unitId: randomUUID(),
-    recordId: randomUUID(),
-    inputHash: randomUUID(),
-    period: getQuotaPeriod(new Date()),
-    expiresAt: null,
-  }));
-}
 
 export async function createUser({
   usedInterviewCount = 0,

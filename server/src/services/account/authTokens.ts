@@ -32,3 +32,7 @@ export async function findUserIdByToken(token: string): Promise<string | null> {
   }
   return authToken.userId;
 }
+
+export async function revokeAuthToken(token: string): Promise<void> {
+  await AuthToken.destroy({ where: { tokenHash: calculateSha256(token) } });
+}

@@ -15,3 +15,12 @@ export async function getEntitlement(
     expiresAt: row.expiresAt?.toISOString() ?? null,
   };
 }
+
+/** A null `expiresAt` grants Premium with no end date. */
+export async function grantEntitlement(
+  userId: string,
+  productId: string,
+  expiresAt: Date | null,
+): Promise<void> {
+  await UserEntitlement.upsert({ userId, productId, expiresAt });
+}
