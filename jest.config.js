@@ -1,0 +1,31 @@
+const sharedProjectConfig = {
+  resolver: 'react-native-worklets/jest/resolver.js',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@assets/(.*)$': '<rootDir>/assets/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@bugsnag|standard-navigation))',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    {
+      ...sharedProjectConfig,
+      preset: 'jest-expo/ios',
+      testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    },
+    {
+      ...sharedProjectConfig,
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/test/**/*.native.test.{ts,tsx}'],
+    },
+  ],
+};
