@@ -3,6 +3,7 @@ import { type Express, type Request, Router } from 'express';
 import helmet from 'helmet';
 
 import { createDevRoutes } from './devRoutes.js';
+import { createPrintRouter } from './printRouter.js';
 import type { StandIns } from './standIns.js';
 import { isLoopbackUrl } from '../src/config.js';
 import type { AppContext } from '../src/context.js';
@@ -27,6 +28,7 @@ export function createDevApp(context: AppContext, standIns: StandIns): Express {
     ),
     helmet.crossOriginResourcePolicy({ policy: 'cross-origin' }),
     createRouter(createDevRoutes(standIns), context),
+    createPrintRouter(),
   );
   return createApp(context, devRouter);
 }

@@ -1,6 +1,7 @@
 import { buildFakeEnvironment } from './fakeEnvironment.js';
 import { FakeIdentityProvider } from './FakeIdentityProvider.js';
 import { FakeProvider } from './fakeProvider/FakeProvider.js';
+import type { SpeechEngine } from './fakeProvider/speechEngines.js';
 import { listenOnLoopback } from './listenOnLoopback.js';
 import { SmtpSink } from './SmtpSink.js';
 import type { Environment } from '../src/config.js';
@@ -15,8 +16,8 @@ export type StandIns = {
 };
 
 /** Starts a loopback stand-in for each external service. */
-export async function startStandIns(): Promise<StandIns> {
-  const provider = new FakeProvider();
+export async function startStandIns(speechEngine?: SpeechEngine): Promise<StandIns> {
+  const provider = new FakeProvider(speechEngine);
   const identityProvider = new FakeIdentityProvider();
   const smtpSink = new SmtpSink();
   const providerServer = await listenOnLoopback(provider.app);

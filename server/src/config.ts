@@ -1,6 +1,8 @@
 import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
 
+import { audioFormatSchema } from './schemas/media.js';
+
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
 const requiredTextSchema = z.string({ error: 'is missing' });
@@ -66,6 +68,18 @@ const variablesSchema = z.object({
   AUDIO_MODEL_BASE_URL: providerUrlSchema,
   AUDIO_MODEL_API_KEY: requiredTextSchema,
   AUDIO_MODEL_NAME: requiredTextSchema,
+  TRANSCRIPTION_BASE_URL: providerUrlSchema,
+  TRANSCRIPTION_API_KEY: requiredTextSchema,
+  TRANSCRIPTION_MODEL_NAME: requiredTextSchema,
+  SPEECH_BASE_URL: providerUrlSchema,
+  SPEECH_API_KEY: requiredTextSchema,
+  SPEECH_MODEL_NAME: requiredTextSchema,
+  SPEECH_FORMAT: audioFormatSchema.default('mp3'),
+  SPEECH_VOICE_FEMALE_1: requiredTextSchema,
+  SPEECH_VOICE_FEMALE_2: requiredTextSchema,
+  SPEECH_VOICE_MALE_1: requiredTextSchema,
+  SPEECH_VOICE_MALE_2: requiredTextSchema,
+  SHARED_AUDIO_LIMIT_MB: countSchema.default(512),
 });
 
 const environmentSchema = variablesSchema.superRefine((variables, context) => {

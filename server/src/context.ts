@@ -7,6 +7,8 @@ import { type AppleClient, createAppleClient } from './providers/appleClient.js'
 import { createIdTokenVerifier, type IdTokenVerifier } from './providers/idTokenVerifier.js';
 import { createLanguageModel, type LanguageModel } from './providers/languageModel.js';
 import { createMailer, type Mailer } from './providers/mailer.js';
+import { createSpeechSynthesizer, type SpeechSynthesizer } from './providers/speechSynthesizer.js';
+import { createTranscriber, type Transcriber } from './providers/transcriber.js';
 
 /** The dependencies that routes and services receive. */
 export type AppContext = {
@@ -18,6 +20,8 @@ export type AppContext = {
   appleClient: AppleClient;
   languageModel: LanguageModel;
   audioLanguageModel: LanguageModel;
+  transcriber: Transcriber;
+  speechSynthesizer: SpeechSynthesizer;
 };
 
 export function createContext(config: Config, logger: Logger): AppContext {
@@ -39,6 +43,19 @@ export function createContext(config: Config, logger: Logger): AppContext {
       baseUrl: config.AUDIO_MODEL_BASE_URL,
       apiKey: config.AUDIO_MODEL_API_KEY,
       modelName: config.AUDIO_MODEL_NAME,
+      timeoutMs: config.PROVIDER_TIMEOUT_MS,
+    }),
+    transcriber: createTranscriber({
+      baseUrl: config.TRANSCRIPTION_BASE_URL,
+      apiKey: config.TRANSCRIPTION_API_KEY,
+      modelName: config.TRANSCRIPTION_MODEL_NAME,
+      timeoutMs: config.PROVIDER_TIMEOUT_MS,
+    }),
+    speechSynthesizer: createSpeechSynthesizer({
+      baseUrl: config.SPEECH_BASE_URL,
+      apiKey: config.SPEECH_API_KEY,
+      modelName: config.SPEECH_MODEL_NAME,
+      format: config.SPEECH_FORMAT,
       timeoutMs: config.PROVIDER_TIMEOUT_MS,
     }),
   };

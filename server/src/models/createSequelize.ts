@@ -1,6 +1,8 @@
 import { Sequelize } from 'sequelize';
 
 import { initAuthToken } from './AuthToken.js';
+import { initCvKeywordList } from './CvKeywordList.js';
+import { initGeneratedAudio } from './GeneratedAudio.js';
 import { initIdentity } from './Identity.js';
 import { initQuotaLease } from './QuotaLease.js';
 import { initSignInCode } from './SignInCode.js';
@@ -20,5 +22,7 @@ export function createSequelize(databaseUrl: string): Sequelize {
   initAuthToken(sequelize);
   initUserEntitlement(sequelize);
   initQuotaLease(sequelize);
+  initGeneratedAudio(sequelize);
+  initCvKeywordList(sequelize);
   return sequelize;
 }

@@ -42,16 +42,18 @@ function createLimiter(
 }
 
 /**
- * Counts one event for `subject`, which is stored as an HMAC. Throws once the limit is passed.
+ * Counts `eventCount` events for `subject`, which is stored as an HMAC. Throws once the limit is passed.
  * `subject` starts with its owner: a user id, an email address or an IP address.
  */
 export async function consumeRateLimit(
   context: AppContext,
   rateLimit: RateLimit,
   subject: string[],
+  eventCount = 1,
 ): Promise<void> {
+  const key = buildKey(context, rateLimit, subject);
   try {
-    await createLimiter(context, rateLimit, subject).consume(buildKey(context, rateLimit, subject));
+    await createLimiter(context, rateLimit, subject).consume(key, eventCount);
   } catch (error) {
     if (!(error instanceof RateLimiterRes)) throw error;
     throw new ApiError(

@@ -1,0 +1,54 @@
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { readFile, rm, writeFile } from 'node:fs/promises';
+import { devNull, tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+
+import { buildToneWav } from './toneWav.js';
+
+export type SpeechEngine = {
+  transcribeWav(wav: Buffer): Promise<string>;
+  synthesizeWav(text: string): Promise<Buffer>;
+};
+
+const runProgram = promisify(execFile);
+
+const TONE_WAV = buildToneWav(0.5);
+
+export const FIXED_SPEECH_ENGINE: SpeechEngine = {
+  transcribeWav: async () =>
+    'Our team had a tight deadline, so I split the work into smaller steps.',
+  synthesizeWav: async () => TONE_WAV,
+};
+
+async function runWithTemporaryWav<Result>(
+  action: (path: string) => Promise<Result>,
+): Promise<Result> {
+  const path = join(tmpdir(), `aplomb-${randomUUID()}.wav`);
+  try {
+    return await action(path);
+  } finally {
+    await rm(path, { force: true });
+  }
+}
+
+/** Needs flite and pocketsphinx, which takes only 16 kHz mono audio. */
+export const LOCAL_SPEECH_ENGINE: SpeechEngine = {
+  transcribeWav: (wav) =>
+    runWithTemporaryWav(async (path) => {
+      await writeFile(path, wav);
+      const { stdout } = await runProgram('pocketsphinx_continuous', [
+        '-infile',
+        path,
+        '-logfn',
+        devNull,
+      ]);
+      return stdout;
+    }),
+  synthesizeWav: (text) =>
+    runWithTemporaryWav(async (path) => {
+      await runProgram('flite', ['-voice', 'rms', '-t', text, '-o', path]);
+      return readFile(path);
+    }),
+};
