@@ -14,7 +14,7 @@ function getStem(word: string): string {
     .normalize('NFKD')
     .replace(/\p{M}/gu, '')
     .toLowerCase()
-    .replace(/(?<=\p{L}{3})(?:ing|ed|es|e|s)$/u, '')
+    .replace(/(?<=\p{L}{3})(?:ement|ing|ed|es|e|s)$/u, '')
     .replace(/(?<=\p{L}{2}[iy])z$/u, 's');
 }
 
@@ -34,13 +34,17 @@ function isSentenceStart(text: string, { startIndex }: Token): boolean {
   return SENTENCE_BOUNDARY_PATTERN.test(text.slice(windowStartIndex, startIndex));
 }
 
+export function isCommonWord(token: Token): boolean {
+  return COMMON_STEMS.has(token.stem) || COMMON_SUFFIX_PATTERN.test(token.text);
+}
+
 function isName(text: string, token: Token): boolean {
   if (token.text === 'I' || !/\p{L}/u.test(token.text)) return false;
   const hasNameSpelling = /.[\p{Lu}\p{N}+#]|\p{N}/u.test(token.text);
   if (hasNameSpelling) return true;
   if (!/^\p{Lu}/u.test(token.text)) return false;
   if (!isSentenceStart(text, token)) return true;
-  return !COMMON_STEMS.has(token.stem) && !COMMON_SUFFIX_PATTERN.test(token.text);
+  return !isCommonWord(token);
 }
 
 /** Finds proper nouns, acronyms and product names by their spelling. */

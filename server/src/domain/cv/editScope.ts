@@ -1,0 +1,138 @@
+import type { CvStep, CvSuggestRequest } from '../../schemas/cvBuilder.js';
+import type { CvContent, CvSectionKind, CvTextItem } from '../../schemas/cvContent.js';
+
+/** A text field or a list that the model may change. */
+export type EditTarget = {
+  section: CvSectionKind;
+  path: string;
+  /** The entry that holds the target, such as "Barista · Contoso". */
+  heading: string;
+  /** The user's text that a change to this target may draw on. */
+  sourceText: string;
+};
+
+export type OrderTarget = { path: string; items: CvTextItem[] };
+
+export type EditScope = {
+  /** The CV without contact details. */
+  cvText: string;
+  fields: (EditTarget & { text: string })[];
+  lists: EditTarget[];
+  entrySections: EntrySection[];
+  order: OrderTarget | null;
+};
+
+export const ENTRY_SECTIONS = [
+  'experience',
+  'education',
+  'projects',
+  'certifications',
+  'languages',
+] as const;
+export type EntrySection = (typeof ENTRY_SECTIONS)[number];
+
+const BULLET_SECTIONS = ['experience', 'education', 'projects'] as const;
+
+const SECTIONS_BY_STEP: Record<CvStep, CvSectionKind[]> = {
+  contact: ['contact'],
+  summary: ['summary'],
+  experience: ['experience'],
+  education: ['education'],
+  skills: ['skills'],
+  extras: ['projects', 'certifications', 'languages'],
+  template: [],
+  preview: ['contact', 'summary', 'skills', ...BULLET_SECTIONS],
+};
+
+type Entry = CvContent[EntrySection][number];
+
+function getHeadingParts(entry: Entry): string[] {
+  if ('company' in entry) return [entry.title, entry.company, entry.location];
+  if ('institution' in entry) return [entry.qualification, entry.institution, entry.location];
+  if ('issuer' in entry) return [entry.name, entry.issuer];
+  return 'proficiency' in entry ? [entry.name, entry.proficiency] : [entry.name];
+}
+
+function formatHeading(entry: Entry): string {
+  const dates = 'startDate' in entry ? [entry.startDate, entry.endDate] : [];
+  // Months are omitted, because "2023-03" would count as evidence for the figure 3.
+  const years = dates.filter(Boolean).map((date) => date.split('-')[0]);
+  return [...getHeadingParts(entry), years.join(' to ')].filter(Boolean).join(' · ');
+}
+
+function formatEntry(entry: Entry): string {
+  const bullets = 'bullets' in entry ? entry.bullets : [];
+  return [formatHeading(entry), ...bullets.map((bullet) => `- ${bullet.text}`)].join('\n');
+}
+
+function formatSkills(content: CvContent): string {
+  return content.skills.map((skill) => skill.text).join(', ');
+}
+
+function formatCv(content: CvContent): string {
+  return [
+    `HEADLINE\n${content.contact.headline}`,
+    `SUMMARY\n${content.summary}`,
+    `SKILLS\n${formatSkills(content)}`,
+    ...ENTRY_SECTIONS.map((section) =>
+      [section.toUpperCase(), ...content[section].map(formatEntry)].join('\n'),
+    ),
+  ].join('\n\n');
+}
+
+function getLists(content: CvContent, cvText: string): (EditTarget & { items: CvTextItem[] })[] {
+  const bulletLists = BULLET_SECTIONS.flatMap((section) =>
+    content[section].map((entry) => ({
+      section,
+      path: `content/${section}/${entry.id}/bullets`,
+      heading: formatHeading(entry),
+      // A result from one job is no evidence for another.
+      sourceText: `${formatEntry(entry)}\n${formatSkills(content)}`,
+      items: entry.bullets,
+    })),
+  );
+  const skills = { path: 'content/skills', heading: '', sourceText: cvText, items: content.skills };
+  return [...bulletLists, { section: 'skills', ...skills }];
+}
+
+function getOrderTarget({
+  step,
+  content,
+  sectionOrder = [],
+}: CvSuggestRequest): OrderTarget | null {
+  if (step === 'skills') return { path: 'content/skills', items: content.skills };
+  if (step !== 'template' && step !== 'preview') return null;
+  return { path: 'sectionOrder', items: sectionOrder.map((kind) => ({ id: kind, text: kind })) };
+}
+
+/** Lists what a request's step allows the model to change. */
+export function buildEditScope(request: CvSuggestRequest): EditScope {
+  const { content, step, targetRole } = request;
+  const sections = SECTIONS_BY_STEP[step];
+  const cvText = formatCv(content);
+  const lists = getLists(content, cvText);
+
+  const introduction = { heading: '', sourceText: `${cvText}\n${targetRole}` };
+  const fields: EditScope['fields'] = [
+    {
+      ...introduction,
+      section: 'contact',
+      path: 'content/contact/headline',
+      text: content.contact.headline,
+    },
+    { ...introduction, section: 'summary', path: 'content/summary', text: content.summary },
+    ...lists.flatMap(({ items, ...list }) =>
+      items
+        .filter((item) => item.text.trim())
+        .map((item) => ({ ...list, path: `${list.path}/${item.id}/text`, text: item.text })),
+    ),
+  ];
+
+  return {
+    cvText,
+    fields: fields.filter((field) => sections.includes(field.section)),
+    lists: lists.filter((list) => sections.includes(list.section)),
+    entrySections: ENTRY_SECTIONS.filter((section) => sections.includes(section)),
+    order: getOrderTarget(request),
+  };
+}
