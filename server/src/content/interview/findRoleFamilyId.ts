@@ -1,5 +1,5 @@
-import type { RoleFamilyId } from '../../domain/interview/catalog.js';
 import { FALLBACK_TITLE_PHRASES, TITLE_PHRASES, type TitlePhrases } from './titlePhrases.js';
+import type { RoleFamilyId } from '../../domain/interview/catalog.js';
 
 type PhraseMatch = { familyId: RoleFamilyId; wordCount: number; startIndex: number };
 

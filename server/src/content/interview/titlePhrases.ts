@@ -323,6 +323,7 @@ export const TITLE_PHRASES: TitlePhrases = [
       'general practitioner',
       'gp',
       'hca',
+      'health care',
       'health visitor',
       'healthcare assistant',
       'lpn',

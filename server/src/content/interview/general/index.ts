@@ -1,10 +1,10 @@
-import type { RoleFamily } from '../../../domain/interview/catalog.js';
-import { SHARED_BEHAVIORAL_COMPETENCIES } from '../shared/behavioral.js';
-import { SHARED_HR_COMPETENCIES } from '../shared/hr.js';
 import { BEHAVIORAL_COMPETENCIES } from './behavioral.js';
 import { DESIGN_PROBLEMS } from './designProblems.js';
 import { HR_COMPETENCIES } from './hr.js';
 import { TECHNICAL_COMPETENCIES } from './technical.js';
+import type { RoleFamily } from '../../../domain/interview/catalog.js';
+import { SHARED_BEHAVIORAL_COMPETENCIES } from '../shared/behavioral.js';
+import { SHARED_HR_COMPETENCIES } from '../shared/hr.js';
 
 export const GENERAL_FAMILY: RoleFamily = {
   id: 'general',
