@@ -1,7 +1,7 @@
+import { RecordingStore } from '@/voice/RecordingStore';
 import { FakeFileStore } from '@test/support/FakeFileStore';
 import { createNoise, createSpeech } from '@test/support/voice/audioSignals';
 
-import { RecordingStore } from '@/voice/RecordingStore';
 
 const ONE_SECOND = createSpeech(1000);
 

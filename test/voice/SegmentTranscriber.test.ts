@@ -1,7 +1,7 @@
-import { createSpeech } from '@test/support/voice/audioSignals';
 
 import { DEFAULT_VOICE_TIMINGS } from '@/domain/voice/voiceTimings';
 import { SegmentTranscriber, type TranscribeAudio } from '@/voice/SegmentTranscriber';
+import { createSpeech } from '@test/support/voice/audioSignals';
 
 const SEGMENT = createSpeech(2500);
 

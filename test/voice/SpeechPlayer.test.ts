@@ -1,6 +1,6 @@
+import { SpeechPlayer } from '@/voice/SpeechPlayer';
 import { createFakeVoiceServices } from '@test/support/voice/fakeVoiceServices';
 
-import { SpeechPlayer } from '@/voice/SpeechPlayer';
 
 const AUDIO_URL = 'https://api.example.test/question.wav';
 

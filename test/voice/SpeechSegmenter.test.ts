@@ -1,8 +1,8 @@
-import { createNoise, createSpeech, splitIntoBuffers } from '@test/support/voice/audioSignals';
 
 import { concatenateSamples } from '@/domain/voice/pcm';
 import { DEFAULT_VOICE_TIMINGS } from '@/domain/voice/voiceTimings';
 import { type Segment, SpeechSegmenter } from '@/voice/SpeechSegmenter';
+import { createNoise, createSpeech, splitIntoBuffers } from '@test/support/voice/audioSignals';
 
 function segmentAudio(...chunks: Int16Array[]): {
   segmenter: SpeechSegmenter;

@@ -1,3 +1,6 @@
+import { AppState } from 'react-native';
+
+import { createPhoneVoiceServices } from '@/services/voice/voiceServices';
 import {
   audioCallLog,
   createAudioPlayer,
@@ -7,9 +10,6 @@ import {
   setAudioModeAsync,
   streams,
 } from '@test/support/voice/mockExpoAudio';
-import { AppState } from 'react-native';
-
-import { createPhoneVoiceServices } from '@/services/voice/voiceServices';
 
 jest.mock('expo-audio', () => jest.requireActual('@test/support/voice/mockExpoAudio'));
 
