@@ -1,0 +1,89 @@
+import type { CvContent, CvTextItem } from '@/generated';
+
+import { formatCvDate, formatCvDateRange } from './cvDates';
+
+export const ENTRY_SECTIONS = [
+  'experience',
+  'education',
+  'projects',
+  'certifications',
+  'languages',
+] as const;
+export type CvEntrySection = (typeof ENTRY_SECTIONS)[number];
+export type CvEntry = CvContent[CvEntrySection][number];
+
+/** The parts that every kind of entry is displayed and printed with. */
+export type CvEntryView = {
+  title: string;
+  subtitle: string;
+  location: string;
+  url: string;
+  dates: string;
+  bullets: CvTextItem[];
+};
+
+export function createEmptyEntry(section: CvEntrySection, id: string): CvEntry {
+  const datedEntry = { id, startDate: '', endDate: '', bullets: [] };
+  switch (section) {
+    case 'experience':
+      return { ...datedEntry, title: '', company: '', location: '' };
+    case 'education':
+      return { ...datedEntry, qualification: '', institution: '', location: '' };
+    case 'projects':
+      return { ...datedEntry, name: '', url: '' };
+    case 'certifications':
+      return { id, name: '', issuer: '', date: '' };
+    case 'languages':
+      return { id, name: '', proficiency: '' };
+  }
+}
+
+export function toEntryView(entry: CvEntry): CvEntryView {
+  const empty = { subtitle: '', location: '', url: '', dates: '', bullets: [] };
+  if ('proficiency' in entry) return { ...empty, title: entry.name, subtitle: entry.proficiency };
+  if ('issuer' in entry) {
+    return { ...empty, title: entry.name, subtitle: entry.issuer, dates: formatCvDate(entry.date) };
+  }
+
+  const dated = {
+    ...empty,
+    dates: formatCvDateRange(entry.startDate, entry.endDate),
+    bullets: entry.bullets,
+  };
+  if ('url' in entry) return { ...dated, title: entry.name, url: entry.url };
+  return 'company' in entry
+    ? { ...dated, title: entry.title, subtitle: entry.company, location: entry.location }
+    : {
+        ...dated,
+        title: entry.qualification,
+        subtitle: entry.institution,
+        location: entry.location,
+      };
+}
+
+export function joinParts(parts: string[], separator = ' · '): string {
+  return parts
+    .map((part) => part.trim())
+    .filter(Boolean)
+    .join(separator);
+}
+
+/** Splits typed or pasted text into one string per line, without list markers. */
+export function splitLines(text: string): string[] {
+  return text
+    .split(/[\r\n]+/)
+    .map((line) => line.replace(/^\s*(?:[•●▪◦]|[*–-]\s)/, '').trim())
+    .filter(Boolean);
+}
+
+/** Splits a typed or pasted list of skills, omitting those already in `existingSkills`. */
+export function parseSkills(text: string, existingSkills: CvTextItem[]): string[] {
+  const knownKeys = new Set(existingSkills.map((skill) => skill.text.trim().toLowerCase()));
+  // A separator inside brackets, as in "Excel (pivot tables, macros)", does not end a skill.
+  const skills = splitLines(text.replace(/[,;·•|，、،](?![^()]*\))/g, '\n'));
+  return skills.filter((skill) => {
+    const isNew = !knownKeys.has(skill.toLowerCase());
+    knownKeys.add(skill.toLowerCase());
+    return isNew;
+  });
+}

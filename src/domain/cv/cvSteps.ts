@@ -1,0 +1,55 @@
+import type { CvContent, CvSectionKind, CvStep } from '@/generated';
+
+import type { CvPath } from './cvPath';
+
+export const CV_STEPS: CvStep[] = [
+  'contact',
+  'summary',
+  'experience',
+  'education',
+  'skills',
+  'extras',
+  'template',
+  'preview',
+];
+
+const STEP_BY_SECTION: Record<CvSectionKind, CvStep> = {
+  contact: 'contact',
+  summary: 'summary',
+  experience: 'experience',
+  education: 'education',
+  skills: 'skills',
+  projects: 'extras',
+  certifications: 'extras',
+  languages: 'extras',
+};
+
+export function getPathStep(path: CvPath): CvStep {
+  const [root, section] = path.split('/');
+  return root === 'content' ? STEP_BY_SECTION[section as CvSectionKind] : 'template';
+}
+
+export function hasStepContent(content: CvContent, step: CvStep): boolean {
+  switch (step) {
+    case 'contact':
+      return content.contact.name.trim() !== '';
+    case 'summary':
+      return content.summary.trim() !== '';
+    case 'extras':
+      return [content.projects, content.certifications, content.languages].some(
+        (list) => list.length > 0,
+      );
+    case 'template':
+    case 'preview':
+      return true;
+    default:
+      return content[step].length > 0;
+  }
+}
+
+/** Whether `step` has text for the model to work from. On Contact, that text is the headline. */
+export function hasSourceText(content: CvContent, step: CvStep): boolean {
+  return step === 'contact'
+    ? content.contact.headline.trim() !== ''
+    : hasStepContent(content, step);
+}

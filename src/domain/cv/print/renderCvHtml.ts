@@ -1,0 +1,107 @@
+import type { CvContact, CvContent, CvLanguage } from '@/generated';
+
+import {
+  escapeHtml,
+  renderElement,
+  renderInlineList,
+  renderLink,
+  renderText,
+  renderWebLink,
+} from './html';
+import { type CvFonts, renderStylesheet } from './renderStylesheet';
+import { type CvEntry, joinParts, splitLines, toEntryView } from '../cvEntries';
+import { type CvBodySection, type CvVersion, SECTION_TITLES } from '../cvVersion';
+import { getPageWidthPx } from '../paper';
+
+export type PrintableCv = Pick<CvVersion, 'content' | 'sectionOrder' | 'templateId' | 'paperSize'>;
+
+/** `opening` never splits across pages. `continuation` follows it and may split. */
+type Block = { opening: string; continuation?: string };
+
+function renderHeader({ name, headline, email, phone, location, links }: CvContact): string {
+  const contacts = renderInlineList([
+    renderLink(email, `mailto:${email.trim()}`),
+    renderLink(phone, `tel:${phone.replace(/\(0\)|[^\d+]/g, '')}`),
+    renderText(location),
+    ...links.map((link) => renderWebLink(link.text)),
+  ]);
+  return [
+    renderElement('h1', 'name', renderText(name)),
+    renderElement('p', 'headline', renderText(headline)),
+    renderElement('p', 'contacts', contacts),
+  ].join('');
+}
+
+// Chromium draws list markers as paths, so the bullet is a real character.
+function renderBullet(text: string, className: string): string {
+  return renderElement('p', className, `<span class="marker">•</span>${renderText(text)}`);
+}
+
+function renderEntry(entry: CvEntry): Block {
+  const { title, subtitle, location, url, dates, bullets } = toEntryView(entry);
+  const [firstLine, ...otherLines] = bullets.flatMap((bullet) => splitLines(bullet.text));
+  const titleHtml = renderText(title, 'title');
+  const details = [renderText(subtitle), renderText(location), renderWebLink(url)];
+  const isSingleLine = 'issuer' in entry;
+  const heading = isSingleLine ? renderInlineList([titleHtml, ...details]) : titleHtml;
+
+  const opening = [
+    renderElement(
+      'div',
+      'row',
+      renderElement('p', 'heading', heading) + renderText(dates, 'dates'),
+    ),
+    isSingleLine ? '' : renderElement('p', 'details', renderInlineList(details)),
+    firstLine ? renderBullet(firstLine, 'bullet') : '',
+  ].join('');
+  return {
+    opening,
+    continuation: otherLines.map((line) => renderBullet(line, 'bullet continued')).join(''),
+  };
+}
+
+function renderLanguage({ name, proficiency }: CvLanguage): string {
+  return renderText(joinParts([name, proficiency.trim() && `(${proficiency.trim()})`], ' '));
+}
+
+function renderBlocks(content: CvContent, section: CvBodySection): Block[] {
+  switch (section) {
+    case 'summary':
+      return splitLines(content.summary).map((line) => ({ opening: renderText(line) }));
+    case 'skills':
+      return [{ opening: renderInlineList(content.skills.map((skill) => renderText(skill.text))) }];
+    case 'languages':
+      return [{ opening: renderInlineList(content.languages.map(renderLanguage)) }];
+    default:
+      return content[section].map(renderEntry);
+  }
+}
+
+// WebKit ignores `break-after: avoid`, so a heading shares an unbreakable box with what follows it.
+function renderSection(content: CvContent, section: CvBodySection): string {
+  const blocks = renderBlocks(content, section)
+    .filter((block) => block.opening)
+    .map(({ opening, continuation = '' }, index) => {
+      const heading = index === 0 ? `<h2>${SECTION_TITLES[section]}</h2>` : '';
+      return `<div class="unbreakable">${heading}<div class="block">${opening}</div></div>${continuation}`;
+    });
+  return renderElement('section', section, blocks.join(''));
+}
+
+/** Returns the self-contained document that is both previewed and printed. */
+export function renderCvHtml(cv: PrintableCv, fonts: CvFonts): string {
+  const { content, sectionOrder, templateId, paperSize } = cv;
+  return `<!DOCTYPE html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=${getPageWidthPx(paperSize)}">
+<title>${escapeHtml(`${content.contact.name} CV`)}</title>
+<style>${renderStylesheet(templateId, paperSize, fonts)}</style>
+</head>
+<body>
+<header>${renderHeader(content.contact)}</header>
+${sectionOrder.map((section) => renderSection(content, section)).join('')}
+</body>
+</html>`;
+}

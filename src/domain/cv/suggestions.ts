@@ -1,0 +1,88 @@
+import type { CvContent, CvSuggestion } from '@/generated';
+
+import { appendItems, getElementId, getList, getText, getValue, setValue } from './cvPath';
+import type { CvVersion } from './cvVersion';
+
+export type BulletRewrite = {
+  bulletId: string;
+  originalText: string;
+  suggestedText: string;
+  reason?: string;
+};
+
+/** False once the user has edited or deleted the text that `suggestion` was written for. */
+export function isSuggestionCurrent(cv: CvVersion, suggestion: CvSuggestion): boolean {
+  switch (suggestion.kind) {
+    case 'rewrite':
+      return getValue(cv, suggestion.path) === suggestion.originalText;
+    case 'addition':
+      return getValue(cv, suggestion.path) !== undefined;
+    case 'reorder':
+      return (
+        getList(cv, suggestion.path).map(getElementId).join() === suggestion.originalIds.join()
+      );
+  }
+}
+
+export function applySuggestion(cv: CvVersion, suggestion: CvSuggestion): CvVersion {
+  if (!isSuggestionCurrent(cv, suggestion)) return cv;
+
+  switch (suggestion.kind) {
+    case 'rewrite':
+      return setValue(cv, suggestion.path, suggestion.suggestedText);
+    case 'addition':
+      return appendItems(cv, suggestion.path, [suggestion.item]);
+    case 'reorder': {
+      const items = suggestion.suggestedIds.map((id) => getValue(cv, `${suggestion.path}/${id}`));
+      return setValue(cv, suggestion.path, items);
+    }
+  }
+}
+
+/** The server sees redacted text, so each rewrite takes its original from the version that was sent. */
+export function restoreOriginalTexts(
+  suggestions: CvSuggestion[],
+  sentCv: CvVersion,
+): CvSuggestion[] {
+  return suggestions.map((suggestion) =>
+    suggestion.kind === 'rewrite'
+      ? { ...suggestion, originalText: getText(sentCv, suggestion.path) }
+      : suggestion,
+  );
+}
+
+/** Queues the current ones of `suggestions` first. They replace pending ones for the same path. */
+export function addSuggestions(cv: CvVersion, suggestions: CvSuggestion[]): CvVersion {
+  const paths = new Set(suggestions.map((suggestion) => suggestion.path));
+  const retained = cv.suggestions.filter((suggestion) => !paths.has(suggestion.path));
+  return {
+    ...cv,
+    suggestions: [...suggestions, ...retained].filter((suggestion) =>
+      isSuggestionCurrent(cv, suggestion),
+    ),
+  };
+}
+
+/** Turns the rewrites of a CV analysis into suggestions at their bullets. */
+export function toBulletSuggestions(content: CvContent, rewrites: BulletRewrite[]): CvSuggestion[] {
+  return (['experience', 'education', 'projects'] as const).flatMap((section) =>
+    content[section].flatMap((entry) =>
+      entry.bullets.flatMap((bullet): CvSuggestion[] => {
+        const rewrite = rewrites.find(({ bulletId }) => bulletId === bullet.id);
+        if (!rewrite) return [];
+        const { suggestedText, reason = 'From your CV check.' } = rewrite;
+        const path = `content/${section}/${entry.id}/bullets/${bullet.id}/text`;
+        return [
+          {
+            kind: 'rewrite',
+            id: bullet.id,
+            path,
+            originalText: bullet.text,
+            suggestedText,
+            reason,
+          },
+        ];
+      }),
+    ),
+  );
+}
