@@ -4,6 +4,8 @@ export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
     globalSetup: 'test/support/globalSetup.ts',
+    // Worker threads inherit this loader, so the CV parser's worker runs from its TypeScript source.
+    execArgv: ['--import', 'tsx'],
     testTimeout: 30_000,
     hookTimeout: 30_000,
   },

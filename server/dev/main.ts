@@ -28,6 +28,6 @@ await runEntryPoint(async () => {
   await createDatabase(config.DATABASE_URL);
   await migrateDatabase(context.sequelize);
 
-  const port = await serveApp(createDevApp(context, standIns), context);
+  const { port } = await serveApp(createDevApp(context, standIns), context);
   console.log(`Aplomb server is listening on http://localhost:${port}`);
 });

@@ -14,13 +14,20 @@ const MIGRATIONS = [
   { name: '004-create-cv-keyword-lists', sql: CREATE_CV_KEYWORD_LISTS_SQL },
 ];
 
-/** Applies the pending migrations and returns their names. */
-export async function migrateDatabase(sequelize: Sequelize): Promise<string[]> {
-  const umzug = new Umzug({
+function createMigrator(sequelize: Sequelize): Umzug {
+  return new Umzug({
     migrations: MIGRATIONS.map(({ name, sql }) => ({ name, up: () => sequelize.query(sql) })),
     storage: new SequelizeStorage({ sequelize, tableName: 'migrations' }),
     logger: undefined,
   });
-  const appliedMigrations = await umzug.up();
+}
+
+/** Applies the pending migrations and returns their names. */
+export async function migrateDatabase(sequelize: Sequelize): Promise<string[]> {
+  const appliedMigrations = await createMigrator(sequelize).up();
   return appliedMigrations.map((migration) => migration.name);
+}
+
+export async function hasPendingMigrations(sequelize: Sequelize): Promise<boolean> {
+  return (await createMigrator(sequelize).pending()).length > 0;
 }

@@ -39,12 +39,17 @@ const APPLE_VARIABLES = [
 
 const variablesSchema = z.object({
   PORT: countSchema.max(65_535).default(4000),
-  DATABASE_URL: requiredTextSchema.pipe(z.url({ protocol: /^postgres(ql)?$/ })),
+  DATABASE_URL: requiredTextSchema.pipe(
+    z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }),
+  ),
+  DATABASE_POOL_SIZE: countSchema.min(1).default(10),
   APP_SECRET: requiredTextSchema.min(32, 'must have at least 32 characters'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   TRUSTED_PROXY_COUNT: countSchema.default(0),
 
-  SMTP_URL: requiredTextSchema.pipe(z.url({ protocol: /^smtps?$/ })),
+  SMTP_URL: requiredTextSchema.pipe(
+    z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),
+  ),
   SMTP_FROM: requiredTextSchema,
   SIGN_IN_HOURLY_LIMIT_PER_IP: countSchema.min(1).default(1000),
 
@@ -99,11 +104,33 @@ export class ConfigError extends Error {
 }
 
 /** Treats an empty variable as unset. Throws a ConfigError that names every invalid variable. */
-export function parseConfig(environment: Environment): Config {
+function parseEnvironment<Values>(schema: z.ZodType<Values>, environment: Environment): Values {
   const setVariables = Object.entries(environment).filter(([, value]) => value);
-  const result = environmentSchema.safeParse(Object.fromEntries(setVariables));
+  const result = schema.safeParse(Object.fromEntries(setVariables));
   if (result.success) return result.data;
 
   const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
   throw new ConfigError(`Invalid configuration (see .env.example):\n${lines.join('\n')}`);
+}
+
+export function parseConfig(environment: Environment): Config {
+  return parseEnvironment(environmentSchema, environment);
+}
+
+/** For commands that need only the database. */
+export function parseDatabaseUrl(environment: Environment): string {
+  return parseEnvironment(variablesSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
+}
+
+const modelVariablesSchema = variablesSchema.pick({
+  MODEL_BASE_URL: true,
+  MODEL_API_KEY: true,
+  MODEL_NAME: true,
+  MODEL_TEMPERATURE: true,
+  PROVIDER_TIMEOUT_MS: true,
+});
+
+/** For commands that need only the language model. */
+export function parseModelConfig(environment: Environment): z.infer<typeof modelVariablesSchema> {
+  return parseEnvironment(modelVariablesSchema, environment);
 }

@@ -28,7 +28,7 @@ export function createContext(config: Config, logger: Logger): AppContext {
   return {
     config,
     logger,
-    sequelize: createSequelize(config.DATABASE_URL),
+    sequelize: createSequelize(config.DATABASE_URL, config.DATABASE_POOL_SIZE),
     mailer: createMailer(config.SMTP_URL, config.SMTP_FROM),
     idTokenVerifier: createIdTokenVerifier(config),
     appleClient: createAppleClient(config),

@@ -1,9 +1,10 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { ConnectionError } from 'sequelize';
+import { ForeignKeyConstraintError } from 'sequelize';
 import { z } from 'zod';
 
 import { ApiError } from '../domain/ApiError.js';
+import { isDatabaseOutage } from '../models/isDatabaseOutage.js';
 import type { ErrorResponse } from '../schemas/error.js';
 
 /** The shape of the errors that Express and its body parsers raise for a bad request. */
@@ -15,8 +16,12 @@ const httpClientErrorSchema = z.object({
 
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
-  if (error instanceof ConnectionError) {
+  if (isDatabaseOutage(error)) {
     return new ApiError('service_unavailable', 'The database is unreachable');
+  }
+  // Every foreign key refers to users, so the account was deleted during this request.
+  if (error instanceof ForeignKeyConstraintError) {
+    return new ApiError('unauthorized', 'The account no longer exists');
   }
 
   const clientError = httpClientErrorSchema.safeParse(error).data;

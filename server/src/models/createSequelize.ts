@@ -10,10 +10,11 @@ import { initUser } from './User.js';
 import { initUserEntitlement } from './UserEntitlement.js';
 
 /** Creates the connection pool and binds every model to it. */
-export function createSequelize(databaseUrl: string): Sequelize {
+export function createSequelize(databaseUrl: string, poolSize = 10): Sequelize {
   const sequelize = new Sequelize(databaseUrl, {
     logging: false,
-    pool: { max: 10, acquire: 10_000 },
+    pool: { max: poolSize, acquire: 10_000 },
+    dialectOptions: { connectionTimeoutMillis: 5000, keepAlive: true },
     define: { underscored: true, timestamps: false },
   });
   initUser(sequelize);

@@ -1,16 +1,24 @@
 import { createTransport } from 'nodemailer';
-import { z } from 'zod';
 
 import { isLoopbackUrl } from '../config.js';
 import { ApiError } from '../domain/ApiError.js';
+import { findErrorCode } from '../domain/findErrorCode.js';
 
 export type Email = { subject: string; text: string; html?: string };
 
-export type Mailer = { sendEmail(recipient: string, email: Email): Promise<void> };
+export type Mailer = {
+  sendEmail(recipient: string, email: Email): Promise<void>;
+  /** Connects and authenticates without sending anything. */
+  verifyConnection(): Promise<void>;
+};
 
 const SMTP_TIMEOUT_MS = 10_000;
 
-const smtpErrorSchema = z.object({ code: z.string() });
+/** An SMTP server's message can hold the recipient, so only the error code is reported. */
+function throwSmtpError(error: unknown): never {
+  const cause = findErrorCode(error) ?? 'unknown';
+  throw new ApiError('email_unavailable', `The SMTP request failed (${cause})`);
+}
 
 export function createMailer(smtpUrl: string, sender: string): Mailer {
   const url = new URL(smtpUrl);
@@ -30,13 +38,10 @@ export function createMailer(smtpUrl: string, sender: string): Mailer {
 
   return {
     async sendEmail(recipient, email) {
-      try {
-        await transport.sendMail({ from: sender, to: recipient, ...email });
-      } catch (error) {
-        // An SMTP server's message can hold the recipient, so only the error code is reported.
-        const cause = smtpErrorSchema.safeParse(error).data?.code ?? 'unknown';
-        throw new ApiError('email_unavailable', `The SMTP request failed (${cause})`);
-      }
+      await transport.sendMail({ from: sender, to: recipient, ...email }).catch(throwSmtpError);
+    },
+    async verifyConnection() {
+      await transport.verify().catch(throwSmtpError);
     },
   };
 }

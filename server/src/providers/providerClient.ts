@@ -1,6 +1,8 @@
+import { STATUS_CODES } from 'node:http';
 import OpenAI, { APIError } from 'openai';
 
 import { ApiError } from '../domain/ApiError.js';
+import { findErrorCode } from '../domain/findErrorCode.js';
 
 export type ProviderSettings = {
   baseUrl: string;
@@ -18,6 +20,11 @@ export function createProviderClient(settings: ProviderSettings): OpenAI {
     maxRetries: 0,
     logLevel: 'off',
   });
+}
+
+function describeFailure(error: unknown): string {
+  if (!(error instanceof APIError) || !error.status) return findErrorCode(error) ?? 'network';
+  return `status ${error.status} ${STATUS_CODES[error.status] ?? ''}`.trim();
 }
 
 /**
@@ -39,7 +46,7 @@ export async function callProvider<Result>(
     if (error instanceof SyntaxError) {
       throw new ApiError('provider_invalid_response', 'The provider response is not valid JSON');
     }
-    const cause = error instanceof APIError && error.status ? `status ${error.status}` : 'network';
+    const cause = describeFailure(error);
     throw new ApiError('provider_unavailable', `The provider request failed (${cause})`);
   }
 }

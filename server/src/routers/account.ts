@@ -10,7 +10,7 @@ export const ACCOUNT_ROUTES: Route[] = [
     operationId: 'getAccount',
     summary: 'Get the user, their entitlement and their quota usage',
     response: accountSchema,
-    handle: ({ userId }) => getAccount(userId),
+    handle: ({ context, userId }) => getAccount(context, userId),
   }),
   defineRoute({
     method: 'delete',

@@ -2,6 +2,7 @@ import type { Request } from 'express';
 
 import { definePublicRoute, defineRoute, type Route } from './route.js';
 import type { AppContext } from '../context.js';
+import { getClientNetwork } from '../domain/account/getClientNetwork.js';
 import {
   authSessionSchema,
   emailStartRequestSchema,
@@ -16,7 +17,7 @@ import { consumeRateLimit, HOUR_SEC } from '../services/rateLimits.js';
 const MAX_AUTH_BODY_BYTES = 16 * 1024;
 
 function getIpAddress(request: Request): string {
-  return request.ip ?? 'unknown';
+  return getClientNetwork(request.ip ?? 'unknown');
 }
 
 function limitSignInRate(context: AppContext, request: Request): Promise<void> {

@@ -11,7 +11,10 @@ import { createApp } from '../../src/createApp.js';
 import { createLogger } from '../../src/logger.js';
 
 /** Starts the API and its stand-ins for one test file. Call it once, at the top level. */
-export async function startTestServer(environment = {}) {
+export async function startTestServer(
+  environment = {},
+  buildApp = (context, _standIns) => createApp(context),
+) {
   const standIns = await startStandIns();
   const { provider, smtpSink, identityProvider } = standIns;
   const logLines: string[] = [];
@@ -24,7 +27,7 @@ export async function startTestServer(environment = {}) {
   });
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
   const context = createContext(config, logger);
-  const apiServer = await listenOnLoopback(createApp(context));
+  const apiServer = await listenOnLoopback(buildApp(context, standIns));
 
   beforeEach(() => {
     provider.reset();
@@ -42,6 +45,7 @@ export async function startTestServer(environment = {}) {
     url: apiServer.url,
     api,
     context,
+    standIns,
     provider,
     smtpSink,
     identityProvider,

@@ -5,11 +5,11 @@ import { getEntitlement } from './entitlements.js';
 import type { Config } from '../../config.js';
 import type { AppContext } from '../../context.js';
 import { ApiError } from '../../domain/ApiError.js';
-import { getQuotaPeriod, getQuotaRenewalDate } from '../../domain/billing/quotaPeriod.js';
+import { getQuotaPeriod } from '../../domain/billing/quotaPeriod.js';
 import { calculateHmac } from '../../domain/hashing.js';
 import { QuotaLease } from '../../models/QuotaLease.js';
 import { User } from '../../models/User.js';
-import type { Quota, QuotaKind, QuotaLimits } from '../../schemas/account.js';
+import type { QuotaKind, QuotaLimits } from '../../schemas/account.js';
 
 /** Outlasts the slowest evaluation: 10 s of PDF parsing and a 45 s provider call. */
 const LEASE_DURATION_MS = 90_000;
@@ -34,27 +34,6 @@ export function getQuotaLimits(config: Config): QuotaLimits {
     interviews: config.FREE_INTERVIEWS,
     ieltsEvaluations: config.FREE_IELTS_EVALUATIONS,
     cvAnalyses: config.FREE_CV_ANALYSES,
-  };
-}
-
-export async function getQuota(userId: string): Promise<Quota> {
-  const now = new Date();
-  const period = getQuotaPeriod(now);
-  const rows = await QuotaLease.count({
-    where: { userId, period, ...IS_COMMITTED },
-    distinct: true,
-    col: 'unit_id',
-    group: ['kind'],
-  });
-  const getUsedCount = (kind: QuotaKind): number =>
-    rows.find((row) => row.kind === kind)?.count ?? 0;
-
-  return {
-    period,
-    renewsAt: getQuotaRenewalDate(now).toISOString(),
-    interviews: getUsedCount('interviews'),
-    ieltsEvaluations: getUsedCount('ieltsEvaluations'),
-    cvAnalyses: getUsedCount('cvAnalyses'),
   };
 }
 
@@ -125,7 +104,8 @@ export async function runWithQuotaUnit<Result>(
     await lease.update({ expiresAt: null });
     return result;
   } catch (error) {
-    await lease.destroy();
+    // A lease that cannot be released expires by itself, and must not hide the first error.
+    await lease.destroy().catch(() => undefined);
     throw error;
   }
 }
