@@ -18,7 +18,7 @@ const providerUrlSchema = requiredTextSchema.pipe(z.url({ abort: true })).refine
 
 const countSchema = z.coerce.number().int().min(0);
 
-const listSchema = z.string().transform((value) => value.split(',').map((item) => item.trim()));
+const listSchema = z.string().transform((value) => value.match(/[^\s,]+/g) ?? []);
 
 const privateKeySchema = z.string().transform((pem, context) => {
   try {
