@@ -1,0 +1,70 @@
+import { findDateRange } from './fields/dates.js';
+import { namesSpokenLanguage } from './fields/readLists.js';
+import { splitEntries } from './fields/splitEntries.js';
+import { flattenGrid } from './layout/flattenGrid.js';
+import { getAllCells, joinParagraphs, type Paragraph, startsWithLabel } from './layout/joinParagraphs.js';
+import type { Section } from './layout/splitSections.js';
+import { findHeadingKind, type SectionKind } from './vocabulary/headings.js';
+import { hasJobTitleWord } from './vocabulary/roles.js';
+
+/** The paragraphs of a section, or of the part of one that belongs under another kind. */
+export type Block = Section & { paragraphs: Paragraph[] };
+
+const LIST_KINDS: SectionKind[] = ['skills', 'languages', 'certifications'];
+const UNSTRUCTURED_KINDS: SectionKind[] = ['contact', 'summary', 'other'];
+
+/** "Languages:" can label spoken or programming languages, so its items decide. */
+function findLabelKind(paragraph: Paragraph, nextParagraph?: Paragraph): SectionKind | undefined {
+  const [label = '', items] = paragraph.text.split(':');
+  const kind = findHeadingKind(label);
+  if (kind !== 'languages') return kind;
+  return namesSpokenLanguage(items || (nextParagraph?.text ?? '')) ? 'languages' : 'skills';
+}
+
+/** Moves a labelled line, such as "Certifications: …" under Skills, to a block of its own kind. */
+function splitAtLabels(block: Block): Block[] {
+  if (block.kind !== 'other' && !LIST_KINDS.includes(block.kind)) return [block];
+  const remainder: Block = { ...block, paragraphs: [] };
+  const blocks = [remainder];
+  let target = remainder;
+
+  block.paragraphs.forEach((paragraph, index) => {
+    if (startsWithLabel(paragraph.text)) {
+      const kind = findLabelKind(paragraph, block.paragraphs[index + 1]);
+      const isOtherList = kind && kind !== block.kind && LIST_KINDS.includes(kind);
+      target = isOtherList ? { kind, heading: '', lines: [], paragraphs: [] } : remainder;
+      if (isOtherList) blocks.push(target);
+    }
+    target.paragraphs.push(paragraph);
+  });
+  return blocks;
+}
+
+/** Finds jobs that stand under no heading, or under one outside the vocabulary. */
+function splitAtFirstJob(block: Block): Block[] {
+  if (!UNSTRUCTURED_KINDS.includes(block.kind)) return [block];
+  const firstJob = splitEntries(block.paragraphs).find(({ header }) => {
+    const texts = header.flatMap(getAllCells).map((cell) => cell.text);
+    return texts.some(hasJobTitleWord) && texts.some((text) => findDateRange(text)?.startDate);
+  });
+  const index = block.paragraphs.findIndex((paragraph) => paragraph === firstJob?.header[0]);
+  const firstParagraph = block.paragraphs[index];
+  if (!firstParagraph) return [block];
+
+  const lines = block.lines.filter((line) => line.pageIndex === 0 && line.baseline < firstParagraph.baseline - 1);
+  return [
+    { ...block, lines, paragraphs: block.paragraphs.slice(0, index) },
+    { kind: 'experience', heading: '', lines: [], paragraphs: block.paragraphs.slice(index) },
+  ];
+}
+
+/** Joins each section's paragraphs, and corrects its kind where the content contradicts it. */
+export function buildBlocks(sections: Section[]): Block[] {
+  const blocks = sections
+    .map((section) => {
+      const canBeGrid = section.kind === 'projects' || LIST_KINDS.includes(section.kind);
+      return { ...section, paragraphs: joinParagraphs(canBeGrid ? flattenGrid(section.lines) : section.lines) };
+    })
+    .flatMap(splitAtLabels);
+  return blocks.some((block) => block.kind === 'experience') ? blocks : blocks.flatMap(splitAtFirstJob);
+}

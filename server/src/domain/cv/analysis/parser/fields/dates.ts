@@ -1,0 +1,78 @@
+export type DateRange = { startDate: string; endDate: string };
+
+/** A single date is returned as `endDate`, with an empty `startDate`. */
+type DateMatch = DateRange & { text: string };
+
+const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+
+const MONTH =
+  '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t(?:ember)?)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\\b\\.?';
+const SEASON = '(?:spring|summer|autumn|fall|winter)';
+const YEAR = '(?:19[5-9]\\d|20[0-4]\\d)';
+const MONTH_NUMBER = '(?:0?[1-9]|1[0-2])';
+const DATE = [
+  `(?:\\d{1,2}(?:st|nd|rd|th)? )?${MONTH}(?: \\d{1,2},)?[ ,/-]{0,2}${YEAR}`,
+  `${MONTH} ?['’]\\d\\d`,
+  `${SEASON} ${YEAR}`,
+  `(?:\\d{1,2}[/.])?${MONTH_NUMBER} ?[/.] ?${YEAR}`,
+  `${YEAR}[/.-](?:0[1-9]|1[0-2])(?:[/.-]\\d\\d)?(?!\\d)`,
+  YEAR,
+].join('|');
+const PRESENT = '(?:present|current(?:ly)?|now|today|ongoing|(?:till |to )?date)';
+const CONNECTOR = '(?: ?[-–—−‐‑~→]{1,3} ?| (?:to|until|till|through) )';
+
+const DATE_RANGE_PATTERN = new RegExp(
+  `(?<![\\p{L}\\p{N}$£€/.])(?:${[
+    `(?:from )?(?<start>${DATE}|${MONTH})${CONNECTOR}(?:expected )?(?<end>${DATE}|${PRESENT})`,
+    `(?<shortStart>${YEAR}|${MONTH_NUMBER}/\\d\\d)${CONNECTOR}(?<shortEnd>(?:${MONTH_NUMBER}/)?\\d\\d|${PRESENT})`,
+    `since (?<since>${DATE})`,
+    `(?:(?:expected|graduated|class of|issued):? )?(?<single>${DATE})`,
+  ].join('|')})(?![\\p{L}\\p{N}%+])`,
+  'iu',
+);
+const PRESENT_PATTERN = new RegExp(`^${PRESENT}$`, 'i');
+const YEAR_PATTERN = new RegExp(YEAR);
+const DURATION_PATTERN = /\(?\b\d+ (?:years?|yrs?|months?|mos?)(?:,? \d+ (?:months?|mos?))?\b\)?/i;
+
+const LAST_SHORT_YEAR_OF_THIS_CENTURY = 49;
+
+function expandShortYear(digits: string): string {
+  return (Number(digits) <= LAST_SHORT_YEAR_OF_THIS_CENTURY ? '20' : '19') + digits;
+}
+
+/** Converts one date to `YYYY-MM`, `YYYY` or `present`. */
+function normalizeDate(text: string, fallbackYear = ''): string {
+  if (PRESENT_PATTERN.test(text)) return 'present';
+  const shortYear = /\d\d$/.exec(text)?.[0];
+  const year = YEAR_PATTERN.exec(text)?.[0] ?? (shortYear ? expandShortYear(shortYear) : fallbackYear);
+  const namedMonth = MONTH_PREFIXES.findIndex((prefix) => text.toLowerCase().includes(prefix)) + 1;
+  const numberedMonth = /^\d{4}[/.-](\d\d)|(\d{1,2}) ?[/.] ?(?:\d{4}|\d\d)$/.exec(text);
+  const month = namedMonth || Number(numberedMonth?.[1] ?? numberedMonth?.[2] ?? 0);
+  return year && month >= 1 && month <= 12 ? `${year}-${String(month).padStart(2, '0')}` : year;
+}
+
+/** Finds the first date or date range in `text`. */
+export function findDateRange(text: string): DateMatch | undefined {
+  const match = /\d\d/.test(text) ? DATE_RANGE_PATTERN.exec(text) : null;
+  if (!match?.groups) return undefined;
+
+  const { start, end, shortStart, shortEnd, since, single } = match.groups;
+  const endDate = since ? 'present' : normalizeDate(end ?? shortEnd ?? single ?? '');
+  const endYear = YEAR_PATTERN.exec(endDate)?.[0];
+  const startDate = normalizeDate(start ?? shortStart ?? since ?? '', start && endYear);
+  return { startDate, endDate, text: match[0] };
+}
+
+export function removeDuration(text: string): string {
+  return text.replace(DURATION_PATTERN, '');
+}
+
+export function isDurationText(text: string): boolean {
+  return /^\d/.test(text) && removeDuration(text).trim() === '';
+}
+
+/** Whether `text` holds a date and no other words. */
+export function isDateText(text: string): boolean {
+  const match = findDateRange(text);
+  return match !== undefined && !/[\p{L}\p{N}]{3}/u.test(removeDuration(text.replace(match.text, '')));
+}

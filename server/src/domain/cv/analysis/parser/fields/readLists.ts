@@ -1,0 +1,79 @@
+import { findDateRange } from './dates.js';
+import { isLink } from './links.js';
+import { readEntryHeader, splitFields, trimPunctuation } from './readEntryHeader.js';
+import { isProse } from './splitEntries.js';
+import { hasSameFont } from '../layout/geometry.js';
+import { getAllCells, type Paragraph, startsWithLabel } from '../layout/joinParagraphs.js';
+import { listDisplayNames } from '../vocabulary/locations.js';
+import { splitWords } from '../vocabulary/wordSet.js';
+
+export type Certification = { name: string; issuer: string; date: string };
+export type Language = { name: string; proficiency: string };
+
+const LANGUAGE_NAMES = new Set([...listDisplayNames('language'), 'mandarin', 'cantonese', 'bengali', 'farsi', 'tagalog']);
+const PROFICIENCY_PATTERN =
+  /^(?:native|fluent|bilingual|mother tongue|advanced|intermediate|beginner|basic|elementary|conversational|proficient|expert|professional working|[abc][12])(?: speaker| proficiency)?$/i;
+
+export function removeLabel(text: string): string {
+  return startsWithLabel(text) ? text.slice(text.indexOf(':') + 1).trim() : text;
+}
+
+export function namesSpokenLanguage(text: string): boolean {
+  return splitWords(text).some((word) => LANGUAGE_NAMES.has(word));
+}
+
+/** Commas separate items only in a list that has no stronger separator, and never in brackets. */
+function splitList(text: string): string[] {
+  const items = /[|•·]/.test(text) ? splitFields(text) : text.split(/[,;] (?![^()]*\))/);
+  return items.map((item) => trimPunctuation(item).replace(/^and /, '')).filter((item) => /[\p{L}\p{N}]/u.test(item));
+}
+
+export function readSkills(paragraphs: Paragraph[]): string[] {
+  return paragraphs
+    .flatMap(getAllCells)
+    .flatMap((cell) => splitList(removeLabel(cell.text)))
+    .filter((skill) => !PROFICIENCY_PATTERN.test(skill));
+}
+
+export function readLanguages(paragraphs: Paragraph[]): Language[] {
+  const items = paragraphs
+    .flatMap(getAllCells)
+    .flatMap(({ text }) => splitList(text.replace(/^languages?:/i, '')));
+  const languages: Language[] = [];
+
+  for (const item of items) {
+    const previous = languages.at(-1);
+    if (previous && !previous.proficiency && PROFICIENCY_PATTERN.test(item)) {
+      previous.proficiency = item;
+    } else {
+      const [, name = item, bracketed, separated] = /^(.+?)(?: \((.+)\)|(?::| [-–—]) (.+))$/.exec(item) ?? [];
+      languages.push({ name, proficiency: bracketed ?? separated ?? '' });
+    }
+  }
+  return languages;
+}
+
+/** A certification starts at a list marker or on a line in the first line's font. */
+function groupCertifications(paragraphs: Paragraph[]): Paragraph[][] {
+  const groups: Paragraph[][] = [];
+  for (const paragraph of paragraphs) {
+    const group = groups.at(-1);
+    const isDateLine = findDateRange(paragraph.text)?.text === paragraph.text;
+    const isDetail = group?.[0] && !paragraph.hasMarker && (isDateLine || isLink(paragraph.text) || !hasSameFont(group[0], paragraph));
+    if (isDetail) group.push(paragraph);
+    else groups.push([paragraph]);
+  }
+  return groups;
+}
+
+export function readCertifications(paragraphs: Paragraph[]): Certification[] {
+  return groupCertifications(paragraphs).flatMap((header) => {
+    const [first] = header;
+    if (first && /^certific\w+:/i.test(first.text)) {
+      return splitList(removeLabel(first.text)).map((name) => ({ name, issuer: '', date: '' }));
+    }
+    const { names: [name, issuer], startDate, endDate } = readEntryHeader({ header, body: [], railCells: [] });
+    const issuerText = issuer && !isProse(issuer.text) ? issuer.text : '';
+    return name ? [{ name: name.text, issuer: issuerText, date: startDate || endDate }] : [];
+  });
+}

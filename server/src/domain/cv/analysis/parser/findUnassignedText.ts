@@ -1,0 +1,85 @@
+import type { Block } from './buildBlocks.js';
+import { findDateRange, removeDuration } from './fields/dates.js';
+import { CONTACT_LABEL_PATTERN } from './fields/readContact.js';
+import { splitFields } from './fields/readEntryHeader.js';
+import { getAllCells } from './layout/joinParagraphs.js';
+import { splitWords } from './vocabulary/wordSet.js';
+import type { CvContent } from '../../../../schemas/cvContent.js';
+
+function listFieldTexts(value: unknown): string[] {
+  if (typeof value === 'string') return [value];
+  return Object.entries(value ?? {}).flatMap(([key, child]) => (key === 'id' ? [] : listFieldTexts(child)));
+}
+
+/** The words of some fields. Each occurrence accounts for one word of the source. */
+class WordLedger {
+  private readonly countByWord = new Map<string, number>();
+  private readonly fieldTexts: Set<string>;
+
+  constructor(fields: unknown) {
+    const texts = listFieldTexts(fields);
+    this.fieldTexts = new Set(texts);
+    for (const word of texts.flatMap(splitWords)) this.addCount(word, 1);
+  }
+
+  /** Consumes the words of `text` if the fields hold them all, and returns whether they did. */
+  consumeText(text: string): boolean {
+    return this.consumeWords(splitWords(text)) || this.consumeWords(splitWords(this.removeNotation(text)));
+  }
+
+  /** Removes what a field holds in another form: dates, and the labels and words that join fields. */
+  private removeNotation(text: string): string {
+    const range = findDateRange(text);
+    const isRangeHeld = range && this.fieldTexts.has(range.startDate || range.endDate);
+    return removeDuration(isRangeHeld ? text.replace(range.text, ' ') : text)
+      .replace(CONTACT_LABEL_PATTERN, ' ')
+      .replace(/ (?:at|and) |^present$/gi, ' ');
+  }
+
+  private consumeWords(words: string[]): boolean {
+    for (const word of words) this.addCount(word, -1);
+    if (words.every((word) => (this.countByWord.get(word) ?? 0) >= 0)) return true;
+    for (const word of words) this.addCount(word, 1);
+    return false;
+  }
+
+  private addCount(word: string, count: number): void {
+    this.countByWord.set(word, (this.countByWord.get(word) ?? 0) + count);
+  }
+}
+
+/** Reports the smallest pieces of `text` that are missing: a label, some fields, or all of it. */
+function findMissingPieces(text: string, ledger: WordLedger): string[] {
+  if (ledger.consumeText(text)) return [];
+  const pieces = splitFields(text.replace(': ', '\t'));
+  const missingPieces = pieces.filter((piece) => !ledger.consumeText(piece));
+  return missingPieces.length === pieces.length ? [text] : missingPieces;
+}
+
+/**
+ * Stage 8: returns the text that reached no field. It compares the result with the source, so no
+ * reader has to report what it skipped.
+ */
+export function findUnassignedText(blocks: Block[], content: CvContent): string[] {
+  const headerLedger = new WordLedger([content.contact, content.summary]);
+  const ledgers = {
+    contact: headerLedger,
+    summary: headerLedger,
+    experience: new WordLedger(content.experience),
+    education: new WordLedger(content.education),
+    skills: new WordLedger(content.skills),
+    projects: new WordLedger(content.projects),
+    certifications: new WordLedger(content.certifications),
+    languages: new WordLedger(content.languages),
+  };
+
+  return blocks.flatMap(({ kind, heading, lines, paragraphs }) => {
+    if (kind === 'other') {
+      const texts = paragraphs.map((paragraph) => getAllCells(paragraph).map((cell) => cell.text).join(' '));
+      return [heading, ...texts];
+    }
+    // Contact details are read line by line, and every other kind by paragraph.
+    const cells = kind === 'contact' ? lines.flatMap((line) => line.cells) : paragraphs.flatMap(getAllCells);
+    return cells.flatMap((cell) => findMissingPieces(cell.text, ledgers[kind]));
+  });
+}

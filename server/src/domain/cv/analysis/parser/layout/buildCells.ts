@@ -1,0 +1,90 @@
+import { cleanCellText, cleanRunText, isMarker } from './glyphs.js';
+import type { Cell, TextRun } from './types.js';
+
+// Distances are multiples of the font size.
+const BASELINE_TOLERANCE = 0.5;
+const MIN_WORD_GAP = 0.13;
+const MIN_CELL_GAP = 1.05;
+const MAX_MARKER_GAP = 3.5;
+const MAX_OVERPRINT_OFFSET = 0.15;
+
+const MAX_BASELINE_JITTER_PT = 0.1;
+const RIGHT_TO_LEFT_PATTERN = /^[\p{Script=Arabic}\p{Script=Hebrew}\p{M}\s]+$/u;
+
+/** Groups items that share a baseline. Rows run top to bottom, and their items left to right. */
+export function groupIntoRows<Item extends TextRun>(items: Item[]): Item[][] {
+  const rows: Item[][] = [];
+  for (const item of items.toSorted((a, b) => a.baseline - b.baseline)) {
+    const row = rows.at(-1);
+    const first = row?.[0];
+    const tolerance = BASELINE_TOLERANCE * Math.min(item.fontSize, first?.fontSize ?? 0);
+    const isLevelWithLast = item.baseline - (row?.at(-1)?.baseline ?? 0) < MAX_BASELINE_JITTER_PT;
+    if (first && (isLevelWithLast || item.baseline - first.baseline <= tolerance)) row.push(item);
+    else rows.push([item]);
+  }
+  return rows.map((row) => row.sort((a, b) => a.left - b.left));
+}
+
+function measureGap(previous: TextRun, next: TextRun): number {
+  return (next.left - previous.right) / Math.max(previous.fontSize, next.fontSize);
+}
+
+/** Text shadows and simulated bold draw the same run twice. */
+function isOverprint(previous: TextRun, next: TextRun): boolean {
+  return (
+    previous.text === next.text && next.left - previous.left < MAX_OVERPRINT_OFFSET * next.fontSize
+  );
+}
+
+function splitAtWideGaps(row: TextRun[]): TextRun[][] {
+  const groups: TextRun[][] = [];
+  for (const run of row) {
+    const group = groups.at(-1) ?? [];
+    const previous = group.at(-1);
+    if (previous && isOverprint(previous, run)) continue;
+    const isAfterMarker = group.length === 1 && previous && isMarker(previous.text);
+    const maxGap = isAfterMarker ? MAX_MARKER_GAP : MIN_CELL_GAP;
+    if (previous && measureGap(previous, run) <= maxGap) group.push(run);
+    else groups.push([run]);
+  }
+  return groups;
+}
+
+function joinRuns(runs: TextRun[]): string {
+  const pieces = runs.flatMap((run, index) => {
+    const previous = runs[index - 1];
+    return previous && measureGap(previous, run) >= MIN_WORD_GAP ? [' ', run.text] : [run.text];
+  });
+  if (RIGHT_TO_LEFT_PATTERN.test(pieces.join(''))) pieces.reverse();
+  return cleanCellText(pieces.join(''));
+}
+
+function buildCell(runs: TextRun[]): Cell[] {
+  const styledRun = runs.find((run) => !isMarker(run.text)) ?? runs[0];
+  const text = joinRuns(runs);
+  if (!styledRun || text === '') return [];
+
+  // A change of font inside a word is small capitals or a fallback glyph, and not a new field.
+  const fontChangeIndex = runs.findIndex((run, index) => {
+    const previous = runs[index - 1];
+    if (!previous || isMarker(previous.text) || run.fontId === styledRun.fontId) return false;
+    return measureGap(previous, run) >= MIN_WORD_GAP || /^[\s,:]/.test(run.text);
+  });
+  return [
+    {
+      ...styledRun,
+      text,
+      firstFontText: fontChangeIndex > 0 ? joinRuns(runs.slice(0, fontChangeIndex)) : text,
+      left: runs[0]?.left ?? styledRun.left,
+      right: runs.reduce((right, run) => Math.max(right, run.right), styledRun.right),
+    },
+  ];
+}
+
+/** Stage 1: cleans the runs of one page and merges neighbours into cells. */
+export function buildCells(runs: TextRun[]): Cell[] {
+  const visibleRuns = runs
+    .map((run) => ({ ...run, text: cleanRunText(run.text) }))
+    .filter((run) => run.text.trim() !== '');
+  return groupIntoRows(visibleRuns).flatMap(splitAtWideGaps).flatMap(buildCell);
+}

@@ -1,0 +1,45 @@
+import type { Extent, TextRun } from './types.js';
+
+const FONT_SIZE_TOLERANCE_PT = 0.3;
+
+export function getExtent(items: Extent[]): Extent {
+  return items.reduce(
+    (extent, item) => ({
+      left: Math.min(extent.left, item.left),
+      right: Math.max(extent.right, item.right),
+    }),
+    { left: Infinity, right: -Infinity },
+  );
+}
+
+export function getWidth(extent: Extent): number {
+  return extent.right - extent.left;
+}
+
+export function hasSameSize(a: TextRun, b: TextRun): boolean {
+  return Math.abs(a.fontSize - b.fontSize) <= FONT_SIZE_TOLERANCE_PT;
+}
+
+export function hasSameFont(a: TextRun, b: TextRun): boolean {
+  return a.fontId === b.fontId && hasSameSize(a, b);
+}
+
+/** Returns the first item with the highest score. */
+export function findMaxBy<Item>(items: Item[], getScore: (item: Item) => number): Item | undefined {
+  let best: { item: Item; score: number } | undefined;
+  for (const item of items) {
+    const score = getScore(item);
+    if (!best || score > best.score) best = { item, score };
+  }
+  return best?.item;
+}
+
+/** Returns an item set in the font and size that most of the characters use. */
+export function findBodyStyle<Item extends TextRun>(items: Item[]): Item | undefined {
+  const getKey = (item: Item): string => `${item.fontId} ${item.fontSize.toFixed(1)}`;
+  const lengthByKey = new Map<string, number>();
+  for (const item of items) {
+    lengthByKey.set(getKey(item), (lengthByKey.get(getKey(item)) ?? 0) + item.text.length);
+  }
+  return findMaxBy(items, (item) => lengthByKey.get(getKey(item)) ?? 0);
+}

@@ -1,0 +1,96 @@
+export const BULLET = '•';
+
+/** Ligatures, Arabic presentation forms and CJK radicals, which fonts emit for plain letters. */
+const PRESENTATION_FORM_PATTERN = /[\u2F00-\u2FDF\uFB00-\uFDFF\uFE70-\uFEFC]/g;
+const LATIN_LIGATURE_PATTERN = /[\uFB00-\uFB06]/g;
+/** Adobe's private-use small capitals and old-style digits are their ASCII code plus 0xF700. */
+const ADOBE_VARIANT_PATTERN = /[\uF730-\uF739\uF761-\uF77A]/g;
+const ADOBE_VARIANT_OFFSET = 0xf700;
+/** The Symbol and Wingdings code points that word processors use as list markers. */
+const SYMBOL_BULLET_PATTERN = /^\s*[\uF06C\uF06E\uF076\uF0A7\uF0A8\uF0B7\uF0D8\uF0FC]/;
+const ICON_PATTERN = /[\p{Co}☎☏✆✉✈⌂\u{1F300}-\u{1FAFF}]\uFE0F?/gu;
+const UNMAPPED_GLYPH_PATTERN = /[\0\uFFFD]/g;
+const INVISIBLE_PATTERN = /[\u00AD\u200B\u200E\u200F\u2060\uFEFF\p{Cs}]|[^\P{Cc}\0\s]/gu;
+const MARKER_PATTERN = /^(?:[•●○◦▪▫■□‣⁃∙·►▸▶➢➤➔→✓✔❖◆◇★␣]\s*|[-–—*»>o+]\s+|\d{1,2}[.)]\s+)(?=\S)/u;
+const LONE_MARKER_PATTERN = /^(?:[•●○◦▪▫■□‣⁃∙·►▸▶➢➤➔→✓✔❖◆◇★␣\-–—*»>o+]|\d{1,2}[.)])$/u;
+
+/** A font without a Unicode map yields NUL for a ligature. The letters around it tell which. */
+const LIGATURE_RULES: [RegExp, string][] = [
+  [/(?<=\bo)\0(?=ine|oad)/gi, 'ffl'],
+  [/(?<=\b(?:e|o|su|tra|di|ine|coe))\0(?=c)|(?<=\ba)\0(?=liat)|(?<=\bsta)\0(?=ng)/gi, 'ffi'],
+  [/(?<=\b(?:e|o|a|di|sta|su|co|hando|tari|gri))\0(?=[aeo]|(?!\p{L}))/giu, 'ff'],
+  [/\0(?=ow|ex|u[eit]|ect|ict|ag|ight|oor|as[hk]|ak|eet|at|y)/gi, 'fl'],
+  [/(?<=\p{L})\0|\0(?=\p{L})/gu, 'fi'],
+];
+
+const MIN_SPACED_LETTER_COUNT = 3;
+
+function countMatches(text: string, pattern: RegExp): number {
+  return text.match(pattern)?.length ?? 0;
+}
+
+/** Counts the characters that stand for letters but do not extract as plain letters. */
+export function countBrokenGlyphs(text: string): number {
+  return [UNMAPPED_GLYPH_PATTERN, ADOBE_VARIANT_PATTERN, LATIN_LIGATURE_PATTERN]
+    .map((pattern) => countMatches(text, pattern))
+    .reduce((sum, count) => sum + count);
+}
+
+function mapVariantGlyphs(text: string): string {
+  return text
+    .replace(SYMBOL_BULLET_PATTERN, BULLET)
+    .replace(PRESENTATION_FORM_PATTERN, (glyph) => glyph.normalize('NFKC'))
+    .replace(ADOBE_VARIANT_PATTERN, (glyph) =>
+      String.fromCharCode(glyph.charCodeAt(0) - ADOBE_VARIANT_OFFSET),
+    );
+}
+
+export function countIcons(text: string): number {
+  return countMatches(mapVariantGlyphs(text), ICON_PATTERN);
+}
+
+/** Kerned pairs stay together in letter-spaced text, as in `E D U C AT I O N`. */
+export function isLetterSpaced(text: string): boolean {
+  const tokens = text.trim().split(' ');
+  const letterCount = tokens.filter((token) => /^[A-Za-zÀ-ɏЀ-ӿ]$/.test(token)).length;
+  return (
+    letterCount >= MIN_SPACED_LETTER_COUNT &&
+    letterCount >= tokens.length * 0.6 &&
+    tokens.every((token) => token.length <= 3 && !/[,;/|·•]/.test(token))
+  );
+}
+
+function removeLetterSpacing(text: string): string {
+  return isLetterSpaced(text) ? text.replaceAll(' ', '') : text;
+}
+
+/** Keeps NUL, which `cleanCellText` resolves once the letters on both sides are known. */
+export function cleanRunText(text: string): string {
+  return removeLetterSpacing(
+    mapVariantGlyphs(text).replace(ICON_PATTERN, ' ').replace(INVISIBLE_PATTERN, ''),
+  );
+}
+
+export function cleanCellText(text: string): string {
+  const restoredText = text.includes('\0')
+    ? LIGATURE_RULES.reduce((result, [pattern, letters]) => result.replace(pattern, letters), text)
+    : text;
+  const plainText = restoredText
+    .replace(UNMAPPED_GLYPH_PATTERN, '')
+    .replace(/(?:[._] ?){5,}/g, ' ')
+    .replace(/\s+/g, ' ')
+    .trim();
+  return removeLetterSpacing(plainText).normalize('NFC');
+}
+
+export function isMarker(text: string): boolean {
+  return LONE_MARKER_PATTERN.test(text.trim());
+}
+
+export function startsWithMarker(text: string): boolean {
+  return MARKER_PATTERN.test(text);
+}
+
+export function removeMarker(text: string): string {
+  return text.replace(MARKER_PATTERN, '');
+}

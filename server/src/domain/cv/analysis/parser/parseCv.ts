@@ -1,0 +1,72 @@
+import { buildBlocks } from './buildBlocks.js';
+import { buildContent, buildTextItems, MAX_LONG_TEXT_LENGTH } from './buildContent.js';
+import { findUnassignedText } from './findUnassignedText.js';
+import { buildCells } from './layout/buildCells.js';
+import { countBrokenGlyphs, countIcons, isLetterSpaced } from './layout/glyphs.js';
+import { findPageFurniture } from './layout/pageFurniture.js';
+import { splitColumns } from './layout/splitColumns.js';
+import { type Section, splitSections } from './layout/splitSections.js';
+import type { TextRun } from './layout/types.js';
+import {
+  type CvContent,
+  type CvSectionKind,
+  cvSectionKindSchema,
+  type CvTextItem,
+} from '../../../../schemas/cvContent.js';
+
+/** What the file's layout and fonts would do to another parser. */
+export type LayoutReport = {
+  pageCount: number;
+  hasColumns: boolean;
+  hasLetterSpacing: boolean;
+  brokenGlyphCount: number;
+  iconCount: number;
+  headings: Pick<Section, 'kind' | 'heading'>[];
+};
+
+export type ParsedCv = {
+  content: CvContent;
+  sectionKinds: CvSectionKind[];
+  unassignedText: CvTextItem[];
+  extractedText: string;
+  layout: LayoutReport;
+};
+
+const LONG_TEXT_CHUNK_PATTERN = new RegExp(`\\S.{0,${MAX_LONG_TEXT_LENGTH - 1}}(?= |$)|\\S{${MAX_LONG_TEXT_LENGTH}}`, 'g');
+
+function hasContent(content: CvContent, kind: CvSectionKind): boolean {
+  const { name, email, phone } = content.contact;
+  return kind === 'contact' ? Boolean(name || email || phone) : content[kind].length > 0;
+}
+
+/** Turns the positioned text of each page into CV content. It accepts any input and never throws. */
+export function parseCv(pages: TextRun[][]): ParsedCv {
+  const pageParts = pages.map(buildCells).map((cells, pageIndex) => {
+    const furniture = findPageFurniture(cells, pageIndex + 1, pages.length);
+    const regions = splitColumns(cells.filter((cell) => !furniture.includes(cell)), pageIndex);
+    return { regions, furnitureTexts: furniture.map((cell) => cell.text) };
+  });
+  const regions = pageParts.flatMap((page) => page.regions);
+  const lines = regions.flatMap((region) => region.lines);
+  const sections = splitSections(regions);
+  const blocks = buildBlocks(sections);
+  const content = buildContent(blocks, lines);
+
+  const unassignedTexts = [...findUnassignedText(blocks, content), ...pageParts.flatMap((page) => page.furnitureTexts)];
+  const runTexts = pages.flat().map((run) => run.text);
+  const rawText = runTexts.join('\n');
+  return {
+    content,
+    sectionKinds: cvSectionKindSchema.options.filter((kind) => hasContent(content, kind)),
+    unassignedText: buildTextItems('unassigned', unassignedTexts.flatMap((text) => text.match(LONG_TEXT_CHUNK_PATTERN) ?? []), Infinity),
+    extractedText: lines.map((line) => line.text).join('\n'),
+    layout: {
+      pageCount: pages.length,
+      hasColumns: regions.some((region) => region.isColumn),
+      hasLetterSpacing: runTexts.some(isLetterSpaced),
+      brokenGlyphCount: countBrokenGlyphs(rawText),
+      iconCount: countIcons(rawText),
+      headings: sections.slice(1).map(({ kind, heading }) => ({ kind, heading })),
+    },
+  };
+}

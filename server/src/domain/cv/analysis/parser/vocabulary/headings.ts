@@ -1,0 +1,79 @@
+import { hasJobTitleWord } from './roles.js';
+import type { CvSectionKind } from '../../../../../schemas/cvContent.js';
+
+/** `other` is a section that the builder has no place for, such as awards or interests. */
+export type SectionKind = CvSectionKind | 'other';
+
+/** Each pattern matches a whole heading in lower case, with everything but letters removed. */
+const HEADING_SOURCES: [SectionKind, string][] = [
+  [
+    'contact',
+    '(contact|personal)(details?|info|information|data)|contacts?(me)?|details|links|profiles|social(media|links)?|findmeonline|getintouch|kontakt',
+  ],
+  [
+    'summary',
+    '(professional|career|personal|executive)?(summary|profile|objectives?|statement|overview)|(profile)summary|about(me|myself)?|summaryofqualifications|introduction|bio|profil|perfil',
+  ],
+  [
+    'experience',
+    '(work|working|professional|relevant|employment|career|industry|clinical|teaching|research|volunteer|voluntary|leadership|other|additional|internship)?experiences?|(work|employment|career|professional|job)(history|background|record)|employment|internships?|volunteer(ing|work)?|voluntarywork|(clinical|school|work)placements|positions(held)?|appointments|berufserfahrung|experiencia(laboral|profesional)?|expériences?(professionnelles?)?',
+  ],
+  [
+    'education',
+    'education(al)?(background|history|qualifications?|details)?|academic(s|background|history|qualifications?|details)|qualifications|ausbildung|formation|educación',
+  ],
+  [
+    'skills',
+    '(technical|key|core|professional|soft|hard|computer|it|digital|personal|relevant|top|additional|other|clinical)?(skills?(set|summary)?|competenc(i?es|y)|proficiencies)|(areasof|technical)?expertise|technologies|techstack|tools|programminglanguages|strengths|kenntnisse|compétences|habilidades',
+  ],
+  [
+    'projects',
+    '(personal|selected|academic|key|side|technical|relevant|notable|university|opensource)?projects|project(experience|work)|portfolio|opensource|projekte|projets|proyectos',
+  ],
+  [
+    'certifications',
+    '(professional)?(certifications?|certificates?|licen[sc]es|licensure|registrations?|credentials)|courses|trainings?|(continuing)?professionaldevelopment',
+  ],
+  ['languages', '(spoken|foreign)?languages(known|spoken)?|language(skills|proficiency)|sprachen|langues|idiomas'],
+  [
+    'other',
+    '(selected|key)?(awards|honou?rs|achievements|accomplishments|publications)|interests|hobbies|references|referees|(extracurricular)?activities|extracurriculars?|(relevant)?coursework|patents|talks|presentations|conferences|(professional)?(memberships|affiliations)|leadership|(additional|other)information|miscellaneous|declaration|contributions',
+  ],
+];
+
+const HEADING_PATTERNS = HEADING_SOURCES.map(
+  ([kind, source]) => [kind, new RegExp(`^(?:${source})$`)] as const,
+);
+
+const QUALIFIED_HEADING_PATTERNS: [SectionKind, RegExp][] = [
+  ['projects', /\bprojects\b/i],
+  ['experience', /\b(?:experiences?|employment|placements)$/i],
+  ['skills', /\b(?:skills|competencies)\b/i],
+  ['certifications', /\bcertifications$/i],
+  ['summary', /\bsummary$/i],
+];
+
+const MAX_HEADING_LENGTH = 60;
+
+function matchHeading(text: string): SectionKind | undefined {
+  const letters = text.toLowerCase().replace(/\P{L}/gu, '');
+  return HEADING_PATTERNS.find(([, pattern]) => pattern.test(letters))?.[0];
+}
+
+/** Recognises a usual heading. A compound such as "Skills & Awards" takes its first part's kind. */
+export function findHeadingKind(text: string): SectionKind | undefined {
+  if (text.length > MAX_HEADING_LENGTH || /\d{2}.*\d|[.,]$|^[•\p{Ll}].* /u.test(text)) return undefined;
+  const kinds = text.split(/[&/,+]| and /i).map(matchHeading);
+  if (kinds.length === 1) return kinds[0];
+  return kinds.every(Boolean) ? kinds[0] : undefined;
+}
+
+/** Recognises looser wording, which is safe only for text already known to look like a heading. */
+export function findQualifiedHeadingKind(text: string): SectionKind | undefined {
+  if (hasJobTitleWord(text) && /,| of /i.test(text)) return undefined;
+  const [firstPart = '', secondPart] = text.replace(/:$/, '').split(/[&/,]| and /i);
+  return (
+    (secondPart && matchHeading(firstPart)) ||
+    QUALIFIED_HEADING_PATTERNS.find(([, pattern]) => pattern.test(text.replace(/:$/, '')))?.[0]
+  );
+}

@@ -1,0 +1,67 @@
+import { scoreJobTitle, scoreQualification } from './roles.js';
+import { createWordSet } from './wordSet.js';
+
+const PLACE_NAMES = createWordSet(`
+  remote hybrid online on-site onsite uk usa us uae u.s. u.k. england scotland wales
+  northern_ireland korea turkey
+  london manchester birmingham leeds glasgow edinburgh liverpool bristol sheffield cardiff belfast
+  newcastle nottingham leicester oxford cambridge brighton southampton york dublin paris berlin
+  munich hamburg frankfurt amsterdam brussels madrid barcelona lisbon rome milan zurich geneva vienna
+  prague warsaw stockholm oslo copenhagen helsinki athens istanbul moscow kyiv new_york new_york_city
+  nyc san_francisco los_angeles chicago boston seattle austin denver atlanta dallas houston miami
+  san_diego san_jose philadelphia toronto vancouver montreal ottawa mexico_city são_paulo
+  buenos_aires bogotá lagos abuja accra nairobi cairo johannesburg cape_town dubai abu_dhabi doha
+  riyadh mumbai delhi new_delhi bengaluru bangalore chennai hyderabad pune kolkata noida gurugram
+  karachi lahore islamabad dhaka colombo kathmandu bangkok hanoi jakarta manila kuala_lumpur
+  hong_kong beijing shanghai shenzhen taipei seoul tokyo sydney melbourne brisbane perth auckland
+  california texas florida washington massachusetts illinois ontario
+`);
+
+const REGION_CODE_PATTERN =
+  /^(?:A[BKLRZ]|BC|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ABDEINOST]|N[CDEHJMSVY]|NSW|O[HKNR]|PA|QC|QLD|RI|S[CD]|T[NX]|UT|V[AT]|VIC|W[AIVY])(?: \d{4,5})?$/;
+
+const MAX_LOCATION_LENGTH = 50;
+const MAX_TOWN_WORD_COUNT = 3;
+
+/** Returns the English names of the two-letter region or language codes, in lower case. */
+export function listDisplayNames(type: 'region' | 'language'): Set<string> {
+  const letters = [...(type === 'region' ? 'ABCDEFGHIJKLMNOPQRSTUVWXYZ' : 'abcdefghijklmnopqrstuvwxyz')];
+  const displayNames = new Intl.DisplayNames('en', { type, fallback: 'none' });
+  return new Set(
+    letters.flatMap((first) =>
+      letters.flatMap((second) => displayNames.of(first + second)?.toLowerCase() ?? []),
+    ),
+  );
+}
+
+const COUNTRY_NAMES = listDisplayNames('region');
+
+function isPlaceName(text: string): boolean {
+  const name = text.toLowerCase();
+  return PLACE_NAMES.has(name) || COUNTRY_NAMES.has(name);
+}
+
+function isTownName(text: string): boolean {
+  return (
+    /^\p{Lu}[\p{L} .'’-]*$/u.test(text) &&
+    text.split(' ').length <= MAX_TOWN_WORD_COUNT &&
+    scoreJobTitle(text) === 0 &&
+    scoreQualification(text) === 0
+  );
+}
+
+/** Matches a well-known place, or a town followed by its state or country. */
+export function isLocation(text: string): boolean {
+  if (text.length > MAX_LOCATION_LENGTH) return false;
+  const [first = '', ...rest] = text.replace(/ \((?:remote|hybrid)\)$/i, '').split(/, ?/);
+  if (rest.length === 0) return isPlaceName(first);
+
+  // "Boots, Leeds" is an employer and a city, so a town needs a state or a country after it.
+  const isRegion = (name: string): boolean =>
+    REGION_CODE_PATTERN.test(name) ||
+    COUNTRY_NAMES.has(name.toLowerCase()) ||
+    /^(?:UK|USA?|UAE|England|Scotland|Wales|California|Texas|Ontario)$/i.test(name);
+  return isPlaceName(first)
+    ? rest.every((name) => isRegion(name) || isTownName(name))
+    : isTownName(first) && rest.every(isRegion);
+}
