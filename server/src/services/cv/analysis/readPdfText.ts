@@ -21,7 +21,9 @@ async function readPage(document: PdfDocument, pageNumber: number): Promise<Text
     const [, , shearX, scaleY, x, y] = item.transform;
     const [left, baseline] = viewport.convertToViewportPoint(x, y);
     const fontSize = Math.hypot(shearX, scaleY) || 1;
-    return [{ text: item.str, left, right: left + item.width, baseline, fontSize, fontId: item.fontName }];
+    return [
+      { text: item.str, left, right: left + item.width, baseline, fontSize, fontId: item.fontName },
+    ];
   });
 }
 
@@ -30,7 +32,10 @@ async function readPages(fileBytes: Uint8Array): Promise<TextRun[][]> {
   const document = await getDocumentProxy(fileBytes, { verbosity: 0 });
   try {
     if (document.numPages > MAX_PAGE_COUNT) {
-      throw new ApiError('cv_too_many_pages', `The PDF has ${document.numPages} pages; the limit is ${MAX_PAGE_COUNT}`);
+      throw new ApiError(
+        'cv_too_many_pages',
+        `The PDF has ${document.numPages} pages; the limit is ${MAX_PAGE_COUNT}`,
+      );
     }
     const pageNumbers = Array.from({ length: document.numPages }, (_value, index) => index + 1);
     return await Promise.all(pageNumbers.map((pageNumber) => readPage(document, pageNumber)));
@@ -54,10 +59,16 @@ export async function readPdfText(fileBytes: Uint8Array): Promise<TextRun[][]> {
 
   const text = pages.flatMap((runs) => runs.map((run) => run.text)).join('');
   if (text.length > MAX_CHARACTER_COUNT) {
-    throw new ApiError('cv_too_complex', `The PDF has ${text.length} characters; the limit is ${MAX_CHARACTER_COUNT}`);
+    throw new ApiError(
+      'cv_too_complex',
+      `The PDF has ${text.length} characters; the limit is ${MAX_CHARACTER_COUNT}`,
+    );
   }
   if (text.replace(/\P{L}/gu, '').length < MIN_LETTER_COUNT) {
-    throw new ApiError('cv_no_text', `The PDF has fewer than ${MIN_LETTER_COUNT} extractable letters`);
+    throw new ApiError(
+      'cv_no_text',
+      `The PDF has fewer than ${MIN_LETTER_COUNT} extractable letters`,
+    );
   }
   return pages;
 }

@@ -2,7 +2,12 @@ import { findDateRange } from './fields/dates.js';
 import { namesSpokenLanguage } from './fields/readLists.js';
 import { splitEntries } from './fields/splitEntries.js';
 import { flattenGrid } from './layout/flattenGrid.js';
-import { getAllCells, joinParagraphs, type Paragraph, startsWithLabel } from './layout/joinParagraphs.js';
+import {
+  getAllCells,
+  joinParagraphs,
+  type Paragraph,
+  startsWithLabel,
+} from './layout/joinParagraphs.js';
 import type { Section } from './layout/splitSections.js';
 import { findHeadingKind, type SectionKind } from './vocabulary/headings.js';
 import { hasJobTitleWord } from './vocabulary/roles.js';
@@ -11,6 +16,8 @@ import { hasJobTitleWord } from './vocabulary/roles.js';
 export type Block = Section & { paragraphs: Paragraph[] };
 
 const LIST_KINDS: SectionKind[] = ['skills', 'languages', 'certifications'];
+const PROGRAMMING_LANGUAGE_PATTERN =
+  /\b(?:python|java(?:script)?|typescript|sql|html|php)\b|c\+\+/i;
 const UNSTRUCTURED_KINDS: SectionKind[] = ['contact', 'summary', 'other'];
 
 /** "Languages:" can label spoken or programming languages, so its items decide. */
@@ -19,6 +26,12 @@ function findLabelKind(paragraph: Paragraph, nextParagraph?: Paragraph): Section
   const kind = findHeadingKind(label);
   if (kind !== 'languages') return kind;
   return namesSpokenLanguage(items || (nextParagraph?.text ?? '')) ? 'languages' : 'skills';
+}
+
+function correctKind({ kind, lines }: Section): SectionKind {
+  if (kind !== 'languages') return kind;
+  const text = lines.map((line) => line.text).join(' ');
+  return PROGRAMMING_LANGUAGE_PATTERN.test(text) && !namesSpokenLanguage(text) ? 'skills' : kind;
 }
 
 /** Moves a labelled line, such as "Certifications: …" under Skills, to a block of its own kind. */
@@ -43,7 +56,8 @@ function splitAtLabels(block: Block): Block[] {
 /** Finds jobs that stand under no heading, or under one outside the vocabulary. */
 function splitAtFirstJob(block: Block): Block[] {
   if (!UNSTRUCTURED_KINDS.includes(block.kind)) return [block];
-  const firstJob = splitEntries(block.paragraphs).find(({ header }) => {
+  const emailIndex = block.paragraphs.findIndex((paragraph) => /\S@\S/.test(paragraph.text));
+  const firstJob = splitEntries(block.paragraphs.slice(emailIndex + 1)).find(({ header }) => {
     const texts = header.flatMap(getAllCells).map((cell) => cell.text);
     return texts.some(hasJobTitleWord) && texts.some((text) => findDateRange(text)?.startDate);
   });
@@ -51,7 +65,9 @@ function splitAtFirstJob(block: Block): Block[] {
   const firstParagraph = block.paragraphs[index];
   if (!firstParagraph) return [block];
 
-  const lines = block.lines.filter((line) => line.pageIndex === 0 && line.baseline < firstParagraph.baseline - 1);
+  const lines = block.lines.filter(
+    (line) => line.pageIndex === 0 && line.baseline < firstParagraph.baseline - 1,
+  );
   return [
     { ...block, lines, paragraphs: block.paragraphs.slice(0, index) },
     { kind: 'experience', heading: '', lines: [], paragraphs: block.paragraphs.slice(index) },
@@ -62,9 +78,12 @@ function splitAtFirstJob(block: Block): Block[] {
 export function buildBlocks(sections: Section[]): Block[] {
   const blocks = sections
     .map((section) => {
-      const canBeGrid = section.kind === 'projects' || LIST_KINDS.includes(section.kind);
-      return { ...section, paragraphs: joinParagraphs(canBeGrid ? flattenGrid(section.lines) : section.lines) };
+      const needsDates = section.kind === 'experience' || section.kind === 'education';
+      const paragraphs = joinParagraphs(flattenGrid(section.lines, needsDates));
+      return { ...section, kind: correctKind(section), paragraphs };
     })
     .flatMap(splitAtLabels);
-  return blocks.some((block) => block.kind === 'experience') ? blocks : blocks.flatMap(splitAtFirstJob);
+  return blocks.some((block) => block.kind === 'experience')
+    ? blocks
+    : blocks.flatMap(splitAtFirstJob);
 }

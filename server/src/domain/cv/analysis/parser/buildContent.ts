@@ -17,17 +17,32 @@ const MAX_LINK_COUNT = 20;
 const MIN_UNHEADED_SUMMARY_LENGTH = 80;
 
 function truncateFields<Fields extends Record<string, string>>(fields: Fields): Fields {
-  const entries = Object.entries(fields).map(([key, text]) => [key, text.slice(0, MAX_SHORT_TEXT_LENGTH)]);
+  const entries = Object.entries(fields).map(([key, text]) => [
+    key,
+    text.slice(0, MAX_SHORT_TEXT_LENGTH),
+  ]);
   return Object.fromEntries(entries);
 }
 
 /** Ids follow from position, so the same file always gives the same content. */
-function assignIds<Item extends object>(prefix: string, items: Item[], maxCount = MAX_ITEM_COUNT): (Item & { id: string })[] {
+function assignIds<Item extends object>(
+  prefix: string,
+  items: Item[],
+  maxCount = MAX_ITEM_COUNT,
+): (Item & { id: string })[] {
   return items.slice(0, maxCount).map((item, index) => ({ id: `${prefix}-${index + 1}`, ...item }));
 }
 
-export function buildTextItems(prefix: string, texts: string[], maxCount = MAX_ITEM_COUNT): CvTextItem[] {
-  return assignIds(prefix, texts.map((text) => ({ text: text.slice(0, MAX_LONG_TEXT_LENGTH) })), maxCount);
+export function buildTextItems(
+  prefix: string,
+  texts: string[],
+  maxCount = MAX_ITEM_COUNT,
+): CvTextItem[] {
+  return assignIds(
+    prefix,
+    texts.map((text) => ({ text: text.slice(0, MAX_LONG_TEXT_LENGTH) })),
+    maxCount,
+  );
 }
 
 function buildEntries<Source extends { bullets: string[] }, Fields extends Record<string, string>>(
@@ -42,13 +57,19 @@ function buildEntries<Source extends { bullets: string[] }, Fields extends Recor
   }));
 }
 
-function getSharedFields({ location, startDate, endDate }: Position): Pick<Position, 'location' | 'startDate' | 'endDate'> {
+function getSharedFields({
+  location,
+  startDate,
+  endDate,
+}: Position): Pick<Position, 'location' | 'startDate' | 'endDate'> {
   return { location, startDate, endDate };
 }
 
 /** Without a summary heading, the prose below the name is the summary. */
 function readSummary(blocks: Block[]): string {
-  const headedParagraphs = blocks.filter((block) => block.kind === 'summary').flatMap((block) => block.paragraphs);
+  const headedParagraphs = blocks
+    .filter((block) => block.kind === 'summary')
+    .flatMap((block) => block.paragraphs);
   const introduction = (blocks[0]?.paragraphs ?? []).filter(
     ({ text }) => text.length > MIN_UNHEADED_SUMMARY_LENGTH && isProse(text) && !text.includes('@'),
   );
@@ -61,9 +82,14 @@ function readSummary(blocks: Block[]): string {
 /** Stage 7: reads each block with the reader for its kind. */
 export function buildContent(blocks: Block[], allLines: Line[]): CvContent {
   const getBlocks = (kind: CvSectionKind): Block[] => blocks.filter((block) => block.kind === kind);
-  const readBlocks = <Item>(kind: CvSectionKind, read: (paragraphs: Paragraph[]) => Item[]): Item[] =>
-    getBlocks(kind).flatMap((block) => read(block.paragraphs));
-  const { links, ...contact } = readContact(getBlocks('contact').flatMap((block) => block.lines), allLines);
+  const readBlocks = <Item>(
+    kind: CvSectionKind,
+    read: (paragraphs: Paragraph[]) => Item[],
+  ): Item[] => getBlocks(kind).flatMap((block) => read(block.paragraphs));
+  const { links, ...contact } = readContact(
+    getBlocks('contact').flatMap((block) => block.lines),
+    allLines,
+  );
 
   return {
     contact: { ...truncateFields(contact), links: buildTextItems('link', links, MAX_LINK_COUNT) },
@@ -79,8 +105,15 @@ export function buildContent(blocks: Block[], allLines: Line[]): CvContent {
       ...getSharedFields(entry),
     })),
     skills: buildTextItems('skill', readBlocks('skills', readSkills), MAX_SKILL_COUNT),
-    projects: buildEntries('project', readBlocks('projects', readProjects), ({ name, url, startDate, endDate }) => ({ name, url, startDate, endDate })),
-    certifications: assignIds('certification', readBlocks('certifications', readCertifications).map(truncateFields)),
+    projects: buildEntries(
+      'project',
+      readBlocks('projects', readProjects),
+      ({ name, url, startDate, endDate }) => ({ name, url, startDate, endDate }),
+    ),
+    certifications: assignIds(
+      'certification',
+      readBlocks('certifications', readCertifications).map(truncateFields),
+    ),
     languages: assignIds('language', readBlocks('languages', readLanguages).map(truncateFields)),
   };
 }

@@ -8,7 +8,9 @@ import type { CvContent } from '../../../../schemas/cvContent.js';
 
 function listFieldTexts(value: unknown): string[] {
   if (typeof value === 'string') return [value];
-  return Object.entries(value ?? {}).flatMap(([key, child]) => (key === 'id' ? [] : listFieldTexts(child)));
+  return Object.entries(value ?? {}).flatMap(([key, child]) =>
+    key === 'id' ? [] : listFieldTexts(child),
+  );
 }
 
 /** The words of some fields. Each occurrence accounts for one word of the source. */
@@ -24,7 +26,10 @@ class WordLedger {
 
   /** Consumes the words of `text` if the fields hold them all, and returns whether they did. */
   consumeText(text: string): boolean {
-    return this.consumeWords(splitWords(text)) || this.consumeWords(splitWords(this.removeNotation(text)));
+    return (
+      this.consumeWords(splitWords(text)) ||
+      this.consumeWords(splitWords(this.removeNotation(text)))
+    );
   }
 
   /** Removes what a field holds in another form: dates, and the labels and words that join fields. */
@@ -75,11 +80,16 @@ export function findUnassignedText(blocks: Block[], content: CvContent): string[
 
   return blocks.flatMap(({ kind, heading, lines, paragraphs }) => {
     if (kind === 'other') {
-      const texts = paragraphs.map((paragraph) => getAllCells(paragraph).map((cell) => cell.text).join(' '));
+      const texts = paragraphs.map((paragraph) =>
+        getAllCells(paragraph)
+          .map((cell) => cell.text)
+          .join(' '),
+      );
       return [heading, ...texts];
     }
     // Contact details are read line by line, and every other kind by paragraph.
-    const cells = kind === 'contact' ? lines.flatMap((line) => line.cells) : paragraphs.flatMap(getAllCells);
+    const cells =
+      kind === 'contact' ? lines.flatMap((line) => line.cells) : paragraphs.flatMap(getAllCells);
     return cells.flatMap((cell) => findMissingPieces(cell.text, ledgers[kind]));
   });
 }

@@ -32,7 +32,10 @@ export type ParsedCv = {
   layout: LayoutReport;
 };
 
-const LONG_TEXT_CHUNK_PATTERN = new RegExp(`\\S.{0,${MAX_LONG_TEXT_LENGTH - 1}}(?= |$)|\\S{${MAX_LONG_TEXT_LENGTH}}`, 'g');
+const LONG_TEXT_CHUNK_PATTERN = new RegExp(
+  `\\S.{0,${MAX_LONG_TEXT_LENGTH - 1}}(?= |$)|\\S{${MAX_LONG_TEXT_LENGTH}}`,
+  'g',
+);
 
 function hasContent(content: CvContent, kind: CvSectionKind): boolean {
   const { name, email, phone } = content.contact;
@@ -43,7 +46,10 @@ function hasContent(content: CvContent, kind: CvSectionKind): boolean {
 export function parseCv(pages: TextRun[][]): ParsedCv {
   const pageParts = pages.map(buildCells).map((cells, pageIndex) => {
     const furniture = findPageFurniture(cells, pageIndex + 1, pages.length);
-    const regions = splitColumns(cells.filter((cell) => !furniture.includes(cell)), pageIndex);
+    const regions = splitColumns(
+      cells.filter((cell) => !furniture.includes(cell)),
+      pageIndex,
+    );
     return { regions, furnitureTexts: furniture.map((cell) => cell.text) };
   });
   const regions = pageParts.flatMap((page) => page.regions);
@@ -52,13 +58,20 @@ export function parseCv(pages: TextRun[][]): ParsedCv {
   const blocks = buildBlocks(sections);
   const content = buildContent(blocks, lines);
 
-  const unassignedTexts = [...findUnassignedText(blocks, content), ...pageParts.flatMap((page) => page.furnitureTexts)];
+  const unassignedTexts = [
+    ...findUnassignedText(blocks, content),
+    ...pageParts.flatMap((page) => page.furnitureTexts),
+  ];
   const runTexts = pages.flat().map((run) => run.text);
   const rawText = runTexts.join('\n');
   return {
     content,
     sectionKinds: cvSectionKindSchema.options.filter((kind) => hasContent(content, kind)),
-    unassignedText: buildTextItems('unassigned', unassignedTexts.flatMap((text) => text.match(LONG_TEXT_CHUNK_PATTERN) ?? []), Infinity),
+    unassignedText: buildTextItems(
+      'unassigned',
+      unassignedTexts.flatMap((text) => text.match(LONG_TEXT_CHUNK_PATTERN) ?? []),
+      Infinity,
+    ),
     extractedText: lines.map((line) => line.text).join('\n'),
     layout: {
       pageCount: pages.length,

@@ -19,7 +19,9 @@ const DATE = [
   YEAR,
 ].join('|');
 const PRESENT = '(?:present|current(?:ly)?|now|today|ongoing|(?:till |to )?date)';
-const CONNECTOR = '(?: ?[-–—−‐‑~→]{1,3} ?| (?:to|until|till|through) )';
+const DASH = '[-–—−‐‑~→]{1,3}';
+/** Some fonts map their dash to no character, which leaves a space between the two dates. */
+const CONNECTOR = `(?: ?${DASH} ?| (?:to|until|till|through) |(?<=\\d) (?=${MONTH}|present))`;
 
 const DATE_RANGE_PATTERN = new RegExp(
   `(?<![\\p{L}\\p{N}$£€/.])(?:${[
@@ -30,6 +32,7 @@ const DATE_RANGE_PATTERN = new RegExp(
   ].join('|')})(?![\\p{L}\\p{N}%+])`,
   'iu',
 );
+const OPEN_RANGE_PATTERN = new RegExp(`(?<=\\d) ?(?:${DASH}|to)(?: ?${MONTH})?$`, 'i');
 const PRESENT_PATTERN = new RegExp(`^${PRESENT}$`, 'i');
 const YEAR_PATTERN = new RegExp(YEAR);
 const DURATION_PATTERN = /\(?\b\d+ (?:years?|yrs?|months?|mos?)(?:,? \d+ (?:months?|mos?))?\b\)?/i;
@@ -44,7 +47,8 @@ function expandShortYear(digits: string): string {
 function normalizeDate(text: string, fallbackYear = ''): string {
   if (PRESENT_PATTERN.test(text)) return 'present';
   const shortYear = /\d\d$/.exec(text)?.[0];
-  const year = YEAR_PATTERN.exec(text)?.[0] ?? (shortYear ? expandShortYear(shortYear) : fallbackYear);
+  const year =
+    YEAR_PATTERN.exec(text)?.[0] ?? (shortYear ? expandShortYear(shortYear) : fallbackYear);
   const namedMonth = MONTH_PREFIXES.findIndex((prefix) => text.toLowerCase().includes(prefix)) + 1;
   const numberedMonth = /^\d{4}[/.-](\d\d)|(\d{1,2}) ?[/.] ?(?:\d{4}|\d\d)$/.exec(text);
   const month = namedMonth || Number(numberedMonth?.[1] ?? numberedMonth?.[2] ?? 0);
@@ -74,5 +78,7 @@ export function isDurationText(text: string): boolean {
 /** Whether `text` holds a date and no other words. */
 export function isDateText(text: string): boolean {
   const match = findDateRange(text);
-  return match !== undefined && !/[\p{L}\p{N}]{3}/u.test(removeDuration(text.replace(match.text, '')));
+  return (
+    match !== undefined && !/[\p{L}\p{N}]{3}/u.test(removeDuration(text.replace(match.text, '')))
+  );
 }

@@ -7,6 +7,7 @@ import { removeMarker } from '../layout/glyphs.js';
 import type { Cell, Line } from '../layout/types.js';
 import { isLocation } from '../vocabulary/locations.js';
 import { scoreJobTitle } from '../vocabulary/roles.js';
+import { splitWords } from '../vocabulary/wordSet.js';
 
 export type Contact = {
   name: string;
@@ -18,7 +19,8 @@ export type Contact = {
 };
 
 const EMAIL_PATTERN = /[\p{L}\p{N}][\p{L}\p{N}._%+'-]{0,63}@[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)+/u;
-const PHONE_PATTERN = /(?<![\p{L}\p{N}/=.-])\(?\+?\(?\d[\d ().\u2010-\u2013-]{5,22}\d(?![\p{L}\p{N}@/%])/gu;
+const PHONE_PATTERN =
+  /(?<![\p{L}\p{N}/=.-])\(?\+?\(?\d[\d ().\u2010-\u2013-]{5,22}\d(?![\p{L}\p{N}@/%])/gu;
 const DOCUMENT_TITLE_PATTERN = /^(?:curriculum vitae|r[eé]sum[eé]|cv)(?: of| for)?\b\W*/i;
 const MIN_PHONE_DIGIT_COUNT = 7;
 const MIN_UNPLACED_PHONE_DIGIT_COUNT = 10;
@@ -52,14 +54,26 @@ function readFields(cell: Cell): string[] {
 function readNameText(cell: Cell): string {
   const [field = ''] = readFields({ ...cell, text: cell.text.replace(DOCUMENT_TITLE_PATTERN, '') });
   const name = trimPunctuation(field.split(/ [-–—] /)[0] ?? '');
-  const isName = /^\p{L}[\p{L}\p{M} .,'’()-]*$/u.test(name) && name.split(' ').length <= MAX_NAME_WORD_COUNT;
+  const isName =
+    /^\p{L}[\p{L}\p{M} .,'’()-]*$/u.test(name) && name.split(' ').length <= MAX_NAME_WORD_COUNT;
   return isName && !isLink(name) ? name : '';
 }
 
+/** Text that the email address spells out is likelier to be the name, and a job title less so. */
+function weighName(text: string, email: string): number {
+  const words = splitWords(text);
+  const mailbox = email.split('@')[0]?.toLowerCase() ?? '';
+  if (words.length > 1 && words.every((word) => mailbox.includes(word))) return 2;
+  return scoreJobTitle(text) > 1 ? 0.7 : 1;
+}
+
 /** The name is the largest text. Set large, it often takes two lines or two cells. */
-function findNameCells(cells: Cell[]): Cell[] {
+function findNameCells(cells: Cell[], email: string): Cell[] {
   const candidates = cells.filter((cell) => cell.text.length > 1 && readNameText(cell));
-  const first = findMaxBy(candidates, (cell) => Math.round(cell.fontSize) * (scoreJobTitle(readNameText(cell)) > 1 ? 0.7 : 1));
+  const first = findMaxBy(
+    candidates,
+    (cell) => Math.round(cell.fontSize) * weighName(readNameText(cell), email),
+  );
   if (!first) return [];
 
   const next = candidates[candidates.indexOf(first) + 1];
@@ -83,10 +97,17 @@ function findHeadline(lines: Line[], nameCells: Cell[]): string {
   if (!lastNameCell) return '';
   const [, besideName] = splitFields(lastNameCell.text.replace(/ [-–—] /, '\t'));
   const nameLineIndex = lines.findIndex((line) => line.cells.includes(lastNameCell));
-  const belowName = lines.slice(nameLineIndex + 1, nameLineIndex + 3).flatMap((line) => line.cells.slice(0, 1))[0]?.text;
+  const belowName = lines
+    .slice(nameLineIndex + 1, nameLineIndex + 3)
+    .flatMap((line) => line.cells.slice(0, 1))[0]?.text;
   return (
     [besideName, belowName].find(
-      (text) => text && text.length <= MAX_HEADLINE_LENGTH && !hasContactDetail(text) && !isLocation(text) && !(isProse(text) && text.length > 80),
+      (text) =>
+        text &&
+        text.length <= MAX_HEADLINE_LENGTH &&
+        !hasContactDetail(text) &&
+        !isLocation(text) &&
+        !(isProse(text) && text.length > 80),
     ) ?? ''
   );
 }
@@ -94,11 +115,15 @@ function findHeadline(lines: Line[], nameCells: Cell[]): string {
 /** An unlisted town is the one other field on the line that has the email address or phone. */
 function findLocation(lines: Line[], usedTexts: string[]): string {
   const getFreeFields = (line: Line): string[] =>
-    line.cells.flatMap(readFields).filter((field) => !hasContactDetail(field) && !usedTexts.includes(field));
+    line.cells
+      .flatMap(readFields)
+      .filter((field) => !hasContactDetail(field) && !usedTexts.includes(field));
   const contactLines = lines.filter((line) => findEmail(line.text) ?? findPhone(line.text));
   return (
     lines.flatMap(getFreeFields).find(isLocation) ??
-    contactLines.flatMap(getFreeFields).find((field) => /^[^\p{Ll}].{2,}/u.test(field)) ??
+    contactLines
+      .flatMap(getFreeFields)
+      .find((field) => /^[^\p{Ll}].{2,}/u.test(field) && scoreJobTitle(field) === 0) ??
     ''
   );
 }
@@ -107,7 +132,8 @@ function findLocation(lines: Line[], usedTexts: string[]): string {
 export function readContact(contactLines: Line[], allLines: Line[]): Contact {
   const cells = contactLines.flatMap((line) => line.cells);
   const allCells = allLines.flatMap((line) => line.cells);
-  const nameCells = findNameCells(cells);
+  const email = findFirst(cells, findEmail) ?? findFirst(allCells, findEmail) ?? '';
+  const nameCells = findNameCells(cells, email);
   const name = nameCells.map(readNameText).join(' ');
   const headline = findHeadline(contactLines, nameCells);
   const findUnplacedPhone = (text: string): string | undefined =>
@@ -116,9 +142,12 @@ export function readContact(contactLines: Line[], allLines: Line[]): Contact {
   return {
     name,
     headline,
-    email: findFirst(cells, findEmail) ?? findFirst(allCells, findEmail) ?? '',
+    email,
     phone: findFirst(cells, findPhone) ?? findFirst(allCells, findUnplacedPhone) ?? '',
     location: findLocation(contactLines, [name, headline]),
-    links: cells.flatMap(readFields).flatMap((field) => field.split(' ').map(trimPunctuation)).filter(isLink),
+    links: cells
+      .flatMap(readFields)
+      .flatMap((field) => field.split(' ').map(trimPunctuation))
+      .filter(isLink),
   };
 }

@@ -1,7 +1,14 @@
 import type { DateRange } from './dates.js';
-import { type EntryHeader, type NameScorer, type Part, readEntryHeader } from './readEntryHeader.js';
+import {
+  type EntryHeader,
+  type NameScorer,
+  type Part,
+  readEntryHeader,
+  separateLocation,
+  separateNames,
+} from './readEntryHeader.js';
 import { type Entry, splitEntries } from './splitEntries.js';
-import { findMaxBy } from '../layout/geometry.js';
+import { findMaxBy, hasSameFont } from '../layout/geometry.js';
 import type { Paragraph } from '../layout/joinParagraphs.js';
 import { scoreJobTitle, scoreQualification } from '../vocabulary/roles.js';
 
@@ -39,16 +46,25 @@ function findUnlistedLocation(names: Part[], organisation?: Part, role?: Part): 
   );
 }
 
-function readPosition(entry: Entry, header: EntryHeader, scoreName: NameScorer, isRoleFirst: boolean): Position {
+function readPosition(
+  entry: Entry,
+  header: EntryHeader,
+  scoreName: NameScorer,
+  isRoleFirst: boolean,
+): Position {
   const candidates = header.names.slice(0, 3);
   const orderedCandidates = isRoleFirst ? candidates : [...candidates.slice(1, 2), ...candidates];
   const isLoneOrganisation = candidates.length === 1 && scoreName(candidates[0]?.text ?? '') < 0;
-  const role = isLoneOrganisation ? undefined : findMaxBy(orderedCandidates, (part) => scoreName(part.text));
+  const role = isLoneOrganisation
+    ? undefined
+    : findMaxBy(orderedCandidates, (part) => scoreName(part.text));
   const organisation = findMaxBy(
     candidates.filter((part) => part !== role),
     (part) => -Math.sign(scoreName(part.text)) - (candidates.indexOf(part) === 2 ? 0.9 : 0),
   );
-  const place = header.location ? undefined : findUnlistedLocation(header.names, organisation, role);
+  const place = header.location
+    ? undefined
+    : findUnlistedLocation(header.names, organisation, role);
 
   return {
     role: role?.text ?? '',
@@ -60,13 +76,52 @@ function readPosition(entry: Entry, header: EntryHeader, scoreName: NameScorer, 
   };
 }
 
+/** Below an organisation with its own line, a lone "Engineer, Payments" is one title, not a pair. */
+function readHeaders(
+  paragraphs: Paragraph[],
+  scoreName: NameScorer,
+): { entry: Entry; header: EntryHeader }[] {
+  let roleStyle: Part | undefined;
+  return splitEntries(paragraphs).map((entry) => {
+    const header = separateLocation(readEntryHeader(entry));
+    const [first, second] = header.names;
+    if (first && second) {
+      const isOrganisationAbove =
+        first.paragraph !== second.paragraph && scoreName(second.text) > scoreName(first.text);
+      roleStyle = isOrganisationAbove ? second : undefined;
+    }
+    const names = separateNames(header.names, scoreName);
+    const isFurtherRole =
+      first &&
+      !second &&
+      roleStyle &&
+      hasSameFont(first.cell, roleStyle.cell) &&
+      names.every((name) => scoreName(name.text) >= 0);
+    return { entry, header: isFurtherRole ? header : { ...header, names } };
+  });
+}
+
 /** Where the vocabulary cannot tell the two names apart, the section's other entries decide. */
 function readPositions(paragraphs: Paragraph[], scoreName: NameScorer): Position[] {
-  const entries = splitEntries(paragraphs).map((entry) => ({ entry, header: readEntryHeader(entry, scoreName) }));
-  const roleFirstVoteCount = entries.reduce((count, { header: { names: [first, second] } }) => {
-    return count + (first && second ? Math.sign(scoreName(first.text) - scoreName(second.text)) : 0);
-  }, 0);
-  return entries.map(({ entry, header }) => readPosition(entry, header, scoreName, roleFirstVoteCount >= 0));
+  const entries = readHeaders(paragraphs, scoreName);
+  const roleFirstVoteCount = entries.reduce(
+    (
+      count,
+      {
+        header: {
+          names: [first, second],
+        },
+      },
+    ) => {
+      return (
+        count + (first && second ? Math.sign(scoreName(first.text) - scoreName(second.text)) : 0)
+      );
+    },
+    0,
+  );
+  return entries.map(({ entry, header }) =>
+    readPosition(entry, header, scoreName, roleFirstVoteCount >= 0),
+  );
 }
 
 /** Gives a line that holds only dates to the entry above it, and drops entries with no name. */
@@ -77,7 +132,11 @@ function mergeNamelessPositions(positions: Position[]): Position[] {
     if (position.role || position.organisation) merged.push(position);
     else if (previous && !previous.endDate) {
       const { startDate, endDate } = position;
-      Object.assign(previous, { startDate, endDate, bullets: [...previous.bullets, ...position.bullets] });
+      Object.assign(previous, {
+        startDate,
+        endDate,
+        bullets: [...previous.bullets, ...position.bullets],
+      });
     }
   }
   return merged;
@@ -90,7 +149,8 @@ function shareEmployers(positions: Position[]): Position[] {
 
   positions.forEach((position, index) => {
     const next = positions[index + 1];
-    const loneName = position.role && position.organisation ? '' : position.role || position.organisation;
+    const loneName =
+      position.role && position.organisation ? '' : position.role || position.organisation;
     const isUnknownName = loneName !== '' && scoreJobTitle(loneName) <= 0;
     const previous = jobs.at(-1);
 
@@ -106,7 +166,8 @@ function shareEmployers(positions: Position[]): Position[] {
       employer = position.organisation ? position : undefined;
       jobs.push(position);
     } else {
-      const isFirstRole = !jobs.includes(employer) && previous?.organisation !== employer.organisation;
+      const isFirstRole =
+        !jobs.includes(employer) && previous?.organisation !== employer.organisation;
       const dates = isFirstRole && !position.endDate ? employer : position;
       jobs.push({
         ...position,
@@ -121,9 +182,10 @@ function shareEmployers(positions: Position[]): Position[] {
 }
 
 export function readJobs(paragraphs: Paragraph[]): Position[] {
-  return shareEmployers(mergeNamelessPositions(readPositions(paragraphs, scoreJobTitle))).map((job) =>
-    // A job with one date, such as a summer placement, starts and ends in that period.
-    job.startDate || job.endDate === 'present' ? job : { ...job, startDate: job.endDate },
+  return shareEmployers(mergeNamelessPositions(readPositions(paragraphs, scoreJobTitle))).map(
+    (job) =>
+      // A job with one date, such as a summer placement, starts and ends in that period.
+      job.startDate || job.endDate === 'present' ? job : { ...job, startDate: job.endDate },
   );
 }
 
@@ -134,8 +196,22 @@ export function readQualifications(paragraphs: Paragraph[]): Position[] {
 export function readProjects(paragraphs: Paragraph[]): Project[] {
   return splitEntries(paragraphs).flatMap((entry) => {
     const header = readEntryHeader(entry);
-    const { startDate, endDate, url, names: [name] } = header;
-    if (!name) return entry.body.map(({ text }) => ({ name: text, url: '', startDate: '', endDate: '', bullets: [] }));
-    return [{ name: name.text, url, startDate, endDate, bullets: readBullets(entry, header, [name]) }];
+    const {
+      startDate,
+      endDate,
+      url,
+      names: [name],
+    } = header;
+    if (!name)
+      return entry.body.map(({ text }) => ({
+        name: text,
+        url: '',
+        startDate: '',
+        endDate: '',
+        bullets: [],
+      }));
+    return [
+      { name: name.text, url, startDate, endDate, bullets: readBullets(entry, header, [name]) },
+    ];
   });
 }

@@ -16,10 +16,15 @@ export type EntryHeader = DateRange & { names: Part[]; location: string; url: st
 export type NameScorer = (text: string) => number;
 
 const FIELD_SEPARATOR_PATTERN = /\s*[|•]\s*|\s+[·∙⋅◦▪]\s*|\t/;
-const EMPLOYMENT_TYPE_PATTERN = /^(?:(?:full|part)[- ]time|contract|permanent|temporary)$/i;
+/** Employment types, and dates that a template's user has left unfilled. */
+const NON_NAME_PATTERN =
+  /^(?:(?:full|part)[- ]time|contract|permanent|temporary)$|\b(?:20XX|YYYY)\b/i;
 
 export function trimPunctuation(text: string): string {
-  return text.replace(/\(\s*\)|\[\s*\]/g, '').replace(/^[\s,;:·/@–—-]+|[\s,;:·/(–—-]+$/g, '').replace(/^\)\s*/, '');
+  return text
+    .replace(/\(\s*\)|\[\s*\]/g, '')
+    .replace(/^[\s,;:·/@–—-]+|[\s,;:·/(–—-]+$/g, '')
+    .replace(/^\)\s*/, '');
 }
 
 export function splitFields(text: string): string[] {
@@ -28,7 +33,9 @@ export function splitFields(text: string): string[] {
 
 /** Prefers a cell that holds only dates, since a name can contain a year. */
 function readDates(cells: Cell[]): DateRange & { sourceCells: Cell[] } {
-  const dateCells = cells.filter((cell) => isDateText(cell.text) || /^\W*present$/i.test(cell.text));
+  const dateCells = cells.filter(
+    (cell) => isDateText(cell.text) || /^\W*present$/i.test(cell.text),
+  );
   const wrappedCells = dateCells.toSorted((a, b) => a.baseline - b.baseline).slice(0, 2);
   const wrappedRange = findDateRange(wrappedCells.map((cell) => cell.text).join(' '));
   if (wrappedRange) return { ...wrappedRange, sourceCells: wrappedCells };
@@ -36,10 +43,13 @@ function readDates(cells: Cell[]): DateRange & { sourceCells: Cell[] } {
   const datedCells = cells.filter((cell) => findDateRange(cell.text));
   const cell = datedCells.find(({ text }) => findDateRange(text)?.startDate) ?? datedCells[0];
   const range = cell && findDateRange(cell.text);
-  return range ? { ...range, sourceCells: [cell] } : { startDate: '', endDate: '', sourceCells: [] };
+  return range
+    ? { ...range, sourceCells: [cell] }
+    : { startDate: '', endDate: '', sourceCells: [] };
 }
 
 function removeDates(text: string): string {
+  if (isDateText(text)) return '';
   const dateText = findDateRange(text)?.text ?? /^\W*present$/i.exec(text)?.[0] ?? '';
   return removeDuration(text.replace(`(${dateText})`, '\t').replace(dateText, '\t'));
 }
@@ -65,10 +75,20 @@ function listSplits({ text, cell }: Part): [string, string][] {
     .filter(([a, b]) => a && b && !isLegalSuffix(b));
 }
 
-/** Moves a place from the end of a name, as in "Acme, Leeds", to `location`. */
-function separateLocation(header: EntryHeader): EntryHeader {
-  for (const part of header.location ? [] : header.names) {
-    const split = listSplits(part).find(([name, place]) => isLocation(place) && !/ (?:of|at)$/.test(name));
+/** Moves a place to `location`: a whole name, or else the end of one, as in "Acme, Leeds". */
+export function separateLocation(header: EntryHeader): EntryHeader {
+  const placePart = header.names.findLast((part) => isLocation(part.text));
+  if (placePart) {
+    return {
+      ...header,
+      names: header.names.filter((part) => part !== placePart),
+      location: placePart.text,
+    };
+  }
+  for (const part of header.names) {
+    const split = listSplits(part).find(
+      ([name, place]) => isLocation(place) && !/ (?:of|at)$/.test(name),
+    );
     if (!split) continue;
     const names = header.names.map((name) => (name === part ? { ...part, text: split[0] } : name));
     return { ...header, names, location: split[1] };
@@ -77,7 +97,7 @@ function separateLocation(header: EntryHeader): EntryHeader {
 }
 
 /** Splits a name that holds both fields, as in "Nurse, Acme", unless another name is the second. */
-function separateNames(names: Part[], scoreName: NameScorer): Part[] {
+export function separateNames(names: Part[], scoreName: NameScorer): Part[] {
   const [first, second] = names;
   if (!first) return names;
   const splits = listSplits(first);
@@ -88,7 +108,7 @@ function separateNames(names: Part[], scoreName: NameScorer): Part[] {
   if (second) {
     const [a, b] = split;
     const namesEmployer = scoreName(a) <= 0 || scoreName(b) < 0 || / (?:at|@) /.test(first.text);
-    const isSecondUnknown = scoreName(second.text) === 0;
+    const isSecondUnknown = scoreName(second.text) === 0 && second.cell !== first.cell;
     if (!isPair(split) || !namesEmployer || !isSecondUnknown) return names;
   }
   return [...split.map((text) => ({ ...first, text })), ...names.slice(1)];
@@ -98,30 +118,34 @@ function separateNames(names: Part[], scoreName: NameScorer): Part[] {
 function orderNames(names: Part[], { header }: Entry): Part[] {
   const splitLines = header.map(getAllCells).filter((cells) => cells.length > 1);
   const sideCells = splitLines.length > 1 ? splitLines.flatMap((cells) => cells.slice(1)) : [];
-  return names.toSorted((a, b) => Number(sideCells.includes(a.cell)) - Number(sideCells.includes(b.cell)));
+  return names.toSorted(
+    (a, b) => Number(sideCells.includes(a.cell)) - Number(sideCells.includes(b.cell)),
+  );
 }
 
-/** Stage 6: reads the dates, location, link and names in the header of one entry. */
-export function readEntryHeader(entry: Entry, scoreName?: NameScorer): EntryHeader {
+/** Stage 6: reads the dates, link and names in the header of one entry. */
+export function readEntryHeader(entry: Entry): EntryHeader {
   const sources = [
-    ...entry.header.flatMap((paragraph) => getAllCells(paragraph).map((cell) => ({ cell, paragraph }))),
+    ...entry.header.flatMap((paragraph) =>
+      getAllCells(paragraph).map((cell) => ({ cell, paragraph })),
+    ),
     ...entry.railCells.map((cell) => ({ cell })),
   ];
   const { startDate, endDate, sourceCells } = readDates(sources.map(({ cell }) => cell));
   const parts: Part[] = sources.flatMap((source) => {
     const { text } = source.cell;
     const undatedText = sourceCells.includes(source.cell) ? removeDates(text) : text;
-    return splitFields(undatedText.replace(FIELD_LABEL_PATTERN, (label) => (label.endsWith(':') ? '' : label)))
-      .filter((field) => /\p{L}/u.test(removeDuration(field)) && !EMPLOYMENT_TYPE_PATTERN.test(field))
+    return splitFields(
+      undatedText.replace(FIELD_LABEL_PATTERN, (label) => (label.endsWith(':') ? '' : label)),
+    )
+      .filter((field) => /\p{L}/u.test(removeDuration(field)) && !NON_NAME_PATTERN.test(field))
       .map((field) => ({ ...source, text: field }));
   });
 
   const link = parts.find((part) => isLink(part.text));
-  const place = scoreName && parts.findLast((part) => isLocation(part.text));
-  const names = orderNames(parts.filter((part) => part !== link && part !== place), entry);
-  const header = { startDate, endDate, names, location: place?.text ?? '', url: link?.text ?? '' };
-  if (!scoreName) return header;
-
-  const locatedHeader = separateLocation(header);
-  return { ...locatedHeader, names: separateNames(locatedHeader.names, scoreName) };
+  const names = orderNames(
+    parts.filter((part) => part !== link),
+    entry,
+  );
+  return { startDate, endDate, names, location: '', url: link?.text ?? '' };
 }

@@ -10,7 +10,14 @@ import { splitWords } from '../vocabulary/wordSet.js';
 export type Certification = { name: string; issuer: string; date: string };
 export type Language = { name: string; proficiency: string };
 
-const LANGUAGE_NAMES = new Set([...listDisplayNames('language'), 'mandarin', 'cantonese', 'bengali', 'farsi', 'tagalog']);
+const LANGUAGE_NAMES = new Set([
+  ...listDisplayNames('language'),
+  'mandarin',
+  'cantonese',
+  'bengali',
+  'farsi',
+  'tagalog',
+]);
 const PROFICIENCY_PATTERN =
   /^(?:native|fluent|bilingual|mother tongue|advanced|intermediate|beginner|basic|elementary|conversational|proficient|expert|professional working|[abc][12])(?: speaker| proficiency)?$/i;
 
@@ -25,7 +32,9 @@ export function namesSpokenLanguage(text: string): boolean {
 /** Commas separate items only in a list that has no stronger separator, and never in brackets. */
 function splitList(text: string): string[] {
   const items = /[|•·]/.test(text) ? splitFields(text) : text.split(/[,;] (?![^()]*\))/);
-  return items.map((item) => trimPunctuation(item).replace(/^and /, '')).filter((item) => /[\p{L}\p{N}]/u.test(item));
+  return items
+    .map((item) => trimPunctuation(item).replace(/^and /, ''))
+    .filter((item) => /[\p{L}\p{N}]/u.test(item));
 }
 
 export function readSkills(paragraphs: Paragraph[]): string[] {
@@ -46,7 +55,8 @@ export function readLanguages(paragraphs: Paragraph[]): Language[] {
     if (previous && !previous.proficiency && PROFICIENCY_PATTERN.test(item)) {
       previous.proficiency = item;
     } else {
-      const [, name = item, bracketed, separated] = /^(.+?)(?: \((.+)\)|(?::| [-–—]) (.+))$/.exec(item) ?? [];
+      const [, name = item, bracketed, separated] =
+        /^(.+?)(?: \((.+)\)|(?::| [-–—]) (.+))$/.exec(item) ?? [];
       languages.push({ name, proficiency: bracketed ?? separated ?? '' });
     }
   }
@@ -59,7 +69,10 @@ function groupCertifications(paragraphs: Paragraph[]): Paragraph[][] {
   for (const paragraph of paragraphs) {
     const group = groups.at(-1);
     const isDateLine = findDateRange(paragraph.text)?.text === paragraph.text;
-    const isDetail = group?.[0] && !paragraph.hasMarker && (isDateLine || isLink(paragraph.text) || !hasSameFont(group[0], paragraph));
+    const isDetail =
+      group?.[0] &&
+      !paragraph.hasMarker &&
+      (isDateLine || isLink(paragraph.text) || !hasSameFont(group[0], paragraph));
     if (isDetail) group.push(paragraph);
     else groups.push([paragraph]);
   }
@@ -72,7 +85,11 @@ export function readCertifications(paragraphs: Paragraph[]): Certification[] {
     if (first && /^certific\w+:/i.test(first.text)) {
       return splitList(removeLabel(first.text)).map((name) => ({ name, issuer: '', date: '' }));
     }
-    const { names: [name, issuer], startDate, endDate } = readEntryHeader({ header, body: [], railCells: [] });
+    const {
+      names: [name, issuer],
+      startDate,
+      endDate,
+    } = readEntryHeader({ header, body: [], railCells: [] });
     const issuerText = issuer && !isProse(issuer.text) ? issuer.text : '';
     return name ? [{ name: name.text, issuer: issuerText, date: startDate || endDate }] : [];
   });

@@ -1,8 +1,9 @@
-import { findDateRange, isDateText } from './dates.js';
+import { findDateRange, isDateText, isOpenRange } from './dates.js';
 import { isLink } from './links.js';
 import { findBodyStyle, findMaxBy, hasSameFont } from '../layout/geometry.js';
 import { getAllCells, type Paragraph, startsWithLabel } from '../layout/joinParagraphs.js';
 import type { Cell } from '../layout/types.js';
+import { hasJobTitleWord } from '../vocabulary/roles.js';
 
 /** One job, qualification or project: the lines that name it, then those that describe it. */
 export type Entry = { header: Paragraph[]; body: Paragraph[]; railCells: Cell[] };
@@ -19,9 +20,12 @@ export const FIELD_LABEL_PATTERN =
 /** Tells a sentence from names, which are mostly capitalised. */
 export function isProse(text: string): boolean {
   const words = text.split(' ').filter((word) => /^\p{L}{3}/u.test(word) && !isLink(word));
-  const lowerCaseCount = words.filter((word) => /^(?!and$|the$|for$|present$)\p{Ll}/u.test(word)).length;
+  const lowerCaseCount = words.filter((word) =>
+    /^(?!and$|the$|for$|present$)\p{Ll}/u.test(word),
+  ).length;
   const isSentence = /\p{Ll}{2}[.!;]$/u.test(text) && lowerCaseCount > 0;
-  const isMostlyLowerCase = lowerCaseCount >= MIN_PROSE_WORD_COUNT && lowerCaseCount >= words.length / 2;
+  const isMostlyLowerCase =
+    lowerCaseCount >= MIN_PROSE_WORD_COUNT && lowerCaseCount >= words.length / 2;
   return isSentence || isMostlyLowerCase || text.length > MAX_HEADER_LENGTH;
 }
 
@@ -29,14 +33,22 @@ function hasDate(paragraph: Paragraph): boolean {
   return getAllCells(paragraph).some((cell) => findDateRange(cell.text));
 }
 
+function isDateLine(paragraph?: Paragraph): boolean {
+  return paragraph !== undefined && getAllCells(paragraph).every((cell) => isDateText(cell.text));
+}
+
 function isHeaderLine(paragraph: Paragraph): boolean {
   const { text, hasMarker, railCells } = paragraph;
   const hasRailDate = railCells.some((cell) => isDateText(cell.text));
   if (hasMarker) {
-    return !isProse(text) && (Boolean(findDateRange(text)?.startDate) || (hasRailDate && paragraph.gapBefore > 1.6));
+    return (
+      !isProse(text) &&
+      (Boolean(findDateRange(text)?.startDate) || (hasRailDate && paragraph.gapBefore > 1.6))
+    );
   }
   if (hasRailDate && text.length <= MAX_HEADER_LENGTH && !text.endsWith('.')) return true;
-  if (startsWithLabel(text) && !FIELD_LABEL_PATTERN.test(text)) return Boolean(findDateRange(text)?.startDate) && !/^GPA/.test(text);
+  if (startsWithLabel(text) && !FIELD_LABEL_PATTERN.test(text))
+    return Boolean(findDateRange(text)?.startDate) && !/^GPA/.test(text);
   return !isProse(text);
 }
 
@@ -49,7 +61,7 @@ function findDatedIndexes(paragraphs: Paragraph[], isHeader: boolean[]): number[
   });
   // A range that wraps in a narrow rail puts its second half on the next line.
   const isRangeOpen = (paragraph?: Paragraph): boolean =>
-    paragraph?.railCells.some((cell) => /\d ?(?:[-–—]|to)$/.test(cell.text)) ?? false;
+    paragraph?.railCells.some((cell) => isOpenRange(cell.text)) ?? false;
   return [...new Set(indexes)].filter((index) => !isRangeOpen(paragraphs[index - 1]));
 }
 
@@ -88,15 +100,17 @@ function findUndatedStarts(paragraphs: Paragraph[], isHeader: boolean[]): number
   if (!lead) return [];
   const bodyStyle = findBodyStyle(paragraphs.filter((_paragraph, index) => !isHeader[index]));
   const isUndatedSection = !paragraphs.some(hasDate);
- const isLeadFontDistinct = !bodyStyle || !hasSameFont(lead, bodyStyle);
+  const isLeadFontDistinct = !bodyStyle || !hasSameFont(lead, bodyStyle);
 
   return paragraphs.flatMap((paragraph, index) => {
     const previous = paragraphs[index - 1];
     if (!previous) return [index];
     if (!isHeader[index] || isDateText(paragraph.text)) return [];
-    if (isUndatedSection && paragraph.cells.length > 1 && previous.cells.length === 1) return [index];
+    if (isUndatedSection && paragraph.cells.length > 1 && previous.cells.length === 1)
+      return [index];
     if (!hasSameFont(lead, paragraph)) return [];
-    const isSetApart = paragraph.gapBefore > (paragraphs[index + 1]?.gapBefore ?? 1.3) + MIN_DISTINCT_GAP;
+    const isSetApart =
+      paragraph.gapBefore > (paragraphs[index + 1]?.gapBefore ?? 1.3) + MIN_DISTINCT_GAP;
     const isStart = isHeader[index - 1]
       ? isLeadFontDistinct && (isSetApart || paragraph.gapBefore > 1.6)
       : isLeadFontDistinct || previous.hasMarker;
@@ -104,21 +118,32 @@ function findUndatedStarts(paragraphs: Paragraph[], isHeader: boolean[]): number
   });
 }
 
+/** Some CVs head each entry with its dates alone, and name the job in the first bullet. */
+function isBulletedTitle({ text }: Paragraph, previous?: Paragraph): boolean {
+  return isDateLine(previous) && !isProse(text) && hasJobTitleWord(text);
+}
+
 function isTableHeader(paragraph: Paragraph): boolean {
-  return paragraph.cells.length > 1 && paragraph.cells.every((cell) => FIELD_LABEL_PATTERN.test(cell.text) && !cell.text.includes(':'));
+  return (
+    paragraph.cells.length > 1 &&
+    paragraph.cells.every((cell) => FIELD_LABEL_PATTERN.test(cell.text) && !cell.text.includes(':'))
+  );
 }
 
 /** Stage 5: divides the paragraphs of a section into entries. */
 export function splitEntries(sectionParagraphs: Paragraph[]): Entry[] {
   const paragraphs = sectionParagraphs.filter((paragraph) => !isTableHeader(paragraph));
-  const isHeader = paragraphs.map(isHeaderLine);
+  const isHeader = paragraphs.map(
+    (paragraph, index) =>
+      isHeaderLine(paragraph) || isBulletedTitle(paragraph, paragraphs[index - 1]),
+  );
   const datedIndexByStart = findDatedStarts(paragraphs, isHeader);
-  const datedRanges = [...datedIndexByStart];
-  const undatedStarts = findUndatedStarts(paragraphs, isHeader).filter(
-    (index) =>
-      !datedRanges.some(
-        ([start, dated]) => index >= start && (index <= dated || (index === dated + 1 && start === dated && isDateText(paragraphs[dated]?.text || paragraphs[dated]?.railCells[0]?.text || ''))),
-      ),
+  const datedHeaders = [...datedIndexByStart].map(([firstIndex, datedIndex]) => {
+    const startsWithDateLine = firstIndex === datedIndex && isDateLine(paragraphs[datedIndex]);
+    return { firstIndex, lastIndex: startsWithDateLine ? datedIndex + 1 : datedIndex };
+  });
+  const undatedStarts = findUndatedStarts(paragraphs, isHeader).filter((index) =>
+    datedHeaders.every(({ firstIndex, lastIndex }) => index < firstIndex || index > lastIndex),
   );
   const starts = [...datedIndexByStart.keys(), ...undatedStarts].sort((a, b) => a - b);
 

@@ -8,7 +8,7 @@ const ADOBE_VARIANT_PATTERN = /[\uF730-\uF739\uF761-\uF77A]/g;
 const ADOBE_VARIANT_OFFSET = 0xf700;
 /** The Symbol and Wingdings code points that word processors use as list markers. */
 const SYMBOL_BULLET_PATTERN = /^\s*[\uF06C\uF06E\uF076\uF0A7\uF0A8\uF0B7\uF0D8\uF0FC]/;
-const ICON_PATTERN = /[\p{Co}☎☏✆✉✈⌂\u{1F300}-\u{1FAFF}]\uFE0F?/gu;
+const ICON_PATTERN = /[\p{Co}☎☏✆✉⌂📞📱📧📩📍🏠🌐🔗📅💼🎓👤]\uFE0F?/gu;
 const UNMAPPED_GLYPH_PATTERN = /[\0\uFFFD]/g;
 const INVISIBLE_PATTERN = /[\u00AD\u200B\u200E\u200F\u2060\uFEFF\p{Cs}]|[^\P{Cc}\0\s]/gu;
 const MARKER_PATTERN = /^(?:[•●○◦▪▫■□‣⁃∙·►▸▶➢➤➔→✓✔❖◆◇★␣]\s*|[-–—*»>o+]\s+|\d{1,2}[.)]\s+)(?=\S)/u;
@@ -52,11 +52,11 @@ export function countIcons(text: string): number {
 /** Kerned pairs stay together in letter-spaced text, as in `E D U C AT I O N`. */
 export function isLetterSpaced(text: string): boolean {
   const tokens = text.trim().split(' ');
-  const letterCount = tokens.filter((token) => /^[A-Za-zÀ-ɏЀ-ӿ]$/.test(token)).length;
+  const letterCount = tokens.filter((token) => /^[A-Za-zÀ-ɏЀ-ӿ.]$/.test(token)).length;
   return (
     letterCount >= MIN_SPACED_LETTER_COUNT &&
     letterCount >= tokens.length * 0.6 &&
-    tokens.every((token) => token.length <= 3 && !/[,;/|·•]/.test(token))
+    tokens.every((token) => token.length <= 4 && !/[,;|·•]/.test(token))
   );
 }
 

@@ -23,7 +23,8 @@ const ALIGNMENT_TOLERANCE = 0.3;
 const MAX_INDENT = 3;
 
 /** Matches text whose last word or mark cannot end a statement. */
-const OPEN_ENDING_PATTERN = /(?:[,;&/|·•(–—-]|\b(?:and|or|of|the|an?|to|for|with|in|by|at|on|from))$/;
+const OPEN_ENDING_PATTERN =
+  /(?:[,;&/|·•(–—-]|\b(?:and|or|of|the|an?|to|for|with|in|by|at|on|from))$/;
 const LABEL_PATTERN = /^\p{Lu}[\p{L} &/-]{1,30}:(?: |$)/u;
 
 export function startsWithLabel(text: string): boolean {
@@ -36,7 +37,9 @@ function isMetadata(text: string): boolean {
 
 /** Separates the cells beside the main text, which would otherwise interrupt a wrapped sentence. */
 function separateRails(lines: Line[]): Row[] {
-  const hasLeftRail = lines.some(({ cells: [first, second] }) => first && second && isDateText(first.text));
+  const hasLeftRail = lines.some(
+    ({ cells: [first, second] }) => first && second && isDateText(first.text),
+  );
   const mainLeft = Math.min(
     ...lines.flatMap(({ cells: [first, second] }) =>
       first && second && isDateText(first.text) ? [second.left] : [],
@@ -60,7 +63,8 @@ function isLineFull(previous: Row, next: Row, textRight: number): boolean {
   const wordWidth = (getWidth(next) / next.text.length) * (firstWord.length + 2);
   const { region } = previous;
   const leftOffset = Math.abs(next.left - previous.left);
-  const isCentred = leftOffset > 1 && Math.abs(next.left + next.right - previous.left - previous.right) < 2;
+  const isCentred =
+    leftOffset > 1 && Math.abs(next.left + next.right - previous.left - previous.right) < 2;
   const isFlushLeft = !isCentred && leftOffset <= MAX_INDENT * next.fontSize;
   const isWide = textRight - region.left >= getWidth(region) * 0.7;
   const freeWidth = Math.min(
@@ -86,15 +90,24 @@ function isContinuation(paragraph: Paragraph, previous: Row, row: Row, textRight
   if (!isLineFull(previous, row, textRight)) return false;
   if (startsInLowerCase) return true;
 
-  const startsStatement = /[.!?]$/.test(previous.text) || /^(?:\p{Lu}\p{Ll}+ed|Led|Built|Ran) /u.test(row.text);
+  const startsStatement =
+    /[.!?]$/.test(previous.text) || /^(?:\p{Lu}\p{Ll}+ed|Led|Built|Ran) /u.test(row.text);
   const hasDate = [previous.text, row.text].some((text) => findDateRange(text)?.startDate);
-  const hasSameStyle = hasSameFont(previous, row) || previous.cells[0]?.firstFontText !== previous.text;
-  return hasSameStyle && !startsStatement && !hasDate && !row.railCells.some((cell) => isDateText(cell.text));
+  const hasSameStyle =
+    hasSameFont(previous, row) || previous.cells[0]?.firstFontText !== previous.text;
+  return (
+    hasSameStyle &&
+    !startsStatement &&
+    !hasDate &&
+    !row.railCells.some((cell) => isDateText(cell.text))
+  );
 }
 
 function measureGap(previous: Line, next: Line): number {
   const isSamePage = previous.pageIndex === next.pageIndex;
-  return isSamePage ? (next.baseline - previous.baseline) / next.fontSize : PAGE_BREAK_GAP;
+  return isSamePage && next.baseline > previous.baseline
+    ? (next.baseline - previous.baseline) / next.fontSize
+    : PAGE_BREAK_GAP;
 }
 
 /** A trailing hyphen stays, since nothing tells a broken word from a compound one. */
@@ -119,7 +132,9 @@ export function joinParagraphs(lines: Line[]): Paragraph[] {
 
     if (paragraph?.text && previous && isContinuation(paragraph, previous, row, textRight)) {
       paragraph.text = joinWrappedText(paragraph.text, row.text);
-      paragraph.cells = paragraph.cells.slice(0, 1).map((cell) => ({ ...cell, text: paragraph.text }));
+      paragraph.cells = paragraph.cells
+        .slice(0, 1)
+        .map((cell) => ({ ...cell, text: paragraph.text }));
       paragraph.railCells.push(...row.railCells);
     } else {
       paragraphs.push({

@@ -95,7 +95,10 @@ function findColumnSplit(cells: Cell[], allHeadings: Set<Cell>): ColumnSplit | u
       }))
       .filter(({ left, right }) => areIndependentColumns(left, right, headings)),
   );
-  const best = findMaxBy(candidates, ({ band, right }) => band.length + right.length / cells.length);
+  const best = findMaxBy(
+    candidates,
+    ({ band, right }) => band.length + right.length / cells.length,
+  );
   if (!best) return undefined;
 
   const bandCells = new Set(best.band);

@@ -19,7 +19,9 @@ function isUpperCase(text: string): boolean {
 }
 
 function hasHeadingShape(text: string): boolean {
-  return /^\p{L}[\p{L}\p{M} &/,'’-]+:?$/u.test(text) && text.split(' ').length <= MAX_HEADING_WORD_COUNT;
+  return (
+    /^\p{L}[\p{L}\p{M} &/,'’-]+:?$/u.test(text) && text.split(' ').length <= MAX_HEADING_WORD_COUNT
+  );
 }
 
 /** Learns the document's heading style from the cells that name a known section. */
@@ -35,7 +37,9 @@ function findHeadings(lines: Line[]): Map<Line, SectionKind> {
   const kinds = cells.map((cell, index) => {
     const next = cells[index + 1];
     const isWrapped = next && hasSameFont(cell, next) && findHeadingKind(next.text);
-    return findHeadingKind(cell.text) ?? (isWrapped && findHeadingKind(`${cell.text} ${next.text}`));
+    return (
+      findHeadingKind(cell.text) ?? (isWrapped && findHeadingKind(`${cell.text} ${next.text}`))
+    );
   });
   const knownCells = cells.filter((_cell, index) => kinds[index]);
   const model = findMaxBy(knownCells.slice(0, 100), (cell) => {
@@ -43,6 +47,7 @@ function findHeadings(lines: Line[]): Map<Line, SectionKind> {
     return new Set(peers.map((peer) => findHeadingKind(peer.text))).size + cell.fontSize / 4;
   });
   if (!model) return new Map();
+  const modelPageIndex = lines[cells.indexOf(model)]?.pageIndex;
 
   // Where entry titles share the style, it cannot identify a heading outside the vocabulary.
   const isUnknownPeer = (cell: Cell, index: number): boolean =>
@@ -54,7 +59,10 @@ function findHeadings(lines: Line[]): Map<Line, SectionKind> {
   function classifyCell(cell: Cell, index: number, style: Cell): SectionKind | undefined {
     const kind = kinds[index] || undefined;
     if (!hasSameStyle(style, cell)) {
-      const isProminent = isLarge(cell) || isUpperCase(cell.text);
+      // A font has a different id on each page of some files.
+      const isOnOtherPage = lines[index]?.pageIndex !== modelPageIndex;
+      const isProminent =
+        isLarge(cell) || isUpperCase(cell.text) || (isOnOtherPage && hasSameSize(style, cell));
       const minSize = style.fontSize * MIN_SECONDARY_HEADING_SIZE_RATIO;
       return isProminent && cell.fontSize >= minSize ? kind : undefined;
     }
@@ -99,7 +107,9 @@ export function splitSections(regions: Region[]): Section[] {
         // The name can follow a sidebar in reading order.
         section = header;
       }
-      section.lines.push(...(kind ? buildLine(line.cells.slice(1), line.pageIndex, region) : [line]));
+      section.lines.push(
+        ...(kind ? buildLine(line.cells.slice(1), line.pageIndex, region) : [line]),
+      );
     }
     regionEnds.push({ region, section });
   }

@@ -24,7 +24,7 @@ const HEADING_SOURCES: [SectionKind, string][] = [
   ],
   [
     'skills',
-    '(technical|key|core|professional|soft|hard|computer|it|digital|personal|relevant|top|additional|other|clinical)?(skills?(set|summary)?|competenc(i?es|y)|proficiencies)|(areasof|technical)?expertise|technologies|techstack|tools|programminglanguages|strengths|kenntnisse|compétences|habilidades',
+    '(technical|key|core|professional|soft|hard|computer|it|digital|personal|relevant|top|additional|other|clinical)?(skills?(set|summary)?|competenc(i?es|y)|proficiencies)|(areasof|technical)?expertise|technologies|techstack|programminglanguages|strengths|kenntnisse|compétences|habilidades',
   ],
   [
     'projects',
@@ -34,7 +34,10 @@ const HEADING_SOURCES: [SectionKind, string][] = [
     'certifications',
     '(professional)?(certifications?|certificates?|licen[sc]es|licensure|registrations?|credentials)|courses|trainings?|(continuing)?professionaldevelopment',
   ],
-  ['languages', '(spoken|foreign)?languages(known|spoken)?|language(skills|proficiency)|sprachen|langues|idiomas'],
+  [
+    'languages',
+    '(spoken|foreign)?languages(known|spoken)?|language(skills|proficiency)|sprachen|langues|idiomas',
+  ],
   [
     'other',
     '(selected|key)?(awards|honou?rs|achievements|accomplishments|publications)|interests|hobbies|references|referees|(extracurricular)?activities|extracurriculars?|(relevant)?coursework|patents|talks|presentations|conferences|(professional)?(memberships|affiliations)|leadership|(additional|other)information|miscellaneous|declaration|contributions',
@@ -48,7 +51,7 @@ const HEADING_PATTERNS = HEADING_SOURCES.map(
 const QUALIFIED_HEADING_PATTERNS: [SectionKind, RegExp][] = [
   ['projects', /\bprojects\b/i],
   ['experience', /\b(?:experiences?|employment|placements)$/i],
-  ['skills', /\b(?:skills|competencies)\b/i],
+  ['skills', /\b(?:skills|competencies|tools)\b/i],
   ['certifications', /\bcertifications$/i],
   ['summary', /\bsummary$/i],
 ];
@@ -60,12 +63,12 @@ function matchHeading(text: string): SectionKind | undefined {
   return HEADING_PATTERNS.find(([, pattern]) => pattern.test(letters))?.[0];
 }
 
-/** Recognises a usual heading. A compound such as "Skills & Awards" takes its first part's kind. */
+/** Recognises a usual heading. A compound such as "Skills & Awards" takes the kind that it has a field for. */
 export function findHeadingKind(text: string): SectionKind | undefined {
-  if (text.length > MAX_HEADING_LENGTH || /\d{2}.*\d|[.,]$|^[•\p{Ll}].* /u.test(text)) return undefined;
+  if (text.length > MAX_HEADING_LENGTH || /\d{2}.*\d|[.,]$|^[•\p{Ll}].* /u.test(text))
+    return undefined;
   const kinds = text.split(/[&/,+]| and /i).map(matchHeading);
-  if (kinds.length === 1) return kinds[0];
-  return kinds.every(Boolean) ? kinds[0] : undefined;
+  return kinds.every(Boolean) ? (kinds.find((kind) => kind !== 'other') ?? 'other') : undefined;
 }
 
 /** Recognises looser wording, which is safe only for text already known to look like a heading. */

@@ -25,7 +25,9 @@ const MAX_TOWN_WORD_COUNT = 3;
 
 /** Returns the English names of the two-letter region or language codes, in lower case. */
 export function listDisplayNames(type: 'region' | 'language'): Set<string> {
-  const letters = [...(type === 'region' ? 'ABCDEFGHIJKLMNOPQRSTUVWXYZ' : 'abcdefghijklmnopqrstuvwxyz')];
+  const letters = [
+    ...(type === 'region' ? 'ABCDEFGHIJKLMNOPQRSTUVWXYZ' : 'abcdefghijklmnopqrstuvwxyz'),
+  ];
   const displayNames = new Intl.DisplayNames('en', { type, fallback: 'none' });
   return new Set(
     letters.flatMap((first) =>

@@ -1,0 +1,45 @@
+import { type Check, type CheckInput, type CheckOutcome, rewardStatements } from './check.js';
+import { statesFigure, statesResult } from '../statements.js';
+
+// Not every duty has a result or a figure, so these shares earn full credit.
+const TARGET_RESULT_SHARE = 0.5;
+const TARGET_FIGURE_SHARE = 0.4;
+
+function evaluateSpread({ content }: CheckInput): CheckOutcome {
+  const entries = [...content.experience, ...content.projects].filter(
+    (entry) => entry.bullets.length > 0,
+  );
+  const achievingCount = entries.filter((entry) =>
+    entry.bullets.some(({ text }) => statesResult(text) || statesFigure(text)),
+  ).length;
+  return {
+    credit: achievingCount / Math.max(entries.length, 1),
+    finding: `Jobs and projects with a result or a figure: ${achievingCount} of ${entries.length}.`,
+  };
+}
+
+export const ACHIEVEMENT_CHECKS: Check[] = [
+  {
+    id: 'results',
+    title: 'Results stated',
+    fix: 'Say what changed because of your work: safer care, better grades, time saved, happier customers.',
+    maxPoints: 45,
+    evaluate: ({ statements }) =>
+      rewardStatements(statements, statesResult, 'Points that state a result', TARGET_RESULT_SHARE),
+  },
+  {
+    id: 'figures',
+    title: 'Figures',
+    fix: 'Add real numbers: how many people, how often, how much or how fast.',
+    maxPoints: 35,
+    evaluate: ({ statements }) =>
+      rewardStatements(statements, statesFigure, 'Points with a figure', TARGET_FIGURE_SHARE),
+  },
+  {
+    id: 'achievement_per_entry',
+    title: 'An achievement in each role',
+    fix: 'Give every job and project at least one thing you achieved.',
+    maxPoints: 20,
+    evaluate: evaluateSpread,
+  },
+];

@@ -1,0 +1,73 @@
+import type { CvWeakness, CvWeakStatement } from '../../../schemas/cvAnalysis.js';
+import type { CvContent, CvTextItem } from '../../../schemas/cvContent.js';
+import { findFigures } from '../../evidence/findFigures.js';
+
+export const MAX_STATEMENT_WORD_COUNT = 40;
+const MIN_STATEMENT_WORD_COUNT = 3;
+const MAX_WEAK_STATEMENT_COUNT = 8;
+
+const WEAK_OPENER_PATTERN =
+  /^(?:I |was |I was )?(?:responsible for|responsibilities|duties|helped|helping|assisted|assisting|worked (?:on|with|in|as)|working (?:on|with)|involved in|participated in|took part in|tasked with|in charge of|dealt with|did|tried)\b/i;
+
+const VAGUE_CLAIM_PATTERN =
+  /\b(?:various|numerous|etc|a (?:wide )?(?:variety|range|number) of|a lot of|hard[- ]?working|team player|self[- ]starter|go-getter|results[- ](?:driven|oriented)|detail[- ]oriented|outside the box|synerg(?:y|ies)|proven track record|(?:excellent|good|great|strong) (?:communication|interpersonal|people) skills|as (?:needed|required))\b/i;
+
+/** Outcomes in any field: growth and savings, but also grades, audits, safety and recognition. */
+const RESULT_PATTERN =
+  /\b(?:increas|reduc|improv|rais|lower|sav|achiev|exceed|doubl|tripl|halv|boost|eliminat|prevent|resolv|secur|launch|deliver|enabl|shorten|accelerat|generat|decreas|earn|restor|recover|publish|adopt|promot|commend|award|recogni[sz]|pass)(?:e|ed|es|ing)\b|\b(?:cut(?:ting)?|grew|growing|won|winning|shipp(?:ed|ing)|result(?:ed|ing) in|le(?:d|ading) to|so that|rated|ranked|with (?:no|zero))\b|\d ?%/i;
+
+/** Numbers that name something, such as a year, a class, a pay band or a product, measure nothing. */
+const NUMBERED_NAME_PATTERN =
+  /\b(?:years?|grades?|band|level|key stage|ward|tier|version|windows|office|iso) \d+\b|\b(?:19|20)\d\d\b/gi;
+
+export function countWords(text: string): number {
+  return text.match(/\S+/g)?.length ?? 0;
+}
+
+export function hasWeakOpener(text: string): boolean {
+  return WEAK_OPENER_PATTERN.test(text);
+}
+
+export function findVagueClaim(text: string): string | undefined {
+  return VAGUE_CLAIM_PATTERN.exec(text)?.[0];
+}
+
+export function statesResult(text: string): boolean {
+  return RESULT_PATTERN.test(text);
+}
+
+export function statesFigure(text: string): boolean {
+  return findFigures(text.replace(NUMBERED_NAME_PATTERN, '')).length > 0;
+}
+
+/** The bullets of jobs and projects, so a student's projects count as a professional's jobs do. */
+export function listStatements(content: CvContent): CvTextItem[] {
+  return [...content.experience, ...content.projects]
+    .flatMap((entry) => entry.bullets)
+    .filter(
+      ({ text }) => countWords(text) >= MIN_STATEMENT_WORD_COUNT && !/^[\w ]{1,20}:/.test(text),
+    );
+}
+
+/** In order of importance. */
+const WEAKNESS_TESTS: [CvWeakness, (text: string) => boolean][] = [
+  ['weak_opener', hasWeakOpener],
+  ['vague_claim', (text) => findVagueClaim(text) !== undefined],
+  ['no_result', (text) => !statesResult(text) && !statesFigure(text)],
+  ['too_long', (text) => countWords(text) > MAX_STATEMENT_WORD_COUNT],
+];
+
+/** Returns the statements that most need rewriting, each with its most important weakness. */
+export function findWeakStatements(content: CvContent): Omit<CvWeakStatement, 'suggestion'>[] {
+  return listStatements(content)
+    .map((statement) => ({
+      statement,
+      rank: WEAKNESS_TESTS.findIndex(([, test]) => test(statement.text)),
+    }))
+    .sort((a, b) => a.rank - b.rank)
+    .flatMap(({ statement, rank }) => {
+      const weakness = WEAKNESS_TESTS[rank]?.[0];
+      return weakness ? [{ bulletId: statement.id, weakness, original: statement.text }] : [];
+    })
+    .slice(0, MAX_WEAK_STATEMENT_COUNT);
+}
