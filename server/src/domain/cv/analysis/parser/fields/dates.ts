@@ -75,10 +75,15 @@ export function isDurationText(text: string): boolean {
   return /^\d/.test(text) && removeDuration(text).trim() === '';
 }
 
+/** Whether `text` is the first line of a date range that wraps. */
+export function isOpenRange(text: string): boolean {
+  return OPEN_RANGE_PATTERN.test(text);
+}
+
 /** Whether `text` holds a date and no other words. */
 export function isDateText(text: string): boolean {
   const match = findDateRange(text);
-  return (
-    match !== undefined && !/[\p{L}\p{N}]{3}/u.test(removeDuration(text.replace(match.text, '')))
-  );
+  if (!match) return false;
+  const otherText = removeDuration(text.replace(OPEN_RANGE_PATTERN, '').replace(match.text, ''));
+  return !/[\p{L}\p{N}]{3}/u.test(otherText);
 }
