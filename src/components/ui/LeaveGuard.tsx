@@ -1,0 +1,42 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactElement, useState } from 'react';
+
+import { ConfirmSheet } from './ConfirmSheet';
+
+type LeaveGuardProps = {
+  isActive: boolean;
+  title?: string;
+  message?: string;
+  confirmLabel?: string;
+};
+
+/** While active, asks before the back button or the back gesture leaves the screen. */
+export function LeaveGuard({
+  isActive,
+  title = 'Discard your changes?',
+  message = "They haven't been saved.",
+  confirmLabel = 'Discard',
+}: LeaveGuardProps): ReactElement {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+
+  function leaveScreen(): void {
+    setBlockedAction(null);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={blockedAction !== null}
+      title={title}
+      message={message}
+      confirmLabel={confirmLabel}
+      cancelLabel="Stay here"
+      isDestructive
+      onConfirm={leaveScreen}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}

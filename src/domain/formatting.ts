@@ -1,0 +1,25 @@
+import { format, isSameYear, isToday, isYesterday } from 'date-fns';
+
+/** "Today", "Yesterday", "6 Jan", or "6 Jan 2025" in another year. */
+export function formatDay(date: Date): string {
+  if (isToday(date)) return 'Today';
+  if (isYesterday(date)) return 'Yesterday';
+  return format(date, isSameYear(date, new Date()) ? 'd MMM' : 'd MMM yyyy');
+}
+
+/** "1:08" */
+export function formatDuration(durationSec: number): string {
+  const wholeSeconds = Math.max(0, Math.floor(durationSec));
+  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
+}
+
+/** "1 answer", "3 answers" */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+}
+
+/** The first character of `name`, which may lie outside the Basic Multilingual Plane. */
+export function getInitial(name: string): string {
+  const [firstCharacter = ''] = name.trim();
+  return firstCharacter.toUpperCase();
+}
