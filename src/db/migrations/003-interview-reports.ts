@@ -1,0 +1,1 @@
+export const CREATE_INTERVIEW_REPORT_TABLES = '';
