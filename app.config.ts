@@ -1,0 +1,55 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'app.aplomb.coach';
+const BACKGROUND_COLOR = '#000000';
+
+const config: ExpoConfig = {
+  name: 'Aplomb',
+  slug: 'aplomb',
+  version: '1.0.0',
+  // Google redirects to the application id after sign-in.
+  scheme: ['aplomb', APPLICATION_ID],
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND_COLOR,
+  icon: './assets/images/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/adaptive-icon.png',
+      backgroundColor: BACKGROUND_COLOR,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    'expo-apple-authentication',
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-audio',
+      {
+        microphonePermission:
+          'Aplomb listens to your spoken answers in mock interviews and IELTS speaking practice.',
+        enableBackgroundPlayback: false,
+        enableBackgroundRecording: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      { image: './assets/images/splash.png', imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Headline } from '@/components/ui/Headline';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { Logo } from '@/components/ui/Logo';
+import { Column, Row } from '@/components/ui/Stack';
+import { formatRenewalDate, QUOTA_UNIT_NAMES } from '@/domain/billing/quota';
+import { formatCount } from '@/domain/formatting';
+import type { QuotaKind } from '@/generated';
+import { useBillingStatus } from '@/queries/billing/billingStatus';
+
+import { PRACTICE_AREAS } from './practiceAreas';
+
+/** Below this window height the logo would push the plans out of view. */
+const MIN_HEIGHT_FOR_LOGO = 740;
+
+export function PremiumBenefits({ exhaustedKind }: { exhaustedKind?: QuotaKind }): ReactElement {
+  const { limits } = useBillingStatus();
+  const isTall = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
+  const usedUnits =
+    exhaustedKind && formatCount(limits[exhaustedKind], `free ${QUOTA_UNIT_NAMES[exhaustedKind]}`);
+  const description = usedUnits
+    ? `You've used your ${usedUnits}.\nThey renew on ${formatRenewalDate()}.`
+    : 'Practise as much as you need, whenever you need to.';
+
+  return (
+    <Column align="center">
+      {isTall && <Logo size={56} />}
+      <Headline text="Keep the *momentum*" description={description} isCentered />
+      <Column gap={isTall ? 'sm' : 'xs'}>
+        {PRACTICE_AREAS.map(({ kind, icon, color }) => (
+          <Row key={kind}>
+            <IconBadge icon={icon} color={color} size={isTall ? 42 : 28} />
+            <AppText variant="row">{`Unlimited ${QUOTA_UNIT_NAMES[kind]}s`}</AppText>
+          </Row>
+        ))}
+      </Column>
+    </Column>
+  );
+}
