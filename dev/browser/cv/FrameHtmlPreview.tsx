@@ -1,7 +1,7 @@
+import type { HtmlPreviewProps } from '@/services/cv/WebViewHtmlPreview';
 import { type ReactElement, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 
-import type { HtmlPreviewProps } from '@/services/cv/WebViewHtmlPreview';
 
 /** An iframe ignores the viewport tag, so a transform scales the page to the view. */
 export function FrameHtmlPreview({

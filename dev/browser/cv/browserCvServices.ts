@@ -1,8 +1,8 @@
+import type { CvServices, PickedPdf } from '@/services/cv/cvServices';
 import axios from 'axios';
 import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { CvServices, PickedPdf } from '@/services/cv/cvServices';
 
 import { FrameHtmlPreview } from './FrameHtmlPreview';
 
