@@ -2,7 +2,6 @@ import { RecordingStore } from '@/voice/RecordingStore';
 import { FakeFileStore } from '@test/support/FakeFileStore';
 import { createNoise, createSpeech } from '@test/support/voice/audioSignals';
 
-
 const ONE_SECOND = createSpeech(1000);
 
 beforeEach(() => jest.useFakeTimers());

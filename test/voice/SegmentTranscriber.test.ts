@@ -1,4 +1,3 @@
-
 import { DEFAULT_VOICE_TIMINGS } from '@/domain/voice/voiceTimings';
 import { SegmentTranscriber, type TranscribeAudio } from '@/voice/SegmentTranscriber';
 import { createSpeech } from '@test/support/voice/audioSignals';

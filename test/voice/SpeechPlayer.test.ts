@@ -1,7 +1,6 @@
 import { SpeechPlayer } from '@/voice/SpeechPlayer';
 import { createFakeVoiceServices } from '@test/support/voice/fakeVoiceServices';
 
-
 const AUDIO_URL = 'https://api.example.test/question.wav';
 
 function setUp(synthesisDelayMs = 500) {

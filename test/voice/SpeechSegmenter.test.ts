@@ -1,4 +1,3 @@
-
 import { concatenateSamples } from '@/domain/voice/pcm';
 import { DEFAULT_VOICE_TIMINGS } from '@/domain/voice/voiceTimings';
 import { type Segment, SpeechSegmenter } from '@/voice/SpeechSegmenter';
