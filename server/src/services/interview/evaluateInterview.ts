@@ -10,7 +10,7 @@ import type {
   ReportRequest,
 } from '../../schemas/interviewReport.js';
 import { hasEvaluatedRecord, runWithQuotaUnit } from '../billing/quota.js';
-import { consumeRateLimit, DAY_SEC, type RateLimit } from '../rateLimits.js';
+import { DAY_SEC, type RateLimit, runWithRateLimit } from '../rateLimits.js';
 
 const MIN_ANSWER_COUNT = 2;
 
@@ -42,18 +42,6 @@ export function evaluateInterview(
   );
 }
 
-async function consumeFeedbackLimit(context: AppContext, subject: string[]): Promise<void> {
-  try {
-    await consumeRateLimit(context, ANSWER_FEEDBACK_LIMIT, subject);
-  } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
-    throw new ApiError(
-      'feedback_limit_reached',
-      `A session allows ${ANSWER_FEEDBACK_LIMIT.maxCount} answer feedback requests`,
-    );
-  }
-}
-
 /** Uses no quota unit: the session's report has paid for it. */
 export async function evaluateAnswer(
   context: AppContext,
@@ -68,6 +56,16 @@ export async function evaluateAnswer(
     throw new ApiError('not_found', `sessionId ${request.sessionId} has no report`);
   }
 
-  await consumeFeedbackLimit(context, [userId, request.sessionId.toLowerCase()]);
-  return generateAnswerFeedback(context.languageModel, request, signal);
+  const subject = [userId, request.sessionId.toLowerCase()];
+  try {
+    return await runWithRateLimit(context, ANSWER_FEEDBACK_LIMIT, subject, () =>
+      generateAnswerFeedback(context.languageModel, request, signal),
+    );
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'rate_limited')) throw error;
+    throw new ApiError(
+      'feedback_limit_reached',
+      `A session allows ${ANSWER_FEEDBACK_LIMIT.maxCount} answer feedback requests`,
+    );
+  }
 }
