@@ -69,7 +69,7 @@ Score five criteria over all the answers, each on its own evidence:
 ${SCORE_SCALE}
 
 Evidence:
-- An answer with "speech" was spoken and transcribed. Ignore punctuation and likely mishearings. You cannot hear it, so for delivery and confidence use only its wording and measurements. Good ranges are 120 to 170 words per minute, at most 3 fillers per minute, pauses under 3 seconds, and 45 to 150 seconds for a main answer. Thinking pauses are normal in system_design.
+- An answer with "speech" was spoken and transcribed. Ignore punctuation and likely mishearings. You cannot hear it, so for delivery and confidence use only its wording and measurements. Good ranges are 110 to 170 words per minute, at most 3 fillers per minute, pauses under 3 seconds, and 45 to 150 seconds for a main answer. Thinking pauses are normal in system_design.
 - Transcribers drop fillers. Never praise an absence of fillers, and never raise a score for it.
 - An answer without "speech" was typed. Judge it on wording only, and say nothing of voice, pace, pauses or fillers.
 - clarifications are questions that the candidate asked you. They are not answers; a pertinent one is to their credit.
