@@ -107,7 +107,10 @@ describe('POST /interview/turn for a main question', () => {
   });
 
   it('asks a nurse clinical questions with a clinical rubric and nothing about code', async () => {
-    const turns = await runInterview(await createUser(), { role: 'Staff Nurse' });
+    const turns = await runInterview(await createUser(), {
+      role: 'Staff Nurse',
+      questionCount: 10,
+    });
 
     const modelInput = JSON.stringify(provider.modelCalls.map((call) => call.input));
     expect(turns.map((turn) => turn.question).join(' ')).toMatch(/patient/i);
