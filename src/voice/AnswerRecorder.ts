@@ -25,19 +25,21 @@ export interface AnswerRecorderDependencies {
 
 export interface AnswerRecorderOptions {
   recordingId: string;
-  turnDetectionMode: TurnDetectionMode;
-  onEvent: (event: AnswerRecorderEvent) => void;
+  /** Defaults to `automatic`. */
+  turnDetectionMode?: TurnDetectionMode;
+  onEvent?: (event: AnswerRecorderEvent) => void;
   timings?: Partial<VoiceTimings>;
 }
 
 /** Records one answer to one file, transcribes it during the answer and detects its end. */
 export class AnswerRecorder {
   readonly store = createStore(() => INITIAL_RECORDER_STATE);
-  private readonly timings: VoiceTimings;
+  readonly timings: VoiceTimings;
   private readonly transcriber: SegmentTranscriber;
   private segmenter: SpeechSegmenter;
   private buffer: SampleBuffer;
   private turnDetectionMode: TurnDetectionMode;
+  private onEvent: AnswerRecorderOptions['onEvent'];
   private isPauseReported = false;
   private isAnswerComplete = false;
 
@@ -46,7 +48,8 @@ export class AnswerRecorder {
     private readonly options: AnswerRecorderOptions,
   ) {
     this.timings = { ...DEFAULT_VOICE_TIMINGS, ...options.timings };
-    this.turnDetectionMode = options.turnDetectionMode;
+    this.turnDetectionMode = options.turnDetectionMode ?? 'automatic';
+    this.onEvent = options.onEvent;
     this.segmenter = new SpeechSegmenter(this.timings);
     this.buffer = new SampleBuffer(this.timings.maxAnswerMs);
     this.transcriber = new SegmentTranscriber(dependencies.transcribeAudio, this.timings, () =>
@@ -84,7 +87,7 @@ export class AnswerRecorder {
         onSamples: (samples) => this.handleSamples(samples),
         onInterruption: () => {
           this.pause();
-          this.options.onEvent({ type: 'interrupted' });
+          this.onEvent?.({ type: 'interrupted' });
         },
       });
     } catch (error) {
@@ -101,7 +104,7 @@ export class AnswerRecorder {
   finish(reason: TurnEndReason = 'manual'): void {
     if (this.status !== 'recording' && this.status !== 'paused') return;
     this.stopCapture('transcribing');
-    this.options.onEvent({ type: 'turn_ended', reason });
+    this.onEvent?.({ type: 'turn_ended', reason });
     this.transcriber.retry();
   }
 
@@ -115,6 +118,10 @@ export class AnswerRecorder {
     // Silence from before the switch must not end the turn at once.
     if (mode !== this.turnDetectionMode) this.segmenter.markStreamStart();
     this.turnDetectionMode = mode;
+  }
+
+  setEventListener(onEvent: AnswerRecorderOptions['onEvent']): void {
+    this.onEvent = onEvent;
   }
 
   setOnline(isOnline: boolean): void {
@@ -148,7 +155,7 @@ export class AnswerRecorder {
   }
 
   private handleSamples(inputSamples: Int16Array): void {
-    const { recordingId, onEvent } = this.options;
+    const { recordingId } = this.options;
     const samples = this.buffer.appendSamples(inputSamples);
     this.watchWrite(this.dependencies.recordingStore.appendSamples(recordingId, samples));
 
@@ -156,7 +163,7 @@ export class AnswerRecorder {
     if (containsSpeech && this.isPauseReported) {
       this.isPauseReported = false;
       this.isAnswerComplete = false;
-      onEvent({ type: 'speech_resumed' });
+      this.onEvent?.({ type: 'speech_resumed' });
     }
     this.transcribeSegments(segments);
     this.store.setState(({ levels }) => ({
@@ -194,11 +201,12 @@ export class AnswerRecorder {
 
     if (this.status === 'transcribing') {
       this.reportResult();
-    } else if (this.status === 'recording' && transcript && !this.segmenter.hasOpenSegment) {
-      if (!this.isPauseReported) {
-        this.isPauseReported = true;
-        this.options.onEvent({ type: 'pause_transcribed', answer: this.getAnswer() });
-      }
+      return;
+    }
+    const isPausing = this.status === 'recording' && !this.segmenter.hasOpenSegment;
+    if (isPausing && transcript && !this.isPauseReported) {
+      this.isPauseReported = true;
+      this.onEvent?.({ type: 'pause_transcribed', answer: this.getAnswer() });
     }
   }
 
@@ -211,7 +219,7 @@ export class AnswerRecorder {
         : { status: isTooShort ? 'too_short' : 'answered', answer };
     if (result.status === 'no_speech') this.discard();
     else this.store.setState({ status: 'finished' });
-    this.options.onEvent({ type: 'finished', result });
+    this.onEvent?.({ type: 'finished', result });
   }
 
   private getAnswer(): SpokenAnswer {

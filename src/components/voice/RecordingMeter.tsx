@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/ui/AppText';
+import { Column, Row } from '@/components/ui/Stack';
+import { COLORS } from '@/constants/colors';
+import { RADII } from '@/constants/layout';
+import { formatDuration } from '@/domain/formatting';
+import type { AnswerRecorder } from '@/voice/AnswerRecorder';
+
+import { Waveform } from './Waveform';
+
+type RecordingMeterProps = { recorder: AnswerRecorder; waveformHeight?: number };
+
+/** The live microphone level and the answer's timer. */
+export function RecordingMeter({
+  recorder,
+  waveformHeight = 52,
+}: RecordingMeterProps): ReactElement {
+  const { levels, elapsedSec, status, isNearMaxDuration } = useStore(recorder.store);
+  const elapsedText = formatDuration(elapsedSec);
+  const maxText = formatDuration(recorder.timings.maxAnswerMs / 1000);
+
+  return (
+    <Column gap="sm">
+      <Waveform levels={levels} height={waveformHeight} />
+      <Row
+        accessible
+        role="timer"
+        aria-label={`${elapsedText} of ${maxText}`}
+        gap="sm"
+        justify="center"
+      >
+        <View style={[styles.indicator, status === 'recording' && styles.activeIndicator]} />
+        <AppText variant="number" color={isNearMaxDuration ? COLORS.warning : COLORS.text}>
+          {elapsedText}
+        </AppText>
+        <AppText variant="secondary">of {maxText}</AppText>
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { width: 8, height: 8, borderRadius: RADII.pill, backgroundColor: COLORS.textMuted },
+  activeIndicator: { backgroundColor: COLORS.danger },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { IconButton } from '@/components/ui/IconButton';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Column, Row } from '@/components/ui/Stack';
+import { MIN_TARGET_SIZE } from '@/constants/layout';
+import { formatDuration } from '@/domain/formatting';
+import { useRecordingPlayback } from '@/hooks/voice/useRecordingPlayback';
+import { useRecordingSummary } from '@/queries/voice/recordings';
+
+import { Waveform } from './Waveform';
+
+/** The replay row at the top of an answer's card, or the reason that there is no recording. */
+export function RecordingPlayer({ recordingId }: { recordingId: string }): ReactElement {
+  const { data: summary, isPending } = useRecordingSummary(recordingId);
+  const { isPlaying, positionMs, togglePlayback } = useRecordingPlayback(recordingId);
+
+  if (isPending) return <Skeleton heights={[MIN_TARGET_SIZE]} />;
+  if (!summary) {
+    return (
+      <Row>
+        <IconBadge icon="volume-mute-outline" />
+        <AppText variant="secondary" style={styles.explanation}>
+          This recording is no longer on your phone. The oldest ones go first to save space, and
+          transcripts always stay.
+        </AppText>
+      </Row>
+    );
+  }
+
+  const hasProgress = isPlaying || positionMs > 0;
+  return (
+    <Row gap="lg">
+      <IconButton
+        icon={isPlaying ? 'pause' : 'play'}
+        label={isPlaying ? 'Pause recording' : 'Play recording'}
+        variant="primary"
+        onPress={togglePlayback}
+      />
+      <Column isFlexible>
+        <Waveform
+          levels={summary.levels}
+          height={30}
+          playedFraction={hasProgress ? positionMs / summary.durationMs : undefined}
+        />
+      </Column>
+      <AppText variant="secondary" style={styles.time}>
+        {formatDuration((hasProgress ? positionMs : summary.durationMs) / 1000)}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  explanation: { flex: 1 },
+  time: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,61 @@
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { COLORS } from '@/constants/colors';
+import { SPACING } from '@/constants/layout';
+import type { AnswerRecorder } from '@/voice/AnswerRecorder';
+
+type TranscriptBubbleProps = { label?: string; children: ReactNode };
+
+/** The user's side of a conversation. */
+export function TranscriptBubble({ label = 'You', children }: TranscriptBubbleProps): ReactElement {
+  return (
+    <Card variant="selected" style={styles.bubble}>
+      <AppText variant="overline" color={COLORS.brandText}>
+        {label}
+      </AppText>
+      {children}
+    </Card>
+  );
+}
+
+type LiveTranscriptProps = { recorder: AnswerRecorder; maxHeight?: number };
+
+/** The transcript as it grows. Past `maxHeight` it scrolls to keep the newest words in view. */
+export function LiveTranscript({ recorder, maxHeight = 208 }: LiveTranscriptProps): ReactElement {
+  const transcript = useStore(recorder.store, (state) => state.transcript);
+  const isGrowing = useStore(
+    recorder.store,
+    (state) => state.status === 'recording' || state.transcriptionStatus !== 'complete',
+  );
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  return (
+    <TranscriptBubble>
+      <ScrollView
+        ref={scrollViewRef}
+        tabIndex={0}
+        nestedScrollEnabled
+        onContentSizeChange={() => scrollViewRef.current?.scrollToEnd()}
+        style={{ maxHeight }}
+      >
+        <AppText variant="reading" color={transcript ? COLORS.text : COLORS.textSecondary}>
+          {transcript || 'Your words will appear here'}
+          {isGrowing && ' …'}
+        </AppText>
+      </ScrollView>
+    </TranscriptBubble>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    gap: SPACING.xs,
+    marginLeft: SPACING.xxl,
+    borderTopRightRadius: SPACING.sm,
+    borderColor: COLORS.brandBorder,
+  },
+});
