@@ -1,0 +1,31 @@
+import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { FailureCode } from '@/domain/errors';
+import type { AttemptStatus, CriterionBand, IeltsModule } from '@/domain/ielts/attempt';
+import type { IeltsTrack } from '@/generated';
+
+export const ieltsAttempts = sqliteTable('ielts_attempts', {
+  id: text().primaryKey(),
+  module: text().$type<IeltsModule>().notNull(),
+  track: text().$type<IeltsTrack>().notNull(),
+  taskKind: text().notNull(),
+  materialId: text(),
+  title: text().notNull(),
+  status: text().$type<AttemptStatus>().notNull().default('draft'),
+  isRetake: integer({ mode: 'boolean' }).notNull().default(false),
+  failureCode: text().$type<FailureCode>(),
+  progressCount: integer().notNull().default(0),
+  rawScore: integer(),
+  overallBand: real(),
+  criteria: text({ mode: 'json' }).$type<CriterionBand[]>().notNull().default([]),
+  createdAt: integer({ mode: 'timestamp_ms' }).notNull(),
+  updatedAt: integer({ mode: 'timestamp_ms' })
+    .notNull()
+    .$onUpdate(() => new Date()),
+  submittedAt: integer({ mode: 'timestamp_ms' }),
+  feedback: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+  promptText: text().notNull(),
+  responseText: text().notNull().default(''),
+  progress: text({ mode: 'json' }).notNull(),
+  details: text({ mode: 'json' }),
+});

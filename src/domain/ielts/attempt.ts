@@ -1,0 +1,70 @@
+import type { FailureCode } from '@/domain/errors';
+import type { IeltsTrack } from '@/generated';
+
+export const IELTS_MODULES = ['speaking', 'writing', 'reading', 'listening'] as const;
+export type IeltsModule = (typeof IELTS_MODULES)[number];
+
+export type AttemptStatus = 'draft' | 'evaluating' | 'scored' | 'failed';
+
+export type CriterionBand = { name: string; band: number };
+
+/** The columns that lists and charts need. None holds long text. */
+export type AttemptSummary = {
+  id: string;
+  module: IeltsModule;
+  track: IeltsTrack;
+  taskKind: string;
+  /** Null when the learner supplied the prompt. */
+  materialId: string | null;
+  title: string;
+  status: AttemptStatus;
+  /** The material already had a scored attempt, so this one moves no estimate. */
+  isRetake: boolean;
+  failureCode: FailureCode | null;
+  /** Words written in writing, and questions answered in the other modules. */
+  progressCount: number;
+  rawScore: number | null;
+  overallBand: number | null;
+  criteria: CriterionBand[];
+  createdAt: Date;
+  updatedAt: Date;
+  /** Once set, the response is final. A draft that has it is waiting for a connection. */
+  submittedAt: Date | null;
+};
+
+/** Each module defines the JSON that resumes an attempt and the JSON that details its result. */
+export type IeltsAttempt<Progress = unknown, Details = unknown> = AttemptSummary & {
+  feedback: string[];
+  promptText: string;
+  responseText: string;
+  progress: Progress;
+  details: Details | null;
+};
+
+export type NewAttempt<Progress = unknown> = Pick<
+  IeltsAttempt<Progress>,
+  'module' | 'track' | 'taskKind' | 'materialId' | 'title' | 'promptText' | 'progress'
+>;
+
+export type DraftChanges<Progress = unknown> = Partial<
+  Pick<IeltsAttempt<Progress>, 'progress' | 'progressCount' | 'responseText'>
+>;
+
+export type AttemptResult<Details = unknown> = { overallBand: number } & Partial<
+  Pick<IeltsAttempt<unknown, Details>, 'rawScore' | 'criteria' | 'feedback' | 'details'>
+>;
+
+export type ScoredSummary = AttemptSummary & { overallBand: number; submittedAt: Date };
+
+export const MODULE_LABELS: Record<IeltsModule, string> = {
+  speaking: 'Speaking',
+  writing: 'Writing',
+  reading: 'Reading',
+  listening: 'Listening',
+};
+
+export function isScored<Attempt extends AttemptSummary>(
+  attempt: Attempt,
+): attempt is Attempt & ScoredSummary {
+  return attempt.status === 'scored';
+}
