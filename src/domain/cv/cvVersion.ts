@@ -10,11 +10,10 @@ export type CvTemplateId = (typeof CV_TEMPLATE_IDS)[number];
 /** Contact is always first, so it has no position in a section order. */
 export type CvBodySection = Exclude<CvSectionKind, 'contact'>;
 
-export type CvVersionSummary = {
+export type CvDetails = { name: string; targetRole: string; jobDescription: string };
+
+export type CvVersionSummary = CvDetails & {
   id: string;
-  name: string;
-  targetRole: string;
-  jobDescription: string;
   templateId: CvTemplateId;
   updatedAt: Date;
 };
@@ -31,6 +30,16 @@ export type CvVersion = CvVersionSummary & {
 
 export const MAX_CV_VERSION_COUNT = 20;
 const MAX_NAME_LENGTH = 60;
+
+export const CV_LIMIT_MESSAGE = `You can keep ${MAX_CV_VERSION_COUNT} CVs. Delete one to add another.`;
+
+export class CvLimitError extends Error {
+  override readonly name = 'CvLimitError';
+
+  constructor() {
+    super(`The account already holds ${MAX_CV_VERSION_COUNT} CV versions`);
+  }
+}
 
 export const SECTION_TITLES: Record<CvBodySection, string> = {
   summary: 'Summary',

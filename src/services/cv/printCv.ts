@@ -1,5 +1,6 @@
+import { type PrintableCv, renderCvHtml } from '@/domain/cv/print/renderCvHtml';
 import type { CvFonts } from '@/domain/cv/print/renderStylesheet';
-import type { CvTypeface } from '@/domain/cv/print/templates';
+import { CV_TEMPLATES, type CvTypeface } from '@/domain/cv/print/templates';
 
 import type { CvServices } from './cvServices';
 
@@ -20,4 +21,10 @@ export async function loadCvFonts(services: CvServices, typeface: CvTypeface): P
     services.readAssetBase64(FONT_ASSETS[typeface].semiBold),
   ]);
   return { regularBase64, semiBoldBase64 };
+}
+
+/** Resolves to the PDF as base64. */
+export async function printCv(services: CvServices, cv: PrintableCv): Promise<string> {
+  const fonts = await loadCvFonts(services, CV_TEMPLATES[cv.templateId].typeface);
+  return services.printPdf(renderCvHtml(cv, fonts), cv.paperSize);
 }
