@@ -8,8 +8,9 @@ type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
 const MAX_PAGE_COUNT = 20;
 /** About three times the text of twenty dense pages. */
 const MAX_CHARACTER_COUNT = 400_000;
-/** Fewer letters than this are a scanner's stamp or a page number, and not a CV. */
-const MIN_LETTER_COUNT = 30;
+const MIN_LETTER_COUNT = 15;
+/** Scanner apps add this text to each page image. */
+const SCANNER_STAMP_PATTERN = /scanned (?:with|by) [\w ]{0,12}?scan(?:ner)?|page \d+/gi;
 
 async function readPage(document: PdfDocument, pageNumber: number): Promise<TextRun[]> {
   const page = await document.getPage(pageNumber);
@@ -64,7 +65,7 @@ export async function readPdfText(fileBytes: Uint8Array): Promise<TextRun[][]> {
       `The PDF has ${text.length} characters; the limit is ${MAX_CHARACTER_COUNT}`,
     );
   }
-  if (text.replace(/\P{L}/gu, '').length < MIN_LETTER_COUNT) {
+  if (text.replace(SCANNER_STAMP_PATTERN, '').replace(/\P{L}/gu, '').length < MIN_LETTER_COUNT) {
     throw new ApiError(
       'cv_no_text',
       `The PDF has fewer than ${MIN_LETTER_COUNT} extractable letters`,

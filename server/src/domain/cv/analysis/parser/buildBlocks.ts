@@ -2,12 +2,8 @@ import { findDateRange } from './fields/dates.js';
 import { namesSpokenLanguage } from './fields/readLists.js';
 import { splitEntries } from './fields/splitEntries.js';
 import { flattenGrid } from './layout/flattenGrid.js';
-import {
-  getAllCells,
-  joinParagraphs,
-  type Paragraph,
-  startsWithLabel,
-} from './layout/joinParagraphs.js';
+import { getAllCells, joinParagraphs, type Paragraph } from './layout/joinParagraphs.js';
+import { startsWithLabel } from './layout/wrapping.js';
 import type { Section } from './layout/splitSections.js';
 import { findHeadingKind, type SectionKind } from './vocabulary/headings.js';
 import { hasJobTitleWord } from './vocabulary/roles.js';
@@ -65,8 +61,14 @@ function splitAtFirstJob(block: Block): Block[] {
   const firstParagraph = block.paragraphs[index];
   if (!firstParagraph) return [block];
 
-  const lines = block.lines.filter(
-    (line) => line.pageIndex === 0 && line.baseline < firstParagraph.baseline - 1,
+  const lines = block.lines.slice(
+    0,
+    block.lines.findIndex((line) =>
+      line.cells.some(
+        ({ baseline, left }) =>
+          baseline === firstParagraph.baseline && left === firstParagraph.left,
+      ),
+    ),
   );
   return [
     { ...block, lines, paragraphs: block.paragraphs.slice(0, index) },
@@ -79,7 +81,10 @@ export function buildBlocks(sections: Section[]): Block[] {
   const blocks = sections
     .map((section) => {
       const needsDates = section.kind === 'experience' || section.kind === 'education';
-      const paragraphs = joinParagraphs(flattenGrid(section.lines, needsDates));
+      const paragraphs = joinParagraphs(
+        flattenGrid(section.lines, needsDates),
+        section.kind === 'skills' || section.kind === 'languages',
+      );
       return { ...section, kind: correctKind(section), paragraphs };
     })
     .flatMap(splitAtLabels);

@@ -4,6 +4,7 @@ import { type Position, readJobs, readProjects, readQualifications } from './fie
 import { readCertifications, readLanguages, readSkills } from './fields/readLists.js';
 import { isProse } from './fields/splitEntries.js';
 import type { Paragraph } from './layout/joinParagraphs.js';
+import { MAX_WRAP_GAP } from './layout/wrapping.js';
 import type { Line } from './layout/types.js';
 import type { CvContent, CvSectionKind, CvTextItem } from '../../../../schemas/cvContent.js';
 
@@ -74,8 +75,12 @@ function readSummary(blocks: Block[]): string {
     ({ text }) => text.length > MIN_UNHEADED_SUMMARY_LENGTH && isProse(text) && !text.includes('@'),
   );
   return (headedParagraphs.length > 0 ? headedParagraphs : introduction)
-    .map((paragraph) => paragraph.text)
-    .join(' ')
+    .map(
+      ({ text, hasMarker, gapBefore }) =>
+        (hasMarker || gapBefore > MAX_WRAP_GAP ? '\n' : ' ') + text,
+    )
+    .join('')
+    .trim()
     .slice(0, MAX_LONG_TEXT_LENGTH);
 }
 

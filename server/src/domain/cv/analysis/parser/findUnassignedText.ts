@@ -1,7 +1,8 @@
 import type { Block } from './buildBlocks.js';
-import { findDateRange, removeDuration } from './fields/dates.js';
+import { findDateRange, isDateText, isOpenRange, removeDuration } from './fields/dates.js';
 import { CONTACT_LABEL_PATTERN } from './fields/readContact.js';
 import { splitFields } from './fields/readEntryHeader.js';
+import { FIELD_LABEL_PATTERN } from './fields/splitEntries.js';
 import { getAllCells } from './layout/joinParagraphs.js';
 import { splitWords } from './vocabulary/wordSet.js';
 import type { CvContent } from '../../../../schemas/cvContent.js';
@@ -36,7 +37,9 @@ class WordLedger {
   private removeNotation(text: string): string {
     const range = findDateRange(text);
     const isRangeHeld = range && this.fieldTexts.has(range.startDate || range.endDate);
+    if (isRangeHeld && isOpenRange(text) && isDateText(text)) return '';
     return removeDuration(isRangeHeld ? text.replace(range.text, ' ') : text)
+      .replace(FIELD_LABEL_PATTERN, '')
       .replace(CONTACT_LABEL_PATTERN, ' ')
       .replace(/ (?:at|and) |^present$/gi, ' ');
   }

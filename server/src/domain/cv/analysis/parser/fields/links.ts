@@ -1,5 +1,5 @@
 const LINK_PATTERN =
-  /^(?:https?:\/\/\S+|www\.\S+|[a-z\d-]+(?:\.[a-z\d-]+)*\.(?:[a-z]{2,}\/\S*|com|org|net|io|dev|me|co|uk|app|ai|design|info|edu|xyz|site|tech))$/;
+  /^(?:https?:\/\/\S+|www\.\S+|[a-z\d-]+(?:\.[a-z\d-]+)*\.(?:[a-z]{2,}\/\S*|(?!js|ts|py|rs)[a-z]{2}|com|org|net|dev|app|design|info|edu|xyz|site|tech))$/;
 
 /** Without a scheme or a path the text must be lower case, so "Booking.com" stays a name. */
 export function isLink(text: string): boolean {

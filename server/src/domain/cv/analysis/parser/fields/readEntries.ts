@@ -10,6 +10,7 @@ import {
 import { type Entry, splitEntries } from './splitEntries.js';
 import { findMaxBy, hasSameFont } from '../layout/geometry.js';
 import type { Paragraph } from '../layout/joinParagraphs.js';
+import { isLocation } from '../vocabulary/locations.js';
 import { scoreJobTitle, scoreQualification } from '../vocabulary/roles.js';
 
 /** A job or a qualification: `role` is the title or degree, `organisation` the employer or school. */
@@ -57,10 +58,10 @@ function readPosition(
   const isLoneOrganisation = candidates.length === 1 && scoreName(candidates[0]?.text ?? '') < 0;
   const role = isLoneOrganisation
     ? undefined
-    : findMaxBy(orderedCandidates, (part) => scoreName(part.text));
+    : findMaxBy(orderedCandidates, (part) => Math.sign(scoreName(part.text)));
   const organisation = findMaxBy(
     candidates.filter((part) => part !== role),
-    (part) => -Math.sign(scoreName(part.text)) - (candidates.indexOf(part) === 2 ? 0.9 : 0),
+    (part) => Number(scoreName(part.text) < 0),
   );
   const place = header.location
     ? undefined
@@ -76,6 +77,16 @@ function readPosition(
   };
 }
 
+/** An employer can be named after its domain. */
+function keepDomainAsName(header: EntryHeader): EntryHeader {
+  const { link, names } = header;
+  return link &&
+    !link.text.includes('/') &&
+    names.filter((name) => !isLocation(name.text)).length === 1
+    ? { ...header, names: names.toSpliced(1, 0, link) }
+    : header;
+}
+
 /** Below an organisation with its own line, a lone "Engineer, Payments" is one title, not a pair. */
 function readHeaders(
   paragraphs: Paragraph[],
@@ -83,7 +94,7 @@ function readHeaders(
 ): { entry: Entry; header: EntryHeader }[] {
   let roleStyle: Part | undefined;
   return splitEntries(paragraphs).map((entry) => {
-    const header = separateLocation(readEntryHeader(entry));
+    const header = separateLocation(keepDomainAsName(readEntryHeader(entry)));
     const [first, second] = header.names;
     if (first && second) {
       const isOrganisationAbove =
@@ -196,12 +207,7 @@ export function readQualifications(paragraphs: Paragraph[]): Position[] {
 export function readProjects(paragraphs: Paragraph[]): Project[] {
   return splitEntries(paragraphs).flatMap((entry) => {
     const header = readEntryHeader(entry);
-    const {
-      startDate,
-      endDate,
-      url,
-      names: [name],
-    } = header;
+    const [name] = header.names;
     if (!name)
       return entry.body.map(({ text }) => ({
         name: text,
@@ -210,8 +216,16 @@ export function readProjects(paragraphs: Paragraph[]): Project[] {
         endDate: '',
         bullets: [],
       }));
+    // A project with one date started then.
+    const dates = header.startDate ? header : { startDate: header.endDate, endDate: '' };
     return [
-      { name: name.text, url, startDate, endDate, bullets: readBullets(entry, header, [name]) },
+      {
+        name: name.text,
+        url: header.link?.text ?? '',
+        startDate: dates.startDate,
+        endDate: dates.endDate,
+        bullets: readBullets(entry, header, [name]),
+      },
     ];
   });
 }

@@ -4,13 +4,13 @@ import { type Entry, FIELD_LABEL_PATTERN } from './splitEntries.js';
 import { getAllCells, type Paragraph } from '../layout/joinParagraphs.js';
 import type { Cell } from '../layout/types.js';
 import { isLocation } from '../vocabulary/locations.js';
-import { isLegalSuffix } from '../vocabulary/roles.js';
+import { isLegalSuffix, scoreJobTitle } from '../vocabulary/roles.js';
 
 /** A piece of header text, with the cell and the paragraph that it came from. */
 export type Part = { text: string; cell: Cell; paragraph?: Paragraph };
 
 /** `names` holds what is left after the dates, location and link: titles, employers and the like. */
-export type EntryHeader = DateRange & { names: Part[]; location: string; url: string };
+export type EntryHeader = DateRange & { names: Part[]; location: string; link?: Part };
 
 /** Positive for the first field of an entry (a job title), negative for the second (an employer). */
 export type NameScorer = (text: string) => number;
@@ -19,6 +19,8 @@ const FIELD_SEPARATOR_PATTERN = /\s*[|•]\s*|\s+[·∙⋅◦▪]\s*|\t/;
 /** Employment types, and dates that a template's user has left unfilled. */
 const NON_NAME_PATTERN =
   /^(?:(?:full|part)[- ]time|contract|permanent|temporary)$|\b(?:20XX|YYYY)\b/i;
+
+const CAMPUS_PATTERN = /^University (?:of \p{L}+,|at) [^,]+$/u;
 
 export function trimPunctuation(text: string): string {
   return text
@@ -87,7 +89,10 @@ export function separateLocation(header: EntryHeader): EntryHeader {
   }
   for (const part of header.names) {
     const split = listSplits(part).find(
-      ([name, place]) => isLocation(place) && !/ (?:of|at)$/.test(name),
+      ([name, place]) =>
+        isLocation(place) &&
+        !CAMPUS_PATTERN.test(part.text) &&
+        (header.names.length === 1 || scoreJobTitle(name) <= 0),
     );
     if (!split) continue;
     const names = header.names.map((name) => (name === part ? { ...part, text: split[0] } : name));
@@ -105,11 +110,15 @@ export function separateNames(names: Part[], scoreName: NameScorer): Part[] {
   const split = splits.find(isPair) ?? splits[0];
   if (!split) return names;
 
+  // The second name is then a town or a remark, and the first must clearly hold both fields.
   if (second) {
-    const [a, b] = split;
-    const namesEmployer = scoreName(a) <= 0 || scoreName(b) < 0 || / (?:at|@) /.test(first.text);
-    const isSecondUnknown = scoreName(second.text) === 0 && second.cell !== first.cell;
-    if (!isPair(split) || !namesEmployer || !isSecondUnknown) return names;
+    const isBesideDate = findDateRange(second.cell.text)?.startDate && second.cell !== first.cell;
+    const startsWithEmployer = scoreName(split[0]) <= 0 && !first.text.startsWith(`${split[0]},`);
+    const isExplicit =
+      startsWithEmployer ||
+      / (?:at|@) /.test(first.text) ||
+      (isBesideDate && scoreName(split[1]) < 0);
+    if (!isPair(split) || !isExplicit || scoreName(second.text) !== 0) return names;
   }
   return [...split.map((text) => ({ ...first, text })), ...names.slice(1)];
 }
@@ -142,10 +151,10 @@ export function readEntryHeader(entry: Entry): EntryHeader {
       .map((field) => ({ ...source, text: field }));
   });
 
-  const link = parts.find((part) => isLink(part.text));
+  const link = parts.slice(1).find((part) => isLink(part.text));
   const names = orderNames(
     parts.filter((part) => part !== link),
     entry,
   );
-  return { startDate, endDate, names, location: '', url: link?.text ?? '' };
+  return { startDate, endDate, names, location: '', link };
 }

@@ -3,7 +3,8 @@ import { isLink } from './links.js';
 import { readEntryHeader, splitFields, trimPunctuation } from './readEntryHeader.js';
 import { isProse } from './splitEntries.js';
 import { hasSameFont } from '../layout/geometry.js';
-import { getAllCells, type Paragraph, startsWithLabel } from '../layout/joinParagraphs.js';
+import { getAllCells, type Paragraph } from '../layout/joinParagraphs.js';
+import { startsWithLabel } from '../layout/wrapping.js';
 import { listDisplayNames } from '../vocabulary/locations.js';
 import { splitWords } from '../vocabulary/wordSet.js';
 

@@ -1,7 +1,8 @@
 import { findDateRange, isDateText, isOpenRange } from './dates.js';
 import { isLink } from './links.js';
 import { findBodyStyle, findMaxBy, hasSameFont } from '../layout/geometry.js';
-import { getAllCells, type Paragraph, startsWithLabel } from '../layout/joinParagraphs.js';
+import { getAllCells, type Paragraph } from '../layout/joinParagraphs.js';
+import { startsWithLabel } from '../layout/wrapping.js';
 import type { Cell } from '../layout/types.js';
 import { hasJobTitleWord } from '../vocabulary/roles.js';
 
@@ -12,7 +13,11 @@ const MAX_LINES_BEFORE_DATE = 3;
 const MAX_HEADER_LINE_COUNT = 4;
 const MAX_HEADER_LENGTH = 160;
 const MIN_PROSE_WORD_COUNT = 4;
+// Distances are multiples of the font size.
+const MIN_BULLET_INDENT = 0.8;
+const MAX_BULLET_INDENT = 4;
 const MIN_DISTINCT_GAP = 0.15;
+const MAX_HEADER_LINE_GAP = 1.6;
 
 export const FIELD_LABEL_PATTERN =
   /^(?:company|employer|organi[sz]ation|position|role|job title|title|designation|duration|dates?|period|location|degree|institution)(?: name)? ?(?::|$)/i;
@@ -37,25 +42,35 @@ function isDateLine(paragraph?: Paragraph): boolean {
   return paragraph !== undefined && getAllCells(paragraph).every((cell) => isDateText(cell.text));
 }
 
-function isHeaderLine(paragraph: Paragraph): boolean {
+function hasDateRange(paragraph: Paragraph): boolean {
+  return getAllCells(paragraph).some(
+    (cell) => isDateText(cell.text) || findDateRange(cell.text)?.startDate,
+  );
+}
+
+/** `areEntriesListItems` is true where each job is itself a bullet. */
+function isHeaderLine(paragraph: Paragraph, areEntriesListItems: boolean): boolean {
   const { text, hasMarker, railCells } = paragraph;
+  if (hasMarker) return areEntriesListItems && !isProse(text) && hasDate(paragraph);
   const hasRailDate = railCells.some((cell) => isDateText(cell.text));
-  if (hasMarker) {
-    return (
-      !isProse(text) &&
-      (Boolean(findDateRange(text)?.startDate) || (hasRailDate && paragraph.gapBefore > 1.6))
-    );
-  }
   if (hasRailDate && text.length <= MAX_HEADER_LENGTH && !text.endsWith('.')) return true;
-  if (startsWithLabel(text) && !FIELD_LABEL_PATTERN.test(text))
-    return Boolean(findDateRange(text)?.startDate) && !/^GPA/.test(text);
+  if (startsWithLabel(text) && !FIELD_LABEL_PATTERN.test(text)) {
+    return hasDateRange(paragraph) && !text.startsWith('GPA');
+  }
   return !isProse(text);
 }
 
 /** A date in a rail can sit beside the description, a line or two below the header that it dates. */
 function findDatedIndexes(paragraphs: Paragraph[], isHeader: boolean[]): number[] {
   const indexes = paragraphs.flatMap((paragraph, index) => {
-    if (isHeader[index]) return hasDate(paragraph) ? [index] : [];
+    // A lone year just below a dated line is part of a name, as in "Expo 2020".
+    const previous = paragraphs[index - 1];
+    const isBelowRange =
+      previous &&
+      isHeader[index - 1] &&
+      hasDateRange(previous) &&
+      paragraph.gapBefore < MAX_HEADER_LINE_GAP;
+    if (isHeader[index]) return (isBelowRange ? hasDateRange : hasDate)(paragraph) ? [index] : [];
     const hasRailDate = paragraph.railCells.some((cell) => isDateText(cell.text));
     return hasRailDate && isHeader[index - 1] ? [index - 1] : [];
   });
@@ -110,12 +125,24 @@ function findUndatedStarts(paragraphs: Paragraph[], isHeader: boolean[]): number
       return [index];
     if (!hasSameFont(lead, paragraph)) return [];
     const isSetApart =
-      paragraph.gapBefore > (paragraphs[index + 1]?.gapBefore ?? 1.3) + MIN_DISTINCT_GAP;
+      paragraph.gapBefore > (paragraphs[index + 1]?.gapBefore ?? Infinity) + MIN_DISTINCT_GAP;
     const isStart = isHeader[index - 1]
-      ? isLeadFontDistinct && (isSetApart || paragraph.gapBefore > 1.6)
+      ? isLeadFontDistinct && (isSetApart || paragraph.gapBefore > MAX_HEADER_LINE_GAP)
       : isLeadFontDistinct || previous.hasMarker;
     return isStart ? [index] : [];
   });
+}
+
+/** Browsers draw list markers as shapes, which leaves only the indent to mark a short bullet. */
+function isUnmarkedBullet(paragraph: Paragraph, previous?: Paragraph): boolean {
+  const indent = (paragraph.left - (previous?.left ?? Infinity)) / paragraph.fontSize;
+  const isPhrase = / \p{Ll}{3,} .*\b\p{Ll}{3,}/u.test(paragraph.text);
+  return (
+    indent >= MIN_BULLET_INDENT &&
+    indent <= MAX_BULLET_INDENT &&
+    isPhrase &&
+    !hasDateRange(paragraph)
+  );
 }
 
 /** Some CVs head each entry with its dates alone, and name the job in the first bullet. */
@@ -133,9 +160,12 @@ function isTableHeader(paragraph: Paragraph): boolean {
 /** Stage 5: divides the paragraphs of a section into entries. */
 export function splitEntries(sectionParagraphs: Paragraph[]): Entry[] {
   const paragraphs = sectionParagraphs.filter((paragraph) => !isTableHeader(paragraph));
+  const areEntriesListItems = paragraphs[0]?.hasMarker ?? false;
   const isHeader = paragraphs.map(
     (paragraph, index) =>
-      isHeaderLine(paragraph) || isBulletedTitle(paragraph, paragraphs[index - 1]),
+      (isHeaderLine(paragraph, areEntriesListItems) &&
+        !isUnmarkedBullet(paragraph, paragraphs[index - 1])) ||
+      isBulletedTitle(paragraph, paragraphs[index - 1]),
   );
   const datedIndexByStart = findDatedStarts(paragraphs, isHeader);
   const datedHeaders = [...datedIndexByStart].map(([firstIndex, datedIndex]) => {

@@ -50,13 +50,25 @@ function splitAtWideGaps(row: TextRun[]): TextRun[][] {
   return groups;
 }
 
+/** Arabic and Hebrew runs arrive from left to right, so each stretch of them is reversed. */
+function restoreLogicalOrder(pieces: string[]): string[] {
+  const orderedPieces: string[] = [];
+  let insertIndex = 0;
+  pieces.forEach((piece, index) => {
+    const neighbours = piece === ' ' ? [pieces[index - 1], pieces[index + 1]] : [piece];
+    if (neighbours.every((text = '') => RIGHT_TO_LEFT_PATTERN.test(text)))
+      orderedPieces.splice(insertIndex, 0, piece);
+    else insertIndex = orderedPieces.push(piece);
+  });
+  return orderedPieces;
+}
+
 function joinRuns(runs: TextRun[]): string {
   const pieces = runs.flatMap((run, index) => {
     const previous = runs[index - 1];
     return previous && measureGap(previous, run) >= MIN_WORD_GAP ? [' ', run.text] : [run.text];
   });
-  if (RIGHT_TO_LEFT_PATTERN.test(pieces.join(''))) pieces.reverse();
-  return cleanCellText(pieces.join(''));
+  return cleanCellText(restoreLogicalOrder(pieces).join(''));
 }
 
 function buildCell(runs: TextRun[]): Cell[] {

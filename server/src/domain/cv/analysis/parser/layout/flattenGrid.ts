@@ -32,7 +32,9 @@ export function flattenGrid(lines: Line[], needsDates: boolean): Line[] {
   const titles = titleLine.cells.filter((cell) => !isDateText(cell.text));
   const isCardTitle = (title: Cell): boolean =>
     hasSameFont(title, titleLine) &&
-    detailLine.cells.some((cell) => isAligned(cell, title) && !hasSameFont(cell, title));
+    detailLine.cells.some(
+      (cell) => isAligned(cell, title) && (needsDates || !hasSameFont(cell, title)),
+    );
   if (titles.length < 2 || !titles.every(isCardTitle)) return lines;
 
   const columns = titles.map((_title, columnIndex) => {

@@ -1,4 +1,6 @@
-export const BULLET = '•';
+const BULLET = '•';
+/** Fonts that draw this and the apostrophe with one glyph report both as this. */
+const MODIFIER_APOSTROPHE = '\u02BC';
 
 /** Ligatures, Arabic presentation forms and CJK radicals, which fonts emit for plain letters. */
 const PRESENTATION_FORM_PATTERN = /[\u2F00-\u2FDF\uFB00-\uFDFF\uFE70-\uFEFC]/g;
@@ -39,6 +41,7 @@ export function countBrokenGlyphs(text: string): number {
 function mapVariantGlyphs(text: string): string {
   return text
     .replace(SYMBOL_BULLET_PATTERN, BULLET)
+    .replaceAll(MODIFIER_APOSTROPHE, '’')
     .replace(PRESENTATION_FORM_PATTERN, (glyph) => glyph.normalize('NFKC'))
     .replace(ADOBE_VARIANT_PATTERN, (glyph) =>
       String.fromCharCode(glyph.charCodeAt(0) - ADOBE_VARIANT_OFFSET),

@@ -1,6 +1,7 @@
 import { findBodyStyle, findMaxBy, hasSameFont, hasSameSize } from './geometry.js';
 import { buildLine } from './splitColumns.js';
 import type { Cell, Line, Region } from './types.js';
+import { isDateText } from '../fields/dates.js';
 import {
   findHeadingKind,
   findQualifiedHeadingKind,
@@ -66,7 +67,8 @@ function findHeadings(lines: Line[]): Map<Line, SectionKind> {
       const minSize = style.fontSize * MIN_SECONDARY_HEADING_SIZE_RATIO;
       return isProminent && cell.fontSize >= minSize ? kind : undefined;
     }
-    if (kind || !hasHeadingShape(cell.text)) return kind;
+    const isDated = isDateText(lines[index]?.cells[1]?.text ?? '');
+    if (kind || isDated || !hasHeadingShape(cell.text)) return kind;
     const isAfterFirstHeading = kinds.slice(0, index).some(Boolean);
     const isUnknownHeading = isStyleExclusive && isAfterFirstHeading && isUnknownPeer(cell, index);
     return findQualifiedHeadingKind(cell.text) ?? (isUnknownHeading ? 'other' : undefined);

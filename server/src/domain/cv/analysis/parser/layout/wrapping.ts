@@ -1,0 +1,96 @@
+import { getWidth, hasSameFont, hasSameSize } from './geometry.js';
+import { startsWithMarker } from './glyphs.js';
+import type { Cell, Line } from './types.js';
+import { findDateRange, isDateText } from '../fields/dates.js';
+
+/** A line whose `cells` and `text` exclude the dates and places set apart at its side. */
+export type Row = Line & { railCells: Cell[] };
+
+export type WrapContext = {
+  /** The right edge of the section's longest line. */
+  textRight: number;
+  /** In a list of short items, a full line is little evidence of wrapping. */
+  isList: boolean;
+};
+
+// Distances are multiples of the font size.
+export const MAX_WRAP_GAP = 1.85;
+const COLUMN_BREAK_GAP = 1.5;
+const MIN_INDENT = 0.3;
+const MAX_INDENT = 3;
+
+/** Text that spans this share of its region marks the region's real right margin. */
+const MIN_WIDE_TEXT_SHARE = 0.7;
+
+/** Matches text whose last word or mark cannot end a statement. */
+const OPEN_ENDING_PATTERN =
+  /(?:[,;&/|·•(–—-]|\b(?:and|or|of|the|an?|to|for|with|in|by|at|on|from))$/;
+const STATEMENT_OPENER_PATTERN = /^(?:\p{Lu}\p{Ll}+ed|Led|Built|Ran|Wrote|Taught|Cut|Grew|Won) /u;
+const LABEL_PATTERN = /^\p{Lu}[\p{L} &/-]{1,30}:(?: |$)/u;
+
+export function startsWithLabel(text: string): boolean {
+  return LABEL_PATTERN.test(text);
+}
+
+export function measureLineGap(previous: Line, next: Line): number {
+  const isBelow = previous.pageIndex === next.pageIndex && next.baseline > previous.baseline;
+  return isBelow ? (next.baseline - previous.baseline) / next.fontSize : COLUMN_BREAK_GAP;
+}
+
+/** Whether the first word of `next` would have overflowed the end of `previous`. */
+function isLineFull(previous: Row, next: Row, textRight: number): boolean {
+  const firstWord = next.text.split(' ')[0] ?? '';
+  const wordWidth = (getWidth(next) / next.text.length) * (firstWord.length + 2);
+  const { region } = previous;
+  const leftOffset = Math.abs(next.left - previous.left);
+  const isCentred =
+    leftOffset > 1 && Math.abs(next.left + next.right - previous.left - previous.right) < 2;
+  if (isCentred || leftOffset > MAX_INDENT * next.fontSize)
+    return getWidth(region) - getWidth(previous) < wordWidth;
+
+  const isWide = textRight - region.left >= getWidth(region) * MIN_WIDE_TEXT_SHARE;
+  return (isWide ? textRight : region.right) - previous.right < wordWidth;
+}
+
+function startsInLowerCase(text: string): boolean {
+  return /^\p{Ll}/u.test(text) && !/^\S*[./@]\S/.test(text);
+}
+
+/** Decides between a wrap and a new item, when `previous` is full and `row` has a capital. */
+function readsAsOneItem(previous: Row, row: Row, isList: boolean): boolean {
+  const isNewStatement = /[.!?]$/.test(previous.text) || STATEMENT_OPENER_PATTERN.test(row.text);
+  const hasDate =
+    [previous, row].some(({ text }) => findDateRange(text)?.startDate) ||
+    row.railCells.some((cell) => isDateText(cell.text));
+  const hasMixedFonts = previous.cells[0]?.firstFontText !== previous.text;
+  const hasSeveralParts = (isList ? /[,;|·•]/ : / /).test(previous.text);
+  return (
+    hasSeveralParts && !isNewStatement && !hasDate && (hasMixedFonts || hasSameFont(previous, row))
+  );
+}
+
+/** Whether `row` continues the paragraph that runs from `first` to `previous`. */
+export function isContinuation(
+  first: Row,
+  previous: Row,
+  row: Row,
+  { textRight, isList }: WrapContext,
+): boolean {
+  if (startsWithMarker(row.text) || !hasSameSize(previous, row)) return false;
+  if (measureLineGap(previous, row) > MAX_WRAP_GAP) return false;
+
+  const isFull = isLineFull(previous, row, textRight);
+  if (startsWithMarker(first.text)) {
+    const indent = (row.left - first.left) / row.fontSize;
+    if (indent < -MIN_INDENT) return false;
+    const isHanging = indent > MIN_INDENT && indent < MAX_INDENT;
+    if (isHanging) return isFull || startsInLowerCase(row.text) || hasSameFont(previous, row);
+  }
+
+  const isStructured = [previous, row].some(
+    ({ cells, text }) => cells.length > 1 || isDateText(text),
+  );
+  if (isStructured || startsWithLabel(row.text)) return false;
+  if (OPEN_ENDING_PATTERN.test(previous.text)) return true;
+  return isFull && (startsInLowerCase(row.text) || readsAsOneItem(previous, row, isList));
+}
