@@ -3,8 +3,8 @@ import { namesSpokenLanguage } from './fields/readLists.js';
 import { splitEntries } from './fields/splitEntries.js';
 import { flattenGrid } from './layout/flattenGrid.js';
 import { getAllCells, joinParagraphs, type Paragraph } from './layout/joinParagraphs.js';
-import { startsWithLabel } from './layout/wrapping.js';
 import type { Section } from './layout/splitSections.js';
+import { startsWithLabel } from './layout/wrapping.js';
 import { findHeadingKind, type SectionKind } from './vocabulary/headings.js';
 import { hasJobTitleWord } from './vocabulary/roles.js';
 

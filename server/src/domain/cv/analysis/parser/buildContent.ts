@@ -4,8 +4,8 @@ import { type Position, readJobs, readProjects, readQualifications } from './fie
 import { readCertifications, readLanguages, readSkills } from './fields/readLists.js';
 import { isProse } from './fields/splitEntries.js';
 import type { Paragraph } from './layout/joinParagraphs.js';
-import { MAX_WRAP_GAP } from './layout/wrapping.js';
 import type { Line } from './layout/types.js';
+import { MAX_WRAP_GAP } from './layout/wrapping.js';
 import type { CvContent, CvSectionKind, CvTextItem } from '../../../../schemas/cvContent.js';
 
 // The limits of `cvContentSchema`. Text beyond them is cut here and reported as unassigned.

@@ -2,8 +2,8 @@ import { findDateRange, isDateText, isOpenRange } from './dates.js';
 import { isLink } from './links.js';
 import { findBodyStyle, findMaxBy, hasSameFont } from '../layout/geometry.js';
 import { getAllCells, type Paragraph } from '../layout/joinParagraphs.js';
-import { startsWithLabel } from '../layout/wrapping.js';
 import type { Cell } from '../layout/types.js';
+import { startsWithLabel } from '../layout/wrapping.js';
 import { hasJobTitleWord } from '../vocabulary/roles.js';
 
 /** One job, qualification or project: the lines that name it, then those that describe it. */
