@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { PickerField } from '@/components/ui/PickerField';
 import type { CvVersionSummary } from '@/domain/cv/cvVersion';
 import { useCvVersions } from '@/queries/cv/cvVersions';
-
-import { PickerField } from '../ui/PickerField';
 
 type CvPickerProps = { cvId: string | null; onChange(cv: CvVersionSummary | null): void };
 

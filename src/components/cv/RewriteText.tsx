@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
+import { AppText, type AppTextProps } from '@/components/ui/AppText';
 import { COLORS, getTint } from '@/constants/colors';
 import { splitRewrite } from '@/domain/cv/splitRewrite';
-
-import { AppText, type AppTextProps } from '../ui/AppText';
 
 type RewriteTextProps = AppTextProps & {
   text: string;

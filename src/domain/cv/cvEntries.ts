@@ -9,6 +9,8 @@ export const ENTRY_SECTIONS = [
   'certifications',
   'languages',
 ] as const;
+export const BULLET_SECTIONS = ['experience', 'education', 'projects'] as const;
+
 export type CvEntrySection = (typeof ENTRY_SECTIONS)[number];
 export type CvEntry = CvContent[CvEntrySection][number];
 
@@ -59,6 +61,17 @@ export function toEntryView(entry: CvEntry): CvEntryView {
         subtitle: entry.institution,
         location: entry.location,
       };
+}
+
+export function isEntryBlank(entry: CvEntry): boolean {
+  const { bullets, ...fields } = toEntryView(entry);
+  return joinParts([...Object.values(fields), ...bullets.map((bullet) => bullet.text)]) === '';
+}
+
+/** "Product Manager · Northwind" */
+export function formatEntryHeading(entry: CvEntry): string {
+  const { title, subtitle } = toEntryView(entry);
+  return joinParts([title, subtitle]);
 }
 
 export function joinParts(parts: string[], separator = ' · '): string {

@@ -1,3 +1,5 @@
+import type { CvSectionKind } from '@/generated';
+
 import type { CvVersion } from './cvVersion';
 
 /**
@@ -78,4 +80,9 @@ export function isWithinPath(path: CvPath, parentPath: CvPath): boolean {
 /** Returns the path of the entry that holds `path`, such as `content/experience/ID`. */
 export function getEntryPath(path: CvPath): CvPath {
   return path.split('/').slice(0, 3).join('/');
+}
+
+/** Returns undefined for a path outside the content, such as `sectionOrder`. */
+export function getPathSection(path: CvPath): CvSectionKind | undefined {
+  return path.split('/')[1] as CvSectionKind | undefined;
 }

@@ -1,6 +1,6 @@
 import type { CvContent, CvSectionKind, CvStep } from '@/generated';
 
-import type { CvPath } from './cvPath';
+import { type CvPath, getPathSection } from './cvPath';
 
 export const CV_STEPS: CvStep[] = [
   'contact',
@@ -25,8 +25,8 @@ const STEP_BY_SECTION: Record<CvSectionKind, CvStep> = {
 };
 
 export function getPathStep(path: CvPath): CvStep {
-  const [root, section] = path.split('/');
-  return root === 'content' ? STEP_BY_SECTION[section as CvSectionKind] : 'template';
+  const section = getPathSection(path);
+  return section ? STEP_BY_SECTION[section] : 'template';
 }
 
 export function hasStepContent(content: CvContent, step: CvStep): boolean {

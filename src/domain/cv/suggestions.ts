@@ -1,6 +1,8 @@
-import type { CvContent, CvSuggestion } from '@/generated';
+import type { CvContent, CvStep, CvSuggestion } from '@/generated';
 
+import { BULLET_SECTIONS } from './cvEntries';
 import { appendItems, getElementId, getList, getText, getValue, setValue } from './cvPath';
+import { getPathStep } from './cvSteps';
 import type { CvVersion } from './cvVersion';
 
 export type BulletRewrite = {
@@ -22,6 +24,17 @@ export function isSuggestionCurrent(cv: CvVersion, suggestion: CvSuggestion): bo
         getList(cv, suggestion.path).map(getElementId).join() === suggestion.originalIds.join()
       );
   }
+}
+
+export function getCurrentSuggestions(cv: CvVersion): CvSuggestion[] {
+  return cv.suggestions.filter((suggestion) => isSuggestionCurrent(cv, suggestion));
+}
+
+/** The Preview step reviews the suggestions of every step. */
+export function getStepSuggestions(cv: CvVersion, step: CvStep): CvSuggestion[] {
+  return getCurrentSuggestions(cv).filter(
+    ({ path }) => step === 'preview' || getPathStep(path) === step,
+  );
 }
 
 export function applySuggestion(cv: CvVersion, suggestion: CvSuggestion): CvVersion {
@@ -55,17 +68,13 @@ export function restoreOriginalTexts(
 export function addSuggestions(cv: CvVersion, suggestions: CvSuggestion[]): CvVersion {
   const paths = new Set(suggestions.map((suggestion) => suggestion.path));
   const retained = cv.suggestions.filter((suggestion) => !paths.has(suggestion.path));
-  return {
-    ...cv,
-    suggestions: [...suggestions, ...retained].filter((suggestion) =>
-      isSuggestionCurrent(cv, suggestion),
-    ),
-  };
+  const current = suggestions.filter((suggestion) => isSuggestionCurrent(cv, suggestion));
+  return { ...cv, suggestions: [...current, ...retained] };
 }
 
 /** Turns the rewrites of a CV analysis into suggestions at their bullets. */
 export function toBulletSuggestions(content: CvContent, rewrites: BulletRewrite[]): CvSuggestion[] {
-  return (['experience', 'education', 'projects'] as const).flatMap((section) =>
+  return BULLET_SECTIONS.flatMap((section) =>
     content[section].flatMap((entry) =>
       entry.bullets.flatMap((bullet): CvSuggestion[] => {
         const rewrite = rewrites.find(({ bulletId }) => bulletId === bullet.id);

@@ -1,0 +1,102 @@
+import { CvDriver } from '../support/cv/CvDriver';
+import { expect, test } from '../support/fixtures';
+
+test('CV list', async ({ app, captureScreen }) => {
+  const cv = new CvDriver(app);
+  await app.signUp();
+  await app.openTab('CVs');
+  await expect(app.getText('Create your first CV')).toBeVisible();
+  await captureScreen('cv-list-empty');
+
+  await cv.createCv();
+  await cv.goToStep('Template');
+  await app.selectOption(/^Classic/);
+  await cv.returnToList();
+  await app.pressButton('Actions for General');
+  await captureScreen('cv-list-actions');
+
+  await app.pressButton(/^Tailor for a job/);
+  await app.getField('CV name').fill('Growth roles at a fintech with a rather long company name');
+  await app.pressButton('Create tailored copy');
+  await captureScreen('cv-list-tailor');
+
+  await app.getField('Job advert').fill('We need a product manager who knows SQL.');
+  await app.pressButton('Create tailored copy');
+  await app.selectOption('Compact');
+  await cv.returnToList();
+  await cv.createCv('Fintech application');
+  await cv.returnToList();
+  await expect(app.getText('3 of 20 versions')).toBeVisible();
+  await captureScreen('cv-list');
+
+  await app.pressButton('Actions for General');
+  await app.pressButton('Delete');
+  await captureScreen('cv-list-delete');
+});
+
+test('CV builder', async ({ app, page, captureScreen }) => {
+  const cv = new CvDriver(app);
+  await app.signUp();
+  await cv.createCv();
+  await app.getField('Headline (optional)').fill('Product Manager');
+  await captureScreen('cv-builder-contact');
+
+  await app.pressButton('Next: Summary');
+  await app.pressButton('Suggest');
+  await app
+    .getField('What do you do or study now?')
+    .fill('Product manager with six years in payments.');
+  await captureScreen('cv-builder-questions');
+
+  await app.pressButton('Write it for me');
+  await app.pressButton('Use this');
+  await captureScreen('cv-builder-summary');
+
+  await app.pressButton('Next: Experience');
+  await cv.addJob('Product Manager', 'Northwind', [
+    'Launched instant payouts to 40,000 sellers.',
+    'Responsible for the onboarding flow.',
+  ]);
+  await cv.addJob('Support Lead', 'Contoso', ['Wrote the help articles.']);
+  await app.pressButton('Optimise for role');
+  await expect(app.getButton('Use this')).toBeVisible();
+  await captureScreen('cv-builder-experience');
+
+  await app.pressButton(/^Edit Product Manager/);
+  await captureScreen('cv-builder-entry');
+
+  await app.pressButton(/^End date/);
+  await captureScreen('cv-builder-date');
+
+  await app.pressButton('Close');
+  await cv.goToStep('Skills');
+  await app.getField('Add skills').fill('Roadmapping, User research, A/B testing, SQL');
+  await app.getField('Add skills').press('Enter');
+  await captureScreen('cv-builder-skills');
+
+  await app.pressButton('Next: Projects and more');
+  await app.setOffline(true);
+  await captureScreen('cv-builder-extras-offline');
+
+  await app.setOffline(false);
+  await app.pressButton('Next: Template');
+  await captureScreen('cv-builder-template');
+
+  await app.pressButton('Next: Preview');
+  await expect(page.frameLocator('iframe').getByText('Northwind')).toBeVisible();
+  await captureScreen('cv-preview');
+
+  await app.pressButton('Zoom in');
+  await captureScreen('cv-preview-zoomed');
+
+  await app.pressButton('Review');
+  await app.pressButton('Use this');
+  await captureScreen('cv-preview-review');
+
+  await app.pressButton('Close');
+  await app.pressButton('Export PDF');
+  await captureScreen('cv-preview-blocked');
+
+  await app.pressButton(/^All steps/);
+  await captureScreen('cv-preview-steps');
+});

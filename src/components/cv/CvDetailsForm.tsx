@@ -1,0 +1,95 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { buildTextRule, targetRoleRule } from '@/domain/account/profile';
+import { createCvNameSchema, type CvDetails } from '@/domain/cv/cvVersion';
+import { zJobDescription } from '@/generated/zod.gen';
+import { playHaptic } from '@/services/haptics';
+
+type CvDetailsFormProps = {
+  fields: (keyof CvDetails)[];
+  initialDetails: CvDetails;
+  takenNames: string[];
+  isJobDescriptionRequired?: boolean;
+  submitLabel: string;
+  onSubmit(details: CvDetails): Promise<void>;
+};
+
+const jobDescriptionRule = buildTextRule(
+  zJobDescription,
+  `Use up to ${zJobDescription.maxLength?.toLocaleString('en-GB')} characters. Keep the duties and requirements.`,
+);
+
+export function CvDetailsForm({
+  fields,
+  initialDetails,
+  takenNames,
+  isJobDescriptionRequired,
+  submitLabel,
+  onSubmit,
+}: CvDetailsFormProps): ReactElement {
+  const schema = z.object({
+    name: createCvNameSchema(takenNames),
+    targetRole: targetRoleRule,
+    jobDescription: isJobDescriptionRequired
+      ? jobDescriptionRule.min(1, 'Paste the job advert')
+      : jobDescriptionRule,
+  });
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: initialDetails,
+  });
+  const saveError = formState.errors.root?.message;
+
+  const submit = handleSubmit(
+    (details) =>
+      onSubmit(details).catch(() =>
+        setError('root', { message: "We couldn't save that. Please try again." }),
+      ),
+    () => playHaptic('warning'),
+  );
+
+  return (
+    <>
+      {fields.includes('name') && (
+        <FormTextField
+          control={control}
+          name="name"
+          label="CV name"
+          hint="Only you see this name."
+          selectTextOnFocus
+          returnKeyType="done"
+        />
+      )}
+      {fields.includes('targetRole') && (
+        <FormTextField
+          control={control}
+          name="targetRole"
+          label="Target role"
+          autoCapitalize="words"
+          returnKeyType="done"
+        />
+      )}
+      {fields.includes('jobDescription') && (
+        <FormTextField
+          control={control}
+          name="jobDescription"
+          label={isJobDescriptionRequired ? 'Job advert' : 'Job advert (optional)'}
+          placeholder="Paste it here, and suggestions will match it"
+          multiline
+          style={styles.jobDescription}
+        />
+      )}
+      {!!saveError && <Banner tone="error" message={saveError} />}
+      <Button label={submitLabel} isLoading={formState.isSubmitting} onPress={() => submit()} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ jobDescription: { maxHeight: 160 } });

@@ -1,0 +1,108 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Column, Row } from '@/components/ui/Stack';
+import { COLORS } from '@/constants/colors';
+import { STEP_CONTENT } from '@/content/cv/stepContent';
+import { useCvEditor, useCvSelector } from '@/context/cv/CvEditorContext';
+import { CV_STEPS, getPathStep } from '@/domain/cv/cvSteps';
+
+import { StepNavigator } from './StepNavigator';
+import { UndoBanner } from './UndoBanner';
+
+type BuilderScreenProps = {
+  /** Defaults to the title of the step. */
+  title?: string;
+  onBack?: () => void;
+  /** Replaces the save status. */
+  headerAccessory?: ReactNode;
+  /** Replaces the button that leads to the next step. */
+  action?: ReactNode;
+  isScrollable?: boolean;
+  children: ReactNode;
+};
+
+function SaveStatus(): ReactElement {
+  const hasSaveFailed = useCvSelector((state) => state.hasSaveFailed);
+  const color = hasSaveFailed ? COLORS.danger : COLORS.textSecondary;
+  return (
+    <Row gap="xs">
+      <Icon name={hasSaveFailed ? 'alert-circle-outline' : 'checkmark'} size={16} color={color} />
+      <AppText variant="secondary" color={color}>
+        {hasSaveFailed ? 'Not saved' : 'Saved'}
+      </AppText>
+    </Row>
+  );
+}
+
+function ProblemBanner(): ReactElement | null {
+  const editor = useCvEditor();
+  const { hasSaveFailed, isBlockingStep } = useCvSelector((state) => ({
+    hasSaveFailed: state.hasSaveFailed,
+    isBlockingStep:
+      state.isExportBlocked && state.issues.some((issue) => getPathStep(issue.path) === state.step),
+  }));
+
+  if (hasSaveFailed) {
+    // A new version object counts as an edit, which autosave writes in full.
+    const action = { label: 'Try again', onPress: () => editor.edit((cv) => ({ ...cv })) };
+    return <Banner tone="error" message="We couldn't save your last change." action={action} />;
+  }
+  return isBlockingStep ? <Banner tone="error" message="Fix this step before you export." /> : null;
+}
+
+function NextStepButton(): ReactElement {
+  const editor = useCvEditor();
+  const { step, isExportBlocked } = useCvSelector(({ step, isExportBlocked }) => ({
+    step,
+    isExportBlocked,
+  }));
+  const nextStep = (!isExportBlocked && CV_STEPS[CV_STEPS.indexOf(step) + 1]) || 'preview';
+
+  return (
+    <Button
+      label={isExportBlocked ? 'Back to preview' : `Next: ${STEP_CONTENT[nextStep].title}`}
+      trailingIcon="arrow-forward"
+      onPress={() => editor.goToStep(nextStep)}
+    />
+  );
+}
+
+/** The header and footer that every view of the builder shares. */
+export function BuilderScreen({
+  title,
+  onBack,
+  headerAccessory = <SaveStatus />,
+  action = <NextStepButton />,
+  isScrollable,
+  children,
+}: BuilderScreenProps): ReactElement {
+  const step = useCvSelector((state) => state.step);
+
+  const header = (
+    <Column gap="none">
+      <ScreenHeader title={title ?? STEP_CONTENT[step].title} onBack={onBack}>
+        {headerAccessory}
+      </ScreenHeader>
+      <StepNavigator />
+      <ProblemBanner />
+    </Column>
+  );
+  const footer = (
+    <>
+      <UndoBanner />
+      {action}
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer} isScrollable={isScrollable}>
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Row } from '@/components/ui/Stack';
+import { SPACING } from '@/constants/layout';
+import { useCvEditor, useCvSelector } from '@/context/cv/CvEditorContext';
+import { getCurrentSuggestions } from '@/domain/cv/suggestions';
+import { formatCount } from '@/domain/formatting';
+import { useCvAssistant } from '@/hooks/cv/useCvAssistant';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { AssistantStatus } from './AssistantStatus';
+import { SuggestionQueue } from './SuggestionQueue';
+import { UndoBanner } from './UndoBanner';
+
+/** Optimise for the whole CV, the review of its suggestions, and the CV check. */
+export function PreviewActions(): ReactElement {
+  const editor = useCvEditor();
+  const isOnline = useIsOnline();
+  const assistant = useCvAssistant('preview');
+  const suggestionCount = useCvSelector(({ cv }) => getCurrentSuggestions(cv).length);
+  const [isReviewing, setIsReviewing] = useState(false);
+  const closeReview = (): void => setIsReviewing(false);
+
+  function optimiseCv(): void {
+    setIsReviewing(true);
+    if (!assistant.isPending) assistant.mutate({ action: 'optimise' });
+  }
+
+  return (
+    <>
+      {suggestionCount > 0 && (
+        <Banner
+          icon="sparkles"
+          message={`${formatCount(suggestionCount, 'suggestion')} to review.`}
+          action={{ label: 'Review', onPress: () => setIsReviewing(true) }}
+        />
+      )}
+      <Row gap="sm" isWrapping>
+        <Button
+          label="Optimise for role"
+          icon="color-wand"
+          variant="secondary"
+          isSmall
+          isLoading={assistant.isPending}
+          isDisabled={!isOnline}
+          onPress={optimiseCv}
+          style={styles.button}
+        />
+        <Button
+          label="Check this CV"
+          variant="secondary"
+          isSmall
+          isDisabled={!isOnline}
+          onPress={() =>
+            router.navigate({ pathname: '/cv/analysis', params: { cvId: editor.getCv().id } })
+          }
+          style={styles.button}
+        />
+      </Row>
+      <Sheet title={`For ${editor.getCv().targetRole}`} isOpen={isReviewing} onClose={closeReview}>
+        <AssistantStatus assistant={assistant} />
+        {assistant.isPending ? <Skeleton heights={[220]} /> : <SuggestionQueue step="preview" />}
+        <UndoBanner />
+        {!assistant.isPending && suggestionCount === 0 && (
+          <Button label="See my CV" onPress={closeReview} />
+        )}
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: SPACING.md } });

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { CONTACT_FIELDS } from '@/content/cv/entryForms';
+
+import { BuilderScreen } from '../BuilderScreen';
+import { CvTextFields } from '../CvTextField';
+import { StepIntroduction } from '../StepIntroduction';
+import { TextItemFields } from '../TextItemFields';
+
+export function ContactStep(): ReactElement {
+  return (
+    <BuilderScreen>
+      <StepIntroduction step="contact" />
+      <CvTextFields parentPath="content/contact" fields={CONTACT_FIELDS} />
+      <TextItemFields
+        listPath="content/contact/links"
+        noun="link"
+        label="Link"
+        placeholder="Your profile or portfolio"
+        inputKind="url"
+      />
+    </BuilderScreen>
+  );
+}

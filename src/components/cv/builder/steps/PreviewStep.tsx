@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Column, Row } from '@/components/ui/Stack';
+import { TONES } from '@/components/ui/tones';
+import { SCREEN_GUTTER } from '@/constants/layout';
+import { STEP_CONTENT } from '@/content/cv/stepContent';
+import { useCvEditor, useCvSelector } from '@/context/cv/CvEditorContext';
+import { getPathStep } from '@/domain/cv/cvSteps';
+import { CV_TEMPLATE_IDS } from '@/domain/cv/cvVersion';
+import { PAPER_FORMATS } from '@/domain/cv/paper';
+import { CV_TEMPLATES } from '@/domain/cv/print/templates';
+import { useCvExport } from '@/hooks/cv/useCvExport';
+
+import { BuilderScreen } from '../BuilderScreen';
+import { PagePreview } from '../PagePreview';
+import { PreviewActions } from '../PreviewActions';
+import { UnassignedTextNotice } from '../UnassignedTextNotice';
+
+const TEMPLATE_OPTIONS = CV_TEMPLATE_IDS.map((value) => ({
+  value,
+  label: CV_TEMPLATES[value].label,
+}));
+
+function PaperSizeButton(): ReactElement {
+  const editor = useCvEditor();
+  const paperSize = useCvSelector(({ cv }) => cv.paperSize);
+  const otherSize = paperSize === 'a4' ? 'letter' : 'a4';
+
+  return (
+    <Button
+      label={PAPER_FORMATS[paperSize].label}
+      accessibilityLabel={`${PAPER_FORMATS[paperSize].label} paper, change to ${PAPER_FORMATS[otherSize].label}`}
+      variant="secondary"
+      isSmall
+      onPress={() => editor.edit((cv) => ({ ...cv, paperSize: otherSize }))}
+    />
+  );
+}
+
+function ExportReadiness(): ReactElement {
+  const issuePath = useCvSelector(({ issues }) => issues[0]?.path);
+  const { icon, color } = TONES[issuePath ? 'warning' : 'success'];
+
+  return (
+    <Row gap="xs" justify="center">
+      <Icon name={icon} size={17} color={color} />
+      <AppText variant="secondary" color={color} style={styles.readiness}>
+        {issuePath
+          ? `${STEP_CONTENT[getPathStep(issuePath)].title} needs attention`
+          : `Ready to export. ${STEP_CONTENT.preview.tip}`}
+      </AppText>
+    </Row>
+  );
+}
+
+export function PreviewStep(): ReactElement {
+  const editor = useCvEditor();
+  const templateId = useCvSelector(({ cv }) => cv.templateId);
+  const { exportCv, isExporting, hasFailed } = useCvExport();
+
+  return (
+    <BuilderScreen
+      isScrollable={false}
+      headerAccessory={<PaperSizeButton />}
+      action={
+        <Button
+          label="Export PDF"
+          trailingIcon="share-outline"
+          isLoading={isExporting}
+          onPress={exportCv}
+        />
+      }
+    >
+      <Column gap="sm" isFlexible style={styles.content}>
+        <SegmentedControl
+          label="Template"
+          options={TEMPLATE_OPTIONS}
+          value={templateId}
+          onChange={(value) => editor.edit((cv) => ({ ...cv, templateId: value }))}
+        />
+        <UnassignedTextNotice />
+        <PagePreview />
+        {hasFailed ? (
+          <Banner
+            tone="error"
+            message="We couldn't make the PDF. Your CV is saved, so try again."
+          />
+        ) : (
+          <ExportReadiness />
+        )}
+        <PreviewActions />
+      </Column>
+    </BuilderScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_GUTTER },
+  readiness: { flexShrink: 1 },
+});

@@ -1,0 +1,61 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { type CvAssistantAction, fetchCvSuggestions } from '@/api/cvBuilder';
+import { useAccount } from '@/context/AccountContext';
+import { useCvEditor } from '@/context/cv/CvEditorContext';
+import { removeContactDetails } from '@/domain/cv/cvText';
+import { addSuggestions, isSuggestionCurrent, restoreOriginalTexts } from '@/domain/cv/suggestions';
+import { RequestError } from '@/domain/errors';
+import type { CvAnswer, CvStep } from '@/generated';
+import { zCvContent } from '@/generated/zod.gen';
+import { useProfile } from '@/queries/account/profile';
+import { playHaptic } from '@/services/haptics';
+
+type AssistantRequest = { action: CvAssistantAction; answers?: CvAnswer[] };
+
+/** `staleCount` counts the suggestions discarded because their text was edited during the request. */
+type AssistantOutcome = { receivedCount: number; staleCount: number };
+
+export type CvAssistant = UseMutationResult<AssistantOutcome, Error, AssistantRequest>;
+
+/** Requests suggestions for `step` and queues them for review. It never changes the CV's text. */
+export function useCvAssistant(step: CvStep): CvAssistant {
+  const { api } = useAccount();
+  const { stage } = useProfile();
+  const editor = useCvEditor();
+
+  async function requestSuggestions({
+    action,
+    answers,
+  }: AssistantRequest): Promise<AssistantOutcome> {
+    const sentCv = editor.getCv();
+    const { targetRole, jobDescription, sectionOrder } = sentCv;
+    const content = removeContactDetails(sentCv.content);
+    if (!zCvContent.safeParse(content).success) throw new RequestError('payload_too_large');
+
+    const request = {
+      step,
+      targetRole,
+      jobDescription,
+      careerStage: stage,
+      content,
+      sectionOrder,
+      answers,
+    };
+    const suggestions = restoreOriginalTexts(
+      await fetchCvSuggestions(api, action, request),
+      sentCv,
+    );
+    const stale = suggestions.filter(
+      (suggestion) => !isSuggestionCurrent(editor.getCv(), suggestion),
+    );
+    editor.edit((cv) => addSuggestions(cv, suggestions));
+    return { receivedCount: suggestions.length, staleCount: stale.length };
+  }
+
+  return useMutation({
+    mutationFn: requestSuggestions,
+    onSuccess: () => playHaptic('success'),
+    meta: { hasInlineError: true },
+  });
+}
