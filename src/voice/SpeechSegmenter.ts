@@ -24,6 +24,7 @@ export class SpeechSegmenter {
   private firstSpeechStartMs: number | null = null;
   private lastSpeechEndMs = 0;
   private lastPauseEndMs = 0;
+  private excludedSilenceMs = 0;
   private longPauseCount = 0;
   private longestPauseMs = 0;
 
@@ -43,7 +44,7 @@ export class SpeechSegmenter {
   }
 
   get speechDurationMs(): number {
-    return this.lastSpeechEndMs - (this.firstSpeechStartMs ?? 0);
+    return this.lastSpeechEndMs - (this.firstSpeechStartMs ?? 0) - this.excludedSilenceMs;
   }
 
   get isNoisy(): boolean {
@@ -99,18 +100,26 @@ export class SpeechSegmenter {
   }
 
   private recordSpeech(frameStartMs: number): void {
-    const pauseMs = this.hasSpeech ? frameStartMs - this.lastSpeechEndMs : 0;
-    if (!this.hasSpeech || pauseMs >= this.timings.segmentPauseMs) {
-      this.lastPauseEndMs = frameStartMs;
-    }
-    if (pauseMs >= LONG_PAUSE_SEC * 1000) this.longPauseCount += 1;
-    this.longestPauseMs = Math.max(this.longestPauseMs, pauseMs);
+    if (this.hasSpeech) this.recordPause(frameStartMs);
+    else this.lastPauseEndMs = frameStartMs;
     this.firstSpeechStartMs ??= frameStartMs;
     this.lastSpeechEndMs = this.positionMs;
     this.openSegment ??= {
       startMs: this.getSegmentStartMs(frameStartMs),
       speechStartMs: frameStartMs,
     };
+  }
+
+  private recordPause(pauseEndMs: number): void {
+    const pauseMs = pauseEndMs - this.lastSpeechEndMs;
+    if (pauseMs >= this.timings.segmentPauseMs) this.lastPauseEndMs = pauseEndMs;
+    // Silence around a restart of the stream is time spent on the app's controls, not hesitation.
+    if (this.streamStartMs >= this.lastSpeechEndMs) {
+      this.excludedSilenceMs += pauseMs;
+      return;
+    }
+    if (pauseMs >= LONG_PAUSE_SEC * 1000) this.longPauseCount += 1;
+    this.longestPauseMs = Math.max(this.longestPauseMs, pauseMs);
   }
 
   private getSegmentStartMs(speechStartMs: number): number {

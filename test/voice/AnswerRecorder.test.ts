@@ -62,6 +62,19 @@ describe('AnswerRecorder', () => {
     expect(harness.state.status).toBe('recording');
   });
 
+  it('does not count the silence before a continuation as a pause', async () => {
+    const harness = await recordSpeech(6000);
+    await harness.emitSilence(6000);
+
+    await harness.recorder.start();
+    await harness.emitSpeech(3000);
+    await harness.finishTurn();
+
+    expect(harness.results[1]).toMatchObject({
+      answer: { metrics: { durationSec: 9, longPauseCount: 0 } },
+    });
+  });
+
   it('pauses on an interruption and keeps what was said', async () => {
     const harness = await recordSpeech(3000);
 

@@ -31,6 +31,8 @@ export interface SpeakingStep {
   introduction: string;
 }
 
+export const EXAMINER = { name: 'Helen', voice: 'female_2' } as const;
+
 export const PREPARATION_SEC = 60;
 
 export const PART_TITLES: Record<SpeakingPart, string> = {
@@ -61,7 +63,7 @@ export function listSpeakingSteps(test: SpeakingTest): SpeakingStep[] {
   return [
     ...buildSteps(
       1,
-      `Hello. In this first part, I'd like to ask you some questions about yourself. Let's talk about ${firstTopic.subject}.`,
+      `Hello, I'm ${EXAMINER.name}. In this first part, I'd like to ask you some questions about yourself. Let's talk about ${firstTopic.subject}.`,
       firstTopic.questions,
     ),
     ...buildSteps(1, `Now let's talk about ${secondTopic.subject}.`, secondTopic.questions),
