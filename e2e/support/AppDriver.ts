@@ -79,6 +79,13 @@ export class AppDriver {
     await this.pressButton('Yes, sign out');
   }
 
+  async deleteAccount() {
+    await this.pressButton('Settings');
+    await this.pressButton(/^Delete account/);
+    await this.pressButton('Delete everything');
+    await expect(this.getText('have been deleted')).toBeVisible();
+  }
+
   getToken(): Promise<string> {
     return this.page.evaluate(() => JSON.parse(localStorage['aplomb.dev.credentials']).token);
   }
