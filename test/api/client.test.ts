@@ -17,7 +17,9 @@ describe('createApiClient', () => {
     const { api, client } = createClient();
     api.stubFailure('GET /x', 'quota_exceeded');
 
-    await expect(client.sendRequest({ url: '/x' })).rejects.toMatchObject({ code: 'quota_exceeded' });
+    await expect(client.sendRequest({ url: '/x' })).rejects.toMatchObject({
+      code: 'quota_exceeded',
+    });
   });
 
   it('rejects a body that does not match the schema', async () => {

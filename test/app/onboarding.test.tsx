@@ -35,14 +35,17 @@ describe('onboarding', () => {
     });
   });
 
-  it.each(['P', 'P'.repeat(81), '   '])('names the length limits for the role "%s"', async (role) => {
-    await launchAtRoleStep();
-    await fillField('Target role', role);
+  it.each(['P', 'P'.repeat(81), '   '])(
+    'names the length limits for the role "%s"',
+    async (role) => {
+      await launchAtRoleStep();
+      await fillField('Target role', role);
 
-    await pressButton('Continue');
+      await pressButton('Continue');
 
-    expect(screen.getByText('Enter a role of 2 to 80 characters.')).toBeOnTheScreen();
-  });
+      expect(screen.getByText('Enter a role of 2 to 80 characters.')).toBeOnTheScreen();
+    },
+  );
 
   it('keeps an answer when the user goes back', async () => {
     await launchAtRoleStep();

@@ -2,19 +2,27 @@ import Bugsnag, { type Event } from '@bugsnag/expo';
 
 import type { CrashReporter } from './CrashReporter';
 
+/** The metadata sections to which Bugsnag copies a thrown value that is not an Error. */
+const THROWN_VALUE_SECTIONS = [
+  'notify()',
+  'error cause',
+  'promise rejection tracking',
+  'ErrorUtils globalHandler',
+];
+
 /**
  * Messages and metadata can quote a transcript or a CV. The error class and stack locate a fault
- * without them. Bugsnag still sends the event if this function throws, so it only assigns.
+ * without them. Bugsnag still sends the event if this function throws.
  */
 function removeUserText(event: Event): void {
   for (const error of event.errors) {
+    // The stack parser also reads the lines of a multi-line message as frames.
+    error.stacktrace = error.stacktrace.filter(
+      (frame) => frame.lineNumber !== undefined && !error.errorMessage.includes(frame.file),
+    );
     error.errorMessage = '[removed]';
-    // The stack parser reads the lines of a multi-line message as frames without a line number.
-    error.stacktrace = error.stacktrace.filter((frame) => frame.lineNumber !== undefined);
   }
-  event.clearMetadata('error');
-  event.clearMetadata('unhandledRejection handler');
-  event.clearMetadata('notify()');
+  THROWN_VALUE_SECTIONS.forEach((section) => event.clearMetadata(section));
 }
 
 /** Reports nothing without `apiKey`. */

@@ -35,7 +35,9 @@ describe('getRemainingQuota', () => {
   it('returns to the free limit once the entitlement has expired', () => {
     const entitlement = { ...PREMIUM_ENTITLEMENT, expiresAt: '2027-01-09T00:00:00Z' };
 
-    expect(getRemainingQuota(buildStatus({ interviews: 1 }, entitlement), 'interviews', NOW)).toBe(2);
+    expect(getRemainingQuota(buildStatus({ interviews: 1 }, entitlement), 'interviews', NOW)).toBe(
+      2,
+    );
   });
 });
 

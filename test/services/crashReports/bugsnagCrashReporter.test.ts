@@ -4,17 +4,21 @@ import { AxiosError } from 'axios';
 import { startCrashReporter } from '@/services/crashReports/bugsnagCrashReporter';
 
 const USER_TEXT = 'I was dismissed by Northwind';
-const fetchMock = jest.fn().mockResolvedValue({ ok: true });
+const fetchMock = jest.fn();
 
 // Bugsnag keeps unsent reports in files.
-jest.mock('expo-file-system');
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: { uri: 'file:///cache' }, info: () => ({ exists: true, isDirectory: true }) },
+  Directory: jest.fn(() => ({ exists: true, list: () => [] })),
+  File: jest.fn(),
+}));
 
 /** Resolves to the body of the next request that Bugsnag sends. */
 function capturePayload(): Promise<string> {
   return new Promise((resolve) =>
     fetchMock.mockImplementation(async (_url, { body }) => {
       resolve(body);
-      return { ok: true };
+      return new Response();
     }),
   );
 }
@@ -48,9 +52,13 @@ describe('with an API key', () => {
 
   it.each([
     ['message', new Error(USER_TEXT)],
-    ['multi-line message', new Error(`Failed query\nparams: ${USER_TEXT}\n  at ${USER_TEXT}:10:30`)],
+    [
+      'multi-line message',
+      new Error(`Failed query\nparams: ${USER_TEXT}\n  at ${USER_TEXT}:10:30`),
+    ],
     ['cause', new Error('Save failed', { cause: new Error(USER_TEXT) })],
     ['request', new AxiosError('Request failed', 'ERR_NETWORK', { data: USER_TEXT } as never)],
+    ['cause that is not an error', new Error('Save failed', { cause: { answerText: USER_TEXT } })],
     ['thrown value', { answerText: USER_TEXT }],
   ])('sends no user text from the %s', async (_source, error) => {
     const payload = capturePayload();
