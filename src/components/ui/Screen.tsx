@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -23,6 +23,10 @@ type ScreenProps = {
   /** The tab bar already covers the bottom inset. */
   isTab?: boolean;
   glowCenterY?: number;
+  scrollViewProps?: Pick<
+    ComponentProps<typeof KeyboardAwareScrollView>,
+    'ref' | 'onScroll' | 'scrollEventThrottle'
+  >;
   children: ReactNode;
 };
 
@@ -32,6 +36,7 @@ export function Screen({
   isScrollable = true,
   isTab,
   glowCenterY,
+  scrollViewProps,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -62,6 +67,7 @@ export function Screen({
             extraKeyboardSpace={-bottomInset}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={LIST_CONTENT_STYLE}
+            {...scrollViewProps}
           >
             {children}
           </KeyboardAwareScrollView>

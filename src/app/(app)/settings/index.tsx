@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Column } from '@/components/ui/Stack';
+import { VoiceSettingsRow } from '@/components/voice/VoiceSettingsRow';
 
 export default function SettingsScreen(): ReactElement {
   return (
@@ -18,6 +19,7 @@ export default function SettingsScreen(): ReactElement {
       <ProfileCard />
       <PlanCard />
       <Column gap="sm">
+        <VoiceSettingsRow />
         <ListRow
           icon="shield-checkmark-outline"
           title="Privacy"
