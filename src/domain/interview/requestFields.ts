@@ -1,0 +1,40 @@
+import type { InterviewReportRequest, InterviewTurn } from '@/generated';
+
+import type { InterviewSession, SessionTurn } from './session';
+
+type SetupFields = Omit<InterviewReportRequest, 'mode' | 'turns'>;
+
+/** The fields that every interview request carries. */
+export function buildSetupFields(session: InterviewSession): SetupFields {
+  return {
+    sessionId: session.id,
+    type: session.type,
+    role: session.role,
+    level: session.level,
+    stage: session.stage,
+    company: session.company || undefined,
+    jobDescription: session.jobDescription || undefined,
+    cvText: session.cvText || undefined,
+  };
+}
+
+/** An unsent draft never leaves the phone. */
+export function buildRequestTurn({ metrics, status, ...turn }: SessionTurn): InterviewTurn {
+  return {
+    question: turn.question,
+    isFollowUp: turn.isFollowUp,
+    answerText: status === 'open' ? '' : turn.answerText,
+    answerDurationSec: Math.round(metrics?.durationSec ?? 0),
+    competencyId: turn.competencyId,
+    isSkipped: status === 'skipped',
+    clarifications: turn.clarifications,
+    delivery: metrics
+      ? {
+          wordsPerMinute: metrics.wordsPerMinute,
+          fillerCount: metrics.fillerCount,
+          longPauseCount: metrics.longPauseCount,
+          longestPauseSec: metrics.longestPauseSec,
+        }
+      : undefined,
+  };
+}
