@@ -1,4 +1,4 @@
- = `
+export const CREATE_INTERVIEW_SESSION_TABLES = `
   CREATE TABLE interview_sessions (
     id TEXT PRIMARY KEY,
     type TEXT NOT NULL,
