@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+
+import { buildSampleText } from './sampleText.js';
+import { buildToneWav } from '../fakeProvider/toneWav.js';
+
+/** `small` is typical input. `limit` fills the main fields to their documented limits. */
+export type SampleSize = 'small' | 'limit';
+
+export type SampleRequest = {
+  path: string;
+  /** `recordId` is the id of the interview, attempt or analysis. A Buffer is WAV audio. */
+  buildBody(size: SampleSize, recordId: string): object | Buffer;
+};
+
+function buildTurns(size: SampleSize, turnCount: number): object[] {
+  return Array.from({ length: turnCount }, (_, index) => ({
+    question: 'Tell me about a production problem that you solved.',
+    isFollowUp: size === 'limit' && index % 2 === 1,
+    answerText: buildSampleText(size === 'limit' ? 6000 : 800, index),
+    answerDurationSec: 60,
+  }));
+}
+
+function buildInterviewSetup(size: SampleSize, sessionId: string): object {
+  const longText = size === 'limit' ? buildSampleText(12_000) : undefined;
+  return {
+    sessionId,
+    type: 'technical',
+    role: 'Software Engineer',
+    level: 'senior',
+    jobDescription: longText,
+    cvText: longText,
+  };
+}
+
+export function buildTurnBody(
+  size: SampleSize,
+  sessionId: string,
+  intent: 'question' | 'follow_up',
+  turnCount = size === 'limit' ? 18 : 2,
+): object {
+  const questionCount = size === 'limit' ? 10 : 5;
+  return {
+    ...buildInterviewSetup(size, sessionId),
+    intent,
+    questionCount,
+    turns: buildTurns(size, turnCount),
+  };
+}
+
+export function buildReportBody(size: SampleSize, sessionId: string): object {
+  const turns = buildTurns(size, size === 'limit' ? 20 : 5);
+  return { ...buildInterviewSetup(size, sessionId), mode: 'text', turns };
+}
+
+function buildCvBuilderBody(size: SampleSize): object {
+  const [jobCount, bulletCount] = size === 'limit' ? [100, 20] : [3, 4];
+  const experience = Array.from({ length: jobCount }, () => ({
+    id: randomUUID(),
+    title: 'Engineer',
+    company: 'Northwind',
+    location: 'Leeds',
+    startDate: '2021-03',
+    endDate: 'present',
+    bullets: Array.from({ length: bulletCount }, (_, index) => ({
+      id: randomUUID(),
+      text: buildSampleText(160, index),
+    })),
+  }));
+  const contact = {
+    name: 'Amara Okafor',
+    headline: '',
+    email: '',
+    phone: '',
+    location: '',
+    links: [],
+  };
+  const emptySections = {
+    education: [],
+    skills: [],
+    projects: [],
+    certifications: [],
+    languages: [],
+  };
+
+  return {
+    step: 'experience',
+    targetRole: 'Software Engineer',
+    jobDescription: size === 'limit' ? buildSampleText(12_000) : undefined,
+    content: { contact, summary: buildSampleText(300), experience, ...emptySections },
+  };
+}
+
+/** One valid request for each route that calls an AI provider. */
+export const SAMPLE_REQUESTS: SampleRequest[] = [
+  {
+    path: '/interview/turn',
+    buildBody: (size, sessionId) => buildTurnBody(size, sessionId, 'question'),
+  },
+  { path: '/interview/report', buildBody: buildReportBody },
+  {
+    path: '/interview/answer-feedback',
+    buildBody: (size, sessionId) => ({
+      ...buildInterviewSetup(size, sessionId),
+      turn: buildTurns(size, 1)[0],
+    }),
+  },
+  { path: '/media/speech', buildBody: (size) => buildToneWav(size === 'limit' ? 180 : 3) },
+  {
+    path: '/media/tts',
+    buildBody: (size, recordId) => ({
+      text: `${recordId} ${buildSampleText(size === 'limit' ? 1963 : 100)}`,
+    }),
+  },
+  { path: '/cv/suggest', buildBody: buildCvBuilderBody },
+  { path: '/cv/optimise', buildBody: buildCvBuilderBody },
+];

@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+
+import { buildCommittedLeases } from '../../dev/quotaUsage.js';
+import { SAMPLE_REQUESTS } from '../../dev/samples/sampleRequests.js';
+import { QuotaLease } from '../../src/models/QuotaLease.js';
+import { ROUTES } from '../../src/routers/index.js';
+import { sendSample } from '../support/sampleRequests.js';
+import { startTestServer } from '../support/testServer.js';
+import { createUser } from '../support/users.js';
+
+const { api, provider, sendAuthenticatedGet } = await startTestServer({
+  PROVIDER_TIMEOUT_MS: '1500',
+});
+
+/** Answer feedback needs a record that already has a report. */
+async function createUserWithReport() {
+  const user = await createUser();
+  const [{ recordId }] = await QuotaLease.bulkCreate(
+    buildCommittedLeases(user.id, 'interviews', 1),
+  );
+  return { user, recordId };
+}
+
+it('has a sample request for every route that calls a provider', () => {
+  const providerPaths = ROUTES.filter((route) => route.rateLimits).map((route) => route.path);
+
+  expect(SAMPLE_REQUESTS.map((sample) => sample.path).sort()).toEqual(providerPaths.sort());
+});
+
+describe.each(SAMPLE_REQUESTS)('$path', (sample) => {
+  it.each([
+    ['stalled_body', 504, 'provider_timeout'],
+    ['server_error', 502, 'provider_unavailable'],
+    ['malformed', 502, 'provider_invalid_response'],
+  ])('on %s returns %i and uses no unit', async (kind, expectedStatus, expectedCode) => {
+    const { user, recordId } = await createUserWithReport();
+    provider.faults.push({ kind });
+
+    const response = await sendSample(api, user, sample, recordId);
+
+    const { quota } = (await sendAuthenticatedGet(user, '/account')).body;
+    expect([response.status, response.body.error.code]).toEqual([expectedStatus, expectedCode]);
+    expect(quota).toMatchObject({ interviews: 1, ieltsEvaluations: 0, cvAnalyses: 0 });
+  });
+
+  it('succeeds on retry once the provider is back', async () => {
+    const { user, recordId } = await createUserWithReport();
+    provider.faults.push({ kind: 'server_error' });
+    await sendSample(api, user, sample, recordId).expect(502);
+    provider.faults = [];
+
+    const response = await sendSample(api, user, sample, recordId);
+
+    expect(response.status).toBe(200);
+  });
+});
