@@ -17,3 +17,8 @@ export function formatBand(band: number): string {
 export function getBandColor(band: number): string {
   return getScoreColor(band, 10);
 }
+
+/** The next whole band, which names the advice on a result. */
+export function formatNextBandGoal(band: number): string {
+  return band >= MAX_BAND ? `Keep band ${MAX_BAND}` : `Reach band ${Math.floor(band) + 1}`;
+}

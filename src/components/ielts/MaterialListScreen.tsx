@@ -1,0 +1,116 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { SectionList } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { LIST_CONTENT_STYLE, Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Sheet } from '@/components/ui/Sheet';
+import { Column } from '@/components/ui/Stack';
+import {
+  type AttemptSummary,
+  type IeltsModule,
+  isScored,
+  MODULE_LABELS,
+  type NewAttempt,
+} from '@/domain/ielts/attempt';
+import { openAttempt, useAttemptLauncher } from '@/hooks/ielts/useAttemptLauncher';
+import { useAttemptSummaries } from '@/queries/ielts/attempts';
+
+import { AttemptRow } from './AttemptRow';
+import { type Material, MaterialRow } from './MaterialRow';
+
+type MaterialListScreenProps<Item extends Material> = {
+  module: IeltsModule;
+  sections: { title?: string; materials: Item[] }[];
+  buildAttempt(material: Item): NewAttempt;
+  /** Runs before a new attempt is created; false cancels it. */
+  ensureCanStart?: () => Promise<boolean>;
+  /** Shown above the list. */
+  children?: ReactNode;
+};
+
+export function MaterialListScreen<Item extends Material>({
+  module,
+  sections,
+  buildAttempt,
+  ensureCanStart,
+  children,
+}: MaterialListScreenProps<Item>): ReactElement {
+  const query = useAttemptSummaries();
+  const launchAttempt = useAttemptLauncher(ensureCanStart);
+  const [doneMaterial, setDoneMaterial] = useState<Item | null>(null);
+  const closeSheet = (): void => setDoneMaterial(null);
+
+  const listAttempts = ({ id }: Material): AttemptSummary[] =>
+    query.data?.filter((attempt) => attempt.module === module && attempt.materialId === id) ?? [];
+
+  async function startMaterial(material: Item): Promise<void> {
+    closeSheet();
+    await launchAttempt(buildAttempt(material));
+  }
+
+  async function openMaterial(material: Item): Promise<void> {
+    const attempts = listAttempts(material);
+    const unfinishedAttempt = attempts.find((attempt) => !isScored(attempt));
+    if (unfinishedAttempt) openAttempt(unfinishedAttempt);
+    else if (attempts.length > 0) setDoneMaterial(material);
+    else await startMaterial(material);
+  }
+
+  const materials = sections.flatMap((section) => section.materials);
+  const doneCount = materials.filter((material) => listAttempts(material).some(isScored)).length;
+  const header = (
+    <ScreenHeader title={MODULE_LABELS[module]}>
+      {query.data && <Chip label={`${doneCount} of ${materials.length} done`} />}
+    </ScreenHeader>
+  );
+  if (!query.data) {
+    return (
+      <Screen header={header}>
+        <QueryFallback query={query} skeletonHeights={[48, 62, 62, 62, 62]} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      <SectionList
+        sections={sections.map(({ title, materials: data }) => ({ title, data }))}
+        initialNumToRender={20}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={LIST_CONTENT_STYLE}
+        ListHeaderComponent={children ? <Column>{children}</Column> : null}
+        renderSectionHeader={({ section }) =>
+          section.title ? <SectionHeader title={section.title} /> : null
+        }
+        renderItem={({ item }) => (
+          <MaterialRow
+            module={module}
+            material={item}
+            attempts={listAttempts(item)}
+            onPress={() => openMaterial(item)}
+          />
+        )}
+      />
+      {doneMaterial && (
+        <Sheet isOpen title={doneMaterial.title} onClose={closeSheet}>
+          {listAttempts(doneMaterial).map((attempt) => (
+            <AttemptRow key={attempt.id} attempt={attempt} onOpen={closeSheet} />
+          ))}
+          <Button
+            label="Retake"
+            trailingIcon="repeat"
+            onPress={() => startMaterial(doneMaterial)}
+          />
+          <AppText variant="secondary" isCentered>
+            A retake is good practice, but it does not change your estimated band.
+          </AppText>
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
