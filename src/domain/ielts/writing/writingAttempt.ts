@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+import { buildTextRule } from '@/domain/account/profile';
+import { formatCount } from '@/domain/formatting';
+import type { IeltsChart, IeltsEvaluation, IeltsTrack, WritingTaskKind } from '@/generated';
+import { zWritingPromptText, zWritingResponseText } from '@/generated/zod.gen';
+
+import type { IeltsAttempt, NewAttempt } from '../attempt';
+import type { WritingMaterial } from './writingTask';
+
+export type WritingProgress = {
+  elapsedSec: number;
+  /** A copy, so that the attempt reopens and retries unchanged after the material is edited. */
+  chart?: IeltsChart;
+};
+
+export type WritingAttempt = IeltsAttempt<WritingProgress, IeltsEvaluation>;
+
+export const WRITING_RULES: Record<WritingTaskKind, { minWordCount: number; minutes: number }> = {
+  task_1: { minWordCount: 150, minutes: 20 },
+  task_2: { minWordCount: 250, minutes: 40 },
+};
+
+const MAX_TITLE_WORD_COUNT = 6;
+const MAX_TITLE_LENGTH = 48;
+
+export const customPromptFormSchema = z.object({
+  promptText: buildTextRule(
+    zWritingPromptText,
+    `Enter a question of up to ${zWritingPromptText.maxLength?.toLocaleString('en-GB')} characters.`,
+  ),
+});
+
+export function getTaskKind({ taskKind }: Pick<WritingAttempt, 'taskKind'>): WritingTaskKind {
+  return taskKind === 'task_1' ? 'task_1' : 'task_2';
+}
+
+export function buildWritingAttempt(
+  track: IeltsTrack,
+  taskKind: WritingTaskKind,
+  {
+    id,
+    title,
+    promptText,
+    chart,
+  }: Omit<WritingMaterial, 'id' | 'subtitle'> & { id: string | null },
+): NewAttempt<WritingProgress> {
+  const progress = { elapsedSec: 0, chart };
+  return { module: 'writing', track, taskKind, materialId: id, title, promptText, progress };
+}
+
+/** A Task 2 on the learner's own prompt, whose first words become the title. */
+export function buildCustomAttempt(
+  track: IeltsTrack,
+  promptText: string,
+): NewAttempt<WritingProgress> {
+  const words = promptText.split(/\s+/);
+  const firstCharacters = [...words.slice(0, MAX_TITLE_WORD_COUNT).join(' ')];
+  const opening = firstCharacters.slice(0, MAX_TITLE_LENGTH).join('');
+  const title = opening === words.join(' ') ? opening : `${opening}…`;
+  return buildWritingAttempt(track, 'task_2', { id: null, title, promptText });
+}
+
+/** The message for a response that the server would refuse as too long. */
+export function getLengthError(responseText: string): string | undefined {
+  const excessLength = responseText.length - (zWritingResponseText.maxLength ?? Infinity);
+  if (excessLength <= 0) return undefined;
+  return `This is too long to mark. Remove at least ${formatCount(excessLength, 'character')}.`;
+}
