@@ -1,0 +1,29 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AnalysisForm } from '@/components/cv/analysis/AnalysisForm';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useProfile } from '@/queries/account/profile';
+import { useCvAnalysis } from '@/queries/cv/analysis/analyses';
+import { useCvVersion } from '@/queries/cv/cvVersions';
+
+/** `cvId` checks that builder version. `previousId` reuses an earlier analysis's role and advert. */
+export default function NewCvAnalysisScreen(): ReactElement {
+  const { cvId = '', previousId = '' } = useLocalSearchParams<{ cvId?: string; previousId?: string }>();
+  const profile = useProfile();
+  const cvQuery = useCvVersion(cvId);
+  const previousQuery = useCvAnalysis(previousId);
+
+  if (cvId ? !cvQuery.data : previousId && previousQuery.isPending) {
+    return (
+      <Screen header={<ScreenHeader title="CV check" />}>
+        <QueryFallback query={cvId ? cvQuery : previousQuery} skeletonHeights={[44, 72, 80, 140]} />
+      </Screen>
+    );
+  }
+
+  const { targetRole, jobDescription } = cvQuery.data ?? previousQuery.data ?? { ...profile, jobDescription: '' };
+  return <AnalysisForm initialTarget={{ targetRole, jobDescription }} cv={cvQuery.data ?? undefined} />;
+}

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { COLORS } from '@/constants/colors';
+import type { ScoredCvAnalysis } from '@/domain/cv/analysis/cvAnalysis';
+import { countFailedChecks, summarizeParsedCv } from '@/domain/cv/analysis/findings';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import { BuilderButton } from './BuilderButton';
+import { DeleteAnalysisButton } from './DeleteAnalysisButton';
+import { FixList } from './FixList';
+import { ScoreSummary } from './ScoreSummary';
+
+export function AnalysisResult({ analysis }: { analysis: ScoredCvAnalysis }): ReactElement {
+  const { id: analysisId, result } = analysis;
+  const passedCount = result.checks.length - countFailedChecks(result);
+  useAnnouncement(`ATS score ${result.atsScore} out of 100`);
+
+  return (
+    <Screen
+      header={<ScreenHeader title="CV check"><DeleteAnalysisButton analysisId={analysisId} /></ScreenHeader>}
+      footer={<BuilderButton analysis={analysis} />}
+    >
+      <ScoreSummary analysis={analysis} />
+      <FixList analysis={analysis} />
+      <SectionHeader title="Look closer" />
+      <ListRow
+        icon="scan-outline"
+        iconColor={COLORS.cv}
+        title="What an ATS reads"
+        subtitle={summarizeParsedCv(result.parsedCv)}
+        onPress={() => router.navigate({ pathname: '/cv/analysis/[analysisId]/text', params: { analysisId } })}
+      />
+      <ListRow
+        icon="list-outline"
+        iconColor={COLORS.cv}
+        title="How we scored it"
+        subtitle={`${passedCount} of ${result.checks.length} checks passed`}
+        onPress={() => router.navigate({ pathname: '/cv/analysis/[analysisId]/checks', params: { analysisId } })}
+      />
+      <ListRow
+        icon="refresh"
+        iconColor={COLORS.cv}
+        title="Check a new version"
+        subtitle="Same role and keywords, to see the change"
+        onPress={() => router.navigate({ pathname: '/cv/analysis', params: { previousId: analysisId } })}
+      />
+      <AppText variant="secondary" isCentered>
+        An ATS is the software that employers use to sort CVs. Real ones differ, so treat this score as a guide.
+      </AppText>
+    </Screen>
+  );
+}

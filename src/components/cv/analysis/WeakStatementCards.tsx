@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { COLORS } from '@/constants/colors';
+import { WEAKNESS_LABELS } from '@/domain/cv/analysis/findings';
+import { formatCount } from '@/domain/formatting';
+import type { CvWeakStatement } from '@/generated';
+
+import { RewriteText } from '../RewriteText';
+
+const COLLAPSED_COUNT = 2;
+
+function WeakStatementCard({ statement }: { statement: CvWeakStatement }): ReactElement {
+  const { weakness, original, suggestion } = statement;
+  return (
+    <Card>
+      <AppText variant="overline" color={COLORS.warning}>{WEAKNESS_LABELS[weakness]}</AppText>
+      <AppText aria-label={`You wrote: ${original}`} color={COLORS.textSecondary} style={!!suggestion && styles.replaced}>{original}</AppText>
+      {!!suggestion && <RewriteText aria-label={`Try: ${suggestion}`} text={suggestion} selectable />}
+    </Card>
+  );
+}
+
+export function WeakStatementCards({ statements }: { statements: CvWeakStatement[] }): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleStatements = isExpanded ? statements : statements.slice(0, COLLAPSED_COUNT);
+  const hiddenCount = statements.length - visibleStatements.length;
+
+  return (
+    <>
+      {visibleStatements.map((statement) => <WeakStatementCard key={statement.bulletId} statement={statement} />)}
+      {hiddenCount > 0 && (
+        <Button label={`Show ${formatCount(hiddenCount, 'more line')}`} variant="plain" isSmall trailingIcon="chevron-down" onPress={() => setIsExpanded(true)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ replaced: { textDecorationLine: 'line-through' } });

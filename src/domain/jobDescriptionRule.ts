@@ -1,0 +1,8 @@
+import { zJobDescription } from '@/generated/zod.gen';
+
+import { buildTextRule } from './account/profile';
+
+export const jobDescriptionRule = buildTextRule(
+  zJobDescription,
+  `Use up to ${zJobDescription.maxLength?.toLocaleString('en-GB')} characters. Keep the duties and requirements.`,
+);

@@ -1,0 +1,48 @@
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { type OpenAccount, useAccount } from '@/context/AccountContext';
+import { deleteCvAnalysis, findCvAnalysis, linkCvVersion, listCvAnalysisSummaries } from '@/db/cv/analysis/analysisRepository';
+import type { CvAnalysis, CvAnalysisSummary } from '@/domain/cv/analysis/cvAnalysis';
+
+import { invalidateActivity } from '../../activity';
+
+const analysisKeys = {
+  all: ['cvAnalyses'],
+  list: ['cvAnalyses', 'list'],
+  detail: (analysisId: string) => ['cvAnalyses', 'detail', analysisId],
+} as const;
+
+export function invalidateCvAnalyses({ queryClient }: OpenAccount): Promise<void> {
+  invalidateActivity(queryClient);
+  return queryClient.invalidateQueries({ queryKey: analysisKeys.all });
+}
+
+export function useCvAnalysisSummaries(): UseQueryResult<CvAnalysisSummary[]> {
+  const { database } = useAccount();
+  return useQuery({ queryKey: analysisKeys.list, queryFn: () => listCvAnalysisSummaries(database) });
+}
+
+export function useCvAnalysis(analysisId: string): UseQueryResult<CvAnalysis | null> {
+  const { database } = useAccount();
+  return useQuery({ queryKey: analysisKeys.detail(analysisId), queryFn: () => findCvAnalysis(database, analysisId) });
+}
+
+export function useLinkCvVersion(analysisId: string): UseMutationResult<void, Error, string> {
+  const account = useAccount();
+  return useMutation({
+    mutationFn: (cvId) => linkCvVersion(account.database, analysisId, cvId),
+    onSuccess: () => invalidateCvAnalyses(account),
+  });
+}
+
+/** `onDeleted` runs before the queries refresh, so a screen can leave before its record is gone. */
+export function useDeleteCvAnalysis(analysisId: string, onDeleted: () => void): UseMutationResult<void, Error, void> {
+  const account = useAccount();
+  return useMutation({
+    mutationFn: () => deleteCvAnalysis(account.database, analysisId),
+    onSuccess: () => {
+      onDeleted();
+      return invalidateCvAnalyses(account);
+    },
+  });
+}
