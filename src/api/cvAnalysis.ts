@@ -8,7 +8,11 @@ const TIMEOUT_MS = 180_000;
 
 type AnalyseOptions = { signal: AbortSignal; onUploadProgress(fraction: number): void };
 
-export function analyseCv(api: ApiClient, request: CvAnalysisRequest, { signal, onUploadProgress }: AnalyseOptions): Promise<CvAnalysisResult> {
+export function analyseCv(
+  api: ApiClient,
+  request: CvAnalysisRequest,
+  { signal, onUploadProgress }: AnalyseOptions,
+): Promise<CvAnalysisResult> {
   return api.fetchJson(zCvAnalysisResult, {
     method: 'post',
     url: '/cv/analyse',

@@ -9,35 +9,49 @@ import { MessageState } from '@/components/ui/MessageState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { COLORS } from '@/constants/colors';
-import { type CvAnalysis, isFileFailure, UNREADABLE_FILE_MESSAGE } from '@/domain/cv/analysis/cvAnalysis';
+import {
+  type CvAnalysis,
+  isFileFailure,
+  UNREADABLE_FILE_MESSAGE,
+} from '@/domain/cv/analysis/cvAnalysis';
 import { getFailureMessage } from '@/domain/errors';
-import { useQuotaGate } from '@/hooks/billing/useQuotaGate';
+import { useCvEvaluation } from '@/hooks/cv/analysis/useCvEvaluation';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useDeleteCvAnalysis } from '@/queries/cv/analysis/analyses';
-import { useRetryCvAnalysis } from '@/queries/cv/analysis/evaluation';
 
 import { DeleteAnalysisButton } from './DeleteAnalysisButton';
 
 function ChooseAnotherFileButton({ analysisId }: { analysisId: string }): ReactElement {
   const deletion = useDeleteCvAnalysis(analysisId, () => router.dismissTo('/cv/analysis'));
-  return <Button label="Choose another file" icon="cloud-upload-outline" isLoading={deletion.isPending} onPress={() => deletion.mutate()} />;
+  return (
+    <Button
+      label="Choose another file"
+      icon="cloud-upload-outline"
+      isLoading={deletion.isPending}
+      onPress={() => deletion.mutate()}
+    />
+  );
 }
 
-function RetryButton({ analysis }: { analysis: CvAnalysis }): ReactElement {
-  const retry = useRetryCvAnalysis(analysis.id);
-  const { ensureQuota } = useQuotaGate('cvAnalyses');
+function RetryButton({ analysisId }: { analysisId: string }): ReactElement {
+  const { retry } = useCvEvaluation();
   const isOnline = useIsOnline();
 
-  // After any other failure the server decides, because it repeats a lost result for free.
-  async function retryAnalysis(): Promise<void> {
-    if (analysis.failureCode !== 'quota_exceeded' || (await ensureQuota())) retry.mutate();
-  }
-
+  // There is no quota check here, because the server repeats a lost result for free.
   return (
     <>
-      {!isOnline && <AppText variant="secondary" isCentered>Connect to the internet to try again.</AppText>}
-      <Button label="Try again" trailingIcon="refresh" isDisabled={!isOnline} onPress={retryAnalysis} />
+      {!isOnline && (
+        <AppText variant="secondary" isCentered>
+          Connect to the internet to try again.
+        </AppText>
+      )}
+      <Button
+        label="Try again"
+        trailingIcon="refresh"
+        isDisabled={!isOnline}
+        onPress={() => retry(analysisId)}
+      />
     </>
   );
 }
@@ -50,16 +64,33 @@ export function AnalysisFailure({ analysis }: { analysis: CvAnalysis }): ReactEl
 
   return (
     <Screen
-      header={<ScreenHeader title="CV check"><DeleteAnalysisButton analysisId={analysis.id} /></ScreenHeader>}
-      footer={isUnreadable ? <ChooseAnotherFileButton analysisId={analysis.id} /> : <RetryButton analysis={analysis} />}
+      header={
+        <ScreenHeader title="CV check">
+          <DeleteAnalysisButton analysisId={analysis.id} />
+        </ScreenHeader>
+      }
+      footer={
+        isUnreadable ? (
+          <ChooseAnotherFileButton analysisId={analysis.id} />
+        ) : (
+          <RetryButton analysisId={analysis.id} />
+        )
+      }
     >
-      <MessageState icon="alert-circle-outline" color={isUnreadable ? COLORS.danger : COLORS.warning} title={title} message={cause}>
+      <MessageState
+        icon="alert-circle-outline"
+        color={isUnreadable ? COLORS.danger : COLORS.warning}
+        title={title}
+        message={cause}
+      >
         <View style={styles.file}>
           <ListRow
             icon="document-text-outline"
             iconColor={COLORS.cv}
             title={analysis.fileName}
-            subtitle={isUnreadable ? "This didn't count as a check" : 'Saved on this phone for another try'}
+            subtitle={
+              isUnreadable ? "This didn't count as a check" : 'Saved on this phone for another try'
+            }
           />
         </View>
       </MessageState>

@@ -27,28 +27,60 @@ type AnalysisFormProps = {
 };
 
 export function AnalysisForm({ initialTarget, cv }: AnalysisFormProps): ReactElement {
-  const { control, file, fileProblem, isSubmitting, pickFile, submit } = useCvAnalysisForm(initialTarget, cv);
+  const { control, file, fileProblem, isSubmitting, pickFile, submit } = useCvAnalysisForm(
+    initialTarget,
+    cv,
+  );
   const isOnline = useIsOnline();
   const remainingQuota = getRemainingQuota(useBillingStatus(), 'cvAnalyses');
 
   return (
     <Screen
-      header={<ScreenHeader title="CV check"><Chip label={formatRemainingQuota(remainingQuota)} /></ScreenHeader>}
+      header={
+        <ScreenHeader title="CV check">
+          <Chip label={formatRemainingQuota(remainingQuota)} />
+        </ScreenHeader>
+      }
       footer={
         <>
-          {!isOnline && <AppText variant="secondary" isCentered>Connect to the internet to check a CV.</AppText>}
-          <Button label="Check my CV" trailingIcon="arrow-forward" isLoading={isSubmitting} isDisabled={!isOnline} onPress={submit} />
+          {!isOnline && (
+            <AppText variant="secondary" isCentered>
+              Connect to the internet to check a CV.
+            </AppText>
+          )}
+          <Button
+            label="Check my CV"
+            trailingIcon="arrow-forward"
+            isLoading={isSubmitting}
+            isDisabled={!isOnline}
+            onPress={submit}
+          />
         </>
       }
     >
-      <AppText color={COLORS.textSecondary}>See your CV as hiring software does, and what to fix first.</AppText>
+      <AppText color={COLORS.textSecondary}>
+        See your CV as hiring software does, and what to fix first.
+      </AppText>
       {cv ? (
-        <ListRow icon="document-text-outline" iconColor={COLORS.cv} title={cv.name} subtitle="Checked exactly as it exports" />
+        <ListRow
+          icon="document-text-outline"
+          iconColor={COLORS.cv}
+          title={cv.name}
+          subtitle="Checked exactly as it exports"
+        />
       ) : (
         <FilePickerCard file={file} problem={fileProblem} onPick={pickFile} />
       )}
-      {cv && fileProblem && <Banner tone="error" message={`${fileProblem.title}. ${fileProblem.cause}`} />}
-      <FormTextField control={control} name="targetRole" label="Target role" autoCapitalize="words" returnKeyType="done" />
+      {cv && fileProblem && (
+        <Banner tone="error" message={`${fileProblem.title}. ${fileProblem.cause}`} />
+      )}
+      <FormTextField
+        control={control}
+        name="targetRole"
+        label="Target role"
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
       <FormTextField
         control={control}
         name="jobDescription"

@@ -25,11 +25,17 @@ function Step({ label, state, detail }: StepProps): ReactElement {
         {state === 'active' ? (
           <ActivityIndicator color={COLORS.brandText} aria-hidden />
         ) : (
-          <Icon name={state === 'done' ? 'checkmark-circle' : 'ellipse-outline'} size={24} color={state === 'done' ? COLORS.success : COLORS.textMuted} />
+          <Icon
+            name={state === 'done' ? 'checkmark-circle' : 'ellipse-outline'}
+            size={24}
+            color={state === 'done' ? COLORS.success : COLORS.textMuted}
+          />
         )}
       </View>
       <Column isFlexible>
-        <AppText variant="bodyStrong" color={state === 'pending' ? COLORS.textMuted : COLORS.text}>{label}</AppText>
+        <AppText variant="bodyStrong" color={state === 'pending' ? COLORS.textMuted : COLORS.text}>
+          {label}
+        </AppText>
       </Column>
       {!!detail && <AppText variant="secondary">{detail}</AppText>}
     </Row>
@@ -44,14 +50,33 @@ export function AnalysisProgress({ analysis }: { analysis: CvAnalysis }): ReactE
   useAnnouncement(isUploaded ? 'Reading and scoring your CV' : 'Sending your CV');
 
   return (
-    <Screen header={<ScreenHeader title="CV check" />} glowCenterY={260} footer={<Button label="Cancel" variant="secondary" onPress={() => upload?.cancel()} />}>
-      <MessageState icon="scan-outline" color={COLORS.cv} title="Checking your CV" message={analysis.fileName}>
+    <Screen
+      header={<ScreenHeader title="CV check" />}
+      glowCenterY={260}
+      footer={<Button label="Cancel" variant="secondary" onPress={() => upload?.cancel()} />}
+    >
+      <MessageState
+        icon="scan-outline"
+        color={COLORS.cv}
+        title="Checking your CV"
+        message={analysis.fileName}
+      >
         <Card style={styles.steps}>
-          <Step label="Sending your CV" state={isUploaded ? 'done' : 'active'} detail={isUploaded ? formatFileSize(analysis.fileSizeBytes) : `${Math.round(uploadFraction * 100)}%`} />
+          <Step
+            label="Sending your CV"
+            state={isUploaded ? 'done' : 'active'}
+            detail={
+              isUploaded
+                ? formatFileSize(analysis.fileSizeBytes)
+                : `${Math.round(uploadFraction * 100)}%`
+            }
+          />
           {!isUploaded && <ProgressBar fraction={uploadFraction} />}
           <Step label="Reading and scoring it" state={isUploaded ? 'active' : 'pending'} />
         </Card>
-        <AppText variant="secondary" isCentered>You can leave this screen. The result will be in your past checks.</AppText>
+        <AppText variant="secondary" isCentered>
+          You can leave this screen. The result will be in your past checks.
+        </AppText>
       </MessageState>
     </Screen>
   );

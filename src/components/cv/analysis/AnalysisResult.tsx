@@ -23,7 +23,11 @@ export function AnalysisResult({ analysis }: { analysis: ScoredCvAnalysis }): Re
 
   return (
     <Screen
-      header={<ScreenHeader title="CV check"><DeleteAnalysisButton analysisId={analysisId} /></ScreenHeader>}
+      header={
+        <ScreenHeader title="CV check">
+          <DeleteAnalysisButton analysisId={analysisId} />
+        </ScreenHeader>
+      }
       footer={<BuilderButton analysis={analysis} />}
     >
       <ScoreSummary analysis={analysis} />
@@ -34,24 +38,31 @@ export function AnalysisResult({ analysis }: { analysis: ScoredCvAnalysis }): Re
         iconColor={COLORS.cv}
         title="What an ATS reads"
         subtitle={summarizeParsedCv(result.parsedCv)}
-        onPress={() => router.navigate({ pathname: '/cv/analysis/[analysisId]/text', params: { analysisId } })}
+        onPress={() =>
+          router.navigate({ pathname: '/cv/analysis/[analysisId]/text', params: { analysisId } })
+        }
       />
       <ListRow
         icon="list-outline"
         iconColor={COLORS.cv}
         title="How we scored it"
         subtitle={`${passedCount} of ${result.checks.length} checks passed`}
-        onPress={() => router.navigate({ pathname: '/cv/analysis/[analysisId]/checks', params: { analysisId } })}
+        onPress={() =>
+          router.navigate({ pathname: '/cv/analysis/[analysisId]/checks', params: { analysisId } })
+        }
       />
       <ListRow
         icon="refresh"
         iconColor={COLORS.cv}
         title="Check a new version"
         subtitle="Same role and keywords, to see the change"
-        onPress={() => router.navigate({ pathname: '/cv/analysis', params: { previousId: analysisId } })}
+        onPress={() =>
+          router.navigate({ pathname: '/cv/analysis', params: { previousId: analysisId } })
+        }
       />
       <AppText variant="secondary" isCentered>
-        An ATS is the software that employers use to sort CVs. Real ones differ, so treat this score as a guide.
+        An ATS is the software that employers use to sort CVs. Real ones differ, so treat this score
+        as a guide.
       </AppText>
     </Screen>
   );

@@ -21,7 +21,11 @@ export function AnalysisRow({ analysis }: { analysis: CvAnalysisSummary }): Reac
       iconColor={status === 'failed' ? COLORS.warning : COLORS.cv}
       title={fileName}
       subtitle={`${describeStatus(analysis)} · ${formatDay(createdAt)}`}
-      value={atsScore === null ? undefined : { text: String(atsScore), color: getScoreColor(atsScore, 100) }}
+      value={
+        atsScore === null
+          ? undefined
+          : { text: String(atsScore), color: getScoreColor(atsScore, 100) }
+      }
       onPress={() => openCvAnalysis(id)}
     />
   );

@@ -12,8 +12,19 @@ export function BuilderButton({ analysis }: { analysis: ScoredCvAnalysis }): Rea
   const linkedCv = useCvVersions().data?.find((cv) => cv.id === analysis.cvId);
 
   return linkedCv ? (
-    <Button label="Open in builder" trailingIcon="arrow-forward" onPress={() => router.dismissTo({ pathname: '/cv/builder/[cvId]', params: { cvId: linkedCv.id } })} />
+    <Button
+      label="Open in builder"
+      trailingIcon="arrow-forward"
+      onPress={() =>
+        router.dismissTo({ pathname: '/cv/builder/[cvId]', params: { cvId: linkedCv.id } })
+      }
+    />
   ) : (
-    <Button label="Import into builder" trailingIcon="arrow-forward" isLoading={isImporting} onPress={importCv} />
+    <Button
+      label="Import into builder"
+      trailingIcon="arrow-forward"
+      isLoading={isImporting}
+      onPress={importCv}
+    />
   );
 }

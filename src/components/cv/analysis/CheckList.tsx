@@ -14,17 +14,31 @@ import type { CvAnalysisResult, CvCheck } from '@/generated';
 
 function CheckItem({ check }: { check: CvCheck }): ReactElement {
   const { title, isPassed, finding, fix, points, maxPoints } = check;
-  const label = [`${title}: ${isPassed ? 'passed' : 'not passed'}, ${points} of ${maxPoints} points.`, finding, isPassed ? '' : fix];
+  const label = [
+    `${title}: ${isPassed ? 'passed' : 'not passed'}, ${points} of ${maxPoints} points.`,
+    finding,
+    isPassed ? '' : fix,
+  ];
 
   return (
     <Row align="flex-start" accessible role="group" aria-label={joinParts(label, ' ')}>
-      <Icon name={isPassed ? 'checkmark-circle' : 'alert-circle'} size={22} color={isPassed ? COLORS.success : COLORS.warning} />
+      <Icon
+        name={isPassed ? 'checkmark-circle' : 'alert-circle'}
+        size={22}
+        color={isPassed ? COLORS.success : COLORS.warning}
+      />
       <Column gap="none" isFlexible>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="secondary">{finding}</AppText>
-        {!isPassed && <AppText variant="label" color={COLORS.brandText} style={styles.fix}>{fix}</AppText>}
+        {!isPassed && (
+          <AppText variant="label" color={COLORS.brandText} style={styles.fix}>
+            {fix}
+          </AppText>
+        )}
       </Column>
-      <AppText variant="secondary">{points}/{maxPoints}</AppText>
+      <AppText variant="secondary">
+        {points}/{maxPoints}
+      </AppText>
     </Row>
   );
 }
@@ -33,15 +47,24 @@ export function CheckList({ result }: { result: CvAnalysisResult }): ReactElemen
   return (
     <>
       <AppText color={COLORS.textSecondary}>
-        Fixed rules give every point, so the same CV and role always get the same score. Your ATS score is the average of these five.
+        Fixed rules give every point, so the same CV and role always get the same score. Your ATS
+        score is the average of these five.
       </AppText>
       {SCORE_CATEGORIES.map((category) => (
         <Card key={category} style={styles.card}>
           <Row justify="space-between">
-            <AppText variant="row" role="heading">{CATEGORY_LABELS[category]}</AppText>
-            <AppText variant="number" color={getScoreColor(result[category], 100)}>{result[category]}</AppText>
+            <AppText variant="row" role="heading">
+              {CATEGORY_LABELS[category]}
+            </AppText>
+            <AppText variant="number" color={getScoreColor(result[category], 100)}>
+              {result[category]}
+            </AppText>
           </Row>
-          {result.checks.filter((check) => check.category === category).map((check) => <CheckItem key={check.id} check={check} />)}
+          {result.checks
+            .filter((check) => check.category === category)
+            .map((check) => (
+              <CheckItem key={check.id} check={check} />
+            ))}
         </Card>
       ))}
     </>

@@ -14,7 +14,12 @@ export function DeleteAnalysisButton({ analysisId }: { analysisId: string }): Re
 
   return (
     <>
-      <IconButton icon="trash-outline" label="Delete this check" variant="plain" onPress={() => setIsConfirming(true)} />
+      <IconButton
+        icon="trash-outline"
+        label="Delete this check"
+        variant="plain"
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmSheet
         isOpen={isConfirming}
         title="Delete this check?"

@@ -14,7 +14,11 @@ import type { FileProblem } from '@/hooks/cv/analysis/useCvAnalysisForm';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { PickedPdf } from '@/services/cv/cvServices';
 
-type FilePickerCardProps = { file: PickedPdf | null; problem: FileProblem | null; onPick(): Promise<void> };
+type FilePickerCardProps = {
+  file: PickedPdf | null;
+  problem: FileProblem | null;
+  onPick(): Promise<void>;
+};
 
 export function FilePickerCard({ file, problem, onPick }: FilePickerCardProps): ReactElement {
   useAnnouncement(problem && `${problem.title}. ${problem.cause}`);
@@ -32,13 +36,28 @@ export function FilePickerCard({ file, problem, onPick }: FilePickerCardProps): 
   }
   return (
     <Touchable aria-label="Choose a PDF" onPress={onPick}>
-      <Card variant={problem ? 'plain' : 'featured'} style={[styles.card, problem && styles.problem]}>
-        <IconBadge icon={problem ? 'alert-circle-outline' : 'cloud-upload-outline'} color={problem ? COLORS.danger : COLORS.brandText} size={56} />
+      <Card
+        variant={problem ? 'plain' : 'featured'}
+        style={[styles.card, problem && styles.problem]}
+      >
+        <IconBadge
+          icon={problem ? 'alert-circle-outline' : 'cloud-upload-outline'}
+          color={problem ? COLORS.danger : COLORS.brandText}
+          size={56}
+        />
         <Column gap="xs">
-          <AppText variant="row" isCentered>{problem?.title ?? 'Choose a PDF'}</AppText>
-          <AppText variant="secondary" isCentered>{problem?.cause ?? 'Up to 5 MB. We read it, and keep no copy.'}</AppText>
+          <AppText variant="row" isCentered>
+            {problem?.title ?? 'Choose a PDF'}
+          </AppText>
+          <AppText variant="secondary" isCentered>
+            {problem?.cause ?? 'Up to 5 MB. We read it, and keep no copy.'}
+          </AppText>
         </Column>
-        {problem && <AppText variant="buttonSmall" color={COLORS.brandText}>Choose a PDF</AppText>}
+        {problem && (
+          <AppText variant="buttonSmall" color={COLORS.brandText}>
+            Choose a PDF
+          </AppText>
+        )}
       </Card>
     </Touchable>
   );

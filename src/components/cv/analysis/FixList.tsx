@@ -19,8 +19,12 @@ function CheckFixCard({ check, points }: { check: CvCheck; points: number }): Re
   return (
     <Card accessible>
       <Row justify="space-between" isWrapping gap="xs">
-        <AppText variant="overline" color={COLORS.warning}>{check.title}</AppText>
-        <AppText variant="label" color={COLORS.success}>+{formatCount(points, 'point')}</AppText>
+        <AppText variant="overline" color={COLORS.warning}>
+          {check.title}
+        </AppText>
+        <AppText variant="label" color={COLORS.success}>
+          +{formatCount(points, 'point')}
+        </AppText>
       </Row>
       <AppText color={COLORS.textSecondary}>{check.finding}</AppText>
       <AppText>{check.fix}</AppText>
@@ -36,7 +40,13 @@ function FixBlock({ fix, analysis }: { fix: Fix; analysis: ScoredCvAnalysis }): 
       return <KeywordCard analysis={analysis} />;
     case 'sections':
       return analysis.result.missingSections.map((kind) => (
-        <ListRow key={kind} icon="alert-circle-outline" iconColor={COLORS.warning} title={`No ${kind} section`} subtitle={MISSING_SECTION_TIPS[kind]} />
+        <ListRow
+          key={kind}
+          icon="alert-circle-outline"
+          iconColor={COLORS.warning}
+          title={`No ${kind} section`}
+          subtitle={MISSING_SECTION_TIPS[kind]}
+        />
       ));
     case 'check':
       return <CheckFixCard check={fix.check} points={fix.points} />;
@@ -47,8 +57,14 @@ export function FixList({ analysis }: { analysis: ScoredCvAnalysis }): ReactElem
   const fixes = listFixes(analysis.result);
   return (
     <>
-      {fixes.length > 0 ? <SectionHeader title="Fix these first" /> : <Banner tone="success" message="Nothing to fix. This CV passes every check." />}
-      {fixes.map((fix) => <FixBlock key={fix.id} fix={fix} analysis={analysis} />)}
+      {fixes.length > 0 ? (
+        <SectionHeader title="Fix these first" />
+      ) : (
+        <Banner tone="success" message="Nothing to fix. This CV passes every check." />
+      )}
+      {fixes.map((fix) => (
+        <FixBlock key={fix.id} fix={fix} analysis={analysis} />
+      ))}
       {analysis.result.missingKeywords.length === 0 && <KeywordCard analysis={analysis} />}
     </>
   );

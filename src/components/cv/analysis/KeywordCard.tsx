@@ -13,15 +13,28 @@ export function KeywordCard({ analysis }: { analysis: ScoredCvAnalysis }): React
 
   return (
     <Card>
-      <AppText variant="row" role="heading">{hasMissingKeywords ? 'Missing' : 'Every keyword'} for {analysis.targetRole}</AppText>
+      <AppText variant="row" role="heading">
+        {hasMissingKeywords ? 'Missing' : 'Every keyword'} for {analysis.targetRole}
+      </AppText>
       {hasMissingKeywords && (
         <>
-          <Row gap="sm" isWrapping>{missingKeywords.map((term) => <Chip key={term} label={term} />)}</Row>
-          <AppText variant="secondary">Add only the ones that are true of you.{foundKeywords.length > 0 && ' You already have:'}</AppText>
+          <Row gap="sm" isWrapping>
+            {missingKeywords.map((term) => (
+              <Chip key={term} label={term} />
+            ))}
+          </Row>
+          <AppText variant="secondary">
+            Add only the ones that are true of you.
+            {foundKeywords.length > 0 && ' You already have:'}
+          </AppText>
         </>
       )}
       {foundKeywords.length > 0 && (
-        <Row gap="sm" isWrapping>{foundKeywords.map((term) => <Chip key={term} label={term} icon="checkmark" color={COLORS.success} />)}</Row>
+        <Row gap="sm" isWrapping>
+          {foundKeywords.map((term) => (
+            <Chip key={term} label={term} icon="checkmark" color={COLORS.success} />
+          ))}
+        </Row>
       )}
     </Card>
   );

@@ -15,12 +15,14 @@ import type { CvAnalysisResult } from '@/generated';
 const VIEW_OPTIONS = [
   { value: 'fields', label: 'Fields' },
   { value: 'text', label: 'Plain text' },
-] as const;
+];
 
 function FieldCard({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <Card>
-      <AppText variant="overline" role="heading" color={COLORS.cv}>{title}</AppText>
+      <AppText variant="overline" role="heading" color={COLORS.cv}>
+        {title}
+      </AppText>
       {children}
     </Card>
   );
@@ -29,7 +31,9 @@ function FieldCard({ title, children }: { title: string; children: ReactNode }):
 function ContactField({ label, value }: { label: string; value: string }): ReactElement {
   return (
     <Row align="flex-start" accessible>
-      <AppText color={COLORS.textSecondary} style={styles.fieldLabel}>{label}</AppText>
+      <AppText color={COLORS.textSecondary} style={styles.fieldLabel}>
+        {label}
+      </AppText>
       <Column isFlexible>
         <AppText color={value ? COLORS.text : COLORS.warning}>{value || 'Not found'}</AppText>
       </Column>
@@ -39,16 +43,28 @@ function ContactField({ label, value }: { label: string; value: string }): React
 
 function EntryItem({ entry }: { entry: CvEntry }): ReactElement {
   const { title, subtitle, location, url, dates, bullets } = toEntryView(entry);
-  const details = joinParts([subtitle, location, url, dates, bullets.length > 0 ? formatCount(bullets.length, 'bullet point') : '']);
+  const details = joinParts([
+    subtitle,
+    location,
+    url,
+    dates,
+    bullets.length > 0 ? formatCount(bullets.length, 'bullet point') : '',
+  ]);
   return (
     <Column gap="none" accessible>
-      <AppText variant="bodyStrong" color={title ? COLORS.text : COLORS.warning}>{title || 'No title found'}</AppText>
+      <AppText variant="bodyStrong" color={title ? COLORS.text : COLORS.warning}>
+        {title || 'No title found'}
+      </AppText>
       {!!details && <AppText variant="secondary">{details}</AppText>}
     </Column>
   );
 }
 
-function ParsedFields({ result: { parsedCv, unassignedText } }: { result: CvAnalysisResult }): ReactElement {
+function ParsedFields({
+  result: { parsedCv, unassignedText },
+}: {
+  result: CvAnalysisResult;
+}): ReactElement {
   const { contact, summary, skills } = parsedCv;
   return (
     <>
@@ -58,20 +74,32 @@ function ParsedFields({ result: { parsedCv, unassignedText } }: { result: CvAnal
         <ContactField label="Phone" value={contact.phone} />
         <ContactField label="Location" value={contact.location} />
       </FieldCard>
-      {!!summary && <FieldCard title={SECTION_TITLES.summary}><AppText>{summary}</AppText></FieldCard>}
+      {!!summary && (
+        <FieldCard title={SECTION_TITLES.summary}>
+          <AppText>{summary}</AppText>
+        </FieldCard>
+      )}
       {ENTRY_SECTIONS.filter((section) => parsedCv[section].length > 0).map((section) => (
         <FieldCard key={section} title={SECTION_TITLES[section]}>
-          {parsedCv[section].map((entry) => <EntryItem key={entry.id} entry={entry} />)}
+          {parsedCv[section].map((entry) => (
+            <EntryItem key={entry.id} entry={entry} />
+          ))}
         </FieldCard>
       ))}
       {skills.length > 0 && (
         <FieldCard title={SECTION_TITLES.skills}>
-          <Row gap="sm" isWrapping>{skills.map((skill) => <Chip key={skill.id} label={skill.text} />)}</Row>
+          <Row gap="sm" isWrapping>
+            {skills.map((skill) => (
+              <Chip key={skill.id} label={skill.text} />
+            ))}
+          </Row>
         </FieldCard>
       )}
       {unassignedText.length > 0 && (
         <FieldCard title="Not placed">
-          <AppText variant="secondary">This text fitted no field. If you import the CV, you choose where it goes.</AppText>
+          <AppText variant="secondary">
+            This text fitted no field. If you import the CV, you choose where it goes.
+          </AppText>
           <AppText>{unassignedText.map((item) => item.text).join('\n')}</AppText>
         </FieldCard>
       )}
@@ -80,12 +108,21 @@ function ParsedFields({ result: { parsedCv, unassignedText } }: { result: CvAnal
 }
 
 export function ParsedCvView({ result }: { result: CvAnalysisResult }): ReactElement {
-  const [view, setView] = useState<'fields' | 'text'>('fields');
+  const [view, setView] = useState('fields');
   return (
     <>
-      <AppText color={COLORS.textSecondary}>Hiring software drops the design and keeps this. If something is wrong here, it may be wrong there too.</AppText>
-      <SegmentedControl label="View" options={[...VIEW_OPTIONS]} value={view} onChange={setView} />
-      {view === 'fields' ? <ParsedFields result={result} /> : <Card><AppText selectable>{result.extractedText}</AppText></Card>}
+      <AppText color={COLORS.textSecondary}>
+        Hiring software drops the design and keeps this. If something is wrong here, it may be wrong
+        there too.
+      </AppText>
+      <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+      {view === 'fields' ? (
+        <ParsedFields result={result} />
+      ) : (
+        <Card>
+          <AppText selectable>{result.extractedText}</AppText>
+        </Card>
+      )}
     </>
   );
 }

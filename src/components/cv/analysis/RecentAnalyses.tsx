@@ -15,8 +15,13 @@ export function RecentAnalyses(): ReactElement | null {
   const seeAllAction = { label: 'See all', onPress: () => router.navigate('/cv/analysis/history') };
   return (
     <>
-      <SectionHeader title="Past checks" action={analyses.length > RECENT_COUNT ? seeAllAction : undefined} />
-      {analyses.slice(0, RECENT_COUNT).map((analysis) => <AnalysisRow key={analysis.id} analysis={analysis} />)}
+      <SectionHeader
+        title="Past checks"
+        action={analyses.length > RECENT_COUNT ? seeAllAction : undefined}
+      />
+      {analyses.slice(0, RECENT_COUNT).map((analysis) => (
+        <AnalysisRow key={analysis.id} analysis={analysis} />
+      ))}
     </>
   );
 }

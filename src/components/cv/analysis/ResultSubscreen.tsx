@@ -17,7 +17,11 @@ export function ResultSubscreen({ title, renderResult }: ResultSubscreenProps): 
 
   return (
     <Screen header={<ScreenHeader title={title} />}>
-      {result ? renderResult(result) : <QueryFallback query={query} skeletonHeights={[48, 220, 220]} />}
+      {result ? (
+        renderResult(result)
+      ) : (
+        <QueryFallback query={query} skeletonHeights={[48, 220, 220]} />
+      )}
     </Screen>
   );
 }

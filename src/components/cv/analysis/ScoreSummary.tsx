@@ -5,7 +5,11 @@ import { Banner } from '@/components/ui/Banner';
 import { LabeledBar } from '@/components/ui/LabeledBar';
 import { ScoreRing } from '@/components/ui/ScoreRing';
 import { Column, Row } from '@/components/ui/Stack';
-import { CATEGORY_LABELS, SCORE_CATEGORIES, type ScoredCvAnalysis } from '@/domain/cv/analysis/cvAnalysis';
+import {
+  CATEGORY_LABELS,
+  SCORE_CATEGORIES,
+  type ScoredCvAnalysis,
+} from '@/domain/cv/analysis/cvAnalysis';
 import { describeScoreChange } from '@/domain/cv/analysis/findings';
 import { joinParts } from '@/domain/cv/cvEntries';
 import { formatDay } from '@/domain/formatting';
@@ -23,7 +27,12 @@ export function ScoreSummary({ analysis }: { analysis: ScoredCvAnalysis }): Reac
   return (
     <Column>
       <Row gap="lg">
-        <ScoreRing score={result.atsScore} maxScore={100} caption="ATS score" color={getScoreColor(result.atsScore, 100)} />
+        <ScoreRing
+          score={result.atsScore}
+          maxScore={100}
+          caption="ATS score"
+          color={getScoreColor(result.atsScore, 100)}
+        />
         <Column gap="xs" isFlexible>
           {SCORE_CATEGORIES.map((category) => (
             <LabeledBar
@@ -36,9 +45,15 @@ export function ScoreSummary({ analysis }: { analysis: ScoredCvAnalysis }): Reac
           ))}
         </Column>
       </Row>
-      <AppText variant="secondary">{joinParts([fileName, targetRole, formatDay(createdAt)])}</AppText>
+      <AppText variant="secondary">
+        {joinParts([fileName, targetRole, formatDay(createdAt)])}
+      </AppText>
       {change !== null && (
-        <Banner tone={change > 0 ? 'success' : 'info'} icon={change < 0 ? 'trending-down' : change > 0 ? 'trending-up' : 'repeat'} message={describeScoreChange(change)} />
+        <Banner
+          tone={change > 0 ? 'success' : 'info'}
+          icon={change < 0 ? 'trending-down' : change > 0 ? 'trending-up' : 'repeat'}
+          message={describeScoreChange(change)}
+        />
       )}
     </Column>
   );

@@ -17,23 +17,45 @@ function WeakStatementCard({ statement }: { statement: CvWeakStatement }): React
   const { weakness, original, suggestion } = statement;
   return (
     <Card>
-      <AppText variant="overline" color={COLORS.warning}>{WEAKNESS_LABELS[weakness]}</AppText>
-      <AppText aria-label={`You wrote: ${original}`} color={COLORS.textSecondary} style={!!suggestion && styles.replaced}>{original}</AppText>
-      {!!suggestion && <RewriteText aria-label={`Try: ${suggestion}`} text={suggestion} selectable />}
+      <AppText variant="overline" color={COLORS.warning}>
+        {WEAKNESS_LABELS[weakness]}
+      </AppText>
+      <AppText
+        aria-label={`You wrote: ${original}`}
+        color={COLORS.textSecondary}
+        style={!!suggestion && styles.replaced}
+      >
+        {original}
+      </AppText>
+      {!!suggestion && (
+        <RewriteText aria-label={`Try: ${suggestion}`} text={suggestion} selectable />
+      )}
     </Card>
   );
 }
 
-export function WeakStatementCards({ statements }: { statements: CvWeakStatement[] }): ReactElement {
+export function WeakStatementCards({
+  statements,
+}: {
+  statements: CvWeakStatement[];
+}): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleStatements = isExpanded ? statements : statements.slice(0, COLLAPSED_COUNT);
   const hiddenCount = statements.length - visibleStatements.length;
 
   return (
     <>
-      {visibleStatements.map((statement) => <WeakStatementCard key={statement.bulletId} statement={statement} />)}
+      {visibleStatements.map((statement) => (
+        <WeakStatementCard key={statement.bulletId} statement={statement} />
+      ))}
       {hiddenCount > 0 && (
-        <Button label={`Show ${formatCount(hiddenCount, 'more line')}`} variant="plain" isSmall trailingIcon="chevron-down" onPress={() => setIsExpanded(true)} />
+        <Button
+          label={`Show ${formatCount(hiddenCount, 'more line')}`}
+          variant="plain"
+          isSmall
+          trailingIcon="chevron-down"
+          onPress={() => setIsExpanded(true)}
+        />
       )}
     </>
   );

@@ -22,16 +22,29 @@ const { fileBase64, ...ANALYSIS_COLUMNS } = getTableColumns(cvAnalyses);
 const { jobDescription, baseline, result, ...SUMMARY_COLUMNS } = ANALYSIS_COLUMNS;
 const NEWEST_FIRST = [desc(cvAnalyses.createdAt), desc(sql`rowid`)];
 
-async function updateAnalysis(database: Database, analysisId: string, changes: Partial<typeof cvAnalyses.$inferInsert>): Promise<void> {
+async function updateAnalysis(
+  database: Database,
+  analysisId: string,
+  changes: Partial<typeof cvAnalyses.$inferInsert>,
+): Promise<void> {
   await database.update(cvAnalyses).set(changes).where(eq(cvAnalyses.id, analysisId));
 }
 
 export function listCvAnalysisSummaries(database: Database): Promise<CvAnalysisSummary[]> {
-  return database.select(SUMMARY_COLUMNS).from(cvAnalyses).orderBy(...NEWEST_FIRST);
+  return database
+    .select(SUMMARY_COLUMNS)
+    .from(cvAnalyses)
+    .orderBy(...NEWEST_FIRST);
 }
 
-export async function findCvAnalysis(database: Database, analysisId: string): Promise<CvAnalysis | null> {
-  const [analysis] = await database.select(ANALYSIS_COLUMNS).from(cvAnalyses).where(eq(cvAnalyses.id, analysisId));
+export async function findCvAnalysis(
+  database: Database,
+  analysisId: string,
+): Promise<CvAnalysis | null> {
+  const [analysis] = await database
+    .select(ANALYSIS_COLUMNS)
+    .from(cvAnalyses)
+    .where(eq(cvAnalyses.id, analysisId));
   return analysis ?? null;
 }
 
@@ -47,7 +60,10 @@ async function findBaseline(database: Database, target: CvTarget): Promise<CvBas
 }
 
 /** Stores everything that the request will hold, and returns the new id. */
-export async function insertCvAnalysis(database: Database, analysis: NewCvAnalysis): Promise<string> {
+export async function insertCvAnalysis(
+  database: Database,
+  analysis: NewCvAnalysis,
+): Promise<string> {
   const id = randomUUID();
   await database.insert(cvAnalyses).values({
     ...analysis,
@@ -60,7 +76,10 @@ export async function insertCvAnalysis(database: Database, analysis: NewCvAnalys
 }
 
 /** Every call returns the same request, so the server counts a retry as a repeat. */
-export async function readCvAnalysisRequest(database: Database, analysisId: string): Promise<CvAnalysisRequest> {
+export async function readCvAnalysisRequest(
+  database: Database,
+  analysisId: string,
+): Promise<CvAnalysisRequest> {
   const [row] = await database.select().from(cvAnalyses).where(eq(cvAnalyses.id, analysisId));
   if (!row?.fileBase64) throw new Error(`CV analysis ${analysisId} has no stored file`);
   return {
@@ -74,7 +93,10 @@ export async function readCvAnalysisRequest(database: Database, analysisId: stri
 }
 
 /** Moves a failed analysis back to `evaluating`. Of concurrent callers, only one gets true. */
-export async function claimFailedCvAnalysis(database: Database, analysisId: string): Promise<boolean> {
+export async function claimFailedCvAnalysis(
+  database: Database,
+  analysisId: string,
+): Promise<boolean> {
   const rows = await database
     .update(cvAnalyses)
     .set({ status: 'evaluating', failureCode: null })
@@ -83,7 +105,11 @@ export async function claimFailedCvAnalysis(database: Database, analysisId: stri
   return rows.length > 0;
 }
 
-export function saveCvAnalysisResult(database: Database, analysisId: string, analysisResult: CvAnalysisResult): Promise<void> {
+export function saveCvAnalysisResult(
+  database: Database,
+  analysisId: string,
+  analysisResult: CvAnalysisResult,
+): Promise<void> {
   return updateAnalysis(database, analysisId, {
     status: 'scored',
     atsScore: analysisResult.atsScore,
@@ -93,7 +119,11 @@ export function saveCvAnalysisResult(database: Database, analysisId: string, ana
   });
 }
 
-export function failCvAnalysis(database: Database, analysisId: string, failureCode: FailureCode): Promise<void> {
+export function failCvAnalysis(
+  database: Database,
+  analysisId: string,
+  failureCode: FailureCode,
+): Promise<void> {
   const fileChanges = isFileFailure(failureCode) ? { fileBase64: null } : {};
   return updateAnalysis(database, analysisId, { status: 'failed', failureCode, ...fileChanges });
 }
@@ -103,7 +133,10 @@ export function linkCvVersion(database: Database, analysisId: string, cvId: stri
 }
 
 export async function failEvaluatingCvAnalyses(database: Database): Promise<void> {
-  await database.update(cvAnalyses).set({ status: 'failed', failureCode: 'cancelled' }).where(eq(cvAnalyses.status, 'evaluating'));
+  await database
+    .update(cvAnalyses)
+    .set({ status: 'failed', failureCode: 'cancelled' })
+    .where(eq(cvAnalyses.status, 'evaluating'));
 }
 
 export async function deleteCvAnalysis(database: Database, analysisId: string): Promise<void> {

@@ -18,7 +18,10 @@ export const CATEGORY_LABELS: Record<CvScoreCategory, string> = {
 };
 export const SCORE_CATEGORIES = Object.keys(CATEGORY_LABELS) as CvScoreCategory[];
 
-export const cvTargetSchema = z.object({ targetRole: targetRoleRule, jobDescription: jobDescriptionRule });
+export const cvTargetSchema = z.object({
+  targetRole: targetRoleRule,
+  jobDescription: jobDescriptionRule,
+});
 export type CvTarget = z.infer<typeof cvTargetSchema>;
 
 export type CvAnalysisStatus = 'evaluating' | 'scored' | 'failed';
@@ -75,11 +78,17 @@ export function formatFileSize(sizeBytes: number): string {
 /** Case and spacing do not make a different target. */
 export function isSameTarget(a: CvTarget, b: CvTarget): boolean {
   const getKey = ({ targetRole, jobDescription }: CvTarget): string =>
-    [targetRole, jobDescription].map((text) => text.trim().replace(/\s+/g, ' ').toLowerCase()).join('\n');
+    [targetRole, jobDescription]
+      .map((text) => text.trim().replace(/\s+/g, ' ').toLowerCase())
+      .join('\n');
   return getKey(a) === getKey(b);
 }
 
 export function toBaseline(result: CvAnalysisResult): CvBaseline {
-  const { atsScore, compatibility, keywords, formatting, achievements, impact, expectedKeywords } = result;
-  return { scores: { atsScore, compatibility, keywords, formatting, achievements, impact }, expectedKeywords };
+  const { atsScore, compatibility, keywords, formatting, achievements, impact, expectedKeywords } =
+    result;
+  return {
+    scores: { atsScore, compatibility, keywords, formatting, achievements, impact },
+    expectedKeywords,
+  };
 }

@@ -5,8 +5,7 @@ import { formatCount } from '../../formatting';
 
 /** One block of the result screen. `points` is the most that it can add to the ATS score. */
 export type Fix = { id: string; points: number } & (
-  | { kind: 'statements' | 'keywords' | 'sections' }
-  | { kind: 'check'; check: CvCheck }
+  { kind: 'statements' | 'keywords' | 'sections' } | { kind: 'check'; check: CvCheck }
 );
 
 export const WEAKNESS_LABELS: Record<CvWeakness, string> = {
@@ -47,7 +46,12 @@ export function listFixes(result: CvAnalysisResult): Fix[] {
   });
   const checkFixes = failedChecks
     .filter((check) => !groups.some(({ checkIds }) => checkIds.includes(check.id)))
-    .map((check): Fix => ({ id: check.id, kind: 'check', check, points: calculatePoints([check]) }));
+    .map((check): Fix => ({
+      id: check.id,
+      kind: 'check',
+      check,
+      points: calculatePoints([check]),
+    }));
   return [...groupFixes, ...checkFixes].sort((a, b) => b.points - a.points);
 }
 
@@ -56,7 +60,11 @@ export function countFailedChecks(result: CvAnalysisResult): number {
 }
 
 /** "Name, contacts, 3 jobs, 1 qualification" */
-export function summarizeParsedCv({ contact, experience, education }: CvAnalysisResult['parsedCv']): string {
+export function summarizeParsedCv({
+  contact,
+  experience,
+  education,
+}: CvAnalysisResult['parsedCv']): string {
   return [
     contact.name ? 'Name' : 'No name',
     contact.email || contact.phone ? 'contacts' : 'no contacts',

@@ -3,15 +3,22 @@ import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
 import { useServices } from '@/context/ServicesContext';
-import { type CvTarget, cvTargetSchema, findFileSizeFailure, type NewCvAnalysis, UNREADABLE_FILE_MESSAGE } from '@/domain/cv/analysis/cvAnalysis';
+import {
+  type CvTarget,
+  cvTargetSchema,
+  findFileSizeFailure,
+  type NewCvAnalysis,
+  UNREADABLE_FILE_MESSAGE,
+} from '@/domain/cv/analysis/cvAnalysis';
 import type { CvVersion } from '@/domain/cv/cvVersion';
 import { getFailureMessage } from '@/domain/errors';
-import { useStartCvAnalysis } from '@/queries/cv/analysis/evaluation';
+import { useInsertCvAnalysis } from '@/queries/cv/analysis/analyses';
 import type { PickedPdf } from '@/services/cv/cvServices';
 import { printCv } from '@/services/cv/printCv';
 import { playHaptic } from '@/services/haptics';
 
 import { openCvAnalysis } from './openCvAnalysis';
+import { useCvEvaluation } from './useCvEvaluation';
 import { useQuotaGate } from '../../billing/useQuotaGate';
 
 export type FileProblem = { title: string; cause: string };
@@ -27,18 +34,31 @@ type CvAnalysisForm = {
 
 const BYTES_PER_BASE64_CHARACTER = 3 / 4;
 
-const NO_FILE_PROBLEM = { title: 'Choose your CV first', cause: 'It needs to be a PDF of up to 5 MB.' };
-const READ_PROBLEM = { title: UNREADABLE_FILE_MESSAGE, cause: "We couldn't open it. Save it to your phone, then choose it again." };
-const PRINT_PROBLEM = { title: "We couldn't prepare this CV", cause: 'It is still saved. Please try again.' };
+const NO_FILE_PROBLEM = {
+  title: 'Choose your CV first',
+  cause: 'It needs to be a PDF of up to 5 MB.',
+};
+const READ_PROBLEM = {
+  title: UNREADABLE_FILE_MESSAGE,
+  cause: "We couldn't open it. Save it to your phone, then choose it again.",
+};
+const PRINT_PROBLEM = {
+  title: "We couldn't prepare this CV",
+  cause: 'It is still saved. Please try again.',
+};
 
 /** With `cv`, that builder version is printed and no file is picked. */
 export function useCvAnalysisForm(initialTarget: CvTarget, cv?: CvVersion): CvAnalysisForm {
   const services = useServices();
   const { ensureQuota } = useQuotaGate('cvAnalyses');
-  const startAnalysis = useStartCvAnalysis();
+  const insertAnalysis = useInsertCvAnalysis();
+  const { evaluate } = useCvEvaluation();
   const [file, setFile] = useState<PickedPdf | null>(null);
   const [fileProblem, setFileProblem] = useState<FileProblem | null>(null);
-  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(cvTargetSchema), defaultValues: initialTarget });
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(cvTargetSchema),
+    defaultValues: initialTarget,
+  });
 
   function reportProblem(problem: FileProblem): void {
     playHaptic('warning');
@@ -50,7 +70,11 @@ export function useCvAnalysisForm(initialTarget: CvTarget, cv?: CvVersion): CvAn
     const pickedFile = (await ensureQuota()) ? await services.pickPdf() : null;
     if (!pickedFile) return;
     const failureCode = findFileSizeFailure(pickedFile.fileSizeBytes);
-    if (failureCode) return reportProblem({ title: UNREADABLE_FILE_MESSAGE, cause: getFailureMessage(failureCode) });
+    if (failureCode)
+      return reportProblem({
+        title: UNREADABLE_FILE_MESSAGE,
+        cause: getFailureMessage(failureCode),
+      });
     setFile(pickedFile);
     setFileProblem(null);
   }
@@ -61,14 +85,23 @@ export function useCvAnalysisForm(initialTarget: CvTarget, cv?: CvVersion): CvAn
       const fileSizeBytes = Math.round(fileBase64.length * BYTES_PER_BASE64_CHARACTER);
       return { cvId: cv.id, fileName: cv.name, fileSizeBytes, fileBase64 };
     }
-    return file && { cvId: null, fileName: file.fileName, fileSizeBytes: file.fileSizeBytes, fileBase64: await file.readBase64() };
+    return (
+      file && {
+        cvId: null,
+        fileName: file.fileName,
+        fileSizeBytes: file.fileSizeBytes,
+        fileBase64: await file.readBase64(),
+      }
+    );
   }
 
   async function analyse(target: CvTarget): Promise<void> {
     const source = await readSource();
     if (!source) return reportProblem(NO_FILE_PROBLEM);
     if (!(await ensureQuota())) return;
-    openCvAnalysis(await startAnalysis.mutateAsync({ ...source, ...target }));
+    const analysisId = await insertAnalysis.mutateAsync({ ...source, ...target });
+    evaluate(analysisId);
+    openCvAnalysis(analysisId);
     setFile(null);
     setFileProblem(null);
   }

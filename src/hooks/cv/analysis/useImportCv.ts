@@ -14,13 +14,25 @@ function buildNewCv({ fileName, targetRole, jobDescription, result }: ScoredCvAn
     content,
     unassignedText: result.unassignedText,
     rewrites: result.weakStatements.flatMap(({ bulletId, weakness, original, suggestion }) =>
-      suggestion ? [{ bulletId, originalText: original, suggestedText: suggestion, reason: `${WEAKNESS_LABELS[weakness]}.` }] : [],
+      suggestion
+        ? [
+            {
+              bulletId,
+              originalText: original,
+              suggestedText: suggestion,
+              reason: `${WEAKNESS_LABELS[weakness]}.`,
+            },
+          ]
+        : [],
     ),
   };
 }
 
 /** Creates a builder version from the analysed file, and opens it at the first rewrite. */
-export function useImportCv(analysis: ScoredCvAnalysis): { importCv(): Promise<void>; isImporting: boolean } {
+export function useImportCv(analysis: ScoredCvAnalysis): {
+  importCv(): Promise<void>;
+  isImporting: boolean;
+} {
   const createVersion = useCreateCvVersion();
   const linkVersion = useLinkCvVersion(analysis.id);
 

@@ -1,8 +1,19 @@
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { type OpenAccount, useAccount } from '@/context/AccountContext';
-import { deleteCvAnalysis, findCvAnalysis, linkCvVersion, listCvAnalysisSummaries } from '@/db/cv/analysis/analysisRepository';
-import type { CvAnalysis, CvAnalysisSummary } from '@/domain/cv/analysis/cvAnalysis';
+import {
+  deleteCvAnalysis,
+  findCvAnalysis,
+  insertCvAnalysis,
+  linkCvVersion,
+  listCvAnalysisSummaries,
+} from '@/db/cv/analysis/analysisRepository';
+import type { CvAnalysis, CvAnalysisSummary, NewCvAnalysis } from '@/domain/cv/analysis/cvAnalysis';
 
 import { invalidateActivity } from '../../activity';
 
@@ -19,12 +30,27 @@ export function invalidateCvAnalyses({ queryClient }: OpenAccount): Promise<void
 
 export function useCvAnalysisSummaries(): UseQueryResult<CvAnalysisSummary[]> {
   const { database } = useAccount();
-  return useQuery({ queryKey: analysisKeys.list, queryFn: () => listCvAnalysisSummaries(database) });
+  return useQuery({
+    queryKey: analysisKeys.list,
+    queryFn: () => listCvAnalysisSummaries(database),
+  });
 }
 
 export function useCvAnalysis(analysisId: string): UseQueryResult<CvAnalysis | null> {
   const { database } = useAccount();
-  return useQuery({ queryKey: analysisKeys.detail(analysisId), queryFn: () => findCvAnalysis(database, analysisId) });
+  return useQuery({
+    queryKey: analysisKeys.detail(analysisId),
+    queryFn: () => findCvAnalysis(database, analysisId),
+  });
+}
+
+/** Resolves to the new id. */
+export function useInsertCvAnalysis(): UseMutationResult<string, Error, NewCvAnalysis> {
+  const { database } = useAccount();
+  return useMutation({
+    mutationFn: (analysis) => insertCvAnalysis(database, analysis),
+    meta: { hasInlineError: true },
+  });
 }
 
 export function useLinkCvVersion(analysisId: string): UseMutationResult<void, Error, string> {
@@ -36,7 +62,10 @@ export function useLinkCvVersion(analysisId: string): UseMutationResult<void, Er
 }
 
 /** `onDeleted` runs before the queries refresh, so a screen can leave before its record is gone. */
-export function useDeleteCvAnalysis(analysisId: string, onDeleted: () => void): UseMutationResult<void, Error, void> {
+export function useDeleteCvAnalysis(
+  analysisId: string,
+  onDeleted: () => void,
+): UseMutationResult<void, Error, void> {
   const account = useAccount();
   return useMutation({
     mutationFn: () => deleteCvAnalysis(account.database, analysisId),

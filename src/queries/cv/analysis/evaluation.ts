@@ -1,25 +1,30 @@
-import { skipToken, useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { analyseCv } from '@/api/cvAnalysis';
-import { type OpenAccount, useAccount } from '@/context/AccountContext';
+import type { OpenAccount } from '@/context/AccountContext';
 import {
   claimFailedCvAnalysis,
   failCvAnalysis,
-  insertCvAnalysis,
   readCvAnalysisRequest,
   saveCvAnalysisResult,
 } from '@/db/cv/analysis/analysisRepository';
-import type { NewCvAnalysis } from '@/domain/cv/analysis/cvAnalysis';
-import { getFailureCode } from '@/domain/errors';
+import { type FailureCode, getFailureCode } from '@/domain/errors';
 
 import { invalidateCvAnalyses } from './analyses';
 
 /** A request in flight. It is held in the query cache, so it outlives the screen that started it. */
-export type CvUpload = { uploadFraction: number; cancel(): void };
+type CvUpload = { uploadFraction: number; cancel(): void };
+
+/** `skipped` means that the analysis was no longer in the `failed` status. */
+export type CvEvaluationOutcome = 'scored' | 'skipped' | FailureCode;
 
 const getUploadKey = (analysisId: string): string[] => ['cvUpload', analysisId];
 
-async function evaluateAnalysis(account: OpenAccount, analysisId: string): Promise<void> {
+/** Takes an analysis in the `evaluating` status to `scored` or `failed`. */
+export async function evaluateCvAnalysis(
+  account: OpenAccount,
+  analysisId: string,
+): Promise<CvEvaluationOutcome> {
   const { api, database, queryClient } = account;
   const controller = new AbortController();
   const publishProgress = (uploadFraction: number): void => {
@@ -31,35 +36,29 @@ async function evaluateAnalysis(account: OpenAccount, analysisId: string): Promi
   await invalidateCvAnalyses(account);
   try {
     const request = await readCvAnalysisRequest(database, analysisId);
-    const result = await analyseCv(api, request, { signal: controller.signal, onUploadProgress: publishProgress });
+    const result = await analyseCv(api, request, {
+      signal: controller.signal,
+      onUploadProgress: publishProgress,
+    });
     await saveCvAnalysisResult(database, analysisId, result);
+    return 'scored';
   } catch (error) {
     const failureCode = getFailureCode(error);
     // A sign-out cancels the request and closes the database; the next launch fails the analysis.
-    if (failureCode === 'cancelled' && !controller.signal.aborted) return;
-    await failCvAnalysis(database, analysisId, failureCode);
+    const isSignedOut = failureCode === 'cancelled' && !controller.signal.aborted;
+    if (!isSignedOut) await failCvAnalysis(database, analysisId, failureCode);
+    return failureCode;
+  } finally {
+    await invalidateCvAnalyses(account);
   }
-  await invalidateCvAnalyses(account);
 }
 
-/** Resolves to the new id once the input is stored. The evaluation continues in the background. */
-export function useStartCvAnalysis(): UseMutationResult<string, Error, NewCvAnalysis> {
-  const account = useAccount();
-  const evaluation = useMutation({ mutationFn: (analysisId: string) => evaluateAnalysis(account, analysisId) });
-  return useMutation({
-    mutationFn: (analysis) => insertCvAnalysis(account.database, analysis),
-    onSuccess: (analysisId) => evaluation.mutate(analysisId),
-    meta: { hasInlineError: true },
-  });
-}
-
-export function useRetryCvAnalysis(analysisId: string): UseMutationResult<void, Error, void> {
-  const account = useAccount();
-  return useMutation({
-    mutationFn: async () => {
-      if (await claimFailedCvAnalysis(account.database, analysisId)) await evaluateAnalysis(account, analysisId);
-    },
-  });
+export async function retryCvAnalysis(
+  account: OpenAccount,
+  analysisId: string,
+): Promise<CvEvaluationOutcome> {
+  const isClaimed = await claimFailedCvAnalysis(account.database, analysisId);
+  return isClaimed ? evaluateCvAnalysis(account, analysisId) : 'skipped';
 }
 
 export function useCvUpload(analysisId: string): CvUpload | undefined {

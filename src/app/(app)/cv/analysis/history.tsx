@@ -14,7 +14,12 @@ import { useCvAnalysisSummaries } from '@/queries/cv/analysis/analyses';
 export default function CvAnalysisHistoryScreen(): ReactElement {
   const query = useCvAnalysisSummaries();
   const emptyState = (
-    <MessageState icon="scan-outline" color={COLORS.cv} title="No checks yet" message="Check a CV to see its score and what to fix.">
+    <MessageState
+      icon="scan-outline"
+      color={COLORS.cv}
+      title="No checks yet"
+      message="Check a CV to see its score and what to fix."
+    >
       <Button label="Check a CV" onPress={() => router.dismissTo('/cv/analysis')} />
     </MessageState>
   );
@@ -24,7 +29,9 @@ export default function CvAnalysisHistoryScreen(): ReactElement {
       <FlatList
         data={query.data}
         renderItem={({ item }) => <AnalysisRow analysis={item} />}
-        ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} skeletonHeights={[68, 68, 68]} />}
+        ListEmptyComponent={
+          query.data ? emptyState : <QueryFallback query={query} skeletonHeights={[68, 68, 68]} />
+        }
         contentContainerStyle={LIST_CONTENT_STYLE}
       />
     </Screen>

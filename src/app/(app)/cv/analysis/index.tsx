@@ -11,7 +11,10 @@ import { useCvVersion } from '@/queries/cv/cvVersions';
 
 /** `cvId` checks that builder version. `previousId` reuses an earlier analysis's role and advert. */
 export default function NewCvAnalysisScreen(): ReactElement {
-  const { cvId = '', previousId = '' } = useLocalSearchParams<{ cvId?: string; previousId?: string }>();
+  const { cvId = '', previousId = '' } = useLocalSearchParams<{
+    cvId?: string;
+    previousId?: string;
+  }>();
   const profile = useProfile();
   const cvQuery = useCvVersion(cvId);
   const previousQuery = useCvAnalysis(previousId);
@@ -24,6 +27,9 @@ export default function NewCvAnalysisScreen(): ReactElement {
     );
   }
 
-  const { targetRole, jobDescription } = cvQuery.data ?? previousQuery.data ?? { ...profile, jobDescription: '' };
-  return <AnalysisForm initialTarget={{ targetRole, jobDescription }} cv={cvQuery.data ?? undefined} />;
+  const { targetRole, jobDescription } = cvQuery.data ??
+    previousQuery.data ?? { ...profile, jobDescription: '' };
+  return (
+    <AnalysisForm initialTarget={{ targetRole, jobDescription }} cv={cvQuery.data ?? undefined} />
+  );
 }

@@ -8,14 +8,12 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { isScored } from '@/domain/cv/analysis/cvAnalysis';
-import { useOutcomeHaptic } from '@/hooks/cv/analysis/useOutcomeHaptic';
 import { useCvAnalysis } from '@/queries/cv/analysis/analyses';
 
 export default function CvAnalysisScreen(): ReactElement {
   const { analysisId } = useLocalSearchParams<{ analysisId: string }>();
   const query = useCvAnalysis(analysisId);
   const analysis = query.data;
-  useOutcomeHaptic(analysis?.status);
 
   if (!analysis) {
     return (
@@ -25,5 +23,9 @@ export default function CvAnalysisScreen(): ReactElement {
     );
   }
   if (isScored(analysis)) return <AnalysisResult analysis={analysis} />;
-  return analysis.status === 'failed' ? <AnalysisFailure analysis={analysis} /> : <AnalysisProgress analysis={analysis} />;
+  return analysis.status === 'failed' ? (
+    <AnalysisFailure analysis={analysis} />
+  ) : (
+    <AnalysisProgress analysis={analysis} />
+  );
 }
