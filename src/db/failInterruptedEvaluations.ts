@@ -1,7 +1,9 @@
+import { failEvaluatingCvAnalyses } from './cv/analysis/analysisRepository';
 import type { Database } from './database';
 import { failEvaluatingAttempts } from './ielts/attemptRepository';
 
 /** No request survives a restart, so at launch each record left evaluating becomes retryable. */
 export async function failInterruptedEvaluations(database: Database): Promise<void> {
   await failEvaluatingAttempts(database);
+  await failEvaluatingCvAnalyses(database);
 }
