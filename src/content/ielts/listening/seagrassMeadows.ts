@@ -139,7 +139,7 @@ export const SEAGRASS_MEADOWS: ListeningSet = {
       type: 'short_answer',
       prompt: 'What are the seeds now planted in?',
       wordLimit: { maxWordCount: 3, allowsNumber: false },
-      answerKey: ['(small) (cloth) bags'],
+      answerKey: ['(small) (cloth) bags', 'in (cloth) bags', 'in small bags'],
       explanation: 'The tanks are only for storing seeds over the winter.',
       evidenceQuote: 'we plant them in small cloth bags',
     },

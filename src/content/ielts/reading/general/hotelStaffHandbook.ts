@@ -41,7 +41,7 @@ export const HOTEL_STAFF_HANDBOOK: ReadingSet = {
     {
       format: 'text',
       type: 'note_completion',
-      prompt: 'First two weeks: you will share your shifts with a ____',
+      prompt: 'First two weeks: the colleague who shares your shifts is called your ____',
       wordLimit: TWO_WORDS,
       answerKey: ['mentor'],
       explanation:
@@ -54,7 +54,7 @@ export const HOTEL_STAFF_HANDBOOK: ReadingSet = {
       type: 'note_completion',
       prompt: 'Clothing: the hotel does not supply ____',
       wordLimit: TWO_WORDS,
-      answerKey: ['(black) shoes', 'your shoes', 'non-slip shoes'],
+      answerKey: ['(black) shoes', 'your shoes', 'own shoes', 'non-slip shoes'],
       explanation: '"Provide your own" tells you that the hotel does not supply them.',
       evidenceQuote: 'You need to provide your own shoes',
     },
@@ -81,7 +81,7 @@ export const HOTEL_STAFF_HANDBOOK: ReadingSet = {
       type: 'note_completion',
       prompt: 'Lost property: take it to the ____',
       wordLimit: TWO_WORDS,
-      answerKey: ['housekeeping office'],
+      answerKey: ['housekeeping (office)'],
       explanation: 'Items must be handed in there before your shift ends.',
       evidenceQuote: 'should be handed to the housekeeping office',
     },

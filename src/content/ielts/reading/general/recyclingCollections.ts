@@ -88,7 +88,14 @@ export const RECYCLING_COLLECTIONS: ReadingSet = {
       type: 'short_answer',
       prompt: 'Where can residents get free bags for food waste?',
       wordLimit: THREE_WORDS,
-      answerKey: ['(any) library', 'a library', 'the library', 'from any library'],
+      answerKey: [
+        '(from) (any) library',
+        '(from) a library',
+        '(from) the library',
+        'at any library',
+        'at a library',
+        'at the library',
+      ],
       explanation:
         'The compostable bags are free at libraries. Supermarkets are mentioned only for batteries.',
       evidenceQuote: 'compostable bags, which are available free from any library',
