@@ -2,11 +2,18 @@ import {
   calculateFourSetBand,
   calculateSetBand,
   convertRawScoreToBand,
-  type SetResult,
 } from '@/domain/ielts/comprehension/bands';
+import type { AttemptSummary } from '@/domain/ielts/attempt';
+import { buildAttempt } from '@test/support/ielts/attemptFactories';
 
-function buildResult(rawScore: number, overrides: Partial<SetResult> = {}): SetResult {
-  return { track: 'academic', isRetake: false, rawScore, ...overrides };
+function buildResult(rawScore: number, overrides: Partial<AttemptSummary> = {}): AttemptSummary {
+  return buildAttempt({
+    module: 'reading',
+    track: 'academic',
+    status: 'scored',
+    rawScore,
+    ...overrides,
+  });
 }
 
 describe('convertRawScoreToBand', () => {
@@ -76,8 +83,16 @@ describe('calculateFourSetBand', () => {
     expect(calculateFourSetBand(results, 'reading', 'academic')).toBeNull();
   });
 
+  it('ignores the other module', () => {
+    const results = [...threeResults, buildResult(7, { module: 'listening' })];
+
+    expect(calculateFourSetBand(results, 'reading', 'academic')).toBeNull();
+  });
+
   it('combines listening sets of both tracks', () => {
-    const results = [...threeResults, buildResult(7, { track: 'general' })];
+    const results = (['academic', 'academic', 'general', 'general'] as const).map((track) =>
+      buildResult(8, { module: 'listening', track }),
+    );
 
     expect(calculateFourSetBand(results, 'listening', 'academic')).toBe(7);
   });
