@@ -14,6 +14,7 @@ export class SmtpSink extends EventEmitter<{ email: [ReceivedEmail] }> {
   private readonly server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 100,
     onConnect: (_session, callback) =>
       callback(this.isAvailable ? null : new Error('Service unavailable')),

@@ -5,12 +5,12 @@ import supertest from 'supertest';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
 import { createDatabase } from '../dev/createDatabase.js';
-import { SAMPLE_REQUESTS } from '../dev/samples/sampleRequests.js';
 import { SERVER_DIRECTORY, startServerProcess } from '../dev/serverProcess.js';
 import { startStandIns } from '../dev/standIns.js';
-import { createSequelize } from '../src/models/createSequelize.js';
 import { getTestDatabaseUrl } from './support/databaseUrl.js';
-import { sendSample } from './support/sampleRequests.js';
+import { createSequelize } from '../src/models/createSequelize.js';
+import { SAMPLE_REQUESTS } from './support/samples/sampleRequests.js';
+import { sendSample } from './support/samples/sendSample.js';
 import { signInWithEmail } from './support/signIn.js';
 
 const BUILD_TIMEOUT_MS = 180_000;

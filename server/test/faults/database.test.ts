@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 
-import { buildReportBody } from '../../dev/samples/sampleRequests.js';
 import { isDatabaseOutage } from '../../src/models/isDatabaseOutage.js';
 import { startDatabaseProxy } from '../support/databaseProxy.js';
-import { sendReport } from '../support/sampleRequests.js';
+import { buildReportBody } from '../support/samples/sampleRequests.js';
+import { sendReport } from '../support/samples/sendSample.js';
 import { countStatuses, sendInParallel } from '../support/statuses.js';
 import { startTestServer } from '../support/testServer.js';
 import { createUser } from '../support/users.js';

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { describe, expect, it, onTestFinished, afterAll } from 'vitest';
 
-import { buildReportBody } from '../../dev/samples/sampleRequests.js';
 import { startServerProcess } from '../../dev/serverProcess.js';
 import { getTestDatabaseUrl } from '../support/databaseUrl.js';
-import { sendReport } from '../support/sampleRequests.js';
+import { buildReportBody } from '../support/samples/sampleRequests.js';
+import { sendReport } from '../support/samples/sendSample.js';
 import { buildEmailAddress, requestSignInCode } from '../support/signIn.js';
 import { countStatuses, sendInParallel } from '../support/statuses.js';
 import { startTestServer } from '../support/testServer.js';

@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { buildCommittedLeases } from '../../dev/quotaUsage.js';
-import { SAMPLE_REQUESTS } from '../../dev/samples/sampleRequests.js';
 import { QuotaLease } from '../../src/models/QuotaLease.js';
 import { ROUTES } from '../../src/routers/index.js';
-import { sendSample } from '../support/sampleRequests.js';
+import { SAMPLE_REQUESTS } from '../support/samples/sampleRequests.js';
+import { sendSample } from '../support/samples/sendSample.js';
 import { startTestServer } from '../support/testServer.js';
 import { createUser } from '../support/users.js';
 

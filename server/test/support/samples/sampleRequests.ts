@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildSampleText } from './sampleText.js';
-import { buildToneWav } from '../fakeProvider/toneWav.js';
+import { buildToneWav } from '../../../dev/fakeProvider/toneWav.js';
+import { buildPdf, renderTextPage, SAMPLE_CV_PDF, SAMPLE_CV_TEXT } from '../cv/buildPdf.js';
 
 /** `small` is typical input. `limit` fills the main fields to their documented limits. */
 export type SampleSize = 'small' | 'limit';
@@ -91,6 +92,33 @@ function buildCvBuilderBody(size: SampleSize): object {
   };
 }
 
+function buildWritingBody(size: SampleSize, attemptId: string): object {
+  return {
+    attemptId,
+    module: 'writing',
+    track: 'academic',
+    taskKind: 'task_2',
+    promptText: 'Should companies publish their technical failures?',
+    responseText: buildSampleText(size === 'limit' ? 12_000 : 1600),
+  };
+}
+
+/** A PDF comment pads each of 20 pages, so that the file is just under 5 MB. */
+function buildLargePdf(): Buffer {
+  const page = `${renderTextPage(SAMPLE_CV_TEXT)}\n%${'x'.repeat(250_000)}`;
+  return buildPdf(Array<string>(20).fill(page));
+}
+
+function buildCvAnalysisBody(size: SampleSize, analysisId: string): object {
+  return {
+    analysisId,
+    fileName: 'cv.pdf',
+    fileBase64: (size === 'limit' ? buildLargePdf() : SAMPLE_CV_PDF).toString('base64'),
+    targetRole: 'Product Manager',
+    jobDescription: size === 'limit' ? buildSampleText(12_000) : undefined,
+  };
+}
+
 /** One valid request for each route that calls an AI provider. */
 export const SAMPLE_REQUESTS: SampleRequest[] = [
   {
@@ -112,6 +140,8 @@ export const SAMPLE_REQUESTS: SampleRequest[] = [
       text: `${recordId} ${buildSampleText(size === 'limit' ? 1963 : 100)}`,
     }),
   },
+  { path: '/ielts/evaluate', buildBody: buildWritingBody },
+  { path: '/cv/analyse', buildBody: buildCvAnalysisBody },
   { path: '/cv/suggest', buildBody: buildCvBuilderBody },
   { path: '/cv/optimise', buildBody: buildCvBuilderBody },
 ];

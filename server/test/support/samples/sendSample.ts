@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildReportBody } from '../../dev/samples/sampleRequests.js';
+import { buildReportBody } from './sampleRequests.js';
 
 export function sendReport(api, user, body = buildReportBody('small', randomUUID())) {
   return api.post('/interview/report').auth(user.token, { type: 'bearer' }).send(body);
