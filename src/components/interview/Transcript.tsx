@@ -8,6 +8,7 @@ import { INTERVIEWERS } from '@/domain/interview/interviewers';
 import {
   getQuestionNumber,
   type InterviewSession,
+  isAnswered,
   type SessionTurn,
 } from '@/domain/interview/session';
 
@@ -47,7 +48,7 @@ export function Transcript({ session, renderAnswerAction }: TranscriptProps): Re
               <Chip icon="play-skip-forward-outline" label="Skipped" />
             </Row>
           )}
-          {(turn.status === 'answered' || turn.status === 'submitted') && (
+          {isAnswered(turn) && (
             <TranscriptBubble>
               <AppText>{turn.answerText}</AppText>
               {renderAnswerAction?.(turn)}

@@ -1,4 +1,4 @@
-import type { InterviewReportRequest, InterviewTurn } from '@/generated';
+import type { InterviewReportRequest, InterviewTurn, InterviewTurnRequest } from '@/generated';
 
 import type { InterviewSession, SessionTurn } from './session';
 
@@ -36,5 +36,32 @@ export function buildRequestTurn({ metrics, status, ...turn }: SessionTurn): Int
           longestPauseSec: metrics.longestPauseSec,
         }
       : undefined,
+  };
+}
+
+export function buildQuestionRequest(
+  session: InterviewSession,
+  recentCompetencyIds: string[],
+): InterviewTurnRequest {
+  return {
+    ...buildSetupFields(session),
+    intent: 'question',
+    questionCount: session.questionCount,
+    turns: session.turns.map(buildRequestTurn),
+    recentCompetencyIds,
+  };
+}
+
+/** The server reads only this turn, so the long texts are left out to keep the upload short. */
+export function buildResponseRequest(
+  session: InterviewSession,
+  turn: SessionTurn,
+): InterviewTurnRequest {
+  const { jobDescription, cvText, ...setupFields } = buildSetupFields(session);
+  return {
+    ...setupFields,
+    intent: 'follow_up',
+    questionCount: session.questionCount,
+    turns: [buildRequestTurn(turn)],
   };
 }

@@ -8,14 +8,16 @@ import type {
 } from '@/generated';
 
 import type { DeliveryMetrics } from '../voice/deliveryMetrics';
-import { DEFAULT_VOICE_TIMINGS } from '../voice/voiceTimings';
 
 export const MIN_REPORT_ANSWER_COUNT = 2;
 
 export type SessionStatus = 'in_progress' | 'completed' | 'abandoned' | 'failed';
 
-/** `submitted`: the interviewer has not responded yet. An ended session has neither it nor `open`. */
-export type TurnStatus = 'open' | 'submitted' | 'answered' | 'skipped';
+/**
+ * `submitted` and `too_short` wait for the interviewer's response; a spoken answer that is too short
+ * may be a clarifying question. An ended session has only `answered` and `skipped` turns.
+ */
+export type TurnStatus = 'open' | 'submitted' | 'too_short' | 'answered' | 'skipped';
 
 export type SessionTurn = {
   index: number;
@@ -54,14 +56,8 @@ export type InterviewSession = SessionSetup & {
   turns: SessionTurn[];
 };
 
-export function isSpokenAnswerTooShort({ metrics }: SessionTurn): boolean {
-  return metrics !== null && metrics.durationSec * 1000 < DEFAULT_VOICE_TIMINGS.minAnswerMs;
-}
-
 export function isAnswered(turn: SessionTurn): boolean {
-  return (
-    turn.status === 'answered' || (turn.status === 'submitted' && !isSpokenAnswerTooShort(turn))
-  );
+  return turn.status === 'answered' || turn.status === 'submitted';
 }
 
 export function countAnswers(turns: SessionTurn[]): number {
@@ -75,4 +71,14 @@ export function countMainQuestions(turns: SessionTurn[]): number {
 /** Counts from 1. A follow-up has the number of its main question. */
 export function getQuestionNumber(turns: SessionTurn[], turnIndex: number): number {
   return countMainQuestions(turns.slice(0, turnIndex + 1));
+}
+
+export function hasRemainingQuestions({ turns, questionCount }: InterviewSession): boolean {
+  return countMainQuestions(turns) < questionCount;
+}
+
+/** The last turn's recording. A clarification starts a new one, so the question is not in it. */
+export function getCurrentRecordingId({ id, turns }: InterviewSession): string {
+  const turn = turns.at(-1);
+  return `${id}/${turn?.index ?? 0}-${turn?.clarifications.length ?? 0}`;
 }

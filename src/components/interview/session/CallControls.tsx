@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column } from '@/components/ui/Stack';
+import { RecorderControls, SIDE_CONTROL_SIZE } from '@/components/voice/RecorderControls';
+import { RecordingMeter } from '@/components/voice/RecordingMeter';
+import { getOpenTurn, type InterviewState } from '@/domain/interview/interviewState';
+
+import { CallNoticeBanner } from './CallNoticeBanner';
+import { useJoinedInterview } from './SessionContext';
+
+function getIdleCaption(state: InterviewState): string {
+  if (!getOpenTurn(state)) return 'The microphone is off';
+  if (state.phase === 'speaking') return 'Tap to answer now';
+  return state.phase === 'listening' ? 'Tap to carry on' : 'Tap to answer';
+}
+
+export function CallControls(): ReactElement {
+  const { state, controller, turnDetection } = useJoinedInterview();
+  const { dispatch } = controller;
+  const { phase, continuableTurnIndex } = state;
+  const recorder = controller.call.getCurrentRecorder();
+  const hasOpenTurn = !!getOpenTurn(state);
+
+  function selectTyping(): void {
+    dispatch({ type: 'typing_selected', transcript: recorder.store.getState().transcript });
+  }
+
+  return (
+    <Column>
+      <CallNoticeBanner />
+      {phase === 'listening' && <RecordingMeter recorder={recorder} waveformHeight={44} />}
+      {continuableTurnIndex !== null && (
+        <Button
+          label="I wasn't finished"
+          icon="arrow-undo-outline"
+          variant="secondary"
+          isSmall
+          onPress={() => dispatch({ type: 'answer_continued' })}
+          style={styles.continueButton}
+        />
+      )}
+      {phase === 'closing' || phase === 'ended' ? (
+        <Button
+          label="Get my report"
+          trailingIcon="arrow-forward"
+          onPress={controller.endInterview}
+        />
+      ) : (
+        <RecorderControls
+          recorder={recorder}
+          turnDetectionMode={turnDetection.mode}
+          idleCaption={getIdleCaption(state)}
+          isBusy={!hasOpenTurn && !state.failureCode}
+          onStart={() =>
+            dispatch({ type: hasOpenTurn ? 'recording_requested' : 'answer_continued' })
+          }
+          leadingControl={
+            <IconButton
+              icon="repeat"
+              label="Repeat the question"
+              size={SIDE_CONTROL_SIZE}
+              isDisabled={!hasOpenTurn || phase === 'transcribing'}
+              onPress={() => dispatch({ type: 'question_repeated' })}
+            />
+          }
+          trailingControl={
+            <IconButton
+              icon="chatbox-ellipses-outline"
+              label="Type instead"
+              size={SIDE_CONTROL_SIZE}
+              onPress={selectTyping}
+            />
+          }
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ continueButton: { alignSelf: 'center' } });

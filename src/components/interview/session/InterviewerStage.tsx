@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Chip, ChipButton } from '@/components/ui/Chip';
+import { Column, Row } from '@/components/ui/Stack';
+import { COLORS } from '@/constants/colors';
+import { INTERVIEWERS } from '@/domain/interview/interviewers';
+import { getClosing } from '@/domain/interview/interviewerScript';
+import {
+  getAudioActivity,
+  getOpenTurn,
+  type InterviewState,
+} from '@/domain/interview/interviewState';
+
+import { InterviewerOrb } from './InterviewerOrb';
+import { useJoinedInterview } from './SessionContext';
+
+/** Longer speech takes smaller type and a smaller orb, so that it fits without scrolling. */
+const MAX_LARGE_TEXT_LENGTH = 150;
+
+function describeInterviewer(state: InterviewState, name: string): string {
+  if (state.isPaused || state.failureCode) return `${name} is waiting`;
+  if (getAudioActivity(state) === 'playback') return `${name} is speaking`;
+  if (state.session.turns.length === 0) return `${name} is joining…`;
+  return state.phase === 'closing' ? name : `${name} is thinking…`;
+}
+
+/** The call while it is the interviewer's turn. */
+export function InterviewerStage(): ReactElement {
+  const { state, openSheet } = useJoinedInterview();
+  const { session, phase, speechTexts } = state;
+  const { name } = INTERVIEWERS[session.type];
+  const text = phase === 'closing' ? getClosing(state) : (speechTexts[0] ?? '');
+  const isLongText = text.length > MAX_LARGE_TEXT_LENGTH;
+
+  return (
+    <Column align="center" style={styles.stage}>
+      <InterviewerOrb
+        name={name}
+        isPulsing={getAudioActivity(state) === 'playback'}
+        isCompact={isLongText || session.problem !== null}
+      />
+      <Row gap="sm" justify="center" isWrapping>
+        <AppText variant="label" color={COLORS.brandText}>
+          {describeInterviewer(state, name)}
+        </AppText>
+        {getOpenTurn(state)?.isFollowUp && (
+          <Chip icon="return-down-forward" label="Follow-up" color={COLORS.brandText} />
+        )}
+      </Row>
+      {!!text && (
+        <AppText variant="question" isCentered style={isLongText && styles.longText}>
+          {text}
+        </AppText>
+      )}
+      {session.turns.length > 0 && (
+        <ChipButton
+          icon="chatbubbles-outline"
+          label={phase === 'closing' ? 'Check the transcript' : 'Transcript'}
+          onPress={() => openSheet({ kind: 'transcript' })}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1, paddingTop: '3%' },
+  longText: { fontSize: 18, lineHeight: 25 },
+});

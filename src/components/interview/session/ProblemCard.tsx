@@ -1,0 +1,46 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
+import { Touchable } from '@/components/ui/Touchable';
+import { COLORS } from '@/constants/colors';
+import { SPACING } from '@/constants/layout';
+import type { DesignProblem } from '@/generated';
+
+import { INTERVIEW_TYPE_ICONS } from '../interviewTypeIcons';
+
+export function ProblemCard({ problem }: { problem: DesignProblem }): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <Touchable
+      aria-label={`The problem: ${problem.title}. ${problem.statement}`}
+      aria-expanded={isExpanded}
+      onPress={() => setIsExpanded(!isExpanded)}
+    >
+      <Card style={styles.card}>
+        <Row gap="sm">
+          <Icon name={INTERVIEW_TYPE_ICONS.system_design} size={16} color={COLORS.brandText} />
+          <AppText variant="buttonSmall" style={styles.title}>
+            {problem.title}
+          </AppText>
+          <Icon
+            name={isExpanded ? 'chevron-up' : 'chevron-down'}
+            size={18}
+            color={COLORS.textSecondary}
+          />
+        </Row>
+        <AppText variant="secondary" numberOfLines={isExpanded ? undefined : 2}>
+          {problem.statement}
+        </AppText>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 2, marginTop: SPACING.xs, paddingVertical: 10 },
+  title: { flex: 1 },
+});

@@ -1,0 +1,42 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useAccount } from '@/context/AccountContext';
+import { useServices } from '@/context/ServicesContext';
+import { createInterviewState, type InterviewState } from '@/domain/interview/interviewState';
+import type { InterviewSession } from '@/domain/interview/session';
+import { useProfile } from '@/queries/account/profile';
+import type { InterviewController } from '@/services/interview/InterviewController';
+
+import { useIsOnline } from '../useIsOnline';
+import { createInterviewController } from './createInterviewController';
+
+export type LiveInterview = { state: InterviewState; controller: InterviewController };
+
+/** Runs the interview while the screen is mounted. Later values of `session` are not read. */
+export function useInterviewSession(session: InterviewSession): LiveInterview {
+  const account = useAccount();
+  const services = useServices();
+  const { displayName } = useProfile();
+  const isOnline = useIsOnline();
+  const [controller] = useState(() =>
+    createInterviewController(account, services, createInterviewState(session, displayName)),
+  );
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  useEffect(() => {
+    controller.start();
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') controller.dispatch({ type: 'paused' });
+    });
+    return () => {
+      subscription.remove();
+      controller.stop();
+    };
+  }, [controller]);
+  useEffect(() => controller.setOnline(isOnline), [controller, isOnline]);
+
+  return { state: useStore(controller.store), controller };
+}

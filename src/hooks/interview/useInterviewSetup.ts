@@ -1,0 +1,46 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+
+import { type SetupFields, setupFormSchema } from '@/domain/interview/setupForm';
+import { useProfile } from '@/queries/account/profile';
+import { useCreateSession } from '@/queries/interview/sessions';
+import { useMicrophonePermission } from '@/queries/voice/microphonePermission';
+
+import { useQuotaGate } from '../billing/useQuotaGate';
+
+type InterviewSetup = {
+  form: UseFormReturn<SetupFields>;
+  isStarting: boolean;
+  hasUnusedAdvert: boolean;
+  startInterview(fields: SetupFields): Promise<void>;
+};
+
+export function useInterviewSetup(defaultValues: SetupFields): InterviewSetup {
+  const { stage } = useProfile();
+  const { ensureQuota } = useQuotaGate('interviews');
+  const { requestPermission } = useMicrophonePermission();
+  const createSession = useCreateSession();
+  const form = useForm<SetupFields>({
+    resolver: zodResolver(setupFormSchema),
+    mode: 'onChange',
+    defaultValues,
+  });
+
+  async function startInterview(fields: SetupFields): Promise<void> {
+    if (!(await ensureQuota())) return;
+    // A refusal does not stop the interview: the session screen falls back to text.
+    if (fields.mode === 'voice') await requestPermission();
+    createSession.mutate(
+      { ...fields, stage },
+      { onSuccess: (sessionId) => router.navigate(`/interview/${sessionId}`) },
+    );
+  }
+
+  return {
+    form,
+    isStarting: form.formState.isSubmitting || createSession.isPending,
+    hasUnusedAdvert: !!form.formState.dirtyFields.jobDescription && !createSession.isSuccess,
+    startInterview,
+  };
+}
