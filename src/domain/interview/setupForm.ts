@@ -5,13 +5,12 @@ import {
   zCompanyName,
   zExperienceLevel,
   zInterviewType,
-  zJobDescription,
   zQuestionCount,
 } from '@/generated/zod.gen';
 
 import { buildTextRule, type ProfileFields, targetRoleRule } from '../account/profile';
 import type { CvVersionSummary } from '../cv/cvVersion';
-import { formatCount } from '../formatting';
+import { jobDescriptionRule } from '../jobDescriptionRule';
 import type { InterviewSession } from './session';
 
 const MINUTES_PER_QUESTION = 2.4;
@@ -27,10 +26,7 @@ export const setupFormSchema = z.object({
     zCompanyName,
     `Enter a company name of up to ${zCompanyName.maxLength} characters.`,
   ),
-  jobDescription: buildTextRule(
-    zJobDescription,
-    `Shorten the advert to ${formatCount(zJobDescription.maxLength ?? 0, 'character')} or fewer.`,
-  ),
+  jobDescription: jobDescriptionRule,
   cvId: z.string().nullable(),
 });
 
