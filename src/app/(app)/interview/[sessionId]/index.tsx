@@ -1,6 +1,7 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 
+import { AbandonedScreen } from '@/components/interview/session/AbandonedScreen';
 import { SessionView } from '@/components/interview/session/SessionView';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
@@ -13,11 +14,11 @@ export default function InterviewSessionScreen(): ReactElement | null {
   const sessionQuery = useSession(sessionId);
   const session = sessionQuery.data;
   // The query changes only after a write, so the report always finds the ended session.
-  const hasEnded = !!session?.endedAt;
+  const hasReport = !!session?.endedAt && session.status !== 'abandoned';
 
   useEffect(() => {
-    if (hasEnded) leaveInterview(`/interview/${sessionId}/report`);
-  }, [hasEnded, sessionId]);
+    if (hasReport) leaveInterview(`/interview/${sessionId}/report`);
+  }, [hasReport, sessionId]);
 
   if (!session) {
     return (
@@ -26,7 +27,8 @@ export default function InterviewSessionScreen(): ReactElement | null {
       </Screen>
     );
   }
-  if (hasEnded) return null;
+  if (hasReport) return null;
+  if (session.status === 'abandoned') return <AbandonedScreen session={session} />;
 
   return (
     <>
