@@ -6,6 +6,7 @@ import {
 import { listSpeakingSteps } from '@/domain/ielts/speaking/speakingTest';
 import { calculateDeliveryMetrics } from '@/domain/voice/deliveryMetrics';
 import type { SpokenAnswer } from '@/domain/voice/spokenAnswer';
+import type { IeltsEvaluation } from '@/generated';
 
 export const SPEAKING_STEPS = listSpeakingSteps(SELF_TAUGHT_SKILL);
 export const PART_2_STEP_INDEX = 6;
@@ -29,4 +30,19 @@ export function buildSpeakingProgress(
     answer: buildSpokenAnswer(`attempt/${index}`),
   }));
   return { ...INITIAL_SPEAKING_PROGRESS, turns, ...overrides };
+}
+
+export function buildSpeakingEvaluation(overrides: Partial<IeltsEvaluation> = {}): IeltsEvaluation {
+  return {
+    criteria: [
+      { name: 'Fluency and Coherence', band: 6.5, comment: 'You keep going.' },
+      { name: 'Lexical Resource', band: 6.5, comment: 'Your words suit the topic.' },
+      { name: 'Grammatical Range and Accuracy', band: 6, comment: 'Check your tenses.' },
+      { name: 'Pronunciation', band: 7, comment: 'You are easy to follow.' },
+    ],
+    overallBand: 6.5,
+    annotations: [],
+    feedback: ['Follow each opinion with a reason.'],
+    ...overrides,
+  };
 }

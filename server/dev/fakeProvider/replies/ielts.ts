@@ -1,4 +1,9 @@
+import { buildDiscussionQuestionReply, buildSpeakingReply } from './ieltsSpeaking.js';
 import { buildWritingReply } from './ieltsWriting.js';
 import type { ReplyBuilders } from './replyBuilder.js';
 
-export const IELTS_REPLY_BUILDERS: ReplyBuilders = { ielts_writing: buildWritingReply };
+export const IELTS_REPLY_BUILDERS: ReplyBuilders = {
+  ielts_writing: buildWritingReply,
+  ielts_speaking: buildSpeakingReply,
+  ielts_discussion_question: buildDiscussionQuestionReply,
+};

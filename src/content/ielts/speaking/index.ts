@@ -28,6 +28,6 @@ export const SPEAKING_TESTS: SpeakingTest[] = [
   INFLUENTIAL_STORY,
 ];
 
-export function findSpeakingTest(testId: string): SpeakingTest | undefined {
+export function findSpeakingTest(testId?: string | null): SpeakingTest | undefined {
   return SPEAKING_TESTS.find((test) => test.id === testId);
 }

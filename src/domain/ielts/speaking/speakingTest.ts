@@ -41,8 +41,6 @@ export const PART_TITLES: Record<SpeakingPart, string> = {
   3: 'Discussion',
 };
 
-export const MAX_ANSWER_SEC: Record<SpeakingPart, number> = { 1: 60, 2: 120, 3: 120 };
-
 export function formatCueCard({ task, points, finalPoint }: CueCard): string {
   return `${task} You should say: ${points.join('; ')}; ${finalPoint}`;
 }

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Orb } from '@/components/ui/Orb';
+import { Column } from '@/components/ui/Stack';
+import { SpeakerQuestion } from '@/components/voice/SpeakerQuestion';
+import { LiveTranscript } from '@/components/voice/TranscriptBubble';
+import { COLORS } from '@/constants/colors';
+import type { SpeakingPhase } from '@/domain/ielts/speaking/speakingReducer';
+import { EXAMINER, type SpeakingStep } from '@/domain/ielts/speaking/speakingTest';
+import type { AnswerRecorder } from '@/voice/AnswerRecorder';
+
+type QuestionViewProps = { phase: SpeakingPhase; step: SpeakingStep; recorder: AnswerRecorder };
+
+const ORB_HEIGHT_RATIO = 0.13;
+
+/** A question of Part 1 or Part 3, while it is asked and while it is answered. */
+export function QuestionView({ phase, step, recorder }: QuestionViewProps): ReactElement {
+  const { height } = useWindowDimensions();
+  const isAsking = phase === 'asking';
+
+  if (!isAsking && phase !== 'loading_question') {
+    return (
+      <>
+        <SpeakerQuestion speakerName={EXAMINER.name} question={step.question} />
+        {phase !== 'no_speech' && <LiveTranscript recorder={recorder} />}
+      </>
+    );
+  }
+
+  return (
+    <Column align="center" justify="center" style={styles.container}>
+      <Orb
+        name={EXAMINER.name}
+        size={height * ORB_HEIGHT_RATIO}
+        ringCount={3}
+        isPulsing={isAsking}
+      />
+      <AppText variant="label" color={COLORS.brandText}>
+        {EXAMINER.name} is {isAsking ? 'speaking' : 'thinking'}
+      </AppText>
+      {isAsking && step.introduction !== '' && (
+        <AppText variant="secondary" isCentered>
+          {step.introduction}
+        </AppText>
+      )}
+      {isAsking && (
+        <AppText variant="question" isCentered>
+          {step.question}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flexGrow: 1 } });

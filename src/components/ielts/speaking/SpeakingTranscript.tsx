@@ -1,0 +1,48 @@
+import { Fragment, type ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { RecordingPlayer } from '@/components/voice/RecordingPlayer';
+import { getAnswerStartIndex } from '@/domain/ielts/speaking/speakingAttempt';
+import type { SpeakingTurn } from '@/domain/ielts/speaking/speakingReducer';
+import { PART_TITLES } from '@/domain/ielts/speaking/speakingTest';
+import type { AnnotationSelection } from '@/hooks/ielts/useAnnotationSelection';
+
+import { AnnotatedText } from '../AnnotatedText';
+
+type SpeakingTranscriptProps = {
+  turns: SpeakingTurn[];
+  /** Absent until the test has been marked. */
+  selection?: AnnotationSelection;
+};
+
+export function SpeakingTranscript({ turns, selection }: SpeakingTranscriptProps): ReactElement {
+  return (
+    <>
+      {turns.map(({ part, question, answer }, turnIndex) => (
+        <Fragment key={turnIndex}>
+          {part !== turns[turnIndex - 1]?.part && (
+            <SectionHeader title={`Part ${part}: ${PART_TITLES[part]}`} />
+          )}
+          <Card>
+            <AppText variant="row">{question}</AppText>
+            {answer ? (
+              <RecordingPlayer recordingId={answer.recordingId} />
+            ) : (
+              <AppText variant="secondary">Skipped</AppText>
+            )}
+            {answer && selection && (
+              <AnnotatedText
+                text={answer.transcript}
+                selection={selection}
+                startIndex={getAnswerStartIndex(turns, turnIndex)}
+              />
+            )}
+            {answer && !selection && <AppText variant="reading">{answer.transcript}</AppText>}
+          </Card>
+        </Fragment>
+      ))}
+    </>
+  );
+}
