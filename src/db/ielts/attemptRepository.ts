@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, isNotNull, sql } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 
 import type { FailureCode } from '@/domain/errors';
@@ -91,7 +91,7 @@ export async function claimAttempt(
   return attempt ?? null;
 }
 
-/** Leaves the attempt as a draft, which is queued for evaluation or else editable again. */
+/** Makes a draft or failed attempt a draft that is queued for evaluation, or else editable. */
 export async function returnAttemptToDraft(
   database: Database,
   attemptId: string,
@@ -104,7 +104,21 @@ export async function returnAttemptToDraft(
       failureCode: null,
       submittedAt: isQueued ? buildSubmissionTime() : null,
     })
-    .where(and(hasId(attemptId), inArray(ieltsAttempts.status, ['draft', 'evaluating', 'failed'])));
+    .where(and(hasId(attemptId), inArray(ieltsAttempts.status, ['draft', 'failed'])));
+}
+
+export async function listQueuedWritingIds(database: Database): Promise<string[]> {
+  const rows = await database
+    .select({ id: ieltsAttempts.id })
+    .from(ieltsAttempts)
+    .where(
+      and(
+        eq(ieltsAttempts.module, 'writing'),
+        eq(ieltsAttempts.status, 'draft'),
+        isNotNull(ieltsAttempts.submittedAt),
+      ),
+    );
+  return rows.map(({ id }) => id);
 }
 
 export async function saveAttemptResult(

@@ -16,9 +16,9 @@ export type WritingProgress = {
 
 export type WritingAttempt = IeltsAttempt<WritingProgress, IeltsEvaluation>;
 
-export const WRITING_RULES: Record<WritingTaskKind, { minWordCount: number; minutes: number }> = {
-  task_1: { minWordCount: 150, minutes: 20 },
-  task_2: { minWordCount: 250, minutes: 40 },
+export const WRITING_RULES: Record<WritingTaskKind, { minWordCount: number; limitSec: number }> = {
+  task_1: { minWordCount: 150, limitSec: 20 * 60 },
+  task_2: { minWordCount: 250, limitSec: 40 * 60 },
 };
 
 const MAX_TITLE_WORD_COUNT = 6;
@@ -66,4 +66,30 @@ export function getLengthError(responseText: string): string | undefined {
   const excessLength = responseText.length - (zWritingResponseText.maxLength ?? Infinity);
   if (excessLength <= 0) return undefined;
   return `This is too long to mark. Remove at least ${formatCount(excessLength, 'character')}.`;
+}
+
+export function getResponseName({
+  track,
+  taskKind,
+}: Pick<WritingAttempt, 'track' | 'taskKind'>): string {
+  if (taskKind === 'task_2') return 'essay';
+  return track === 'academic' ? 'report' : 'letter';
+}
+
+/** "One essay · 40 minutes · at least 250 words" */
+export function describeTask(track: IeltsTrack, taskKind: WritingTaskKind): string {
+  const { minWordCount, limitSec } = WRITING_RULES[taskKind];
+  const responseName = getResponseName({ track, taskKind });
+  return `One ${responseName} · ${limitSec / 60} minutes · at least ${minWordCount} words`;
+}
+
+export function describeLength(attempt: WritingAttempt): string {
+  const { minWordCount } = WRITING_RULES[getTaskKind(attempt)];
+  const copiedWordCount = attempt.details?.copiedWordCount ?? 0;
+  const wordCount = attempt.progressCount - copiedWordCount;
+  const copiedNote =
+    copiedWordCount > 0 ? `, not counting ${copiedWordCount} copied from the question` : '';
+  const minimumNote =
+    wordCount < minWordCount ? ` The task asks for at least ${minWordCount}.` : '';
+  return `${formatCount(wordCount, 'word')}${copiedNote}.${minimumNote}`;
 }

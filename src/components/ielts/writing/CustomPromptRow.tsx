@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { COLORS } from '@/constants/colors';
+import { buildCustomAttempt, customPromptFormSchema } from '@/domain/ielts/writing/writingAttempt';
+import { useAttemptLauncher } from '@/hooks/ielts/useAttemptLauncher';
+import { useIeltsTrack } from '@/hooks/ielts/useIeltsTrack';
+
+type CustomPromptRowProps = { ensureCanStart(): Promise<boolean> };
+
+/** The typed question outlives the sheet, so closing it or meeting the paywall loses nothing. */
+export function CustomPromptRow({ ensureCanStart }: CustomPromptRowProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const track = useIeltsTrack();
+  const launchAttempt = useAttemptLauncher(ensureCanStart);
+  const form = useForm({
+    resolver: zodResolver(customPromptFormSchema),
+    defaultValues: { promptText: '' },
+  });
+
+  const startEssay = form.handleSubmit(async ({ promptText }) => {
+    setIsOpen(false);
+    await launchAttempt(buildCustomAttempt(track, promptText));
+  });
+
+  return (
+    <>
+      <ListRow
+        icon="add"
+        iconColor={COLORS.brandText}
+        title="Use your own question"
+        subtitle="From your teacher or a practice book"
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet title="Your own question" isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <FormTextField
+          control={form.control}
+          name="promptText"
+          label="Essay question"
+          hint="Type or paste the whole question. You will have 40 minutes."
+          multiline
+          autoFocus
+          style={styles.input}
+        />
+        <Button label="Start writing" trailingIcon="arrow-forward" onPress={() => startEssay()} />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ input: { maxHeight: 160 } });

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { MessageState } from '@/components/ui/MessageState';
+import { Screen } from '@/components/ui/Screen';
+import { COLORS } from '@/constants/colors';
+import { isQueued } from '@/domain/ielts/attemptStatus';
+import type { WritingAttempt } from '@/domain/ielts/writing/writingAttempt';
+import { useEvaluation } from '@/hooks/ielts/useEvaluation';
+import { evaluateWriting, useReturnToDraft } from '@/queries/ielts/writing';
+
+import { EvaluationStatus } from '../EvaluationStatus';
+import { WritingEditor } from './WritingEditor';
+import { WritingHeader } from './WritingHeader';
+import { WritingResult } from './WritingResult';
+
+/** The editor, the wait or the result, by the attempt's status. */
+export function WritingAttemptView({ attempt }: { attempt: WritingAttempt }): ReactElement {
+  const runEvaluation = useEvaluation(attempt.id, evaluateWriting);
+  const reopening = useReturnToDraft(attempt.id);
+
+  if (attempt.details) return <WritingResult attempt={attempt} evaluation={attempt.details} />;
+  if (!attempt.submittedAt)
+    return <WritingEditor attempt={attempt} runEvaluation={runEvaluation} />;
+
+  const editButton = (
+    <Button
+      label="Edit my answer"
+      variant="secondary"
+      onPress={() => reopening.mutate({ isQueued: false })}
+    />
+  );
+  return (
+    <Screen header={<WritingHeader attempt={attempt} />}>
+      {isQueued(attempt) ? (
+        <MessageState
+          icon="cloud-upload-outline"
+          color={COLORS.ielts}
+          title="Saved as a draft"
+          message="We'll mark your answer as soon as you're back online with Aplomb open."
+        >
+          {editButton}
+        </MessageState>
+      ) : (
+        <EvaluationStatus attempt={attempt} onRetry={runEvaluation}>
+          {editButton}
+        </EvaluationStatus>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { fetchIeltsEvaluation } from '@/api/ielts';
+import { type OpenAccount, useAccount } from '@/context/AccountContext';
+import { listQueuedWritingIds, returnAttemptToDraft } from '@/db/ielts/attemptRepository';
+import { getTaskKind, type WritingProgress } from '@/domain/ielts/writing/writingAttempt';
+import type { IeltsEvaluation } from '@/generated';
+
+import { invalidateAttempt } from './attempts';
+import { evaluateAttempt, type EvaluationOutcome, type Evaluator } from './evaluation';
+
+export const evaluateWriting: Evaluator<WritingProgress, IeltsEvaluation> = async (
+  api,
+  attempt,
+) => {
+  const evaluation = await fetchIeltsEvaluation(api, {
+    attemptId: attempt.id,
+    module: 'writing',
+    track: attempt.track,
+    taskKind: getTaskKind(attempt),
+    promptText: attempt.promptText,
+    responseText: attempt.responseText,
+    chart: attempt.progress.chart,
+  });
+  return {
+    overallBand: evaluation.overallBand,
+    criteria: evaluation.criteria.map(({ name, band }) => ({ name, band })),
+    feedback: evaluation.feedback,
+    details: evaluation,
+  };
+};
+
+type DraftOptions = { isQueued: boolean };
+
+async function storeAsDraft(
+  account: OpenAccount,
+  attemptId: string,
+  options: DraftOptions,
+): Promise<void> {
+  await returnAttemptToDraft(account.database, attemptId, options);
+  await invalidateAttempt(account, attemptId);
+}
+
+export function useReturnToDraft(attemptId: string): UseMutationResult<void, Error, DraftOptions> {
+  const account = useAccount();
+  return useMutation({ mutationFn: (options) => storeAsDraft(account, attemptId, options) });
+}
+
+/** An attempt whose connection drops again returns to the queue, and counts as skipped. */
+async function evaluateQueuedAttempt(
+  account: OpenAccount,
+  attemptId: string,
+): Promise<EvaluationOutcome> {
+  const outcome = await evaluateAttempt(account, attemptId, evaluateWriting);
+  if (outcome !== 'network' || onlineManager.isOnline()) return outcome;
+  await storeAsDraft(account, attemptId, { isQueued: true });
+  return 'skipped';
+}
+
+export function useEvaluateQueue(
+  onOutcome: (attemptId: string, outcome: EvaluationOutcome) => void,
+): UseMutationResult<unknown, Error, void> {
+  const account = useAccount();
+  return useMutation({
+    mutationFn: async () =>
+      Promise.all(
+        (await listQueuedWritingIds(account.database)).map(async (attemptId) =>
+          onOutcome(attemptId, await evaluateQueuedAttempt(account, attemptId)),
+        ),
+      ),
+  });
+}
