@@ -25,7 +25,9 @@ export function ExamTimer({ limitSec, initialElapsedSec, onTick }: ExamTimerProp
   const remainingSec = limitSec - elapsedSec;
 
   const reportTick = useEffectEvent(onTick);
-  useEffect(() => reportTick(elapsedSec), [elapsedSec]);
+  useEffect(() => {
+    reportTick(elapsedSec);
+  }, [elapsedSec]);
   useAnnouncement(remainingSec === WARNING_SEC ? 'Five minutes left' : null);
 
   const timeText = formatDuration(remainingSec);
