@@ -2,6 +2,7 @@ import { Redirect, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { STACK_SCREEN_OPTIONS } from '@/constants/navigation';
+import { useWritingQueue } from '@/hooks/ielts/writing/useWritingQueue';
 import { useProfileQuery } from '@/queries/account/profile';
 import { useBillingStatusRefresh } from '@/queries/billing/billingStatus';
 
@@ -9,6 +10,7 @@ import { useBillingStatusRefresh } from '@/queries/billing/billingStatus';
 export function AppNavigator(): ReactElement | null {
   const { data: profile, isPending } = useProfileQuery();
   useBillingStatusRefresh();
+  useWritingQueue();
 
   if (isPending) return null;
   if (!profile) return <Redirect href="/onboarding" />;
