@@ -2,6 +2,7 @@ import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { FailureCode } from '@/domain/errors';
 import type { AttemptStatus, CriterionBand, IeltsModule } from '@/domain/ielts/attempt';
+import type { QuestionTypeCount } from '@/domain/ielts/comprehension/marking';
 import type { IeltsTrack } from '@/generated';
 
 export const ieltsAttempts = sqliteTable('ielts_attempts', {
@@ -18,6 +19,7 @@ export const ieltsAttempts = sqliteTable('ielts_attempts', {
   rawScore: integer(),
   overallBand: real(),
   criteria: text({ mode: 'json' }).$type<CriterionBand[]>().notNull().default([]),
+  questionTypeCounts: text({ mode: 'json' }).$type<QuestionTypeCount[]>().notNull().default([]),
   createdAt: integer({ mode: 'timestamp_ms' }).notNull(),
   updatedAt: integer({ mode: 'timestamp_ms' })
     .notNull()

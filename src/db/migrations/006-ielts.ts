@@ -13,6 +13,7 @@ export const CREATE_IELTS_TABLES = `
     raw_score INTEGER,
     overall_band REAL,
     criteria TEXT NOT NULL,
+    question_type_counts TEXT NOT NULL,
     created_at INTEGER NOT NULL,
     updated_at INTEGER NOT NULL,
     submitted_at INTEGER,

@@ -1,6 +1,8 @@
 import type { FailureCode } from '@/domain/errors';
 import type { IeltsTrack } from '@/generated';
 
+import type { QuestionTypeCount } from './comprehension/marking';
+
 export const IELTS_MODULES = ['speaking', 'writing', 'reading', 'listening'] as const;
 export type IeltsModule = (typeof IELTS_MODULES)[number];
 
@@ -26,6 +28,8 @@ export type AttemptSummary = {
   rawScore: number | null;
   overallBand: number | null;
   criteria: CriterionBand[];
+  /** Empty except in a scored reading or listening attempt. */
+  questionTypeCounts: QuestionTypeCount[];
   createdAt: Date;
   updatedAt: Date;
   /** Once set, the response is final. A draft that has it is waiting for a connection. */
@@ -51,7 +55,10 @@ export type DraftChanges<Progress = unknown> = Partial<
 >;
 
 export type AttemptResult<Details = unknown> = { overallBand: number } & Partial<
-  Pick<IeltsAttempt<unknown, Details>, 'rawScore' | 'criteria' | 'feedback' | 'details'>
+  Pick<
+    IeltsAttempt<unknown, Details>,
+    'rawScore' | 'criteria' | 'questionTypeCounts' | 'feedback' | 'details'
+  >
 >;
 
 export type ScoredSummary = AttemptSummary & { overallBand: number; submittedAt: Date };

@@ -20,6 +20,7 @@ export function buildAttempt(overrides: Partial<IeltsAttempt> = {}): IeltsAttemp
     rawScore: null,
     overallBand: 6,
     criteria: [],
+    questionTypeCounts: [],
     createdAt: ATTEMPT_DATE,
     updatedAt: ATTEMPT_DATE,
     submittedAt: ATTEMPT_DATE,

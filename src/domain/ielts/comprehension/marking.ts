@@ -31,7 +31,7 @@ export type QuestionTypeCount = {
   incorrectCount: number;
 };
 
-export function getMarkCount(question: Question): number {
+function getMarkCount(question: Question): number {
   return question.format === 'double_choice' ? 2 : 1;
 }
 
@@ -96,4 +96,15 @@ export function countMarksByType(marks: QuestionMark[]): QuestionTypeCount[] {
     const correctCount = countCorrectMarks(marksOfType);
     return { type, correctCount, incorrectCount: marksOfType.length - correctCount };
   });
+}
+
+/** The first lost mark after question number `afterNumber`. */
+export function findNextMistake(marks: QuestionMark[], afterNumber = 0): QuestionMark | undefined {
+  return marks.find((mark) => mark.number > afterNumber && mark.verdict !== 'correct');
+}
+
+/** Selecting a selected option clears it. Past the question's mark count, the oldest one is cleared. */
+export function toggleOption(question: Question, answer: Answer, optionKey: string): Answer {
+  if (answer.includes(optionKey)) return answer.filter((key) => key !== optionKey);
+  return [...answer, optionKey].slice(-getMarkCount(question));
 }

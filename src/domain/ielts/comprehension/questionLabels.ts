@@ -41,3 +41,20 @@ export function getInstruction(question: Question): string {
     ? 'Answer each question. Spelling counts.'
     : 'Fill each gap. Spelling counts.';
 }
+
+/** Matching questions share one option list, which their block shows once. */
+export function isMatchingQuestion(question: Question): boolean {
+  return question.type === 'matching_headings' || question.type === 'matching_features';
+}
+
+/** The options of these questions are shown by name, without a letter. */
+export function isAgreementQuestion(question: Question): boolean {
+  return question.type === 'true_false_not_given' || question.type === 'yes_no_not_given';
+}
+
+/** "4", or "4–5" for a "choose two" question. */
+export function formatQuestionNumber(question: Question, firstNumber: number): string {
+  return question.format === 'double_choice'
+    ? `${firstNumber}–${firstNumber + 1}`
+    : `${firstNumber}`;
+}

@@ -1,9 +1,9 @@
+import type { AttemptSummary } from '@/domain/ielts/attempt';
 import {
   calculateFourSetBand,
   calculateSetBand,
   convertRawScoreToBand,
 } from '@/domain/ielts/comprehension/bands';
-import type { AttemptSummary } from '@/domain/ielts/attempt';
 import { buildAttempt } from '@test/support/ielts/attemptFactories';
 
 function buildResult(rawScore: number, overrides: Partial<AttemptSummary> = {}): AttemptSummary {

@@ -2,6 +2,7 @@ import {
   countAnsweredMarks,
   countMarksByType,
   markAnswers,
+  toggleOption,
 } from '@/domain/ielts/comprehension/marking';
 import {
   buildDoubleChoiceQuestion,
@@ -57,5 +58,19 @@ describe('countMarksByType', () => {
       { type: 'multiple_choice', correctCount: 1, incorrectCount: 1 },
       { type: 'note_completion', correctCount: 0, incorrectCount: 1 },
     ]);
+  });
+});
+
+describe('toggleOption', () => {
+  it('replaces the answer of a single-choice question', () => {
+    expect(toggleOption(buildSingleChoiceQuestion(), ['A'], 'B')).toEqual(['B']);
+  });
+
+  it('clears an option that is already selected', () => {
+    expect(toggleOption(buildDoubleChoiceQuestion(), ['A', 'B'], 'A')).toEqual(['B']);
+  });
+
+  it('replaces the oldest of two options with a third', () => {
+    expect(toggleOption(buildDoubleChoiceQuestion(), ['A', 'B'], 'C')).toEqual(['B', 'C']);
   });
 });

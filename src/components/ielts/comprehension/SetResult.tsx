@@ -1,0 +1,112 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { LabeledBar } from '@/components/ui/LabeledBar';
+import { ProgressRing } from '@/components/ui/ProgressRing';
+import { ScoreRing } from '@/components/ui/ScoreRing';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Column, Row } from '@/components/ui/Stack';
+import { COLORS } from '@/constants/colors';
+import type { AttemptSummary, ScoredSummary } from '@/domain/ielts/attempt';
+import { getBandColor, MAX_BAND } from '@/domain/ielts/bands';
+import {
+  calculateFourSetBand,
+  type ComprehensionModule,
+  getRecentFirstScores,
+  SETS_PER_TEST,
+} from '@/domain/ielts/comprehension/bands';
+import { QUESTION_TYPE_LABELS } from '@/domain/ielts/comprehension/questionLabels';
+import { getScoreColor } from '@/domain/scoreColor';
+import { useAttemptSummaries } from '@/queries/ielts/attempts';
+
+type SetResultProps = { attempt: ScoredSummary; module: ComprehensionModule };
+
+const RING_SIZE = 128;
+
+function BandRing({ band }: { band: number }): ReactElement {
+  return (
+    <ScoreRing
+      score={band}
+      maxScore={MAX_BAND}
+      fractionDigits={1}
+      caption="Estimated band"
+      color={getBandColor(band)}
+      size={RING_SIZE}
+    />
+  );
+}
+
+/** Counts the attempts up to this one, so that a past result reopens unchanged. */
+function FourSetRing({
+  attempt,
+  module,
+  summaries,
+}: SetResultProps & { summaries: AttemptSummary[] }): ReactElement {
+  const attempts = summaries.slice(summaries.findIndex((summary) => summary.id === attempt.id));
+  const band = calculateFourSetBand(attempts, module, attempt.track);
+  if (band !== null) return <BandRing band={band} />;
+
+  const setCount = getRecentFirstScores(attempts, module, attempt.track).length;
+  return (
+    <ProgressRing
+      fraction={setCount / SETS_PER_TEST}
+      color={COLORS.ielts}
+      size={RING_SIZE}
+      accessibilityLabel={`${setCount} of ${SETS_PER_TEST} sets done`}
+    >
+      <AppText variant="number" maxFontSizeMultiplier={1}>
+        {setCount} of {SETS_PER_TEST}
+      </AppText>
+      <AppText variant="caption" maxFontSizeMultiplier={1}>
+        sets done
+      </AppText>
+    </ProgressRing>
+  );
+}
+
+export function SetResult({ attempt, module }: SetResultProps): ReactElement {
+  const { data: summaries = [] } = useAttemptSummaries();
+  return (
+    <>
+      {attempt.isRetake && (
+        <Banner icon="repeat" message="This is a retake, so your estimate stays the same." />
+      )}
+      <Card>
+        <AppText variant="row" role="heading" isCentered>
+          {attempt.title}
+        </AppText>
+        <Row align="flex-start">
+          <Column gap="sm" align="center" isFlexible>
+            <BandRing band={attempt.overallBand} />
+            <AppText variant="label">This set</AppText>
+          </Column>
+          <Column gap="sm" align="center" isFlexible>
+            <FourSetRing attempt={attempt} module={module} summaries={summaries} />
+            <AppText variant="label">Last four sets</AppText>
+          </Column>
+        </Row>
+        <AppText variant="secondary" isCentered>
+          One set is a rough guide. Four sets make 40 questions, like the exam, and give a steadier
+          band.
+        </AppText>
+      </Card>
+      <SectionHeader title="By question type" />
+      <Card>
+        {attempt.questionTypeCounts.map(({ type, correctCount, incorrectCount }) => {
+          const markCount = correctCount + incorrectCount;
+          return (
+            <LabeledBar
+              key={type}
+              label={QUESTION_TYPE_LABELS[type]}
+              valueText={`${correctCount} of ${markCount}`}
+              fraction={correctCount / markCount}
+              color={getScoreColor(correctCount, markCount)}
+            />
+          );
+        })}
+      </Card>
+    </>
+  );
+}

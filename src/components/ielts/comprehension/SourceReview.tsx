@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ChipButton } from '@/components/ui/Chip';
+import { Column, Row } from '@/components/ui/Stack';
+import { COLORS, getTint } from '@/constants/colors';
+import type { QuestionMark } from '@/domain/ielts/comprehension/marking';
+import { findEvidenceRange, type SourceBlock } from '@/domain/ielts/comprehension/sourceText';
+
+import { SourceBlockView } from './SourceBlockView';
+
+type SourceReviewProps = {
+  blocks: SourceBlock[];
+  marks: QuestionMark[];
+  selectedMark: QuestionMark;
+  onSelectMark(mark: QuestionMark): void;
+  /** Receives the offset of the block that holds the selected mark's evidence. */
+  onEvidenceLayout(offsetY: number): void;
+  renderReplayButton?: (blockIndex: number) => ReactNode;
+};
+
+/** The passage or script, with the evidence of every answer highlighted. */
+export function SourceReview({
+  blocks,
+  marks,
+  selectedMark,
+  onSelectMark,
+  onEvidenceLayout,
+  renderReplayButton,
+}: SourceReviewProps): ReactElement {
+  function renderBlock(block: SourceBlock, blockIndex: number): ReactElement {
+    const highlights = marks.flatMap((mark) => {
+      const range = findEvidenceRange(block, mark.evidenceQuote);
+      const style = mark === selectedMark ? styles.selectedEvidence : styles.evidence;
+      return range ? [{ ...range, style, mark }] : [];
+    });
+    const hasSelectedEvidence = highlights.some(({ mark }) => mark === selectedMark);
+
+    return (
+      <SourceBlockView
+        key={blockIndex}
+        block={block}
+        highlights={highlights}
+        onLayout={({ nativeEvent }) =>
+          hasSelectedEvidence && onEvidenceLayout(nativeEvent.layout.y)
+        }
+      >
+        {highlights.length > 0 && (
+          <Row gap="sm" isWrapping>
+            {renderReplayButton?.(blockIndex)}
+            {highlights.map(({ mark }) => (
+              <ChipButton
+                key={mark.number}
+                label={`Question ${mark.number}`}
+                icon={mark.verdict === 'correct' ? 'checkmark' : 'close'}
+                color={mark.verdict === 'correct' ? COLORS.success : COLORS.danger}
+                onPress={() => onSelectMark(mark)}
+              />
+            ))}
+          </Row>
+        )}
+      </SourceBlockView>
+    );
+  }
+
+  return <Column gap="lg">{blocks.map(renderBlock)}</Column>;
+}
+
+const styles = StyleSheet.create({
+  evidence: { backgroundColor: getTint(COLORS.ielts) },
+  selectedEvidence: { backgroundColor: COLORS.ielts, color: COLORS.textOnLight },
+});

@@ -1,0 +1,237 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
+
+import { READING_SETS } from '@/content/ielts/reading';
+import { listAttemptSummaries } from '@/db/ielts/attemptRepository';
+import { buildCorrectAnswers } from '@test/support/ielts/correctAnswers';
+import { insertScoredSet, insertSetDraft } from '@test/support/ielts/setAttempts';
+import {
+  advanceTime,
+  createTestApp,
+  fillField,
+  pressButton,
+  selectOption,
+  setOnline,
+} from '@test/support/testApp';
+
+const [CONCRETE_SET, , , SHIPPING_SET] = READING_SETS;
+const CORRECT_ANSWERS = buildCorrectAnswers(CONCRETE_SET.questions);
+/** Questions 5 and 8 are wrong. */
+const ANSWERS_WITH_MISTAKES = { ...CORRECT_ANSWERS, 4: ['T'], 7: ['light pumice'] };
+
+async function launchDraft(progress = {}, set = CONCRETE_SET) {
+  const app = await createTestApp();
+  const path = await insertSetDraft(app.database, set, progress);
+  await app.launch(path);
+  return { ...app, path };
+}
+
+async function launchReview(answers = ANSWERS_WITH_MISTAKES) {
+  const app = await createTestApp();
+  await app.launch(await insertScoredSet(app.database, CONCRETE_SET, answers));
+}
+
+describe('the reading list', () => {
+  it("shows only the sets of the learner's track", async () => {
+    const app = await createTestApp({ profile: { ieltsTrack: 'general' } });
+
+    await app.launch('/ielts/reading');
+
+    expect(await screen.findByText('The story of the pencil')).toBeOnTheScreen();
+    expect(screen.queryByText('Cooling the city')).toBeNull();
+  });
+
+  it('opens a passage while offline', async () => {
+    const app = await createTestApp();
+    await app.launch('/ielts/reading');
+    await setOnline(false);
+
+    await pressButton(/^Cooling the city/);
+
+    expect(await screen.findByText(/^On a still summer night/)).toBeOnTheScreen();
+  });
+});
+
+describe('a reading draft', () => {
+  it('reopens with the answers after a restart', async () => {
+    const app = await launchDraft();
+    await selectOption('Questions');
+    await selectOption('Question 5: False');
+    await fillField(/^Question 8/, 'pumice');
+
+    await app.launch(app.path);
+    await selectOption('Questions');
+
+    expect(screen.getByRole('radio', { name: 'Question 5: False' })).toBeChecked();
+    expect(screen.getByLabelText(/^Question 8/)).toHaveDisplayValue('pumice');
+  });
+
+  it('reopens with the remaining time after a restart', async () => {
+    const app = await launchDraft();
+    await advanceTime(60_000);
+
+    await app.launch(app.path);
+
+    expect(screen.getByText('14:00')).toBeOnTheScreen();
+  });
+
+  it('stops the timer while the app is in the background', async () => {
+    await launchDraft();
+    act(() => focusManager.setFocused(false));
+
+    await advanceTime(60_000);
+    act(() => focusManager.setFocused(true));
+
+    expect(screen.getByText('15:00')).toBeOnTheScreen();
+  });
+
+  it('keeps the answers editable when the time runs out', async () => {
+    await launchDraft({ elapsedSec: 895 });
+    await advanceTime(6000);
+
+    await selectOption('Questions');
+    await selectOption('Question 5: False');
+
+    expect(screen.getByText("Time's up. You can still finish.")).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Question 5: False' })).toBeChecked();
+  });
+
+  it('warns about an answer over the word limit', async () => {
+    await launchDraft();
+    await selectOption('Questions');
+
+    await fillField(/^Question 8/, 'light pumice');
+
+    expect(screen.getByText('This is over the word limit.')).toBeOnTheScreen();
+  });
+
+  it('counts a "choose two" question as two questions', async () => {
+    await launchDraft({ answers: { 4: ['B', 'D'] } }, SHIPPING_SET);
+
+    await selectOption('Questions');
+
+    expect(screen.getByText('5–6')).toBeOnTheScreen();
+    expect(screen.getByText('Check answers · 2/10')).toBeOnTheScreen();
+  });
+
+  it('asks before marking with unanswered questions', async () => {
+    const app = await launchDraft({ answers: { 0: ['iv'] } });
+    await selectOption('Questions');
+
+    await pressButton(/^Check answers/);
+
+    expect(screen.getByText('9 questions unanswered')).toBeOnTheScreen();
+    expect(await listAttemptSummaries(app.database)).toMatchObject([{ status: 'draft' }]);
+  });
+
+  it('stores the score, the band and the counts by question type', async () => {
+    const app = await launchDraft({ answers: ANSWERS_WITH_MISTAKES });
+    await selectOption('Questions');
+
+    await pressButton(/^Check answers/);
+
+    expect(await listAttemptSummaries(app.database)).toMatchObject([
+      {
+        status: 'scored',
+        rawScore: 8,
+        overallBand: 7,
+        questionTypeCounts: [
+          { type: 'matching_headings', correctCount: 4, incorrectCount: 0 },
+          { type: 'true_false_not_given', correctCount: 2, incorrectCount: 1 },
+          { type: 'sentence_completion', correctCount: 2, incorrectCount: 1 },
+        ],
+      },
+    ]);
+  });
+
+  it('explains that an unknown attempt is missing', async () => {
+    const app = await createTestApp();
+
+    await app.launch('/ielts/reading/unknown');
+
+    expect(await screen.findByText("This isn't here")).toBeOnTheScreen();
+  });
+});
+
+describe('a reading review', () => {
+  it('counts the sets done until there are four', async () => {
+    await launchReview();
+
+    expect(await screen.findByLabelText('1 of 4 sets done')).toBeOnTheScreen();
+  });
+
+  it('shows the four-set band beside the band of the set', async () => {
+    const app = await createTestApp();
+    for (const set of READING_SETS.slice(1, 4)) {
+      await insertScoredSet(app.database, set, buildCorrectAnswers(set.questions));
+    }
+
+    await app.launch(await insertScoredSet(app.database, CONCRETE_SET, ANSWERS_WITH_MISTAKES));
+
+    expect(await screen.findByLabelText('7.0 Estimated band')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('8.5 Estimated band')).toBeOnTheScreen();
+  });
+
+  it('marks a retake and leaves it out of the four sets', async () => {
+    const app = await createTestApp();
+    await insertScoredSet(app.database, CONCRETE_SET, {});
+
+    await app.launch(await insertScoredSet(app.database, CONCRETE_SET, CORRECT_ANSWERS));
+
+    expect(await screen.findByText(/^This is a retake/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('1 of 4 sets done')).toBeOnTheScreen();
+  });
+
+  it('starts at the first mistake, with its evidence', async () => {
+    await launchReview();
+
+    await pressButton('Review mistakes');
+
+    expect(screen.getByRole('radio', { name: 'Question 5, incorrect' })).toBeChecked();
+    expect(screen.getByText(/not usually poured.*Paragraph B$/)).toBeOnTheScreen();
+  });
+
+  it('skips correct answers on the way to the next mistake', async () => {
+    await launchReview();
+    await pressButton('Review mistakes');
+
+    await pressButton('Next mistake');
+
+    expect(screen.getByRole('radio', { name: 'Question 8, incorrect' })).toBeChecked();
+  });
+
+  it('names the word limit that cost a mark', async () => {
+    await launchReview();
+
+    await selectOption('Question 8, incorrect');
+
+    expect(screen.getByText('Over the word limit: write one word.')).toBeOnTheScreen();
+  });
+
+  it('says that a question was unanswered', async () => {
+    await launchReview({});
+
+    await pressButton('Review mistakes');
+
+    expect(screen.getByText("You didn't answer this one.")).toBeOnTheScreen();
+  });
+
+  it('offers the answers of a set without mistakes', async () => {
+    await launchReview(CORRECT_ANSWERS);
+
+    await pressButton('Review answers');
+
+    expect(screen.getByRole('radio', { name: 'Question 1, correct' })).toBeChecked();
+  });
+
+  it("highlights the selected question's evidence in the passage", async () => {
+    await launchReview();
+    await pressButton('Review mistakes');
+
+    await pressButton('Show in passage');
+
+    expect(screen.getByText(CONCRETE_SET.questions[4].evidenceQuote)).toHaveStyle({
+      backgroundColor: '#60A5FA',
+    });
+  });
+});
