@@ -1,4 +1,8 @@
+import { readFile } from 'node:fs/promises';
+import { parseArgs } from 'node:util';
+
 import { type CheckResult, formatCheckResult } from './checkResult.js';
+import { checkEssays, parseEssays } from './essayCheck.js';
 import { INTERVIEW_CASES } from './interviewCases.js';
 import { checkInterviewCase } from './interviewChecks.js';
 import { measureInterviewCase } from './interviewMeasurements.js';
@@ -12,6 +16,8 @@ function printResults(heading: string, results: CheckResult[]): void {
 }
 
 await runEntryPoint(async () => {
+  const essayPath = parseArgs({ options: { essays: { type: 'string' } } }).values.essays;
+  const essays = essayPath ? parseEssays(await readFile(essayPath, 'utf8')) : undefined;
   const config = parseModelConfig(process.env);
   const model = createLanguageModel({
     baseUrl: config.MODEL_BASE_URL,
@@ -25,4 +31,5 @@ await runEntryPoint(async () => {
     const measurements = await measureInterviewCase(model, interviewCase);
     printResults(`${interviewCase.role}, ${interviewCase.type}`, checkInterviewCase(measurements));
   }
+  if (essays) printResults('IELTS writing', [await checkEssays(model, essays)]);
 });

@@ -1,0 +1,40 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import type { AnswerRetry, SessionAndTurn } from '@/domain/interview/answerFeedback';
+import { isAnswered } from '@/domain/interview/session';
+import { useAnswerRetries } from '@/queries/interview/answerFeedback';
+import { useSession } from '@/queries/interview/sessions';
+
+export type AnswerScreenProps = { target: SessionAndTurn; retries: AnswerRetry[] };
+
+type AnswerLoaderProps = {
+  /** Returns undefined when the route names something else that does not exist. */
+  renderScreen(props: AnswerScreenProps): ReactElement | undefined;
+};
+
+/** Loads the answer that the route names. Only an interview with a report has answer screens. */
+export function AnswerLoader({ renderScreen }: AnswerLoaderProps): ReactElement {
+  const params = useLocalSearchParams<{ sessionId: string; turnIndex: string }>();
+  const turnKey = { sessionId: params.sessionId, turnIndex: Number(params.turnIndex) };
+  const sessionQuery = useSession(turnKey.sessionId);
+  const retriesQuery = useAnswerRetries(turnKey);
+
+  const session = sessionQuery.data;
+  const turn = session?.status === 'completed' ? session.turns[turnKey.turnIndex] : undefined;
+  const screen =
+    session && turn && isAnswered(turn) && retriesQuery.data
+      ? renderScreen({ target: { session, turn }, retries: retriesQuery.data })
+      : undefined;
+
+  return (
+    screen ?? (
+      <Screen header={<ScreenHeader title="Your answer" />}>
+        <QueryFallback query={turn ? retriesQuery : sessionQuery} skeletonHeights={[60, 32, 220]} />
+      </Screen>
+    )
+  );
+}

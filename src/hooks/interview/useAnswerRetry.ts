@@ -1,0 +1,134 @@
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { getErrorMessage } from '@/domain/errors';
+import { formatCount } from '@/domain/formatting';
+import {
+  type Answer,
+  type AnswerRetry,
+  EMPTY_ANSWER,
+  getRetryDraft,
+  getTurnKey,
+  type SessionAndTurn,
+} from '@/domain/interview/answerFeedback';
+import { type AnswerResult, REJECTED_ANSWER_MESSAGES } from '@/domain/voice/spokenAnswer';
+import { zAnswerText } from '@/generated/zod.gen';
+import { useSaveRetryDraft, useSubmitRetry } from '@/queries/interview/answerFeedback';
+import { useMicrophonePermission } from '@/queries/voice/microphonePermission';
+import { playHaptic } from '@/services/haptics';
+import type { AnswerRecorder } from '@/voice/AnswerRecorder';
+
+import { getComparisonHref } from './answerRoutes';
+import { useAnswerRecorder } from '../voice/useAnswerRecorder';
+
+const MICROPHONE_UNAVAILABLE_MESSAGE = "We couldn't start the microphone. Try again, or type.";
+
+export type AnswerRetryFlow = {
+  /** `recorded`: a spoken answer is complete and has no feedback yet. */
+  step: 'typing' | 'recording' | 'recorded';
+  draft: AnswerRetry;
+  recorder: AnswerRecorder;
+  isSubmitting: boolean;
+  isMicrophoneRefused: boolean;
+  lengthError?: string;
+  errorMessage?: string;
+  editText(answerText: string): void;
+  switchToTyping(): void;
+  switchToVoice(): void;
+  startRecording(): Promise<void>;
+  discardRecording(): void;
+  submit(): Promise<void>;
+};
+
+function getLengthError(answerText: string): string | undefined {
+  const excessLength = answerText.length - (zAnswerText.maxLength ?? Infinity);
+  return excessLength > 0 ? `Too long by ${formatCount(excessLength, 'character')}` : undefined;
+}
+
+export function useAnswerRetry(target: SessionAndTurn, retries: AnswerRetry[]): AnswerRetryFlow {
+  const turnKey = getTurnKey(target);
+  const [draft, setDraft] = useState(() => getRetryDraft(retries));
+  const [isTyping, setIsTyping] = useState(
+    draft.answerText ? !draft.metrics : !target.turn.metrics,
+  );
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const [isMicrophoneRefused, setIsMicrophoneRefused] = useState(false);
+  const { requestPermission } = useMicrophonePermission();
+  const saveDraft = useSaveRetryDraft(turnKey);
+  const submitRetry = useSubmitRetry(target);
+  const recorder = useAnswerRecorder({
+    recordingId: `${turnKey.sessionId}/${turnKey.turnIndex}-retry-${draft.retryNumber}`,
+    turnDetectionMode: 'manual',
+    onEvent: (event) => event.type === 'finished' && handleRecordingResult(event.result),
+  });
+  const voiceStep = draft.metrics ? 'recorded' : 'recording';
+  const step = isTyping ? 'typing' : voiceStep;
+
+  useEffect(() => {
+    if (step === 'recording') recorder.restore().catch(() => recorder.discard());
+  }, [recorder, step]);
+
+  function updateDraft(answer: Answer): AnswerRetry {
+    const nextDraft = { ...draft, ...answer };
+    setDraft(nextDraft);
+    setErrorMessage(undefined);
+    saveDraft.mutate(nextDraft);
+    return nextDraft;
+  }
+
+  function submitDraft(submittedDraft: AnswerRetry): Promise<void> {
+    setErrorMessage(undefined);
+    const onSuccess = (): void => {
+      playHaptic('success');
+      router.replace(getComparisonHref(turnKey, draft.retryNumber));
+    };
+    return submitRetry
+      .mutateAsync(submittedDraft, { onSuccess })
+      .catch((error) => setErrorMessage(`Your answer is saved. ${getErrorMessage(error)}`));
+  }
+
+  function handleRecordingResult(result: AnswerResult): void {
+    if (result.status === 'answered') {
+      const { transcript: answerText, recordingId, metrics } = result.answer;
+      void submitDraft(updateDraft({ answerText, recordingId, metrics }));
+      return;
+    }
+    recorder.discard();
+    playHaptic('warning');
+    setErrorMessage(REJECTED_ANSWER_MESSAGES[result.status]);
+  }
+
+  function switchToTyping(): void {
+    const { transcript } = recorder.store.getState();
+    recorder.reset();
+    updateDraft({ ...EMPTY_ANSWER, answerText: draft.answerText || transcript });
+    setIsTyping(true);
+  }
+
+  async function startRecording(): Promise<void> {
+    setErrorMessage(undefined);
+    const isGranted = await requestPermission();
+    setIsMicrophoneRefused(!isGranted);
+    if (!isGranted) return switchToTyping();
+    await recorder.start().catch(() => setErrorMessage(MICROPHONE_UNAVAILABLE_MESSAGE));
+  }
+
+  return {
+    step,
+    draft,
+    recorder,
+    isSubmitting: submitRetry.isPending,
+    isMicrophoneRefused,
+    lengthError: getLengthError(draft.answerText),
+    errorMessage,
+    editText: (answerText) => updateDraft({ ...EMPTY_ANSWER, answerText }),
+    switchToTyping,
+    switchToVoice: () => setIsTyping(false),
+    startRecording,
+    discardRecording() {
+      recorder.discard();
+      updateDraft(EMPTY_ANSWER);
+    },
+    submit: () => submitDraft(draft),
+  };
+}

@@ -1,0 +1,92 @@
+import { useIsMutating, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { fetchInterviewReport } from '@/api/interviewReport';
+import { type OpenAccount, useAccount } from '@/context/AccountContext';
+import {
+  findInterviewOutcome,
+  listInterviewSummaries,
+  saveReport,
+  saveReportFailure,
+  storeReportRequest,
+} from '@/db/interview/reportRepository';
+import { getFailureCode } from '@/domain/errors';
+import {
+  buildReportRequest,
+  type InterviewOutcome,
+  type InterviewSummary,
+} from '@/domain/interview/report';
+import type { InterviewSession } from '@/domain/interview/session';
+
+import { ACTIVITY_QUERY_KEY } from '../activity';
+import { invalidateSession } from './sessions';
+
+// An outcome includes the previous interview's score, so it changes with other records too.
+const reportKeys = {
+  summaries: [...ACTIVITY_QUERY_KEY, 'interviews'],
+  outcome: (sessionId: string) => [...ACTIVITY_QUERY_KEY, 'interviewOutcome', sessionId],
+  evaluation: (sessionId: string) => ['interview', 'evaluation', sessionId],
+};
+
+export function useInterviewSummaries(): UseQueryResult<InterviewSummary[]> {
+  const { database } = useAccount();
+  return useQuery({
+    queryKey: reportKeys.summaries,
+    queryFn: () => listInterviewSummaries(database),
+    staleTime: 0,
+  });
+}
+
+/** The data is null for an unknown id. */
+export function useInterviewOutcome(sessionId: string): UseQueryResult<InterviewOutcome | null> {
+  const { database } = useAccount();
+  return useQuery({
+    queryKey: reportKeys.outcome(sessionId),
+    queryFn: () => findInterviewOutcome(database, sessionId),
+    // An evaluation can finish after its screen closes, and a cached outcome would start another.
+    gcTime: 0,
+  });
+}
+
+async function evaluateInterview(
+  { api, database }: OpenAccount,
+  session: InterviewSession,
+): Promise<void> {
+  try {
+    const request = await storeReportRequest(database, buildReportRequest(session));
+    await saveReport(database, session, await fetchInterviewReport(api, request));
+  } catch (error) {
+    await saveReportFailure(database, session.id, getFailureCode(error));
+    throw error;
+  }
+}
+
+type InterviewEvaluation = {
+  /** Also true for an evaluation that an earlier visit to the screen started. */
+  isRunning: boolean;
+  hasStarted: boolean;
+  /** The callbacks run only while the calling screen is open. */
+  start(callbacks: { onSuccess(): void; onError(error: Error): void }): void;
+};
+
+export function useEvaluateInterview(session: InterviewSession): InterviewEvaluation {
+  const account = useAccount();
+  const mutationKey = reportKeys.evaluation(session.id);
+  const mutation = useMutation({
+    mutationKey,
+    mutationFn: () => evaluateInterview(account, session),
+    meta: { hasInlineError: true },
+    onSettled: async () => {
+      await invalidateSession(account, session.id);
+      await account.queryClient.invalidateQueries({ queryKey: reportKeys.outcome(session.id) });
+    },
+  });
+
+  return {
+    isRunning: useIsMutating({ mutationKey }) > 0,
+    hasStarted: !mutation.isIdle,
+    start(callbacks) {
+      if (account.queryClient.isMutating({ mutationKey }) > 0) return;
+      mutation.mutate(undefined, callbacks);
+    },
+  };
+}
