@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { getErrorMessage } from '@/domain/errors';
-import { formatCount } from '@/domain/formatting';
 import {
   type Answer,
   type AnswerRetry,
@@ -12,7 +11,6 @@ import {
   type SessionAndTurn,
 } from '@/domain/interview/answerFeedback';
 import { type AnswerResult, REJECTED_ANSWER_MESSAGES } from '@/domain/voice/spokenAnswer';
-import { zAnswerText } from '@/generated/zod.gen';
 import { useSaveRetryDraft, useSubmitRetry } from '@/queries/interview/answerFeedback';
 import { useMicrophonePermission } from '@/queries/voice/microphonePermission';
 import { playHaptic } from '@/services/haptics';
@@ -30,7 +28,6 @@ export type AnswerRetryFlow = {
   recorder: AnswerRecorder;
   isSubmitting: boolean;
   isMicrophoneRefused: boolean;
-  lengthError?: string;
   errorMessage?: string;
   editText(answerText: string): void;
   switchToTyping(): void;
@@ -39,11 +36,6 @@ export type AnswerRetryFlow = {
   discardRecording(): void;
   submit(): Promise<void>;
 };
-
-function getLengthError(answerText: string): string | undefined {
-  const excessLength = answerText.length - (zAnswerText.maxLength ?? Infinity);
-  return excessLength > 0 ? `Too long by ${formatCount(excessLength, 'character')}` : undefined;
-}
 
 export function useAnswerRetry(target: SessionAndTurn, retries: AnswerRetry[]): AnswerRetryFlow {
   const turnKey = getTurnKey(target);
@@ -119,7 +111,6 @@ export function useAnswerRetry(target: SessionAndTurn, retries: AnswerRetry[]): 
     recorder,
     isSubmitting: submitRetry.isPending,
     isMicrophoneRefused,
-    lengthError: getLengthError(draft.answerText),
     errorMessage,
     editText: (answerText) => updateDraft({ ...EMPTY_ANSWER, answerText }),
     switchToTyping,
@@ -129,6 +120,6 @@ export function useAnswerRetry(target: SessionAndTurn, retries: AnswerRetry[]): 
       recorder.discard();
       updateDraft(EMPTY_ANSWER);
     },
-    submit: () => submitDraft(draft),
+    submit: () => submitDraft({ ...draft, answerText: draft.answerText.trim() }),
   };
 }

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { RecorderControls, SIDE_CONTROL_SIZE } from '@/components/voice/RecorderControls';
 import { RecordingMeter } from '@/components/voice/RecordingMeter';
+import { isValidAnswer } from '@/domain/interview/answerText';
 import type { AnswerRetryFlow } from '@/hooks/interview/useAnswerRetry';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
@@ -48,7 +49,6 @@ export function RetryRecordingControls({ flow }: RetryControlsProps): ReactEleme
 export function RetrySubmitControls({ flow }: RetryControlsProps): ReactElement {
   const isOnline = useIsOnline();
   const isTyping = flow.step === 'typing';
-  const isValid = flow.draft.answerText.trim() !== '' && !flow.lengthError;
 
   return (
     <Row>
@@ -63,7 +63,7 @@ export function RetrySubmitControls({ flow }: RetryControlsProps): ReactElement 
         label="Get feedback"
         trailingIcon="arrow-forward"
         isLoading={flow.isSubmitting}
-        isDisabled={!isOnline || !isValid}
+        isDisabled={!isOnline || !isValidAnswer(flow.draft.answerText)}
         onPress={flow.submit}
         style={styles.submitButton}
       />

@@ -11,13 +11,14 @@ import { MicrophoneRefusedBanner } from '@/components/voice/MicrophoneRefusedBan
 import { RecorderNotice } from '@/components/voice/RecorderNotice';
 import { SpeakerQuestion } from '@/components/voice/SpeakerQuestion';
 import { LiveTranscript, TranscriptBubble } from '@/components/voice/TranscriptBubble';
+import { getAnswerLengthError } from '@/domain/interview/answerText';
 import { INTERVIEWERS } from '@/domain/interview/interviewers';
 import { getTurnTitle } from '@/domain/interview/report';
 import { useAnswerRetry } from '@/hooks/interview/useAnswerRetry';
 
 import type { AnswerScreenProps } from './AnswerLoader';
 import { RetryRecordingControls, RetrySubmitControls } from './RetryControls';
-import { ProblemCard } from '../report/ProblemCard';
+import { ProblemCard } from '../session/ProblemCard';
 
 export function RetryForm({ target, retries }: AnswerScreenProps): ReactElement {
   const { session, turn } = target;
@@ -56,7 +57,7 @@ export function RetryForm({ target, retries }: AnswerScreenProps): ReactElement 
         <TextField
           label="Your new answer"
           hint="A retry is for practice. It doesn't change your report."
-          error={flow.lengthError}
+          error={getAnswerLengthError(flow.draft.answerText)}
           multiline
           readOnly={flow.isSubmitting}
           value={flow.draft.answerText}

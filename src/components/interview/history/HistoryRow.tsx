@@ -23,6 +23,7 @@ const STATUS_LABELS: Record<SessionStatus, string | null> = {
 
 export function HistoryRow({ summary, onDelete }: HistoryRowProps): ReactElement {
   const { id, type, role, status, startedAt, overall } = summary;
+  const hasReportScreen = status === 'completed' || status === 'failed';
   const subtitle = [INTERVIEW_TYPE_LABELS[type], formatDay(startedAt), STATUS_LABELS[status]]
     .filter(Boolean)
     .join(' · ');
@@ -38,7 +39,9 @@ export function HistoryRow({ summary, onDelete }: HistoryRowProps): ReactElement
       title={role}
       subtitle={subtitle}
       value={value}
-      onPress={() => router.navigate(`/interview/${id}`)}
+      onPress={() =>
+        router.navigate(hasReportScreen ? `/interview/${id}/report` : `/interview/${id}`)
+      }
       accessory={
         <IconButton
           icon="trash-outline"

@@ -8,7 +8,7 @@ import { getTurnTitle } from '@/domain/interview/report';
 import type { InterviewSession } from '@/domain/interview/session';
 import { getAnswerHref } from '@/hooks/interview/answerRoutes';
 
-import { ProblemCard } from './ProblemCard';
+import { ProblemCard } from '../session/ProblemCard';
 import { Transcript } from '../Transcript';
 
 export function ReportAnswers({ session }: { session: InterviewSession }): ReactElement {
