@@ -1,0 +1,302 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  listCvAnalysisSummaries,
+  readCvAnalysisRequest,
+} from '@/db/cv/analysis/analysisRepository';
+import { findCvVersion, insertCvVersion, listCvVersions } from '@/db/cv/cvVersionRepository';
+import { buildAccount } from '@test/support/account/factories';
+import {
+  buildCvAnalysisResult,
+  buildCvCheck,
+  buildPickedPdf,
+  insertScoredCvAnalysis,
+} from '@test/support/cv/analysis/factories';
+import { FAKE_PDF_BASE64 } from '@test/support/cv/fakeCvServices';
+import { buildCvVersion } from '@test/support/cv/sampleCvs';
+import {
+  createTestApp,
+  fillField,
+  pressButton,
+  selectOption,
+  setOnline,
+} from '@test/support/testApp';
+
+const ANALYSE_ROUTE = 'POST /cv/analyse';
+
+async function createAppWithFile(file = buildPickedPdf()) {
+  const app = await createTestApp();
+  app.services.pickPdf.mockResolvedValue(file);
+  app.api.stubResponse(ANALYSE_ROUTE, buildCvAnalysisResult());
+  return app;
+}
+
+async function submitFile(app) {
+  await app.launch('/cv/analysis');
+  await pressButton('Choose a PDF');
+  await pressButton('Check my CV');
+}
+
+async function launchResult(result = buildCvAnalysisResult()) {
+  const app = await createTestApp();
+  await app.launch(`/cv/analysis/${await insertScoredCvAnalysis(app.database, { result })}`);
+  return app;
+}
+
+describe('starting a CV analysis', () => {
+  it("sends the file with the profile's role and shows the score", async () => {
+    const app = await createAppWithFile();
+
+    await submitFile(app);
+
+    expect(await screen.findByLabelText('68 ATS score')).toBeOnTheScreen();
+    expect(app.api.getRequestBodies(ANALYSE_ROUTE)).toMatchObject([
+      { fileName: 'résumé (1).pdf', fileBase64: FAKE_PDF_BASE64, targetRole: 'Product Manager' },
+    ]);
+  });
+
+  it.each([
+    [5 * 1024 * 1024 + 1, /larger than 5 MB/],
+    [0, /The file is empty/],
+  ])('refuses a file of %d bytes before any upload', async (fileSizeBytes, cause) => {
+    const app = await createAppWithFile(buildPickedPdf({ fileSizeBytes }));
+    await app.launch('/cv/analysis');
+
+    await pressButton('Choose a PDF');
+
+    expect(screen.getByText("Couldn't read text from this file")).toBeOnTheScreen();
+    expect(screen.getByText(cause)).toBeOnTheScreen();
+  });
+
+  it('asks for a file when none is chosen', async () => {
+    const app = await createAppWithFile(null);
+
+    await submitFile(app);
+
+    expect(screen.getByText('Choose your CV first')).toBeOnTheScreen();
+  });
+
+  it('explains a file that the phone cannot open', async () => {
+    const app = await createAppWithFile(
+      buildPickedPdf({ readBase64: () => Promise.reject(new Error('EACCES')) }),
+    );
+
+    await submitFile(app);
+
+    expect(screen.getByText(/We couldn't open it/)).toBeOnTheScreen();
+  });
+
+  it('opens the paywall before the file picker when the quota is used', async () => {
+    const app = await createAppWithFile();
+    app.api.stubResponse('GET /account', buildAccount({ cvAnalyses: 2 }));
+    await app.launch('/cv/analysis');
+
+    await pressButton('Choose a PDF');
+
+    expect(app.getPathname()).toBe('/paywall');
+    expect(app.services.pickPdf).not.toHaveBeenCalled();
+  });
+
+  it('is disabled while offline', async () => {
+    const app = await createAppWithFile();
+    await app.launch('/cv/analysis');
+
+    await setOnline(false);
+
+    expect(screen.getByRole('button', { name: 'Check my CV' })).toBeDisabled();
+  });
+
+  it('prints a builder version and sends it with its own role and advert', async () => {
+    const app = await createAppWithFile(null);
+    const target = { targetRole: 'Growth Lead', jobDescription: 'Uses SQL.' };
+    const cvId = await insertCvVersion(app.database, buildCvVersion(target));
+    await app.launch(`/cv/analysis?cvId=${cvId}`);
+
+    await pressButton('Check my CV');
+
+    expect(app.api.getRequestBodies(ANALYSE_ROUTE)).toMatchObject([
+      { ...target, fileBase64: FAKE_PDF_BASE64 },
+    ]);
+    expect(await screen.findByRole('button', { name: 'Open in builder' })).toBeOnTheScreen();
+  });
+
+  it('sends back the earlier keywords and shows the change for the same target', async () => {
+    const app = await createAppWithFile();
+    const result = buildCvAnalysisResult({ atsScore: 61 });
+    await insertScoredCvAnalysis(app.database, { targetRole: 'product  manager', result });
+
+    await submitFile(app);
+
+    expect(await screen.findByText('Up 7 since your last check')).toBeOnTheScreen();
+    expect(app.api.getRequestBodies(ANALYSE_ROUTE)[0].expectedKeywords).toEqual([
+      { term: 'Pricing', synonyms: [] },
+      { term: 'SQL', synonyms: [] },
+    ]);
+  });
+
+  it('sends no earlier keywords for a new advert', async () => {
+    const app = await createAppWithFile();
+    await insertScoredCvAnalysis(app.database);
+    await app.launch('/cv/analysis');
+    await pressButton('Choose a PDF');
+    await fillField('Job advert (optional)', 'Uses Figma.');
+
+    await pressButton('Check my CV');
+
+    expect(app.api.getRequestBodies(ANALYSE_ROUTE)[0]).not.toHaveProperty('expectedKeywords');
+  });
+});
+
+describe('a CV analysis that does not finish', () => {
+  it('retries a provider failure with the identical request', async () => {
+    const app = await createAppWithFile();
+    app.api.stubFailure(ANALYSE_ROUTE, 'provider_timeout');
+    await submitFile(app);
+    app.api.stubResponse(ANALYSE_ROUTE, buildCvAnalysisResult());
+
+    await pressButton('Try again');
+
+    const [firstRequest, secondRequest] = app.api.getRequestBodies(ANALYSE_ROUTE);
+    expect(secondRequest).toEqual(firstRequest);
+    expect(await screen.findByLabelText('68 ATS score')).toBeOnTheScreen();
+  });
+
+  it('keeps the file after a cancellation', async () => {
+    const app = await createAppWithFile();
+    app.api.stubPendingResponse(ANALYSE_ROUTE);
+    await submitFile(app);
+
+    await pressButton('Cancel');
+
+    expect(await screen.findByText('Saved on this phone for another try')).toBeOnTheScreen();
+  });
+
+  it('offers a retry after a restart in the middle of the request', async () => {
+    const app = await createAppWithFile();
+    app.api.stubPendingResponse(ANALYSE_ROUTE);
+    await submitFile(app);
+    app.api.stubResponse(ANALYSE_ROUTE, buildCvAnalysisResult());
+
+    await app.launch('/cv/analysis');
+    await pressButton(/résumé \(1\).pdf, Not finished/);
+    await pressButton('Try again');
+
+    expect(await screen.findByLabelText('68 ATS score')).toBeOnTheScreen();
+  });
+
+  it('opens the paywall on a 402 and keeps the file', async () => {
+    const app = await createAppWithFile();
+    app.api.stubFailure(ANALYSE_ROUTE, 'quota_exceeded');
+
+    await submitFile(app);
+
+    const [{ id }] = await listCvAnalysisSummaries(app.database);
+    expect(app.getPathname()).toBe('/paywall');
+    expect((await readCvAnalysisRequest(app.database, id)).fileBase64).toBe(FAKE_PDF_BASE64);
+  });
+
+  it('names the cause of an unreadable file', async () => {
+    const app = await createAppWithFile();
+    app.api.stubFailure(ANALYSE_ROUTE, 'cv_password_protected');
+
+    await submitFile(app);
+
+    expect(await screen.findByText("Couldn't read text from this file")).toBeOnTheScreen();
+    expect(screen.getByText(/password-protected/)).toBeOnTheScreen();
+  });
+
+  it('keeps the typed advert when another file is chosen', async () => {
+    const app = await createAppWithFile();
+    app.api.stubFailure(ANALYSE_ROUTE, 'cv_no_text');
+    await app.launch('/cv/analysis');
+    await fillField('Job advert (optional)', 'Uses Figma.');
+    await pressButton('Choose a PDF');
+    await pressButton('Check my CV');
+
+    await pressButton('Choose another file');
+
+    expect(await screen.findByDisplayValue('Uses Figma.')).toBeOnTheScreen();
+  });
+});
+
+describe('a CV analysis result', () => {
+  it('lists the most valuable fix first', async () => {
+    const checks = [
+      buildCvCheck({ id: 'dates', title: 'Dates', points: 15, maxPoints: 20 }),
+      buildCvCheck(),
+    ];
+
+    await launchResult(buildCvAnalysisResult({ checks }));
+
+    const titles = await screen.findAllByText(/^(Dates|One column)$/);
+    expect(titles.map((title) => title.props.children)).toEqual(['One column', 'Dates']);
+  });
+
+  it('says so when nothing needs fixing', async () => {
+    await launchResult(
+      buildCvAnalysisResult({
+        checks: [],
+        weakStatements: [],
+        missingKeywords: [],
+        missingSections: [],
+      }),
+    );
+
+    expect(await screen.findByText(/Nothing to fix/)).toBeOnTheScreen();
+  });
+
+  it('shows each check with its points and fix', async () => {
+    await launchResult();
+
+    await pressButton(/^How we scored it/);
+
+    expect(
+      await screen.findByLabelText(
+        'One column: not passed, 0 of 25 points. The text runs in columns. Move the sidebar into the main text.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the text that an ATS reads', async () => {
+    await launchResult();
+    await pressButton('What an ATS reads, Name, contacts, 1 job, 0 qualifications');
+
+    await selectOption('Plain text');
+
+    expect(screen.getByText('Amara Okafor\nEXPERIENCE')).toBeOnTheScreen();
+  });
+
+  it('imports under a unique name, with the rewrites and the unassigned text', async () => {
+    const app = await launchResult();
+    await insertCvVersion(app.database, buildCvVersion({ name: 'Amara CV' }));
+
+    await pressButton('Import into builder');
+
+    const { id } = (await listCvVersions(app.database)).find((cv) => cv.name === 'Amara CV 2');
+    expect(await findCvVersion(app.database, id)).toMatchObject({
+      content: { experience: [{ company: 'Northwind' }] },
+      suggestions: [{ suggestedText: 'Owned the onboarding flow, improving [what changed].' }],
+      unassignedText: [{ text: 'Colleague of the year' }],
+    });
+  });
+
+  it('is deleted after a confirmation', async () => {
+    const app = await launchResult();
+
+    await pressButton('Delete this check');
+    await pressButton('Delete');
+
+    expect(await listCvAnalysisSummaries(app.database)).toEqual([]);
+  });
+
+  it('is listed in the history', async () => {
+    const app = await createTestApp();
+    await insertScoredCvAnalysis(app.database);
+
+    await app.launch('/cv/analysis/history');
+
+    expect(
+      await screen.findByRole('button', { name: 'Amara CV.pdf, Product Manager · Today, 68' }),
+    ).toBeOnTheScreen();
+  });
+});
