@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Prompt } from './prompt.js';
-import type { CvWeakness } from '../schemas/cvAnalysis.js';
+import type { WeakStatement } from '../domain/cv/analysis/statements.js';
 
 export type CvKeywordsInput = { targetRole: string; jobDescription: string };
 
@@ -29,7 +29,7 @@ Reply with:
 
 export type CvRewritesInput = {
   targetRole: string;
-  statements: { bulletId: string; weakness: CvWeakness; original: string; entryTitle: string }[];
+  statements: WeakStatement[];
 };
 
 const rewritesReplySchema = z.object({

@@ -51,34 +51,42 @@ function normalizeToken(token: string): string {
 }
 
 /** Joins tokens without separators, so "Node.js", "NodeJS" and "Node" share a key. */
-function buildKey(tokens: string[]): string {
-  const text = tokens.join('');
-  if (text.length <= MAX_CASE_SENSITIVE_LENGTH) return text;
-  return tokens
-    .map(normalizeToken)
-    .join('')
-    .replace(/(?<=.{3})js$/, '');
+function joinTokens(tokens: string[]): string {
+  return tokens.join('').replace(/(?<=.{3})js$/, '');
 }
 
+function buildKey(text: string): string {
+  const tokens = tokenize(text);
+  const plainText = tokens.join('');
+  return plainText.length <= MAX_CASE_SENSITIVE_LENGTH
+    ? plainText
+    : joinTokens(tokens.map(normalizeToken));
+}
+
+const ABBREVIATION_KEYS = ABBREVIATIONS.map((forms) => forms.map(buildKey));
+
+/** Returns the key of every run of up to `MAX_PHRASE_TOKEN_COUNT` words. */
 function listPhraseKeys(text: string): Set<string> {
   const keys = new Set<string>();
-  for (const tokens of text.split(PHRASE_BOUNDARY_PATTERN).map(tokenize)) {
-    tokens.forEach((_token, startIndex) => {
-      const phrase = tokens.slice(startIndex, startIndex + MAX_PHRASE_TOKEN_COUNT);
-      phrase.forEach((_last, lastIndex) => keys.add(buildKey(phrase.slice(0, lastIndex + 1))));
-    });
+  for (const clause of text.split(PHRASE_BOUNDARY_PATTERN)) {
+    const tokens = tokenize(clause).map(normalizeToken);
+    for (let startIndex = 0; startIndex < tokens.length; startIndex += 1) {
+      const lastEndIndex = Math.min(startIndex + MAX_PHRASE_TOKEN_COUNT, tokens.length);
+      for (let endIndex = startIndex + 1; endIndex <= lastEndIndex; endIndex += 1) {
+        keys.add(joinTokens(tokens.slice(startIndex, endIndex)));
+      }
+    }
   }
   return keys;
 }
 
 /** Returns the keys of a term, its synonyms, the parts of "Term (ABBR)" and known abbreviations. */
 function listKeywordKeys({ term, synonyms }: CvKeyword): string[] {
-  const toKey = (text: string): string => buildKey(tokenize(text));
   const keys = [term, ...synonyms]
     .flatMap((text) => text.split(/[()]/))
-    .map(toKey)
+    .map(buildKey)
     .filter(Boolean);
-  const abbreviationKeys = ABBREVIATIONS.map((forms) => forms.map(toKey)).filter((formKeys) =>
+  const abbreviationKeys = ABBREVIATION_KEYS.filter((formKeys) =>
     formKeys.some((key) => keys.includes(key)),
   );
   return [...keys, ...abbreviationKeys.flat()];
@@ -94,6 +102,11 @@ export function createKeywordMatcher(text: string): (keyword: CvKeyword) => bool
       .map((token) => token.charAt(0).toUpperCase())
       .join('');
     const hasAcronym = acronym.length >= MIN_ACRONYM_LENGTH && tokens.has(acronym);
-    return hasAcronym || listKeywordKeys(keyword).some((key) => phraseKeys.has(key));
+    return (
+      hasAcronym ||
+      listKeywordKeys(keyword).some((key) =>
+        (key.length <= MAX_CASE_SENSITIVE_LENGTH ? tokens : phraseKeys).has(key),
+      )
+    );
   };
 }

@@ -2,6 +2,10 @@ import type { CvWeakness, CvWeakStatement } from '../../../schemas/cvAnalysis.js
 import type { CvContent, CvTextItem } from '../../../schemas/cvContent.js';
 import { findFigures } from '../../evidence/findFigures.js';
 
+/** `entryTitle` names the job or project that the statement describes. */
+type Statement = CvTextItem & { entryTitle: string };
+export type WeakStatement = Omit<CvWeakStatement, 'suggestion'> & { entryTitle: string };
+
 export const MAX_STATEMENT_WORD_COUNT = 40;
 const MIN_STATEMENT_WORD_COUNT = 3;
 const MAX_WEAK_STATEMENT_COUNT = 8;
@@ -41,9 +45,14 @@ export function statesFigure(text: string): boolean {
 }
 
 /** The bullets of jobs and projects, so a student's projects count as a professional's jobs do. */
-export function listStatements(content: CvContent): CvTextItem[] {
+export function listStatements(content: CvContent): Statement[] {
   return [...content.experience, ...content.projects]
-    .flatMap((entry) => entry.bullets)
+    .flatMap((entry) =>
+      entry.bullets.map((bullet) => ({
+        ...bullet,
+        entryTitle: 'title' in entry ? entry.title : entry.name,
+      })),
+    )
     .filter(
       ({ text }) => countWords(text) >= MIN_STATEMENT_WORD_COUNT && !/^[\w ]{1,20}:/.test(text),
     );
@@ -58,16 +67,12 @@ const WEAKNESS_TESTS: [CvWeakness, (text: string) => boolean][] = [
 ];
 
 /** Returns the statements that most need rewriting, each with its most important weakness. */
-export function findWeakStatements(content: CvContent): Omit<CvWeakStatement, 'suggestion'>[] {
-  return listStatements(content)
-    .map((statement) => ({
-      statement,
-      rank: WEAKNESS_TESTS.findIndex(([, test]) => test(statement.text)),
-    }))
-    .sort((a, b) => a.rank - b.rank)
-    .flatMap(({ statement, rank }) => {
-      const weakness = WEAKNESS_TESTS[rank]?.[0];
-      return weakness ? [{ bulletId: statement.id, weakness, original: statement.text }] : [];
-    })
-    .slice(0, MAX_WEAK_STATEMENT_COUNT);
+export function findWeakStatements(content: CvContent): WeakStatement[] {
+  const weakStatements = listStatements(content).flatMap(({ id, text, entryTitle }) => {
+    const weakness = WEAKNESS_TESTS.find(([, test]) => test(text))?.[0];
+    return weakness ? [{ bulletId: id, weakness, original: text, entryTitle }] : [];
+  });
+  return WEAKNESS_TESTS.flatMap(([weakness]) =>
+    weakStatements.filter((statement) => statement.weakness === weakness),
+  ).slice(0, MAX_WEAK_STATEMENT_COUNT);
 }

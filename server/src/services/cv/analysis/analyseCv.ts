@@ -1,9 +1,8 @@
 import { getExpectedKeywords } from './getExpectedKeywords.js';
-import { parsePdfInWorker } from './parserPool.js';
 import { suggestRewrites } from './suggestRewrites.js';
+import { parsePdfInWorker, scoreCvInWorker } from './workerPool.js';
 import type { AppContext } from '../../../context.js';
 import { decodePdfFile } from '../../../domain/cv/analysis/decodePdfFile.js';
-import { scoreCv } from '../../../domain/cv/analysis/scoreCv.js';
 import type { CvAnalysisRequest, CvAnalysisResult } from '../../../schemas/cvAnalysis.js';
 import { runWithQuotaUnit } from '../../billing/quota.js';
 
@@ -24,11 +23,11 @@ export function analyseCv(
       const [expectedKeywords, weakStatements] = await Promise.all([
         request.expectedKeywords ??
           getExpectedKeywords(context, { targetRole, jobDescription }, signal),
-        suggestRewrites(context, parsedCv.content, targetRole, signal),
+        suggestRewrites(context, parsedCv.weakStatements, targetRole, signal),
       ]);
 
       return {
-        ...scoreCv(parsedCv, targetRole, expectedKeywords),
+        ...(await scoreCvInWorker(parsedCv, targetRole, expectedKeywords)),
         expectedKeywords,
         weakStatements,
         pageCount: parsedCv.layout.pageCount,

@@ -2,11 +2,11 @@ import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { Piscina } from 'piscina';
 
-import type { ParserReply } from './parserWorker.js';
+import type { ParsedPdf, ParseReply } from './analysisWorker.js';
 import { ApiError } from '../../../domain/ApiError.js';
-import type { ParsedCv } from '../../../domain/cv/analysis/parser/parseCv.js';
+import type { CvScores, scoreCv } from '../../../domain/cv/analysis/scoreCv.js';
 
-export type ParserLimits = { timeoutMs: number; maxMemoryGrowthBytes: number };
+type ParserLimits = { timeoutMs: number; maxMemoryGrowthBytes: number };
 
 const DEFAULT_LIMITS: ParserLimits = { timeoutMs: 10_000, maxMemoryGrowthBytes: 768 * 1024 * 1024 };
 const MAX_HEAP_MB = 256;
@@ -17,14 +17,20 @@ const MAX_QUEUE_LENGTH = 32;
 const THREAD_COUNT = Math.min(Math.max(availableParallelism() - 1, 1), 4);
 
 // Threads start on first use, and idle ones do not keep the process alive.
-const pool = new Piscina<Uint8Array, ParserReply>({
+const pool = new Piscina({
   // The worker is TypeScript or compiled JavaScript, as this file is.
-  filename: new URL(`parserWorker${path.extname(import.meta.url)}`, import.meta.url).href,
+  filename: new URL(`analysisWorker${path.extname(import.meta.url)}`, import.meta.url).href,
+  name: 'runParseTask',
   minThreads: 0,
   maxThreads: THREAD_COUNT,
   idleTimeout: IDLE_TIMEOUT_MS,
   resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
 });
+
+// A thread that fails between tasks emits this event, which would otherwise end the process.
+pool.on('error', (error: Error) =>
+  process.emitWarning(`An idle CV worker failed with ${error.name}`),
+);
 
 let pendingCount = 0;
 
@@ -52,7 +58,7 @@ export async function parsePdfInWorker(
   fileBytes: Uint8Array,
   signal: AbortSignal,
   limits = DEFAULT_LIMITS,
-): Promise<ParsedCv> {
+): Promise<ParsedPdf> {
   const busyError = new ApiError('service_unavailable', 'Every CV parser thread is busy');
   if (pendingCount >= THREAD_COUNT + MAX_QUEUE_LENGTH) throw busyError;
 
@@ -61,11 +67,11 @@ export async function parsePdfInWorker(
   pendingCount += 1;
   try {
     // The copy has its own buffer, which PDF.js requires.
-    const reply = await pool.run(new Uint8Array(fileBytes), {
+    const reply: ParseReply = await pool.run(new Uint8Array(fileBytes), {
       signal: AbortSignal.any([signal, limitWatch.signal]),
     });
     if ('refusal' in reply) throw new ApiError(reply.refusal.code, reply.refusal.message);
-    return reply.parsedCv;
+    return reply;
   } catch (error) {
     if (!limitWatch.signal.aborted && !isOutOfMemory(error)) throw error;
     // Time spent in the queue is not the file's fault.
@@ -78,4 +84,9 @@ export async function parsePdfInWorker(
     pendingCount -= 1;
     limitWatch.stop();
   }
+}
+
+/** Scoring twenty pages would hold the event loop for tens of milliseconds. */
+export function scoreCvInWorker(...scoreArguments: Parameters<typeof scoreCv>): Promise<CvScores> {
+  return pool.run(scoreArguments, { name: 'runScoreTask' });
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { parsePdfInWorker } from '../../../src/services/cv/analysis/parserPool.js';
+import { parsePdfInWorker } from '../../../src/services/cv/analysis/workerPool.js';
 import { buildPdf, SAMPLE_CV_PDF } from '../../support/cv/buildPdf.js';
 
 const SLOW_PDF = buildPdf(['q Q '.repeat(5_000_000)]);
