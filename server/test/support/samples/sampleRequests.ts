@@ -9,6 +9,8 @@ export type SampleSize = 'small' | 'limit';
 
 export type SampleRequest = {
   path: string;
+  /** Tells apart several samples of one path. */
+  variant?: string;
   /** `recordId` is the id of the interview, attempt or analysis. A Buffer is WAV audio. */
   buildBody(size: SampleSize, recordId: string): object | Buffer;
 };
@@ -103,6 +105,29 @@ function buildWritingBody(size: SampleSize, attemptId: string): object {
   };
 }
 
+function buildSpeakingAnswers(size: SampleSize): object[] {
+  return Array.from({ length: size === 'limit' ? 20 : 6 }, (_, index) => ({
+    part: index === 0 ? 2 : 3,
+    question: 'Describe a problem that you solved at work.',
+    answerText: buildSampleText(size === 'limit' ? 6000 : 400, index),
+  }));
+}
+
+function buildSpeakingBody(size: SampleSize, attemptId: string): object {
+  return {
+    attemptId,
+    module: 'speaking',
+    track: 'academic',
+    answers: buildSpeakingAnswers(size),
+    audioWavBase64: buildToneWav(size === 'limit' ? 60 : 10).toString('base64'),
+  };
+}
+
+function buildDiscussionQuestionBody(size: SampleSize): object {
+  const referenceQuestion = 'Why do some people avoid asking for help?';
+  return { theme: 'Problems at work', referenceQuestion, answers: buildSpeakingAnswers(size) };
+}
+
 /** A PDF comment pads each of 20 pages, so that the file is just under 5 MB. */
 function buildLargePdf(): Buffer {
   const page = `${renderTextPage(SAMPLE_CV_TEXT)}\n%${'x'.repeat(250_000)}`;
@@ -119,11 +144,17 @@ function buildCvAnalysisBody(size: SampleSize, analysisId: string): object {
   };
 }
 
-/** One valid request for each route that calls an AI provider. */
+/** A valid request for each route that calls an AI provider. */
 export const SAMPLE_REQUESTS: SampleRequest[] = [
   {
     path: '/interview/turn',
+    variant: 'question',
     buildBody: (size, sessionId) => buildTurnBody(size, sessionId, 'question'),
+  },
+  {
+    path: '/interview/turn',
+    variant: 'follow-up',
+    buildBody: (size, sessionId) => buildTurnBody(size, sessionId, 'follow_up', 1),
   },
   { path: '/interview/report', buildBody: buildReportBody },
   {
@@ -140,7 +171,9 @@ export const SAMPLE_REQUESTS: SampleRequest[] = [
       text: `${recordId} ${buildSampleText(size === 'limit' ? 1963 : 100)}`,
     }),
   },
-  { path: '/ielts/evaluate', buildBody: buildWritingBody },
+  { path: '/ielts/evaluate', variant: 'writing', buildBody: buildWritingBody },
+  { path: '/ielts/evaluate', variant: 'speaking', buildBody: buildSpeakingBody },
+  { path: '/ielts/speaking/question', buildBody: buildDiscussionQuestionBody },
   { path: '/cv/analyse', buildBody: buildCvAnalysisBody },
   { path: '/cv/suggest', buildBody: buildCvBuilderBody },
   { path: '/cv/optimise', buildBody: buildCvBuilderBody },
