@@ -1,0 +1,328 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { findAttempt } from '@/db/ielts/attemptRepository';
+import { buildAccount, PREMIUM_ENTITLEMENT } from '@test/support/account/factories';
+import { FakeApiFailure } from '@test/support/FakeApi';
+import {
+  buildEvaluation,
+  buildScoredEssay,
+  buildWritingDraft,
+  ESSAY_TEXT,
+  insertAttempts,
+} from '@test/support/ielts/writingFactories';
+import {
+  advanceTime,
+  createTestApp,
+  fillField,
+  pressButton,
+  selectOption,
+  setOnline,
+} from '@test/support/testApp';
+
+const EVALUATE_ROUTE = 'POST /ielts/evaluate';
+const RESULT_LABEL = '6.5 Estimated band';
+
+async function openAttempt(attempt = buildWritingDraft()) {
+  const app = await createTestApp();
+  app.api.stubResponse(EVALUATE_ROUTE, buildEvaluation());
+  await insertAttempts(app.database, [attempt]);
+  const restartApp = () => app.launch(`/ielts/attempts/${attempt.id}`);
+  await restartApp();
+  await advanceTime();
+  return {
+    ...app,
+    restartApp,
+    readAttempt: () => findAttempt(app.database, attempt.id),
+    getRequests: () => app.api.getRequestBodies(EVALUATE_ROUTE),
+  };
+}
+
+async function submitShortAnswer() {
+  await pressButton('Submit');
+  await pressButton('Submit anyway');
+}
+
+async function skipTime(durationMs: number) {
+  jest.setSystemTime(Date.now() + durationMs - 1000);
+  await advanceTime(1000);
+  await advanceTime();
+}
+
+describe('the editor', () => {
+  it('turns autocorrect and spell checking off', async () => {
+    await openAttempt();
+
+    expect(screen.getByLabelText('Your answer').props).toMatchObject({
+      autoCorrect: false,
+      spellCheck: false,
+    });
+  });
+
+  it('counts words as they are typed', async () => {
+    await openAttempt();
+
+    await fillField('Your answer', "It's a well-known fact - 55%");
+
+    expect(screen.getByText('5 words')).toBeOnTheScreen();
+  });
+
+  it('opens the question with one tap', async () => {
+    await openAttempt();
+
+    await pressButton('Question');
+
+    expect(screen.getByText('Should people work from home?')).toBeOnTheScreen();
+  });
+
+  it('reopens after a restart with the text and the remaining time', async () => {
+    const app = await openAttempt();
+    await fillField('Your answer', 'My first sentence.');
+    await skipTime(90_000);
+
+    await app.restartApp();
+
+    expect(await screen.findByDisplayValue('My first sentence.')).toBeOnTheScreen();
+    expect(screen.getByText('38:30')).toBeOnTheScreen();
+  });
+
+  it('counts the time in which no timer fired, as in the background', async () => {
+    await openAttempt();
+
+    await skipTime(600_000);
+
+    expect(screen.getByText('30:00')).toBeOnTheScreen();
+  });
+
+  it('lets the learner finish and submit after the time is up', async () => {
+    const app = await openAttempt();
+    await skipTime(41 * 60_000);
+    await screen.findByText(/Time is up/);
+
+    await fillField('Your answer', 'A late sentence.');
+    await submitShortAnswer();
+
+    expect(app.getRequests()).toMatchObject([{ responseText: 'A late sentence.' }]);
+  });
+
+  it.each([
+    ['task_1', 149, 'Your answer is short'],
+    ['task_1', 150, 'Ready to submit?'],
+    ['task_2', 249, 'Your answer is short'],
+    ['task_2', 250, 'Ready to submit?'],
+  ])('confirms a %s of %d words with "%s"', async (taskKind, wordCount, title) => {
+    await openAttempt(buildWritingDraft({ taskKind, responseText: 'word '.repeat(wordCount) }));
+
+    await pressButton('Submit');
+
+    expect(screen.getByText(title)).toBeOnTheScreen();
+  });
+
+  it('disables Submit for an answer with no words', async () => {
+    await openAttempt(buildWritingDraft({ responseText: ' - ' }));
+
+    expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+  });
+
+  it('keeps an over-long answer, and says why it cannot be submitted', async () => {
+    const app = await openAttempt();
+
+    await fillField('Your answer', 'a'.repeat(12_010));
+
+    expect(screen.getByText(/Remove at least 10 characters/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+    expect((await app.readAttempt()).responseText).toHaveLength(12_010);
+  });
+});
+
+describe('evaluation', () => {
+  it('shows the wait, then the result', async () => {
+    const app = await openAttempt();
+    const sendResponse = app.api.stubPendingResponse(EVALUATE_ROUTE);
+    await submitShortAnswer();
+    await screen.findByText('Marking your writing');
+
+    await act(async () => sendResponse(buildEvaluation()));
+
+    expect(await screen.findByLabelText(RESULT_LABEL)).toBeOnTheScreen();
+  });
+
+  it('sends one request for a double tap', async () => {
+    const app = await openAttempt();
+    await pressButton('Submit');
+    const button = screen.getByRole('button', { name: 'Submit anyway' });
+
+    act(() => [button, button].forEach((target) => fireEvent.press(target)));
+    await screen.findByLabelText(RESULT_LABEL);
+
+    expect(app.getRequests()).toHaveLength(1);
+  });
+
+  it.each([
+    ['a provider timeout', (api) => api.stubFailure(EVALUATE_ROUTE, 'provider_timeout')],
+    ['a malformed body', (api) => api.stubResponse(EVALUATE_ROUTE, { overallBand: 'high' })],
+  ])('fails after %s, with the text and no band', async (_name, stubFault) => {
+    const app = await openAttempt();
+    stubFault(app.api);
+
+    await submitShortAnswer();
+
+    await screen.findByText("We couldn't mark this yet");
+    expect(await app.readAttempt()).toMatchObject({
+      status: 'failed',
+      responseText: ESSAY_TEXT,
+      overallBand: null,
+    });
+  });
+
+  it('retries the same request after a restart during evaluation', async () => {
+    const app = await openAttempt();
+    app.api.stubPendingResponse(EVALUATE_ROUTE);
+    await submitShortAnswer();
+    await app.restartApp();
+    app.api.stubResponse(EVALUATE_ROUTE, buildEvaluation());
+
+    await pressButton('Try again');
+
+    await screen.findByLabelText(RESULT_LABEL);
+    const [firstRequest, secondRequest] = app.getRequests();
+    expect(secondRequest).toEqual(firstRequest);
+  });
+
+  it('returns a failed answer to the editor', async () => {
+    await openAttempt(buildWritingDraft({ status: 'failed', submittedAt: new Date() }));
+
+    await pressButton('Edit my answer');
+
+    expect((await screen.findByLabelText('Your answer')).props.value).toBe(ESSAY_TEXT);
+  });
+
+  it('opens the paywall after a 402, and keeps the work', async () => {
+    const app = await openAttempt();
+    app.api.stubFailure(EVALUATE_ROUTE, 'quota_exceeded');
+
+    await submitShortAnswer();
+
+    expect(app.getPathname()).toBe('/paywall');
+    expect((await app.readAttempt()).responseText).toBe(ESSAY_TEXT);
+  });
+
+  it('evaluates the essay when the learner leaves the paywall with Premium', async () => {
+    const app = await openAttempt();
+    app.api.stubFailure(EVALUATE_ROUTE, 'quota_exceeded');
+    await submitShortAnswer();
+    app.api.stubResponse('GET /account', buildAccount({}, PREMIUM_ENTITLEMENT));
+    app.api.stubResponse(EVALUATE_ROUTE, buildEvaluation());
+
+    await pressButton('Close');
+
+    expect(await screen.findByLabelText(RESULT_LABEL)).toBeOnTheScreen();
+  });
+});
+
+describe('the offline queue', () => {
+  async function submitOffline() {
+    const app = await openAttempt();
+    await setOnline(false);
+    await submitShortAnswer();
+    await screen.findByText('Saved as a draft');
+    return app;
+  }
+
+  it('keeps a submission as a draft', async () => {
+    const app = await submitOffline();
+
+    expect((await app.readAttempt()).status).toBe('draft');
+    expect(app.getRequests()).toEqual([]);
+  });
+
+  it('evaluates once however often the connection returns', async () => {
+    const app = await submitOffline();
+    const sendResponse = app.api.stubPendingResponse(EVALUATE_ROUTE);
+
+    for (const isOnline of [true, false, true]) await setOnline(isOnline);
+    await act(async () => sendResponse(buildEvaluation()));
+
+    await screen.findByLabelText(RESULT_LABEL);
+    expect(app.getRequests()).toHaveLength(1);
+  });
+
+  it('evaluates at launch what an earlier run queued', async () => {
+    const app = await createTestApp();
+    app.api.stubResponse(EVALUATE_ROUTE, buildEvaluation());
+    await insertAttempts(app.database, [buildWritingDraft({ submittedAt: new Date() })]);
+
+    await app.launch('/ielts');
+
+    expect(await screen.findByText('Your writing has been marked.')).toBeOnTheScreen();
+  });
+
+  it('queues the draft again when the connection drops during its evaluation', async () => {
+    const app = await submitOffline();
+    const sendResponse = app.api.stubPendingResponse(EVALUATE_ROUTE);
+    await setOnline(true);
+    await screen.findByText('Marking your writing');
+
+    await setOnline(false);
+    await act(async () => sendResponse(Promise.reject(new FakeApiFailure())));
+
+    expect(await screen.findByText('Saved as a draft')).toBeOnTheScreen();
+  });
+
+  it('does not evaluate a draft that was reopened for editing', async () => {
+    const app = await submitOffline();
+    await pressButton('Edit my answer');
+
+    await setOnline(true);
+    await advanceTime();
+
+    expect(app.getRequests()).toEqual([]);
+  });
+});
+
+describe('the result', () => {
+  it('marks the annotated occurrence after an emoji and a CRLF', async () => {
+    await openAttempt(buildScoredEssay());
+
+    expect(screen.getByRole('link', { name: 'have made' })).toBeOnTheScreen();
+    expect(screen.getByText('😀 They have made it. Work')).toBeOnTheScreen();
+  });
+
+  it('explains a tapped annotation', async () => {
+    await openAttempt(buildScoredEssay());
+
+    fireEvent.press(screen.getByRole('link', { name: 'have made' }));
+
+    expect(screen.getByLabelText('Change “have made” to “has made”')).toBeOnTheScreen();
+    expect(screen.getByText('The subject is singular.')).toBeOnTheScreen();
+  });
+
+  it('steps through the annotations', async () => {
+    await openAttempt(buildScoredEssay());
+
+    await pressButton('Review 2 notes');
+    await pressButton('Next');
+
+    expect(screen.getByText('Be more precise.')).toBeOnTheScreen();
+  });
+
+  it('gives the steps to the next band and the reason for each band', async () => {
+    await openAttempt(buildScoredEssay());
+
+    await selectOption('Reach band 7');
+
+    expect(screen.getByText('Add an example to each paragraph.')).toBeOnTheScreen();
+    expect(screen.getByText('Some ideas need support.')).toBeOnTheScreen();
+  });
+
+  it('says how many copied words were not counted', async () => {
+    await openAttempt(
+      buildScoredEssay({ progressCount: 260, details: buildEvaluation({ copiedWordCount: 15 }) }),
+    );
+
+    expect(
+      screen.getByText(
+        '245 words, not counting 15 copied from the question. The task asks for at least 250.',
+      ),
+    ).toBeOnTheScreen();
+  });
+});
