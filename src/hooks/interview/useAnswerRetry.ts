@@ -8,6 +8,7 @@ import {
   EMPTY_ANSWER,
   getRetryDraft,
   getTurnKey,
+  isScoredRetry,
   type SessionAndTurn,
 } from '@/domain/interview/answerFeedback';
 import { type AnswerResult, REJECTED_ANSWER_MESSAGES } from '@/domain/voice/spokenAnswer';
@@ -60,6 +61,15 @@ export function useAnswerRetry(target: SessionAndTurn, retries: AnswerRetry[]): 
     if (step === 'recording') recorder.restore().catch(() => recorder.discard());
   }, [recorder, step]);
 
+  // The feedback can come from a request that an earlier visit to this screen sent.
+  const isScored = retries.filter(isScoredRetry).length >= draft.retryNumber;
+  const comparisonHref = getComparisonHref(turnKey, draft.retryNumber);
+  useEffect(() => {
+    if (!isScored) return;
+    playHaptic('success');
+    router.replace(comparisonHref);
+  }, [isScored, comparisonHref]);
+
   function updateDraft(answer: Answer): AnswerRetry {
     const nextDraft = { ...draft, ...answer };
     setDraft(nextDraft);
@@ -70,12 +80,8 @@ export function useAnswerRetry(target: SessionAndTurn, retries: AnswerRetry[]): 
 
   function submitDraft(submittedDraft: AnswerRetry): Promise<void> {
     setErrorMessage(undefined);
-    const onSuccess = (): void => {
-      playHaptic('success');
-      router.replace(getComparisonHref(turnKey, draft.retryNumber));
-    };
     return submitRetry
-      .mutateAsync(submittedDraft, { onSuccess })
+      .mutateAsync(submittedDraft)
       .catch((error) => setErrorMessage(`Your answer is saved. ${getErrorMessage(error)}`));
   }
 

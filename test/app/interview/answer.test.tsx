@@ -164,6 +164,20 @@ describe('retrying a question', () => {
     expect(await screen.findByRole('button', { name: /^Retry 1.*8\/10$/ })).toBeOnTheScreen();
   });
 
+  it('shows feedback that arrives after the screen was closed and reopened', async () => {
+    const app = await launchWithReport(ANSWER_PATH);
+    await pressButton('Retry this question');
+    await fillField('Your new answer', RETRY_TEXT);
+    const resolveFeedback = app.api.stubPendingResponse(FEEDBACK_ROUTE);
+    await pressButton('Get feedback');
+    await pressButton('Back');
+    await pressButton('Retry this question');
+
+    resolveFeedback(RETRY_FEEDBACK);
+
+    expect(await screen.findByText('Now it has a result.')).toBeOnTheScreen();
+  });
+
   it('keeps an unsent answer across a restart', async () => {
     const app = await launchWithReport(RETRY_PATH);
     await fillField('Your new answer', RETRY_TEXT);

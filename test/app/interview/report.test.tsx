@@ -224,6 +224,14 @@ describe('a report', () => {
     expect(app.getPathname()).toBe(`/interview/${SESSION_ID}/answers/1/retry`);
   });
 
+  it('opens Setup with the same role from Practise again', async () => {
+    await launchReport({ role: 'Staff Nurse' });
+
+    await pressButton('Practise again');
+
+    expect(await screen.findByDisplayValue('Staff Nurse')).toBeOnTheScreen();
+  });
+
   it('says so when the interview has been deleted', async () => {
     const app = await createTestApp();
 

@@ -14,10 +14,12 @@ const MAX_CLARIFYING_WORD_COUNT = 15;
 const OWNERSHIP_PATTERN = /\bI (?:led|decided|built|chose|designed|changed|cut|listed)\b[^.,;!?]*/i;
 const QUESTION_PATTERN = /\?$|^(?:how|what|which|who|do you|does|can|could|should|is it|are)\b/i;
 const UNFINISHED_PATTERN = /(?:,|\b(?:and|but|so|the|a|to|of|with|because|um|uh))$/i;
+const CLAUSE_BOUNDARY_PATTERN = /(?<=.{25})(?:, | and )/;
 const FILLER_PATTERN = /,? \b(?:um|uh|you know)\b,?/gi;
 
 function buildQuote(text = ''): string {
-  return text.split(/\s+/).slice(0, MAX_QUOTE_WORD_COUNT).join(' ');
+  const [firstClause = ''] = text.split(CLAUSE_BOUNDARY_PATTERN);
+  return firstClause.split(/\s+/).slice(0, MAX_QUOTE_WORD_COUNT).join(' ');
 }
 
 function buildQuestion(input: QuestionInput): QuestionReply {

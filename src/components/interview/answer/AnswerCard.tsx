@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextStyle, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { HighlightedText } from '@/components/ui/HighlightedText';
 import { Row } from '@/components/ui/Stack';
 import { RecordingPlayer } from '@/components/voice/RecordingPlayer';
-import { COLORS, getTint } from '@/constants/colors';
+import { COLORS } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
 import {
   type Answer,
@@ -22,6 +22,12 @@ const HIGHLIGHT_STYLES: Record<HighlightKind, { label: string; color: string }> 
   error: { label: 'Not correct', color: COLORS.danger },
   filler: { label: 'Filler', color: COLORS.warning },
 };
+
+const MARK_ALPHA_HEX = '45';
+
+function buildMarkStyle(kind: HighlightKind): TextStyle {
+  return { backgroundColor: `${HIGHLIGHT_STYLES[kind].color}${MARK_ALPHA_HEX}`, borderRadius: 4 };
+}
 
 export function AnswerCard({ answer, feedback }: AnswerCardProps): ReactElement {
   const highlights = findAnswerHighlights(answer, feedback);
@@ -41,7 +47,7 @@ export function AnswerCard({ answer, feedback }: AnswerCardProps): ReactElement 
         text={answer.answerText}
         highlights={highlights.map(({ kind, ...range }) => ({
           ...range,
-          style: { backgroundColor: getTint(HIGHLIGHT_STYLES[kind].color), borderRadius: 4 },
+          style: buildMarkStyle(kind),
         }))}
       />
       {legendEntries.length > 0 && (

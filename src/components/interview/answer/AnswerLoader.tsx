@@ -7,7 +7,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { AnswerRetry, SessionAndTurn } from '@/domain/interview/answerFeedback';
 import { isAnswered } from '@/domain/interview/session';
 import { useAnswerRetries } from '@/queries/interview/answerFeedback';
-import { useSession } from '@/queries/interview/sessions';
+import { useInterviewOutcome } from '@/queries/interview/reports';
 
 export type AnswerScreenProps = { target: SessionAndTurn; retries: AnswerRetry[] };
 
@@ -20,11 +20,11 @@ type AnswerLoaderProps = {
 export function AnswerLoader({ renderScreen }: AnswerLoaderProps): ReactElement {
   const params = useLocalSearchParams<{ sessionId: string; turnIndex: string }>();
   const turnKey = { sessionId: params.sessionId, turnIndex: Number(params.turnIndex) };
-  const sessionQuery = useSession(turnKey.sessionId);
+  const outcomeQuery = useInterviewOutcome(turnKey.sessionId);
   const retriesQuery = useAnswerRetries(turnKey);
 
-  const session = sessionQuery.data;
-  const turn = session?.status === 'completed' ? session.turns[turnKey.turnIndex] : undefined;
+  const session = outcomeQuery.data?.report && outcomeQuery.data.session;
+  const turn = session?.turns[turnKey.turnIndex];
   const screen =
     session && turn && isAnswered(turn) && retriesQuery.data
       ? renderScreen({ target: { session, turn }, retries: retriesQuery.data })
@@ -33,7 +33,7 @@ export function AnswerLoader({ renderScreen }: AnswerLoaderProps): ReactElement 
   return (
     screen ?? (
       <Screen header={<ScreenHeader title="Your answer" />}>
-        <QueryFallback query={turn ? retriesQuery : sessionQuery} skeletonHeights={[60, 32, 220]} />
+        <QueryFallback query={turn ? retriesQuery : outcomeQuery} skeletonHeights={[60, 32, 220]} />
       </Screen>
     )
   );

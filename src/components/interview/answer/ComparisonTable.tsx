@@ -11,7 +11,7 @@ import { formatAnswerScore, MAX_CRITERION_SCORE } from '@/domain/interview/repor
 import { getScoreColor } from '@/domain/scoreColor';
 import type { AnswerFeedback } from '@/generated';
 
-import { getCoverageStyle } from './ExpectedPointChips';
+import { getCoverageStyle } from './coverageStyle';
 import { ScoreChangeChip } from '../report/ScoreChangeChip';
 
 type ComparisonTableProps = { firstFeedback: AnswerFeedback; retryFeedback: AnswerFeedback };

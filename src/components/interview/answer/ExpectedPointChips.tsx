@@ -1,42 +1,55 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Stack';
-import { COLORS } from '@/constants/colors';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { COLORS, getTint } from '@/constants/colors';
+import { SPACING } from '@/constants/layout';
 import type { AnswerFeedback } from '@/generated';
 
-export function getCoverageStyle(isCovered: boolean): {
-  icon: 'checkmark' | 'close';
-  color: string;
-  description: string;
-} {
-  return isCovered
-    ? { icon: 'checkmark', color: COLORS.success, description: 'covered' }
-    : { icon: 'close', color: COLORS.warning, description: 'missing' };
-}
+import { getCoverageStyle } from './coverageStyle';
 
+/** Narrower than Chip, so that the four parts of STAR fit one line on a small phone. */
 export function ExpectedPointChips({
   expectedPoints,
 }: Pick<AnswerFeedback, 'expectedPoints'>): ReactElement {
   return (
-    <Row gap="sm" isWrapping>
-      {expectedPoints.map(({ label, isCovered }) => {
-        const { icon, color, description } = getCoverageStyle(isCovered);
-        return (
-          <View
-            key={label}
-            accessible
-            role="img"
-            aria-label={`${label}: ${description}`}
-            style={styles.point}
-          >
-            <Chip label={label} icon={icon} color={color} />
-          </View>
-        );
-      })}
-    </Row>
+    <Column gap="sm">
+      <AppText variant="overline" role="heading" color={COLORS.textSecondary}>
+        A strong answer covers
+      </AppText>
+      <Row gap="xs" isWrapping>
+        {expectedPoints.map(({ label, isCovered }) => {
+          const { icon, color, description } = getCoverageStyle(isCovered);
+          return (
+            <Row
+              key={label}
+              accessible
+              role="img"
+              aria-label={`${label}: ${description}`}
+              style={[styles.chip, { backgroundColor: getTint(color) }]}
+            >
+              <Icon name={icon} size={14} color={color} />
+              <AppText variant="label" color={color} style={styles.label}>
+                {label}
+              </AppText>
+            </Row>
+          );
+        })}
+      </Row>
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({ point: { maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  chip: {
+    maxWidth: '100%',
+    gap: 3,
+    paddingLeft: 6,
+    paddingRight: 9,
+    paddingVertical: 6,
+    borderRadius: SPACING.lg,
+  },
+  label: { flexShrink: 1 },
+});

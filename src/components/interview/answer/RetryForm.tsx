@@ -56,7 +56,7 @@ export function RetryForm({ target, retries }: AnswerScreenProps): ReactElement 
       {flow.step === 'typing' && (
         <TextField
           label="Your new answer"
-          hint="A retry is for practice. It doesn't change your report."
+          hint="A retry doesn't change your report."
           error={getAnswerLengthError(flow.draft.answerText)}
           multiline
           readOnly={flow.isSubmitting}
