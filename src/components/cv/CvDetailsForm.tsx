@@ -81,7 +81,7 @@ export function CvDetailsForm({
           control={control}
           name="jobDescription"
           label={isJobDescriptionRequired ? 'Job advert' : 'Job advert (optional)'}
-          placeholder="Paste it here, and suggestions will match it"
+          placeholder="Paste it here to guide suggestions"
           multiline
           style={styles.jobDescription}
         />

@@ -50,7 +50,7 @@ export const STEP_CONTENT: Record<CvStep, StepContent> = {
   },
   extras: {
     title: 'Projects and more',
-    tip: 'All optional. Add what shows a skill that your jobs do not.',
+    tip: 'All optional. Add anything that shows a skill you have not yet had a chance to use at work.',
     studentTip: 'Coursework and personal projects show what you can do before your first job.',
     questions: [
       'What have you made or organised?',

@@ -2,16 +2,9 @@ import type { CvContent, CvSectionKind, CvStep } from '@/generated';
 
 import { type CvPath, getPathSection } from './cvPath';
 
-export const CV_STEPS: CvStep[] = [
-  'contact',
-  'summary',
-  'experience',
-  'education',
-  'skills',
-  'extras',
-  'template',
-  'preview',
-];
+const BODY_STEPS: CvStep[] = ['summary', 'experience', 'education', 'skills', 'extras'];
+
+export const CV_STEPS: CvStep[] = ['contact', ...BODY_STEPS, 'template', 'preview'];
 
 const STEP_BY_SECTION: Record<CvSectionKind, CvStep> = {
   contact: 'contact',
@@ -41,7 +34,7 @@ export function hasStepContent(content: CvContent, step: CvStep): boolean {
       );
     case 'template':
     case 'preview':
-      return true;
+      return BODY_STEPS.some((bodyStep) => hasStepContent(content, bodyStep));
     default:
       return content[step].length > 0;
   }
@@ -49,6 +42,7 @@ export function hasStepContent(content: CvContent, step: CvStep): boolean {
 
 /** Whether `step` has text for the model to work from. On Contact, that text is the headline. */
 export function hasSourceText(content: CvContent, step: CvStep): boolean {
+  if (step === 'template') return true;
   return step === 'contact'
     ? content.contact.headline.trim() !== ''
     : hasStepContent(content, step);

@@ -96,7 +96,7 @@ export function findCvIssues(content: CvContent): CvIssue[] {
 }
 
 export function getStepStatus(content: CvContent, issues: CvIssue[], step: CvStep): CvStepStatus {
-  if (step === 'preview') return issues.length === 0 ? 'complete' : 'empty';
+  if (step === 'preview' && issues.length > 0) return 'empty';
   if (issues.some((issue) => getPathStep(issue.path) === step)) return 'invalid';
   return hasStepContent(content, step) ? 'complete' : 'empty';
 }

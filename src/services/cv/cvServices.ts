@@ -12,7 +12,7 @@ import { type HtmlPreviewProps, WebViewHtmlPreview } from './WebViewHtmlPreview'
 export type PickedPdf = {
   fileName: string;
   fileSizeBytes: number;
-  /** Check `fileSizeBytes` first, because this loads the whole file into memory. */
+  /** Check `fileSizeBytes` first: this rejects for a file of more than 10 MB. */
   readBase64(): Promise<string>;
 };
 
@@ -27,14 +27,32 @@ export type CvServices = {
 };
 
 const PDF_MIME_TYPE = 'application/pdf';
+const MAX_READ_SIZE_BYTES = 10 * 1024 * 1024;
+
+/** The picker and the printer write outside the account's directory, where a CV would outlive it. */
+async function readAndDeleteFile(file: File): Promise<string> {
+  try {
+    return await file.base64();
+  } finally {
+    file.delete();
+  }
+}
 
 async function pickPdf(): Promise<PickedPdf | null> {
-  const { assets } = await getDocumentAsync({ type: PDF_MIME_TYPE });
+  const { assets } = await getDocumentAsync({ type: PDF_MIME_TYPE, copyToCacheDirectory: true });
   const asset = assets?.[0];
   if (!asset) return null;
 
-  const file = new File(asset.uri);
-  return { fileName: asset.name, fileSizeBytes: file.size, readBase64: () => file.base64() };
+  const copy = new File(asset.uri);
+  const details = { fileName: asset.name, fileSizeBytes: copy.size };
+  if (copy.size > MAX_READ_SIZE_BYTES) {
+    copy.delete();
+    const message = `fileSizeBytes must be at most ${MAX_READ_SIZE_BYTES}, received ${details.fileSizeBytes}`;
+    return { ...details, readBase64: () => Promise.reject(new RangeError(message)) };
+  }
+
+  const base64 = await readAndDeleteFile(copy);
+  return { ...details, readBase64: async () => base64 };
 }
 
 async function printPdf(html: string, paperSize: PaperSize): Promise<string> {
@@ -53,14 +71,7 @@ async function printPdf(html: string, paperSize: PaperSize): Promise<string> {
     // Android would otherwise apply the system font scale to the document.
     textZoom: 100,
   });
-
-  // The printed file is outside the account's directory, so it would outlive the account.
-  const file = new File(uri);
-  try {
-    return await file.base64();
-  } finally {
-    file.delete();
-  }
+  return readAndDeleteFile(new File(uri));
 }
 
 async function readAssetBase64(assetModule: number): Promise<string> {

@@ -82,6 +82,7 @@ export class CvEditor {
     if (!revision) return;
     this.edit((cv) => undoRevision(cv, revision));
     this.store.setState({ revisions: state.revisions.filter((other) => other !== revision) });
+    if (state.openEntryPath && !getValue(this.getCv(), state.openEntryPath)) this.closeEntry();
   }
 
   goToStep(step: CvStep): void {

@@ -1,0 +1,237 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { countKeystrokeRenders, goToStep, launchBuilder } from '@test/support/cv/builderHarness';
+import { buildCvContent, buildJob, buildTextItems } from '@test/support/cv/sampleCvs';
+import {
+  advanceTime,
+  createTestApp,
+  fillField,
+  pressButton,
+  selectOption,
+} from '@test/support/testApp';
+
+const EMPTY_CV = { content: buildCvContent() };
+
+describe('editing', () => {
+  it('keeps an incomplete entry after a restart, and marks it', async () => {
+    const app = await launchBuilder('experience', EMPTY_CV);
+    await pressButton('Add a job');
+    await fillField('Job title', 'Barista');
+
+    await app.relaunch();
+
+    expect(await screen.findByLabelText('Edit Barista, Add a company')).toBeOnTheScreen();
+  });
+
+  it('shows no errors in a new entry', async () => {
+    await launchBuilder('experience', EMPTY_CV);
+
+    await pressButton('Add a job');
+
+    expect(screen.queryByText('Add a job title')).toBeNull();
+  });
+
+  it('discards an entry that is left blank', async () => {
+    const app = await launchBuilder('education', EMPTY_CV);
+    await pressButton('Add a qualification');
+
+    await pressButton('Done');
+
+    expect((await app.readCv()).content.education).toEqual([]);
+  });
+
+  it('restores a deleted entry on Undo', async () => {
+    const app = await launchBuilder('experience');
+    await pressButton(/^Edit Support Lead/);
+    await pressButton('Delete job');
+
+    await pressButton('Undo');
+
+    expect((await app.readCv()).content.experience.map((job) => job.id)).toEqual([
+      'job',
+      'lead',
+      'agent',
+    ]);
+  });
+
+  it('refuses an end year before the start', async () => {
+    await launchBuilder('experience');
+    await pressButton(/^Edit Product Manager/);
+    await pressButton(/^End date/);
+    await pressButton('2022');
+
+    await pressButton('Year only');
+
+    expect(screen.getByText('Choose an end date after the start date')).toBeOnTheScreen();
+  });
+
+  it('saves skills as they are typed', async () => {
+    const app = await launchBuilder('skills', EMPTY_CV);
+
+    await fillField('Add skills', 'SQL, Pyt');
+    await fillField('Add skills', 'SQL, Python');
+
+    expect((await app.readCv()).content.skills.map((skill) => skill.text)).toEqual([
+      'SQL',
+      'Python',
+    ]);
+  });
+
+  it('edits languages within "Projects and more"', async () => {
+    const app = await launchBuilder('extras', EMPTY_CV);
+    await selectOption('Languages');
+    await pressButton('Add a language');
+
+    await fillField('Language', 'Igbo');
+
+    expect((await app.readCv()).content.languages).toMatchObject([{ name: 'Igbo' }]);
+  });
+
+  it('moves a section with the screen reader action', async () => {
+    const app = await launchBuilder('template');
+
+    fireEvent(screen.getByLabelText('Reorder, position 1 of 7'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'moveDown' },
+    });
+    await advanceTime();
+
+    expect((await app.readCv()).sectionOrder.slice(0, 2)).toEqual(['experience', 'summary']);
+  });
+
+  it('renders nothing outside the field on a keystroke', async () => {
+    await launchBuilder('experience');
+    await pressButton(/^Edit Support Lead/);
+
+    const { insideFieldCount, outsideFieldCount } = countKeystrokeRenders('Point 2');
+
+    expect(insideFieldCount).toBeGreaterThan(0);
+    expect(outsideFieldCount).toBe(0);
+  });
+
+  it('gives a student guidance for having no jobs', async () => {
+    await launchBuilder('experience', EMPTY_CV, { profile: { stage: 'student' } });
+
+    expect(screen.getByText(/^No jobs yet\? Volunteering/)).toBeOnTheScreen();
+  });
+
+  it('says when the CV no longer exists', async () => {
+    const app = await createTestApp();
+
+    await app.launch('/cv/builder/deleted');
+
+    expect(await screen.findByText("This isn't here")).toBeOnTheScreen();
+  });
+});
+
+describe('a failed save', () => {
+  async function failOneEdit() {
+    const app = await launchBuilder('summary');
+    await app.database.run('ALTER TABLE cv_sections RENAME TO unavailable');
+    await fillField('Your summary', 'Typed during the failure.');
+    await app.database.run('ALTER TABLE unavailable RENAME TO cv_sections');
+    return app;
+  }
+
+  it('is shown', async () => {
+    await failOneEdit();
+
+    expect(screen.getByText('Not saved')).toBeOnTheScreen();
+  });
+
+  it('is written by the retry', async () => {
+    const app = await failOneEdit();
+
+    await pressButton('Try again');
+
+    expect((await app.readCv()).content.summary).toBe('Typed during the failure.');
+  });
+});
+
+describe('imported text without a section', () => {
+  const IMPORTED_CV = {
+    content: buildCvContent({ experience: [buildJob({ bullets: [] })] }),
+    unassignedText: buildTextItems('text', ['Employee of the year']),
+  };
+
+  it('becomes a bullet of the chosen job', async () => {
+    const app = await launchBuilder('contact', IMPORTED_CV);
+    await pressButton('Place');
+
+    await pressButton(/^Product Manager · Northwind/);
+
+    expect(await app.readCv()).toMatchObject({
+      content: { experience: [{ bullets: [{ text: 'Employee of the year' }] }] },
+      unassignedText: [],
+    });
+  });
+
+  it('can be discarded', async () => {
+    const app = await launchBuilder('contact', IMPORTED_CV);
+    await pressButton('Place');
+
+    await pressButton('Discard');
+
+    expect((await app.readCv()).unassignedText).toEqual([]);
+  });
+});
+
+describe('export', () => {
+  it('prints the HTML that the preview shows', async () => {
+    const app = await launchBuilder('preview');
+    await selectOption('Compact');
+    await pressButton(/^A4 paper/);
+
+    await pressButton('Export PDF');
+
+    expect(app.services.printPdf).toHaveBeenCalledWith(
+      screen.getByLabelText('Your CV').props.children,
+      'letter',
+    );
+  });
+
+  it("shares a file from the account's directory, whatever the version's name", async () => {
+    const app = await launchBuilder('preview', { name: '简历 / Müller #2' });
+
+    await pressButton('Export PDF');
+
+    expect(app.services.sharePdf).toHaveBeenCalledWith({
+      uri: 'file:///cv-exports/Amara-Okafor-CV.pdf',
+      fileName: 'Amara-Okafor-CV.pdf',
+    });
+    expect(
+      Buffer.from(await app.fileStore.readBytes('cv-exports/Amara-Okafor-CV.pdf')).toString(),
+    ).toBe('%PDF-1.7');
+  });
+
+  it('opens the field of a placeholder instead of printing', async () => {
+    const languages = [{ id: 'french', name: 'French', proficiency: '[your level]' }];
+    const app = await launchBuilder('preview', { content: buildCvContent({ languages }) });
+
+    await pressButton('Export PDF');
+
+    expect(screen.getByLabelText('Level (optional)')).toHaveProp('autoFocus', true);
+    expect(app.services.printPdf).not.toHaveBeenCalled();
+  });
+
+  it('reports a printing failure', async () => {
+    const app = await launchBuilder('preview');
+    app.services.printPdf.mockRejectedValue(new Error('Printing failed'));
+
+    await pressButton('Export PDF');
+
+    expect(screen.getByText(/^We couldn't make the PDF/)).toBeOnTheScreen();
+  });
+
+  it('prints and keeps text typed after the token has expired', async () => {
+    const app = await launchBuilder('summary');
+    app.api.stubFailure('GET /account', 'unauthorized');
+    await fillField('Your summary', 'Typed just now.');
+    await goToStep('Preview');
+
+    await pressButton('Export PDF');
+    await app.relaunch();
+
+    expect(app.services.printPdf.mock.calls[0][0]).toContain('Typed just now.');
+    expect((await app.readCv()).content.summary).toBe('Typed just now.');
+  });
+});

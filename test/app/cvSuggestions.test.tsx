@@ -1,0 +1,209 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { launchBuilder } from '@test/support/cv/builderHarness';
+import { buildCvContent, buildJob } from '@test/support/cv/sampleCvs';
+import { advanceTime, fillField, pressButton, setOnline } from '@test/support/testApp';
+
+const SUGGEST_ROUTE = 'POST /cv/suggest';
+const OPTIMISE_ROUTE = 'POST /cv/optimise';
+
+const SUMMARY_REWRITE = {
+  id: 'summary',
+  kind: 'rewrite',
+  path: 'content/summary',
+  originalText: 'My own words.',
+  suggestedText: 'Better words.',
+  reason: 'Clearer.',
+} as const;
+
+const BULLET_REWRITE = {
+  ...SUMMARY_REWRITE,
+  id: 'bullet',
+  path: 'content/experience/job/bullets/bullet-1/text',
+  originalText: 'Responsible for the onboarding flow.',
+  suggestedText: 'Owned the onboarding flow.',
+} as const;
+
+const CONTENT = buildCvContent({ summary: 'My own words.', experience: [buildJob()] });
+
+async function launchWithSummaryRewrite() {
+  const app = await launchBuilder('summary', { content: CONTENT });
+  app.api.stubResponse(SUGGEST_ROUTE, { suggestions: [SUMMARY_REWRITE] });
+  await pressButton('Suggest');
+  return app;
+}
+
+describe('reviewing a suggestion', () => {
+  it('shows it without changing the CV', async () => {
+    const app = await launchWithSummaryRewrite();
+
+    expect(screen.getByText('Better words.')).toBeOnTheScreen();
+    expect((await app.readCv()).content.summary).toBe('My own words.');
+  });
+
+  it.each([
+    ['Use this', 'Better words.'],
+    ['Keep mine', 'My own words.'],
+  ])('honours "%s"', async (buttonName, expectedSummary) => {
+    const app = await launchWithSummaryRewrite();
+
+    await pressButton(buttonName);
+
+    expect(await app.readCv()).toMatchObject({
+      content: { summary: expectedSummary },
+      suggestions: [],
+    });
+  });
+
+  it('restores the text and the suggestion on Undo', async () => {
+    await launchWithSummaryRewrite();
+    await pressButton('Use this');
+
+    await pressButton('Undo');
+
+    expect(screen.getByLabelText('Your summary')).toHaveDisplayValue('My own words.');
+    expect(screen.getByRole('button', { name: 'Use this' })).toBeOnTheScreen();
+  });
+
+  it('withdraws Undo once the changed text is edited', async () => {
+    await launchWithSummaryRewrite();
+    await pressButton('Use this');
+
+    await fillField('Your summary', 'Better words, and mine.');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  it('accepts only one of two on a double tap', async () => {
+    const app = await launchBuilder('preview', {
+      content: CONTENT,
+      suggestions: [SUMMARY_REWRITE, BULLET_REWRITE],
+    });
+    await pressButton('Review');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Use this' }));
+    await pressButton('Use this');
+
+    expect((await app.readCv()).suggestions).toEqual([BULLET_REWRITE]);
+  });
+
+  it('offers a stored rewrite at its bullet', async () => {
+    await launchBuilder('experience', { content: CONTENT, suggestions: [BULLET_REWRITE] });
+    await pressButton(/^Edit Product Manager/);
+
+    await pressButton('Use this');
+
+    expect(screen.getByLabelText('Point 2')).toHaveDisplayValue('Owned the onboarding flow.');
+  });
+
+  it('closes an entry whose addition is undone', async () => {
+    const addition = {
+      id: 'new',
+      kind: 'addition',
+      path: 'content/experience',
+      item: buildJob(),
+      reason: '',
+    } as const;
+    await launchBuilder('experience', { content: buildCvContent(), suggestions: [addition] });
+    await pressButton('Use this');
+    await pressButton(/^Edit Product Manager/);
+
+    await pressButton('Undo');
+
+    expect(screen.getByRole('button', { name: 'Add a job' })).toBeOnTheScreen();
+  });
+});
+
+describe('requesting suggestions', () => {
+  it('sends the role and job description, and no contact details', async () => {
+    const app = await launchBuilder('preview', { jobDescription: 'Must know SQL.' });
+    app.api.stubResponse(OPTIMISE_ROUTE, { suggestions: [] });
+
+    await pressButton('Optimise for role');
+
+    const [request] = app.api.getRequestBodies(OPTIMISE_ROUTE);
+    expect(request).toMatchObject({
+      step: 'preview',
+      targetRole: 'Product Manager',
+      jobDescription: 'Must know SQL.',
+    });
+    expect(JSON.stringify(request)).not.toMatch(/Amara|example\.com|7700/);
+  });
+
+  it('asks questions on an empty step and sends the answered ones', async () => {
+    const app = await launchBuilder('education', { content: CONTENT });
+    await pressButton('Suggest');
+
+    await fillField('What did you study, and where?', 'Economics at Leeds');
+    await pressButton('Write it for me');
+
+    expect(app.api.getRequestBodies(SUGGEST_ROUTE)).toMatchObject([
+      { answers: [{ question: 'What did you study, and where?', answer: 'Economics at Leeds' }] },
+    ]);
+  });
+
+  it('requires one answer', async () => {
+    await launchBuilder('education', { content: CONTENT });
+    await pressButton('Suggest');
+
+    await pressButton('Write it for me');
+
+    expect(screen.getByText('Answer at least one question')).toBeOnTheScreen();
+  });
+
+  it('discards a reply for text that was edited during the request', async () => {
+    const app = await launchBuilder('summary', { content: CONTENT });
+    const sendResponse = app.api.stubPendingResponse(SUGGEST_ROUTE);
+    await pressButton('Suggest');
+    await fillField('Your summary', 'Edited meanwhile.');
+
+    sendResponse({ suggestions: [SUMMARY_REWRITE] });
+    await advanceTime();
+
+    expect(screen.getByText('We kept your new edits and left out 1 suggestion.')).toBeOnTheScreen();
+    expect(await app.readCv()).toMatchObject({
+      content: { summary: 'Edited meanwhile.' },
+      suggestions: [],
+    });
+  });
+
+  it('saves nothing when the reply arrives after the builder has closed', async () => {
+    const app = await launchBuilder('summary', { content: CONTENT });
+    const sendResponse = app.api.stubPendingResponse(SUGGEST_ROUTE);
+    await pressButton('Suggest');
+    await pressButton('Back');
+
+    sendResponse({ suggestions: [SUMMARY_REWRITE] });
+    await advanceTime();
+
+    expect((await app.readCv()).suggestions).toEqual([]);
+  });
+
+  it('retries after a failure', async () => {
+    const app = await launchBuilder('summary', { content: CONTENT });
+    app.api.stubFailure(SUGGEST_ROUTE, 'provider_timeout');
+    await pressButton('Suggest');
+    app.api.stubResponse(SUGGEST_ROUTE, { suggestions: [SUMMARY_REWRITE] });
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('Better words.')).toBeOnTheScreen();
+  });
+
+  it('says when there is nothing to change', async () => {
+    const app = await launchBuilder('template');
+    app.api.stubResponse(SUGGEST_ROUTE, { suggestions: [] });
+
+    await pressButton('Suggest');
+
+    expect(screen.getByText('No changes to suggest just now.')).toBeOnTheScreen();
+  });
+
+  it('is disabled offline on Preview', async () => {
+    await launchBuilder('preview');
+
+    await setOnline(false);
+
+    expect(screen.getByRole('button', { name: 'Optimise for role' })).toBeDisabled();
+  });
+});
