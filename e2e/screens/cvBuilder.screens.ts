@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { CvDriver } from '../support/cv/CvDriver';
 import { expect, test } from '../support/fixtures';
 
@@ -34,7 +36,7 @@ test('CV list', async ({ app, captureScreen }) => {
   await captureScreen('cv-list-delete');
 });
 
-test('CV builder', async ({ app, page, captureScreen }) => {
+test('CV builder', async ({ app, page, server, captureScreen }) => {
   const cv = new CvDriver(app);
   await app.signUp();
   await cv.createCv();
@@ -73,6 +75,13 @@ test('CV builder', async ({ app, page, captureScreen }) => {
   await app.getField('Add skills').fill('Roadmapping, User research, A/B testing, SQL');
   await app.getField('Add skills').press('Enter');
   await captureScreen('cv-builder-skills');
+
+  const inputText = `Skill ${randomUUID().slice(0, 8)}`;
+  await server.addProviderFault({ kind: 'server_error', inputText, remainingCount: 1 });
+  await app.getField('Add skills').fill(inputText);
+  await app.pressButton('Suggest');
+  await expect(app.getButton('Try again')).toBeVisible();
+  await captureScreen('cv-builder-failed');
 
   await app.pressButton('Next: Projects and more');
   await app.setOffline(true);

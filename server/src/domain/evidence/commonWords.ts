@@ -34,6 +34,10 @@ export const COMMON_WORDS = `
   main major modern new open part passionate patient poor positive practical quick ready real recent
   resilient responsible safe self senior short simple small solid sound steady strategic strong technical
   thorough top versatile warm
+  administer advocate attend automate bilingual capture champion collaborate
+  compile competent configure consistent counsel curious debug demonstrate deploy diligent dynamic
+  educate engage entry facilitate familiar generate install liaise mid migrate multilingual optimise
+  proficient promote publish redesign repair simplify specialise streamline translate troubleshoot
   accuracy analyst assistant budget business candidate case churn client code colleague company
   complaint cost customer data day deadline delay demand engineer error example failure feedback figure
   goal graduate growth guest idea impact issue job leader lesson life load manager member money month
@@ -49,3 +53,7 @@ export const COMMON_WORDS = `
 /** Endings of inflected and derived English words. Names of products and employers rarely have them. */
 export const COMMON_SUFFIX_PATTERN =
   /\p{L}{2}(?:ed|ing|ly|[st]ions?|ments?|ive|ful|ous|ness|it(?:y|ies)|[ai]ble|[ae]nc[ey]|ship|ical)$/u;
+
+/** Names that have a common suffix, and so would pass for ordinary words. */
+export const SUFFIXED_NAMES = `Airtable Ansible Boeing Calendly Confluence Fidelity Notion Plotly
+  Solidity Spring Unity`.split(/\s+/);

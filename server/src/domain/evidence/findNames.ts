@@ -1,4 +1,4 @@
-import { COMMON_SUFFIX_PATTERN, COMMON_WORDS } from './commonWords.js';
+import { COMMON_SUFFIX_PATTERN, COMMON_WORDS, SUFFIXED_NAMES } from './commonWords.js';
 import type { TextRange } from './findQuote.js';
 
 export type Token = TextRange & { text: string; stem: string };
@@ -35,6 +35,7 @@ function isSentenceStart(text: string, { startIndex }: Token): boolean {
 }
 
 export function isCommonWord(token: Token): boolean {
+  if (SUFFIXED_NAMES.includes(token.text)) return false;
   return COMMON_STEMS.has(token.stem) || COMMON_SUFFIX_PATTERN.test(token.text);
 }
 

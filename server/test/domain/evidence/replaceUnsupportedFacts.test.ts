@@ -13,6 +13,7 @@ describe('replaceUnsupportedFacts', () => {
     ['Cut errors by a third.', 'Cut errors by [your figure].'],
     ['Built reports on Kubernetes.', 'Built reports on [name or skill].'],
     ['Kubernetes ran the reports.', '[name or skill] ran the reports.'],
+    ['Ansible ran the reports.', '[name or skill] ran the reports.'],
     ['Built reports at Goldman Sachs.', 'Built reports at [name or skill].'],
     ['Built reports in SQL and C++.', 'Built reports in [name or skill] and [name or skill].'],
     ['Stored reports in S3.', 'Stored reports in [name or skill].'],
@@ -32,6 +33,7 @@ describe('replaceUnsupportedFacts', () => {
     ['Worked at Nestlé.', 'my job at Nestle'],
     ['Produced reports. As a result, I was one of the leads.', 'Helped with reports'],
     ["Customers were happier, and I'm proud of it.", 'Helped with reports'],
+    ['Results-driven analyst. Proficient in reports.', 'Helped with reports'],
     ['Improved [what changed] by [your figure].', 'Helped with reports'],
   ])('keeps "%s" given "%s"', (rewrite, sourceText) => {
     expect(replaceUnsupportedFacts(rewrite, { sourceText })).toBe(rewrite);

@@ -54,7 +54,7 @@ export function AssistantButtons({ step, assistant }: AssistantButtonsProps): Re
       </Row>
       {!isOnline && (
         <AppText variant="secondary" isCentered>
-          Suggestions need a connection. You can keep editing.
+          These need a connection. You can still edit.
         </AppText>
       )}
       <QuestionsSheet

@@ -13,6 +13,8 @@ import { renderCvHtml } from '@/domain/cv/print/renderCvHtml';
 import { CV_TEMPLATES } from '@/domain/cv/print/templates';
 import { useCvFonts } from '@/queries/cv/cvFonts';
 
+const MIN_PAGE_HEIGHT = 240;
+
 /** The document that export prints. The zoom button serves users who cannot pinch. */
 export function PagePreview(): ReactElement {
   const { HtmlPreview } = useServices();
@@ -31,8 +33,8 @@ export function PagePreview(): ReactElement {
 
   if (!html) {
     return (
-      <Column isFlexible style={styles.fallback}>
-        <QueryFallback query={fontsQuery} skeletonHeights={[480]} />
+      <Column style={styles.fallback}>
+        <QueryFallback query={fontsQuery} skeletonHeights={[MIN_PAGE_HEIGHT]} />
       </Column>
     );
   }
@@ -63,8 +65,14 @@ export function PagePreview(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fallback: { overflow: 'hidden' },
-  page: { flex: 1, overflow: 'hidden', borderRadius: SPACING.sm, backgroundColor: COLORS.text },
+  fallback: { flexGrow: 1 },
+  page: {
+    flex: 1,
+    minHeight: MIN_PAGE_HEIGHT,
+    overflow: 'hidden',
+    borderRadius: SPACING.sm,
+    backgroundColor: COLORS.text,
+  },
   fittedContent: { width: '100%' },
   zoomedContent: { width: '220%' },
   zoomButton: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },

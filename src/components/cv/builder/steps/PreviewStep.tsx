@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column, Row } from '@/components/ui/Stack';
 import { TONES } from '@/components/ui/tones';
-import { SCREEN_GUTTER } from '@/constants/layout';
+import { SPACING } from '@/constants/layout';
 import { STEP_CONTENT } from '@/content/cv/stepContent';
 import { useCvEditor, useCvSelector } from '@/context/cv/CvEditorContext';
 import { getPathStep } from '@/domain/cv/cvSteps';
@@ -66,7 +66,6 @@ export function PreviewStep(): ReactElement {
 
   return (
     <BuilderScreen
-      isScrollable={false}
       headerAccessory={<PaperSizeButton />}
       action={
         <Button
@@ -77,7 +76,7 @@ export function PreviewStep(): ReactElement {
         />
       }
     >
-      <Column gap="sm" isFlexible style={styles.content}>
+      <Column gap="sm" style={styles.content}>
         <SegmentedControl
           label="Template"
           options={TEMPLATE_OPTIONS}
@@ -101,6 +100,7 @@ export function PreviewStep(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_GUTTER },
+  // The page takes the screen's vertical padding, and the step scrolls only when it cannot fit.
+  content: { flexGrow: 1, marginTop: -SPACING.sm, marginBottom: -SPACING.xxl },
   readiness: { flexShrink: 1 },
 });
