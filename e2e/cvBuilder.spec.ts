@@ -40,8 +40,9 @@ test('acceptance check 9: export without a contact method highlights Contact', a
 
   await app.pressButton('Export PDF');
 
-  await expect(app.getText('Fix this step before you export.')).toBeVisible();
-  await expect(app.getText('Add an email address or a phone number')).toBeVisible();
+  await expect(
+    app.getText("Can't export yet. Add an email address or a phone number."),
+  ).toBeVisible();
   await expect(app.getField('Email')).toBeFocused();
   await app.pressButton(/^All steps/);
   await expect(app.getButton('Contact, Needs attention')).toBeVisible();

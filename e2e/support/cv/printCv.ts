@@ -8,7 +8,7 @@ import { CV_TEMPLATES } from '@/domain/cv/print/templates';
 
 const FONT_FAMILIES = { sans: 'Inter', serif: 'SourceSerif4' };
 
-export function readCvFonts(templateId: PrintableCv['templateId']): CvFonts {
+function readCvFonts(templateId: PrintableCv['templateId']): CvFonts {
   const pathPrefix = `assets/fonts/${FONT_FAMILIES[CV_TEMPLATES[templateId].typeface]}`;
   return {
     regularBase64: readFileSync(`${pathPrefix}-Regular.ttf`, 'base64'),

@@ -42,10 +42,11 @@ function SaveStatus(): ReactElement {
 
 function ProblemBanner(): ReactElement | null {
   const editor = useCvEditor();
-  const { hasSaveFailed, isBlockingStep } = useCvSelector((state) => ({
+  const { hasSaveFailed, blockingMessage } = useCvSelector((state) => ({
     hasSaveFailed: state.hasSaveFailed,
-    isBlockingStep:
-      state.isExportBlocked && state.issues.some((issue) => getPathStep(issue.path) === state.step),
+    blockingMessage: state.isExportBlocked
+      ? state.issues.find((issue) => getPathStep(issue.path) === state.step)?.message
+      : undefined,
   }));
 
   if (hasSaveFailed) {
@@ -53,7 +54,8 @@ function ProblemBanner(): ReactElement | null {
     const action = { label: 'Try again', onPress: () => editor.edit((cv) => ({ ...cv })) };
     return <Banner tone="error" message="We couldn't save your last change." action={action} />;
   }
-  return isBlockingStep ? <Banner tone="error" message="Fix this step before you export." /> : null;
+  if (!blockingMessage) return null;
+  return <Banner tone="error" message={`Can't export yet. ${blockingMessage}.`} />;
 }
 
 function NextStepButton(): ReactElement {
