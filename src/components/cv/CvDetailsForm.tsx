@@ -7,9 +7,9 @@ import { z } from 'zod';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { buildTextRule, targetRoleRule } from '@/domain/account/profile';
+import { targetRoleRule } from '@/domain/account/profile';
 import { createCvNameSchema, type CvDetails } from '@/domain/cv/cvVersion';
-import { zJobDescription } from '@/generated/zod.gen';
+import { jobDescriptionRule } from '@/domain/jobDescriptionRule';
 import { playHaptic } from '@/services/haptics';
 
 type CvDetailsFormProps = {
@@ -20,11 +20,6 @@ type CvDetailsFormProps = {
   submitLabel: string;
   onSubmit(details: CvDetails): Promise<void>;
 };
-
-const jobDescriptionRule = buildTextRule(
-  zJobDescription,
-  `Use up to ${zJobDescription.maxLength?.toLocaleString('en-GB')} characters. Keep the duties and requirements.`,
-);
 
 export function CvDetailsForm({
   fields,

@@ -4,7 +4,7 @@ import type { CvServices } from '@/services/cv/cvServices';
 import type { HtmlPreviewProps } from '@/services/cv/WebViewHtmlPreview';
 
 /** "%PDF-1.7" */
-const FAKE_PDF_BASE64 = 'JVBERi0xLjc=';
+export const FAKE_PDF_BASE64 = 'JVBERi0xLjc=';
 
 function FakeHtmlPreview({ html, accessibilityLabel }: HtmlPreviewProps) {
   return <Text accessibilityLabel={accessibilityLabel}>{html}</Text>;

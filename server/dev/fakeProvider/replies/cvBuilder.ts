@@ -4,6 +4,7 @@ import {
   CV_SUGGEST_PROMPT,
   type CvEditInput,
   type CvEditReply,
+  MAX_CHANGE_COUNT,
 } from '../../../src/prompts/cvBuilder.js';
 
 const CHANGE = { facts: [], reason: 'It leads with what you did and shows the result.' };
@@ -30,7 +31,7 @@ function buildEditReply(input: CvEditInput): CvEditReply {
 
   return {
     jobKeywords: [],
-    rewrites: input.fields.map((field) => ({
+    rewrites: input.fields.slice(0, MAX_CHANGE_COUNT).map((field) => ({
       ...CHANGE,
       fieldIndex: field.fieldIndex,
       text: rewriteField(field, input),

@@ -20,13 +20,18 @@ function getStem(word: string): string {
 
 const COMMON_STEMS = new Set(COMMON_WORDS.map(getStem));
 
-export function splitTokens(text: string): Token[] {
+function splitTokens(text: string): Token[] {
   return Array.from(text.matchAll(TOKEN_PATTERN), (match) => ({
     text: match[0],
     stem: getStem(match[0]),
     startIndex: match.index,
     endIndex: match.index + match[0].length,
   }));
+}
+
+/** Stems each distinct word once, which matters for a long source text. */
+export function collectStems(text: string): Set<string> {
+  return new Set(Array.from(new Set(text.match(TOKEN_PATTERN)), getStem));
 }
 
 function isSentenceStart(text: string, { startIndex }: Token): boolean {

@@ -1,5 +1,5 @@
 import { findFigures } from './findFigures.js';
-import { findNames, splitTokens } from './findNames.js';
+import { collectStems, findNames } from './findNames.js';
 import { createQuoteFinder, type TextRange } from './findQuote.js';
 
 export type Evidence = {
@@ -11,6 +11,10 @@ export type Evidence = {
    */
   factTerms?: string[];
 };
+
+type SourceFacts = { figureKeys: Set<string>; stems: Set<string> };
+
+export type FactReplacer = (rewrite: string, factTerms: string[]) => string;
 
 type Replacement = TextRange & { placeholder: string };
 
@@ -42,15 +46,14 @@ function withPlaceholder(ranges: TextRange[], placeholder: string): Replacement[
 
 function findReplacements(
   rewrite: string,
-  { sourceText, factTerms = [] }: Evidence,
+  source: SourceFacts,
+  factTerms: string[],
 ): Replacement[] {
-  const sourceFigureKeys = new Set(findFigures(sourceText).map((figure) => figure.key));
-  const sourceStems = new Set(splitTokens(sourceText).map((token) => token.stem));
   const isUnsupported = ({ text }: { text: string }): boolean =>
-    splitTokens(text).some((token) => !sourceStems.has(token.stem));
+    [...collectStems(text)].some((stem) => !source.stems.has(stem));
 
   const figures = findFigures(rewrite);
-  const unsupportedFigures = figures.filter((figure) => !sourceFigureKeys.has(figure.key));
+  const unsupportedFigures = figures.filter((figure) => !source.figureKeys.has(figure.key));
   const qualifications = findMatches(rewrite, QUALIFICATION_PATTERN).filter(isUnsupported);
   const terms = factTerms
     .filter((text) => isUnsupported({ text }))
@@ -84,19 +87,30 @@ function mergeReplacements(text: string, replacements: Replacement[]): Replaceme
   return merged;
 }
 
+/** Indexes `sourceText` once, for a caller that checks several rewrites against it. */
+export function createFactReplacer(sourceText: string): FactReplacer {
+  const source = {
+    figureKeys: new Set(findFigures(sourceText).map((figure) => figure.key)),
+    stems: collectStems(sourceText),
+  };
+
+  return (rewrite, factTerms) => {
+    const placeholders = findMatches(rewrite, PLACEHOLDER_PATTERN);
+    const replacements = findReplacements(rewrite, source, factTerms).filter(
+      (replacement) => !isOverlapping(replacement, placeholders),
+    );
+    return mergeReplacements(rewrite, replacements).reduceRight(
+      (text, { startIndex, endIndex, placeholder }) =>
+        text.slice(0, startIndex) + placeholder + text.slice(endIndex),
+      rewrite,
+    );
+  };
+}
+
 /**
  * Replaces each number, name, qualification and skill in `rewrite` that the user never gave with a
  * bracketed placeholder. Placeholders that are already in `rewrite` are kept.
  */
 export function replaceUnsupportedFacts(rewrite: string, evidence: Evidence): string {
-  const placeholders = findMatches(rewrite, PLACEHOLDER_PATTERN);
-  const replacements = findReplacements(rewrite, evidence).filter(
-    (replacement) => !isOverlapping(replacement, placeholders),
-  );
-
-  return mergeReplacements(rewrite, replacements).reduceRight(
-    (text, { startIndex, endIndex, placeholder }) =>
-      text.slice(0, startIndex) + placeholder + text.slice(endIndex),
-    rewrite,
-  );
+  return createFactReplacer(evidence.sourceText)(rewrite, evidence.factTerms ?? []);
 }

@@ -3,7 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { createEntry } from '../../domain/cv/createEntry.js';
 import type { EditScope, EditTarget } from '../../domain/cv/editScope.js';
 import { findNames, isCommonWord } from '../../domain/evidence/findNames.js';
-import { replaceUnsupportedFacts } from '../../domain/evidence/replaceUnsupportedFacts.js';
+import {
+  createFactReplacer,
+  type FactReplacer,
+} from '../../domain/evidence/replaceUnsupportedFacts.js';
 import { type CvEditReply, MAX_CHANGE_COUNT } from '../../prompts/cvBuilder.js';
 import type { CvSuggestion, CvSuggestRequest } from '../../schemas/cvBuilder.js';
 
@@ -15,11 +18,14 @@ function createTextChecker(request: CvSuggestRequest, reply: CvEditReply): TextC
   const jobNames = findNames(request.jobDescription ?? '').filter((name) => !isCommonWord(name));
   const jobTerms = [...reply.jobKeywords, ...new Set(jobNames.map((name) => name.text))];
 
-  return (text, sourceText, facts) =>
-    replaceUnsupportedFacts(text.trim(), {
-      sourceText: `${sourceText}\n${answerText}`,
-      factTerms: [...facts, ...jobTerms],
-    });
+  const replacerBySource = new Map<string, FactReplacer>();
+
+  return (text, sourceText, facts) => {
+    const replaceFacts =
+      replacerBySource.get(sourceText) ?? createFactReplacer(`${sourceText}\n${answerText}`);
+    replacerBySource.set(sourceText, replaceFacts);
+    return replaceFacts(text.trim(), [...facts, ...jobTerms]);
+  };
 }
 
 /** Returns an empty string for an unsupported skill, which would be nothing but a placeholder. */
@@ -38,9 +44,13 @@ function buildRewrites(
   scope: EditScope,
   checkText: TextChecker,
 ): CvSuggestion[] {
-  return scope.fields.flatMap((field, fieldIndex) => {
-    const rewrite = reply.rewrites.find((candidate) => candidate.fieldIndex === fieldIndex);
-    if (!rewrite) return [];
+  const rewriteByIndex = new Map(
+    reply.rewrites.slice(0, MAX_CHANGE_COUNT).map((rewrite) => [rewrite.fieldIndex, rewrite]),
+  );
+
+  return [...rewriteByIndex.values()].flatMap((rewrite) => {
+    const field = scope.fields[rewrite.fieldIndex];
+    if (!field) return [];
     const suggestedText = checkTargetText(field, rewrite, checkText);
     if (!suggestedText || suggestedText === field.text.trim()) return [];
 
@@ -56,7 +66,7 @@ function buildAdditions(
 ): CvSuggestion[] {
   const knownTexts = new Set(scope.fields.map((field) => field.text.trim().toLowerCase()));
 
-  return reply.additions.flatMap((addition) => {
+  return reply.additions.slice(0, MAX_CHANGE_COUNT).flatMap((addition) => {
     const list = scope.lists[addition.listIndex];
     if (!list) return [];
     const text = checkTargetText(list, addition, checkText);
@@ -74,6 +84,7 @@ function buildEntries(
   checkText: TextChecker,
 ): CvSuggestion[] {
   return reply.entries
+    .slice(0, MAX_CHANGE_COUNT)
     .filter((entry) => scope.entrySections.includes(entry.section) && entry.title.trim())
     .map(({ section, title, subtitle, bullets, facts, reason }) => ({
       id: randomUUID(),
