@@ -31,7 +31,9 @@ test('IELTS speaking', async ({ app, page, captureScreen }) => {
   await captureScreen('speaking-4-listening');
 
   await speaking.skipQuestions('Interview', [2, 3, 4, 5, 6]);
-  await app.getField('Your notes').fill('bread baking, winter 2024\nfailed 6 times, kept a notebook');
+  await app
+    .getField('Your notes')
+    .fill('bread baking, winter 2024\nfailed 6 times, kept a notebook');
   await captureScreen('speaking-5-preparation');
 
   await app.pressButton('Start speaking');
@@ -57,12 +59,12 @@ test('IELTS speaking', async ({ app, page, captureScreen }) => {
   await captureScreen('speaking-9-failed');
 
   await app.pressButton('Try again');
-  await expect(app.getButton('Play recording')).toBeVisible();
+  await expect(app.getText('Estimated band')).toBeVisible();
   await captureScreen('speaking-result');
 
   await app.pressButton(/^Review \d+ notes/);
   await app.pressButton('Next');
-  await page.getByRole('link', { name: 'people is' }).first().scrollIntoViewIfNeeded();
+  await expect(page.getByRole('link', { name: 'very good' })).toBeInViewport();
   await captureScreen('speaking-result-note');
 
   await app.selectOption('Reach band 7');

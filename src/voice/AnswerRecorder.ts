@@ -217,7 +217,8 @@ export class AnswerRecorder {
       answer.metrics.wordCount === 0
         ? { status: 'no_speech' }
         : { status: isTooShort ? 'too_short' : 'answered', answer };
-    if (result.status === 'no_speech') this.discard();
+    const cannotReachMinimum = isTooShort && this.buffer.remainingMs < this.timings.minAnswerMs;
+    if (result.status === 'no_speech' || cannotReachMinimum) this.discard();
     else this.store.setState({ status: 'finished' });
     this.onEvent?.({ type: 'finished', result });
   }

@@ -4,6 +4,8 @@ import {
   findPeak,
   getDurationMs,
   normalizeGain,
+  SCAN_STRIDE,
+  trimSilence,
 } from '@/domain/voice/pcm';
 import { TaskQueue } from '@/domain/voice/TaskQueue';
 import { encodeWav } from '@/domain/voice/wav';
@@ -16,7 +18,6 @@ const RECORDINGS_DIRECTORY = 'recordings';
 const RECORDING_EXTENSION = '.pcm';
 const PLAYBACK_PATH = `${RECORDINGS_DIRECTORY}/playback.wav`;
 const WAVEFORM_BAR_COUNT = 28;
-const WAVEFORM_SAMPLE_STRIDE = 50;
 
 export interface RecordingSummary {
   durationMs: number;
@@ -62,13 +63,13 @@ export class RecordingStore {
   }
 
   async getSummary(recordingId: string): Promise<RecordingSummary | null> {
-    const samples = await this.readSamples(recordingId);
+    const samples = await this.readTrimmedSamples(recordingId);
     return samples && { durationMs: getDurationMs(samples), levels: calculateLevels(samples) };
   }
 
   /** Writes the recording as a WAV file, replacing the previous one, and resolves to its URI. */
   async preparePlayback(recordingId: string): Promise<string | null> {
-    const samples = await this.readSamples(recordingId);
+    const samples = await this.readTrimmedSamples(recordingId);
     if (!samples) return null;
     return this.queue.enqueueTask(async () => {
       await this.fileStore.writeBytes(PLAYBACK_PATH, encodeWav(normalizeGain(samples)));
@@ -94,6 +95,11 @@ export class RecordingStore {
 
   deleteAllRecordings(): Promise<void> {
     return this.queue.enqueueTask(() => this.fileStore.deleteDirectory(RECORDINGS_DIRECTORY));
+  }
+
+  private async readTrimmedSamples(recordingId: string): Promise<Int16Array | null> {
+    const samples = await this.readSamples(recordingId);
+    return samples && trimSilence(samples);
   }
 
   private async listRecordingFiles(): Promise<StoredFile[]> {
@@ -124,10 +130,7 @@ function sumSizes(files: StoredFile[]): number {
 function calculateLevels(samples: Int16Array): number[] {
   const barSampleCount = samples.length / WAVEFORM_BAR_COUNT;
   const peaks = Array.from({ length: WAVEFORM_BAR_COUNT }, (_, index) =>
-    findPeak(
-      samples.subarray(index * barSampleCount, (index + 1) * barSampleCount),
-      WAVEFORM_SAMPLE_STRIDE,
-    ),
+    findPeak(samples.subarray(index * barSampleCount, (index + 1) * barSampleCount), SCAN_STRIDE),
   );
   const maxPeak = Math.max(1, ...peaks);
   return peaks.map((peak) => peak / maxPeak);

@@ -24,6 +24,8 @@ interface Upload {
   status: 'queued' | 'sending' | 'failed' | 'transcribed';
   text: string;
   attemptCount: number;
+  /** It waited behind other requests. */
+  isBacklog: boolean;
   controller?: AbortController;
   retryTimer?: ReturnType<typeof setTimeout>;
 }
@@ -61,8 +63,9 @@ export class SegmentTranscriber {
     const isMergeable =
       lastUpload?.status === 'queued' &&
       getDurationMs(lastUpload.samples) + getDurationMs(samples) <= this.timings.maxUploadMs;
+    const isBacklog = this.filterUploads('sending').length >= MAX_CONCURRENT_UPLOAD_COUNT;
     if (isMergeable) lastUpload.samples = concatenateSamples([lastUpload.samples, samples]);
-    else this.uploads.push({ samples, status: 'queued', text: '', attemptCount: 0 });
+    else this.uploads.push({ samples, status: 'queued', text: '', attemptCount: 0, isBacklog });
     this.sendQueuedUploads();
   }
 
@@ -130,7 +133,7 @@ export class SegmentTranscriber {
     const startTimeMs = Date.now();
     upload.controller = new AbortController();
     const text = await runWithTimeout(
-      (signal) => this.transcribeAudio(this.encodeUpload(upload.samples), signal),
+      (signal) => this.transcribeAudio(this.encodeUpload(upload), signal),
       this.timings.transcriptionTimeoutMs + 2 * durationMs,
       upload.controller,
     ).catch(() => null);
@@ -141,9 +144,9 @@ export class SegmentTranscriber {
     return text;
   }
 
-  private encodeUpload(samples: Int16Array): Uint8Array {
+  private encodeUpload({ samples, isBacklog }: Upload): Uint8Array {
     const normalizedSamples = normalizeGain(samples);
-    return this.isUplinkSlow && getDurationMs(samples) >= this.timings.uploadBacklogMs
+    return this.isUplinkSlow && isBacklog
       ? encodeWav(downsampleByTwo(normalizedSamples), SAMPLE_RATE_HZ / 2)
       : encodeWav(normalizedSamples);
   }

@@ -72,7 +72,7 @@ export class SpeechSegmenter {
     return {
       segments: frames.flatMap((frame) => this.processFrame(frame)),
       containsSpeech: frames.some((frame) => frame.isSpeech),
-      level: frames.reduce((level, frame) => Math.max(level, frame.level), 0),
+      level: frames.at(-1)?.level ?? 0,
     };
   }
 

@@ -29,6 +29,16 @@ describe('AnswerRecorder', () => {
     expect(harness.results).toEqual([{ status: 'no_speech' }]);
   });
 
+  it('discards a short answer that has no time left to continue', async () => {
+    const harness = await startRecording({ turnDetectionMode: 'manual', timings: { maxAnswerMs: 20_000 } });
+
+    await harness.emitSpeech(2000);
+    await harness.emitSilence(18_000);
+
+    expect(harness.results).toMatchObject([{ status: 'too_short' }]);
+    expect(harness.state).toMatchObject({ status: 'idle', elapsedSec: 0 });
+  });
+
   it('finishes once on a double tap', async () => {
     const harness = await recordSpeech(6000);
 

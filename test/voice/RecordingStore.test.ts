@@ -45,13 +45,25 @@ describe('RecordingStore', () => {
 
   it('summarises duration and loudness', async () => {
     const store = new RecordingStore(new FakeFileStore());
+    await store.appendSamples('session/0', createSpeech(3500));
     await store.appendSamples('session/0', createNoise(7000));
-    await store.appendSamples('session/0', createSpeech(7000));
+    await store.appendSamples('session/0', createSpeech(3500));
 
     const summary = await store.getSummary('session/0');
 
     expect(summary?.durationMs).toBe(14_000);
-    expect(summary?.levels.map(Math.round).join('')).toBe('0000000000000011111111111111');
+    expect(summary?.levels.map(Math.round).join('')).toBe('1111111000000000000001111111');
+  });
+
+  it('leaves the silence around an answer out of its replay', async () => {
+    const store = new RecordingStore(new FakeFileStore());
+    await store.appendSamples('session/0', createNoise(4000));
+    await store.appendSamples('session/0', createSpeech(5000));
+    await store.appendSamples('session/0', createNoise(6000));
+
+    const summary = await store.getSummary('session/0');
+
+    expect(summary?.durationMs).toBeCloseTo(6400, -2);
   });
 
   it('deletes one group and its playback copy', async () => {

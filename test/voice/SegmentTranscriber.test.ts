@@ -111,6 +111,19 @@ describe('SegmentTranscriber', () => {
     expect(signals.map((signal) => signal.aborted)).toEqual([true]);
   });
 
+  it('keeps the full sample rate when a slow reply causes no backlog', async () => {
+    const transcriber = createTranscriber((wavBytes) =>
+      resolveAfter(4000, String(new DataView(wavBytes.buffer).getUint32(24, true))),
+    );
+    transcriber.enqueueSegment(SEGMENT);
+    await jest.runAllTimersAsync();
+
+    transcriber.enqueueSegment(createSpeech(8000));
+    await jest.runAllTimersAsync();
+
+    expect(transcriber.transcript).toBe('16000 16000');
+  });
+
   it.each([20, 120, 180])(
     'has all of a %d s answer within 8 s of its end on a 256 kbit/s uplink',
     async (durationSec) => {

@@ -2,6 +2,9 @@ import { expect } from '@playwright/test';
 
 import type { AppDriver } from '../AppDriver';
 
+/** A question, its answer and the closing silence all take real time. */
+const SPOKEN_TURN_TIMEOUT_MS = 90_000;
+
 export class SpeakingDriver {
   constructor(private readonly app: AppDriver) {}
 
@@ -16,7 +19,9 @@ export class SpeakingDriver {
   }
 
   async waitForQuestion(partTitle: string, questionNumber: number) {
-    await expect(this.app.getText(`${partTitle} · ${questionNumber} of`)).toBeVisible({ timeout: 40_000 });
+    await expect(this.app.getText(`${partTitle} · ${questionNumber} of`)).toBeVisible({
+      timeout: SPOKEN_TURN_TIMEOUT_MS,
+    });
   }
 
   async skipQuestions(partTitle: string, questionNumbers: number[]) {
@@ -27,6 +32,6 @@ export class SpeakingDriver {
   }
 
   async waitForTranscript(text: string | RegExp) {
-    await expect(this.app.getText(text)).toBeVisible({ timeout: 40_000 });
+    await expect(this.app.getText(text)).toBeVisible({ timeout: SPOKEN_TURN_TIMEOUT_MS });
   }
 }

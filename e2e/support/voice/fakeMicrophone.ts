@@ -41,7 +41,10 @@ export function writeMicrophoneAudio(name: string, speech: Int16Array): void {
 export function buildMicrophoneOptions(name: string) {
   const launchOptions: LaunchOptions = {
     executablePath: findChromium(),
-    args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-audio-capture=${getAudioPath(name)}`],
+    args: [
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-audio-capture=${getAudioPath(name)}`,
+    ],
   };
   return { launchOptions, permissions: ['microphone'] };
 }

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
-import { RADII } from '@/constants/layout';
+import { RADII, SPACING } from '@/constants/layout';
 import { formatDuration } from '@/domain/formatting';
 import type { AnswerRecorder } from '@/voice/AnswerRecorder';
 
@@ -23,7 +23,7 @@ export function RecordingMeter({
   const maxText = formatDuration(recorder.timings.maxAnswerMs / 1000);
 
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={styles.meter}>
       <Waveform levels={levels} height={waveformHeight} />
       <Row
         accessible
@@ -43,6 +43,7 @@ export function RecordingMeter({
 }
 
 const styles = StyleSheet.create({
+  meter: { marginBottom: SPACING.xs },
   indicator: { width: 8, height: 8, borderRadius: RADII.pill, backgroundColor: COLORS.textMuted },
   activeIndicator: { backgroundColor: COLORS.danger },
 });

@@ -4,6 +4,10 @@ export const INT16_MAX = 32_767;
 
 const TARGET_PEAK = 0.9 * INT16_MAX;
 const MAX_GAIN = 40;
+/** Reading every 23rd sample is enough to find loud passages, and is quick for a long recording. */
+export const SCAN_STRIDE = 23;
+const TRIM_THRESHOLD_RATIO = 0.03;
+const TRIM_MARGIN_MS = 700;
 
 export function getDurationMs(samples: Int16Array): number {
   return samples.length / SAMPLES_PER_MS;
@@ -44,6 +48,20 @@ export function normalizeGain(samples: Int16Array): Int16Array {
     output[index] = (samples[index] ?? 0) * gain;
   }
   return output;
+}
+
+/** Removes the quiet start and end, such as the silence that ended a hands-free turn. */
+export function trimSilence(samples: Int16Array): Int16Array {
+  const threshold = findPeak(samples, SCAN_STRIDE) * TRIM_THRESHOLD_RATIO;
+  const isQuiet = (index: number): boolean => Math.abs(samples[index] ?? Infinity) < threshold;
+  let startIndex = 0;
+  let endIndex = samples.length - 1;
+  while (isQuiet(startIndex)) startIndex += SCAN_STRIDE;
+  while (isQuiet(endIndex)) endIndex -= SCAN_STRIDE;
+  const marginCount = TRIM_MARGIN_MS * SAMPLES_PER_MS;
+  return startIndex < endIndex
+    ? samples.subarray(Math.max(0, startIndex - marginCount), endIndex + marginCount)
+    : samples;
 }
 
 /** Halves the sample rate by averaging each pair of samples. */

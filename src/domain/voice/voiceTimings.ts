@@ -28,8 +28,6 @@ export const DEFAULT_VOICE_TIMINGS = {
   transcriptionRetryDelayMs: 1000,
   /** Queued segments are merged into requests of up to this duration. */
   maxUploadMs: 20_000,
-  /** On a slow uplink, a request this long is sent at 8 kHz so that the queue drains. */
-  uploadBacklogMs: 4000,
 
   synthesisTimeoutMs: 5000,
 };

@@ -40,8 +40,8 @@ describe('the speaking result', () => {
   it('highlights an annotation in the answer that its offsets point to', async () => {
     const app = await createFinishedApp();
     const annotation = {
-      startIndex: 61,
-      endIndex: 70,
+      startIndex: 62,
+      endIndex: 71,
       originalText: 'have bake',
       suggestedText: 'have baked',
       category: 'grammar' as const,

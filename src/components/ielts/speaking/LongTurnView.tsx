@@ -68,7 +68,7 @@ export function LongTurnView({ flow, cueCard, isPreparing }: LongTurnViewProps):
         </Card>
       )}
       {flow.state.phase !== 'no_speech' && (
-        <LiveTranscript recorder={flow.recorder} maxHeight={78} />
+        <LiveTranscript recorder={flow.recorder} maxHeight={52} />
       )}
     </>
   );

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { MessageState } from '@/components/ui/MessageState';
@@ -60,7 +61,7 @@ export function SpeakingLobby({
   const { isDenied } = useMicrophonePermission();
   const isResuming = isPaused || attempt.progressCount > 0;
   const header = (
-    <ScreenHeader title={attempt.title}>
+    <ScreenHeader title="Speaking">
       <DeleteAttemptButton attempt={attempt} onConfirm={navigateBack} />
     </ScreenHeader>
   );
@@ -101,12 +102,13 @@ export function SpeakingLobby({
   );
   return (
     <Screen header={header} footer={footer} glowCenterY={0.27}>
-      <Column align="center" justify="center" gap="xs" style={styles.introduction}>
+      <Column align="center" justify="center" gap="sm" style={styles.introduction}>
         <Orb name={EXAMINER.name} size={88} ringCount={2} />
         <AppText variant="title">{isPaused ? 'Paused' : EXAMINER.name}</AppText>
         <AppText color={COLORS.textSecondary} isCentered>
           {isResuming ? 'Everything you said is saved' : 'AI examiner · 11–14 minutes'}
         </AppText>
+        <Chip label={attempt.title} color={COLORS.ielts} />
       </Column>
       <PartList currentPart={part} />
     </Screen>

@@ -1,4 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
+import type { LayoutRectangle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -15,9 +16,14 @@ type SpeakingTranscriptProps = {
   turns: SpeakingTurn[];
   /** Absent until the test has been marked. */
   selection?: AnnotationSelection;
+  onAnswerLayout?: (turnIndex: number, layout: LayoutRectangle) => void;
 };
 
-export function SpeakingTranscript({ turns, selection }: SpeakingTranscriptProps): ReactElement {
+export function SpeakingTranscript({
+  turns,
+  selection,
+  onAnswerLayout,
+}: SpeakingTranscriptProps): ReactElement {
   return (
     <>
       {turns.map(({ part, question, answer }, turnIndex) => (
@@ -25,7 +31,7 @@ export function SpeakingTranscript({ turns, selection }: SpeakingTranscriptProps
           {part !== turns[turnIndex - 1]?.part && (
             <SectionHeader title={`Part ${part}: ${PART_TITLES[part]}`} />
           )}
-          <Card>
+          <Card onLayout={(event) => onAnswerLayout?.(turnIndex, event.nativeEvent.layout)}>
             <AppText variant="row">{question}</AppText>
             {answer ? (
               <RecordingPlayer recordingId={answer.recordingId} />

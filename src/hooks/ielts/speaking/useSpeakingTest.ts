@@ -84,7 +84,8 @@ export function useSpeakingTest(
 
   async function resumeTest(): Promise<void> {
     if (!(await requestPermission())) return;
-    await recorder.restore();
+    // An unreadable file costs only the unfinished answer, whose question is asked again.
+    await recorder.restore().catch(() => recorder.discard());
     dispatch({ type: 'resumed', hasPartialAnswer: recorder.store.getState().status !== 'idle' });
   }
 

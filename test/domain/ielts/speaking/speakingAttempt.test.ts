@@ -1,0 +1,38 @@
+import { isAnswerComplete } from '@/domain/ielts/speaking/speakingAnswerRules';
+import { listExcerptRecordingIds, locateOffset } from '@/domain/ielts/speaking/speakingAttempt';
+import type { SpeakingTurn } from '@/domain/ielts/speaking/speakingReducer';
+import { buildSpokenAnswer } from '@test/support/ielts/speakingFactories';
+
+const TURNS: SpeakingTurn[] = [
+  { part: 1, question: 'Where?', answer: buildSpokenAnswer('attempt/0', 'By the sea') },
+  { part: 1, question: 'Why?', answer: null },
+  { part: 2, question: 'Describe a skill.', answer: buildSpokenAnswer('attempt/2', 'I bake') },
+  { part: 3, question: 'Who?', answer: buildSpokenAnswer('attempt/3', 'Adults') },
+];
+
+describe('locateOffset', () => {
+  it('counts the separators of a skipped question', () => {
+    expect(locateOffset(TURNS, 16)).toEqual({ turnIndex: 2, fraction: 0.25 });
+  });
+});
+
+describe('listExcerptRecordingIds', () => {
+  it('puts the long turn first and Part 1 last', () => {
+    expect(listExcerptRecordingIds(TURNS)).toEqual(['attempt/2', 'attempt/3', 'attempt/0']);
+  });
+});
+
+describe('isAnswerComplete', () => {
+  it.each([
+    ['I live by the sea.', 15, true],
+    ['I live by the sea.', 14, false],
+    ['I live by the', 15, false],
+    ['I live by the...', 15, false],
+  ])('judges "%s" after %d s of Part 1 as %s', (transcript, durationSec, expectedResult) => {
+    const answer = buildSpokenAnswer('attempt/0', transcript);
+
+    const result = isAnswerComplete(1, { ...answer, metrics: { ...answer.metrics, durationSec } });
+
+    expect(result).toBe(expectedResult);
+  });
+});
