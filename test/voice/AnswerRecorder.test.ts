@@ -30,7 +30,10 @@ describe('AnswerRecorder', () => {
   });
 
   it('discards a short answer that has no time left to continue', async () => {
-    const harness = await startRecording({ turnDetectionMode: 'manual', timings: { maxAnswerMs: 20_000 } });
+    const harness = await startRecording({
+      turnDetectionMode: 'manual',
+      timings: { maxAnswerMs: 20_000 },
+    });
 
     await harness.emitSpeech(2000);
     await harness.emitSilence(18_000);
