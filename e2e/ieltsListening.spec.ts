@@ -8,8 +8,9 @@ test('a listening set plays, survives a restart, and is reviewed offline', async
   await app.signUp();
   await openSet(app, 'Listening', 'Booking a village hall');
   await app.pressButton('Play');
-  await expect(app.getText('Playing')).toBeVisible();
+  await expect(app.getButton('Go back one line')).toBeVisible();
   await getAnswerField(app, 1).fill('brayshaw');
+  await app.pressButton('Pause');
   await getAnswerField(app, 2).fill('June 19th');
   await getAnswerField(app, 5).fill('£115');
   await getAnswerField(app, 8).fill('10:45pm');
@@ -18,7 +19,7 @@ test('a listening set plays, survives a restart, and is reviewed offline', async
   await page.reload();
   await expect(getAnswerField(app, 2)).toHaveValue('June 19th');
   await app.setOffline(true);
-  await app.pressButton(/^Play/);
+  await app.pressButton('Play');
   await expect(app.getText('Playing')).toBeVisible();
 
   await app.pressButton(/^Check answers/);

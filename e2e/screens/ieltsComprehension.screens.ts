@@ -8,7 +8,10 @@ test('reading', async ({ app, captureScreen }) => {
   await captureScreen('reading-passage');
 
   await app.selectOption('Questions');
-  await app.selectOption('Question 1: The cost');
+  await app.pressButton(/^Question 1:/);
+  await captureScreen('reading-matching-options');
+
+  await app.selectOption('The cost');
   await captureScreen('reading-matching');
 
   await app.pressButton(/^Check answers/);

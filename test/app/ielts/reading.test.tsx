@@ -96,6 +96,18 @@ describe('a reading draft', () => {
     expect(screen.getByRole('radio', { name: 'Question 5: False' })).toBeChecked();
   });
 
+  it('shows the heading chosen for a paragraph', async () => {
+    await launchDraft();
+    await selectOption('Questions');
+    await pressButton('Question 1: Choose an answer');
+
+    await selectOption(/How a skill was forgotten/);
+
+    expect(
+      screen.getByRole('button', { name: 'Question 1: How a skill was forgotten' }),
+    ).toBeOnTheScreen();
+  });
+
   it('warns about an answer over the word limit', async () => {
     await launchDraft();
     await selectOption('Questions');
@@ -142,6 +154,15 @@ describe('a reading draft', () => {
         ],
       },
     ]);
+  });
+
+  it('can be deleted', async () => {
+    const app = await launchDraft();
+    await pressButton(/^Delete The concrete/);
+
+    await pressButton('Delete');
+
+    expect(await listAttemptSummaries(app.database)).toEqual([]);
   });
 
   it('explains that an unknown attempt is missing', async () => {

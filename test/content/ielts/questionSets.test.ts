@@ -43,6 +43,20 @@ describe.each(QUESTION_SETS)('$id', ({ questions, texts }) => {
     expect(unlocatedQuotes).toEqual([]);
   });
 
+  it('has no evidence quote that overlaps another', () => {
+    const fullText = texts.join('\n');
+    const ranges = marks
+      .map(({ evidenceQuote }) => ({ evidenceQuote, startIndex: fullText.indexOf(evidenceQuote) }))
+      .sort((first, second) => first.startIndex - second.startIndex);
+
+    const overlappingRanges = ranges.filter(
+      ({ evidenceQuote, startIndex }, index) =>
+        startIndex + evidenceQuote.length > ranges[index + 1]?.startIndex,
+    );
+
+    expect(overlappingRanges).toEqual([]);
+  });
+
   it('accepts every form of every typed key within its word limit', () => {
     const rejectedForms = questions
       .filter((question) => question.format === 'text')

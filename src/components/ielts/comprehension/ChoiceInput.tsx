@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { RadioOption } from '@/components/ui/RadioOption';
+import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
+import { Touchable } from '@/components/ui/Touchable';
 import { COLORS } from '@/constants/colors';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/layout';
-import { type Answer, toggleOption } from '@/domain/ielts/comprehension/marking';
+import { type Answer, applyOptionPress } from '@/domain/ielts/comprehension/marking';
 import {
   isAgreementQuestion,
   isMatchingQuestion,
@@ -34,7 +36,7 @@ function OptionRows({ label, question, answer, onChange }: ChoiceInputProps): Re
           role={isDouble ? 'checkbox' : 'radio'}
           aria-label={`${label}: ${text}`}
           isSelected={answer.includes(key)}
-          onSelect={() => onChange(toggleOption(question, answer, key))}
+          onSelect={() => onChange(applyOptionPress(question, answer, key))}
         >
           <OptionRow
             optionKey={key}
@@ -48,46 +50,70 @@ function OptionRows({ label, question, answer, onChange }: ChoiceInputProps): Re
 }
 
 function OptionPills({ label, question, answer, onChange }: ChoiceInputProps): ReactElement {
-  const isMatching = isMatchingQuestion(question);
-  const selectedOption = question.options.find(({ key }) => answer.includes(key));
   return (
-    <Column gap="sm">
-      <Row gap="sm" isWrapping role="radiogroup" aria-label={label}>
-        {question.options.map(({ key, text }) => (
-          <RadioOption
-            key={key}
-            aria-label={`${label}: ${text}`}
-            isSelected={key === selectedOption?.key}
-            onSelect={() => onChange(toggleOption(question, answer, key))}
-            style={[
-              styles.pill,
-              !isMatching && styles.widePill,
-              key === selectedOption?.key && styles.selectedPill,
-            ]}
-          >
-            <AppText variant="buttonSmall">{isMatching ? key : text}</AppText>
-          </RadioOption>
-        ))}
-      </Row>
-      {isMatching && selectedOption && (
-        <AppText variant="label" color={COLORS.brandText}>
-          {selectedOption.text}
-        </AppText>
-      )}
-    </Column>
+    <Row gap="sm" isWrapping role="radiogroup" aria-label={label}>
+      {question.options.map(({ key, text }) => (
+        <RadioOption
+          key={key}
+          aria-label={`${label}: ${text}`}
+          isSelected={answer.includes(key)}
+          onSelect={() => onChange([key])}
+          style={[styles.pill, answer.includes(key) && styles.selectedPill]}
+        >
+          <AppText variant="buttonSmall">{text}</AppText>
+        </RadioOption>
+      ))}
+    </Row>
+  );
+}
+
+/** Opens the options in a sheet, so that a long shared list is not repeated under each question. */
+function OptionPicker({ label, question, answer, onChange }: ChoiceInputProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = question.options.find(({ key }) => answer.includes(key));
+  const text = selectedOption?.text ?? 'Choose an answer';
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  function handleChange(newAnswer: Answer): void {
+    onChange(newAnswer);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <Touchable aria-label={`${label}: ${text}`} onPress={openSheet}>
+        <OptionRow
+          optionKey={selectedOption?.key}
+          text={text}
+          status={{ color: selectedOption && COLORS.brandText, icon: 'chevron-down' }}
+        />
+      </Touchable>
+      <Sheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <AppText color={COLORS.textSecondary}>{question.prompt}</AppText>
+        <OptionRows label={label} question={question} answer={answer} onChange={handleChange} />
+      </Sheet>
+    </>
   );
 }
 
 export function ChoiceInput(props: ChoiceInputProps): ReactElement {
-  const hasShortOptions = isMatchingQuestion(props.question) || isAgreementQuestion(props.question);
-  return hasShortOptions ? <OptionPills {...props} /> : <OptionRows {...props} />;
+  if (isMatchingQuestion(props.question)) return <OptionPicker {...props} />;
+  return isAgreementQuestion(props.question) ? (
+    <OptionPills {...props} />
+  ) : (
+    <OptionRows {...props} />
+  );
 }
 
 const styles = StyleSheet.create({
   pill: {
-    minWidth: MIN_TARGET_SIZE,
+    flexGrow: 1,
     minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACING.md,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,
@@ -95,6 +121,5 @@ const styles = StyleSheet.create({
     borderColor: COLORS.border,
     backgroundColor: COLORS.surface,
   },
-  widePill: { flexGrow: 1, paddingHorizontal: SPACING.md },
   selectedPill: { borderColor: COLORS.brand, backgroundColor: COLORS.brandFillStrong },
 });

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useEffect } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
@@ -10,7 +11,9 @@ import type { SetAttempt } from '@/domain/ielts/comprehension/setAttempt';
 import type { ListeningSet } from '@/domain/ielts/questionSet';
 import { useScriptPlayer } from '@/hooks/ielts/comprehension/useScriptPlayer';
 import { useSetDraft } from '@/hooks/ielts/comprehension/useSetDraft';
+import { navigateBack } from '@/hooks/navigateBack';
 
+import { DeleteAttemptButton } from '../DeleteAttemptButton';
 import { QuestionList } from './QuestionList';
 import { ScriptPlayerCard } from './ScriptPlayerCard';
 import { SubmitAnswersButton } from './SubmitAnswersButton';
@@ -25,6 +28,8 @@ export function ListeningDraft({
   const draft = useSetDraft(attempt, 'listening', set.questions);
   const player = useScriptPlayer(set, attempt.progress.lineIndex);
   const { saveProgress } = draft;
+  // A locked screen would pause the recording.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   useEffect(
     () =>
@@ -37,6 +42,7 @@ export function ListeningDraft({
   const header = (
     <>
       <ScreenHeader title="Listening">
+        <DeleteAttemptButton attempt={attempt} onConfirm={navigateBack} />
         <Chip label={`Part ${set.part}`} />
       </ScreenHeader>
       <ScriptPlayerCard player={player} set={set} />

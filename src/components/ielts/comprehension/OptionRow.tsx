@@ -7,16 +7,20 @@ import { Row } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
 
-export type OptionStatus = { color: string; icon: IconName; label?: string };
+export type OptionStatus = { color?: string; icon: IconName; label?: string };
 
 type OptionRowProps = { optionKey?: string; text: string; status?: OptionStatus };
 
 /** The look of an answer, both while it is chosen and in the review. */
 export function OptionRow({ optionKey, text, status }: OptionRowProps): ReactElement {
   return (
-    <Row style={[styles.row, status && { borderColor: status.color }]}>
+    <Row style={[styles.row, { borderColor: status?.color ?? COLORS.border }]}>
       {!!optionKey && (
-        <AppText variant="bodyStrong" color={status?.color ?? COLORS.textSecondary}>
+        <AppText
+          variant="bodyStrong"
+          color={status?.color ?? COLORS.textSecondary}
+          style={styles.optionKey}
+        >
           {optionKey}
         </AppText>
       )}
@@ -42,8 +46,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADII.card,
     borderWidth: 1,
-    borderColor: COLORS.border,
     backgroundColor: COLORS.surface,
   },
+  optionKey: { minWidth: 18 },
   text: { flex: 1 },
 });

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -53,6 +53,8 @@ export function QuestionList({
   questions: Question[];
   draft: SetDraft;
 }): ReactElement {
+  const inputsRef = useRef(new Map<number, TextInput | null>());
+
   return (
     <Column gap="xl">
       {questions.map((question, questionIndex) => {
@@ -60,6 +62,7 @@ export function QuestionList({
           question,
           getQuestionNumber(questions, questionIndex),
         );
+        const isNextTyped = questions[questionIndex + 1]?.format === 'text';
         const inputProps = {
           label: `Question ${numberText}`,
           answer: draft.answers[questionIndex] ?? [],
@@ -79,7 +82,14 @@ export function QuestionList({
               </AppText>
             </Row>
             {question.format === 'text' ? (
-              <TextAnswerInput question={question} {...inputProps} />
+              <TextAnswerInput
+                ref={(input) => void inputsRef.current.set(questionIndex, input)}
+                question={question}
+                onFocusNext={
+                  isNextTyped ? () => inputsRef.current.get(questionIndex + 1)?.focus() : undefined
+                }
+                {...inputProps}
+              />
             ) : (
               <ChoiceInput question={question} {...inputProps} />
             )}

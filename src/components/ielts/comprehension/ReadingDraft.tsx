@@ -12,7 +12,9 @@ import { getPassageBlocks } from '@/domain/ielts/comprehension/sourceText';
 import type { ReadingSet } from '@/domain/ielts/questionSet';
 import { usePanes } from '@/hooks/ielts/comprehension/usePanes';
 import { useSetDraft } from '@/hooks/ielts/comprehension/useSetDraft';
+import { navigateBack } from '@/hooks/navigateBack';
 
+import { DeleteAttemptButton } from '../DeleteAttemptButton';
 import { QuestionList } from './QuestionList';
 import { ReadingTimer } from './ReadingTimer';
 import { SourceBlockView } from './SourceBlockView';
@@ -52,6 +54,7 @@ export function ReadingDraft({
   const header = (
     <>
       <ScreenHeader title="Reading">
+        <DeleteAttemptButton attempt={attempt} onConfirm={navigateBack} />
         <ReadingTimer initialElapsedSec={elapsedSec} draft={draft} />
       </ScreenHeader>
       <SegmentedControl label="Show" options={PANE_OPTIONS} value={pane} onChange={selectPane} />

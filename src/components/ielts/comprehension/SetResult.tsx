@@ -23,7 +23,7 @@ import { useAttemptSummaries } from '@/queries/ielts/attempts';
 
 type SetResultProps = { attempt: ScoredSummary; module: ComprehensionModule };
 
-const RING_SIZE = 128;
+const RING_SIZE = 136;
 
 function BandRing({ band }: { band: number }): ReactElement {
   return (
@@ -88,8 +88,7 @@ export function SetResult({ attempt, module }: SetResultProps): ReactElement {
           </Column>
         </Row>
         <AppText variant="secondary" isCentered>
-          One set is a rough guide. Four sets make 40 questions, like the exam, and give a steadier
-          band.
+          One set is a rough guide. Four sets make 40 questions, like the exam.
         </AppText>
       </Card>
       <SectionHeader title="By question type" />

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet } from 'react-native';
 
 import { ChipButton } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Stack';
@@ -14,10 +14,12 @@ type SourceReviewProps = {
   marks: QuestionMark[];
   selectedMark: QuestionMark;
   onSelectMark(mark: QuestionMark): void;
-  /** Receives the offset of the block that holds the selected mark's evidence. */
+  /** Receives the scroll offset that shows the selected mark's evidence. */
   onEvidenceLayout(offsetY: number): void;
   renderReplayButton?: (blockIndex: number) => ReactNode;
 };
+
+const EVIDENCE_TOP_MARGIN = 200;
 
 /** The passage or script, with the evidence of every answer highlighted. */
 export function SourceReview({
@@ -34,16 +36,21 @@ export function SourceReview({
       const style = mark === selectedMark ? styles.selectedEvidence : styles.evidence;
       return range ? [{ ...range, style, mark }] : [];
     });
-    const hasSelectedEvidence = highlights.some(({ mark }) => mark === selectedMark);
+    const selectedHighlight = highlights.find(({ mark }) => mark === selectedMark);
+
+    // Nested text reports no layout, so its offset is estimated from its position in the block.
+    function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+      if (!selectedHighlight) return;
+      const offsetInBlock = (layout.height * selectedHighlight.startIndex) / block.text.length;
+      onEvidenceLayout(layout.y + Math.max(0, offsetInBlock - EVIDENCE_TOP_MARGIN));
+    }
 
     return (
       <SourceBlockView
         key={blockIndex}
         block={block}
         highlights={highlights}
-        onLayout={({ nativeEvent }) =>
-          hasSelectedEvidence && onEvidenceLayout(nativeEvent.layout.y)
-        }
+        onLayout={handleLayout}
       >
         {highlights.length > 0 && (
           <Row gap="sm" isWrapping>

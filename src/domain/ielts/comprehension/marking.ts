@@ -103,8 +103,9 @@ export function findNextMistake(marks: QuestionMark[], afterNumber = 0): Questio
   return marks.find((mark) => mark.number > afterNumber && mark.verdict !== 'correct');
 }
 
-/** Selecting a selected option clears it. Past the question's mark count, the oldest one is cleared. */
-export function toggleOption(question: Question, answer: Answer, optionKey: string): Answer {
+/** In a "choose two" question, a selected option is cleared and a third replaces the oldest. */
+export function applyOptionPress(question: Question, answer: Answer, optionKey: string): Answer {
+  if (question.format !== 'double_choice') return [optionKey];
   if (answer.includes(optionKey)) return answer.filter((key) => key !== optionKey);
   return [...answer, optionKey].slice(-getMarkCount(question));
 }

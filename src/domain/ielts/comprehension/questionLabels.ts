@@ -19,7 +19,7 @@ const CHOICE_INSTRUCTIONS = {
     'Choose True if the passage agrees, False if it says the opposite, and Not Given if it does not say.',
   yes_no_not_given:
     'Choose Yes if the writer agrees, No if the writer disagrees, and Not Given if the writer does not say.',
-  matching_headings: 'Choose the best heading for each paragraph from this list.',
+  matching_headings: 'Choose the best heading for each paragraph.',
   matching_features: 'Choose an answer from this list. You may use a letter more than once.',
 };
 

@@ -1,8 +1,8 @@
 import {
+  applyOptionPress,
   countAnsweredMarks,
   countMarksByType,
   markAnswers,
-  toggleOption,
 } from '@/domain/ielts/comprehension/marking';
 import {
   buildDoubleChoiceQuestion,
@@ -61,16 +61,20 @@ describe('countMarksByType', () => {
   });
 });
 
-describe('toggleOption', () => {
+describe('applyOptionPress', () => {
   it('replaces the answer of a single-choice question', () => {
-    expect(toggleOption(buildSingleChoiceQuestion(), ['A'], 'B')).toEqual(['B']);
+    expect(applyOptionPress(buildSingleChoiceQuestion(), ['A'], 'B')).toEqual(['B']);
   });
 
-  it('clears an option that is already selected', () => {
-    expect(toggleOption(buildDoubleChoiceQuestion(), ['A', 'B'], 'A')).toEqual(['B']);
+  it('keeps the answer of a single-choice question after a double tap', () => {
+    expect(applyOptionPress(buildSingleChoiceQuestion(), ['A'], 'A')).toEqual(['A']);
+  });
+
+  it('clears one of two options when it is pressed again', () => {
+    expect(applyOptionPress(buildDoubleChoiceQuestion(), ['A', 'B'], 'A')).toEqual(['B']);
   });
 
   it('replaces the oldest of two options with a third', () => {
-    expect(toggleOption(buildDoubleChoiceQuestion(), ['A', 'B'], 'C')).toEqual(['B', 'C']);
+    expect(applyOptionPress(buildDoubleChoiceQuestion(), ['A', 'B'], 'C')).toEqual(['B', 'C']);
   });
 });

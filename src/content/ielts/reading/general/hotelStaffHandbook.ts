@@ -110,8 +110,7 @@ export const HOTEL_STAFF_HANDBOOK: ReadingSet = {
       options: TRUE_FALSE_NOT_GIVEN_OPTIONS,
       answerKey: 'NG',
       explanation: 'The handbook mentions free meals, but does not say what food is served.',
-      evidenceQuote:
-        'One free meal is provided in the staff canteen during every shift of six hours or more.',
+      evidenceQuote: 'One free meal is provided in the staff canteen',
     },
     {
       format: 'double_choice',
@@ -129,7 +128,7 @@ export const HOTEL_STAFF_HANDBOOK: ReadingSet = {
         {
           explanation:
             'The meal comes with every shift of six hours or more. Only rooms and courses depend on passing probation.',
-          evidenceQuote: 'One free meal is provided in the staff canteen',
+          evidenceQuote: 'during every shift of six hours or more',
         },
         {
           explanation:
