@@ -1,6 +1,7 @@
 import { formatCount, formatDay } from '@/domain/formatting';
 
 import { type AttemptSummary, isScored, MODULE_LABELS } from './attempt';
+import { getTaskKind, TASK_LABELS } from './writing/writingAttempt';
 
 /** A draft that was submitted offline, and is evaluated when the connection returns. */
 export function isQueued({ status, submittedAt }: AttemptSummary): boolean {
@@ -25,5 +26,5 @@ export function formatAttemptName({
   taskKind,
 }: Pick<AttemptSummary, 'module' | 'taskKind'>): string {
   if (module !== 'writing') return MODULE_LABELS[module];
-  return taskKind === 'task_1' ? 'Writing Task 1' : 'Writing Task 2';
+  return `Writing ${TASK_LABELS[getTaskKind({ taskKind })]}`;
 }

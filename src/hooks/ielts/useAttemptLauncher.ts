@@ -8,19 +8,20 @@ export function openAttempt(attempt: Pick<AttemptSummary, 'module' | 'id'>): voi
   router.navigate(getAttemptPath(attempt));
 }
 
-/** Returns a function that creates an attempt and opens it, unless `ensureCanStart` refuses. */
+/** Returns a function that creates and opens an attempt, and resolves to whether it did. */
 export function useAttemptLauncher(
   ensureCanStart?: () => Promise<boolean>,
-): (newAttempt: NewAttempt) => Promise<void> {
+): (newAttempt: NewAttempt) => Promise<boolean> {
   const { mutateAsync } = useStartAttempt();
   const navigation = useNavigation();
 
   return async (newAttempt) => {
-    if (ensureCanStart && !(await ensureCanStart())) return;
+    if (ensureCanStart && !(await ensureCanStart())) return false;
     // The learner may have gone elsewhere while the check was waiting for the server.
-    if (!navigation.isFocused()) return;
+    if (!navigation.isFocused()) return false;
     // The mutation reports a storage failure as a toast.
     const id = await mutateAsync(newAttempt).catch(() => null);
     if (id) openAttempt({ module: newAttempt.module, id });
+    return id !== null;
   };
 }

@@ -43,8 +43,8 @@ export default function IeltsHubScreen(): ReactElement {
         </>
       )}
       <AppText variant="caption" color={COLORS.textMuted} isCentered>
-        Aplomb is not affiliated with or endorsed by IELTS. Bands are estimates from practice
-        material written with AI, not official results.
+        Aplomb is not affiliated with or endorsed by IELTS. The material is AI-written, and bands
+        are estimates.
       </AppText>
     </Screen>
   );

@@ -26,7 +26,7 @@ export function CustomPromptRow({ ensureCanStart }: CustomPromptRowProps): React
 
   const startEssay = form.handleSubmit(async ({ promptText }) => {
     setIsOpen(false);
-    await launchAttempt(buildCustomAttempt(track, promptText));
+    if (await launchAttempt(buildCustomAttempt(track, promptText))) form.reset();
   });
 
   return (
@@ -35,7 +35,7 @@ export function CustomPromptRow({ ensureCanStart }: CustomPromptRowProps): React
         icon="add"
         iconColor={COLORS.brandText}
         title="Use your own question"
-        subtitle="From your teacher or a practice book"
+        subtitle="From a teacher or a book"
         onPress={() => setIsOpen(true)}
       />
       <Sheet title="Your own question" isOpen={isOpen} onClose={() => setIsOpen(false)}>
@@ -43,7 +43,7 @@ export function CustomPromptRow({ ensureCanStart }: CustomPromptRowProps): React
           control={form.control}
           name="promptText"
           label="Essay question"
-          hint="Type or paste the whole question. You will have 40 minutes."
+          hint="Type or paste the whole question."
           multiline
           autoFocus
           style={styles.input}

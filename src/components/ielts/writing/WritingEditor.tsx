@@ -10,6 +10,7 @@ import { MAX_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
 import {
   getLengthError,
   getTaskKind,
+  TASK_LABELS,
   WRITING_RULES,
   type WritingAttempt,
 } from '@/domain/ielts/writing/writingAttempt';
@@ -33,7 +34,8 @@ type WritingEditorProps = { attempt: WritingAttempt; runEvaluation(): Promise<vo
 export function WritingEditor({ attempt, runEvaluation }: WritingEditorProps): ReactElement {
   const draft = useWritingDraft(attempt, runEvaluation);
   const [isPromptExpanded, setIsPromptExpanded] = useState(draft.text === '');
-  const { minWordCount, limitSec } = WRITING_RULES[getTaskKind(attempt)];
+  const taskKind = getTaskKind(attempt);
+  const { minWordCount, limitSec } = WRITING_RULES[taskKind];
   const { elapsedSec } = attempt.progress;
   const lengthError = getLengthError(draft.text);
 
@@ -46,7 +48,7 @@ export function WritingEditor({ attempt, runEvaluation }: WritingEditorProps): R
     <Screen
       isScrollable={false}
       header={
-        <WritingHeader attempt={attempt}>
+        <WritingHeader attempt={attempt} title={TASK_LABELS[taskKind]}>
           <ExamTimer
             limitSec={limitSec}
             initialElapsedSec={elapsedSec}
@@ -73,7 +75,7 @@ export function WritingEditor({ attempt, runEvaluation }: WritingEditorProps): R
           {...UNASSISTED_INPUT_PROPS}
           multiline
           aria-label="Your answer"
-          placeholder="Write your answer here. It saves as you type."
+          placeholder="Write here. It saves as you type."
           placeholderTextColor={COLORS.textMuted}
           selectionColor={COLORS.brand}
           keyboardAppearance="dark"

@@ -7,11 +7,15 @@ import { navigateBack } from '@/hooks/navigateBack';
 
 import { DeleteAttemptButton } from '../DeleteAttemptButton';
 
-type WritingHeaderProps = { attempt: WritingAttempt; children?: ReactNode };
+type WritingHeaderProps = { attempt: WritingAttempt; title?: string; children?: ReactNode };
 
-export function WritingHeader({ attempt, children }: WritingHeaderProps): ReactElement {
+export function WritingHeader({
+  attempt,
+  title = formatAttemptName(attempt),
+  children,
+}: WritingHeaderProps): ReactElement {
   return (
-    <ScreenHeader title={formatAttemptName(attempt)}>
+    <ScreenHeader title={title}>
       {children}
       <DeleteAttemptButton attempt={attempt} onConfirm={navigateBack} />
     </ScreenHeader>

@@ -16,6 +16,8 @@ export type WritingProgress = {
 
 export type WritingAttempt = IeltsAttempt<WritingProgress, IeltsEvaluation>;
 
+export const TASK_LABELS: Record<WritingTaskKind, string> = { task_1: 'Task 1', task_2: 'Task 2' };
+
 export const WRITING_RULES: Record<WritingTaskKind, { minWordCount: number; limitSec: number }> = {
   task_1: { minWordCount: 150, limitSec: 20 * 60 },
   task_2: { minWordCount: 250, limitSec: 40 * 60 },

@@ -1,5 +1,7 @@
 import type { IeltsChart } from '@/generated';
 
+export const BULLET_PREFIX = '• ';
+
 const CHART_KINDS = {
   line: { label: 'Line graph', introduction: 'The graph below shows' },
   bar: { label: 'Bar chart', introduction: 'The chart below shows' },
@@ -53,7 +55,7 @@ export function buildChartMaterial({ subject, ...task }: ChartTask): WritingMate
 
 export function buildLetterMaterial(task: LetterTask): WritingMaterial {
   const { id, title, tone, situation, recipient, bulletPoints } = task;
-  const bullets = bulletPoints.map((point) => `• ${point}`).join('\n');
+  const bullets = bulletPoints.map((point) => `${BULLET_PREFIX}${point}`).join('\n');
   return {
     id,
     title,

@@ -11,11 +11,12 @@ import {
   buildWritingAttempt,
   describeTask,
   getTaskKind,
+  TASK_LABELS,
 } from '@/domain/ielts/writing/writingAttempt';
 import { useQuotaGate } from '@/hooks/billing/useQuotaGate';
 import { useIeltsTrack } from '@/hooks/ielts/useIeltsTrack';
 
-const TASK_CHOICES = buildChoices({ task_1: 'Task 1', task_2: 'Task 2' });
+const TASK_CHOICES = buildChoices(TASK_LABELS);
 
 export default function WritingListScreen(): ReactElement {
   const params = useLocalSearchParams<{ taskKind?: string }>();

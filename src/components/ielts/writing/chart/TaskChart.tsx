@@ -59,8 +59,8 @@ export const TaskChart = memo(function TaskChart({ chart }: { chart: IeltsChart 
           {chart.unit}
         </AppText>
       </Column>
-      <Plot chart={chart} width={width} />
       {chart.kind !== 'table' && <Legend chart={chart} />}
+      <Plot chart={chart} width={width} />
     </Column>
   );
 });
