@@ -1,6 +1,6 @@
+import { WRITING_MATERIALS } from '@/content/ielts/writing';
 import { CHART_TASKS } from '@/content/ielts/writing/charts';
 import { ESSAY_TASKS } from '@/content/ielts/writing/essays';
-import { WRITING_MATERIALS } from '@/content/ielts/writing';
 import {
   calculateAxisTicks,
   calculatePieSlices,

@@ -7,7 +7,7 @@ import type { IeltsChart } from '@/generated';
 
 import { getLineProps, getSeriesColor, LABEL_PROPS } from './chartStyle';
 
-const HEIGHT = 208;
+const HEIGHT = 184;
 const PLOT_LEFT = 28;
 const PLOT_TOP = 10;
 const PLOT_BOTTOM = HEIGHT - 22;
