@@ -16,6 +16,7 @@ import {
   type InterviewSummary,
 } from '@/domain/interview/report';
 import type { InterviewSession } from '@/domain/interview/session';
+import type { InterviewReport } from '@/generated';
 
 import { ACTIVITY_QUERY_KEY } from '../activity';
 import { invalidateSession } from './sessions';
@@ -50,10 +51,12 @@ export function useInterviewOutcome(sessionId: string): UseQueryResult<Interview
 async function evaluateInterview(
   { api, database }: OpenAccount,
   session: InterviewSession,
-): Promise<void> {
+): Promise<InterviewReport> {
   try {
     const request = await storeReportRequest(database, buildReportRequest(session));
-    await saveReport(database, session, await fetchInterviewReport(api, request));
+    const report = await fetchInterviewReport(api, request);
+    await saveReport(database, session, report);
+    return report;
   } catch (error) {
     await saveReportFailure(database, session.id, getFailureCode(error));
     throw error;
@@ -71,13 +74,20 @@ type InterviewEvaluation = {
 export function useEvaluateInterview(session: InterviewSession): InterviewEvaluation {
   const account = useAccount();
   const mutationKey = reportKeys.evaluation(session.id);
+  const outcomeKey = reportKeys.outcome(session.id);
   const mutation = useMutation({
     mutationKey,
     mutationFn: () => evaluateInterview(account, session),
     meta: { hasInlineError: true },
+    // The reload below queues behind Home's queries, so the report is shown without waiting for it.
+    onSuccess: (report) =>
+      account.queryClient.setQueryData<InterviewOutcome>(
+        outcomeKey,
+        (outcome) => outcome && { ...outcome, report },
+      ),
     onSettled: async () => {
       await invalidateSession(account, session.id);
-      await account.queryClient.invalidateQueries({ queryKey: reportKeys.outcome(session.id) });
+      await account.queryClient.invalidateQueries({ queryKey: outcomeKey });
     },
   });
 
