@@ -1,4 +1,3 @@
-
 import type { Plan } from '@/domain/billing/plans';
 import { DEFAULT_BILLING_STATUS } from '@/domain/billing/quota';
 import type { Entitlement } from '@/generated';

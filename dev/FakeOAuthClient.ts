@@ -1,4 +1,3 @@
-
 import type { OAuthRequest } from '@/generated';
 import type { OAuthClient, OAuthProvider } from '@/services/account/OAuthClient';
 import { hashAppleNonce } from '@/services/account/phoneOAuthClient';

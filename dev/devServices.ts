@@ -5,6 +5,7 @@ import { browserCredentialStorage } from './browser/browserCredentialStorage';
 import { createBrowserFileStore } from './browser/browserFileStore';
 import { createBrowserCvServices } from './browser/cv/browserCvServices';
 import { createBrowserVoiceServices } from './browser/voice/browserVoiceServices';
+import { addDemoLogin } from './demo/demoLogin';
 import { IS_BROWSER, readDevSettings } from './devSettings';
 import { FakeBilling } from './FakeBilling';
 import { FakeOAuthClient } from './FakeOAuthClient';
@@ -31,6 +32,7 @@ export function createDevServices(): Services {
 
   return {
     ...services,
+    credentialStorage: addDemoLogin(services),
     oauthClient: new FakeOAuthClient(apiBaseUrl),
     billing:
       billingOutcome === 'no_store'

@@ -4,7 +4,6 @@ import { AppRoot } from '@/AppRoot';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 
-
 import { DemoLabel } from './DemoLabel';
 import { createDevServices } from './devServices';
 

@@ -1,7 +1,6 @@
 import type { FileStore, StoredFile } from '@/services/files/FileStore';
 import { type DBSchema, type IDBPDatabase, openDB } from 'idb';
 
-
 type Chunk = { path: string; bytes: Uint8Array<ArrayBuffer>; writtenAtMs: number };
 
 interface FileSchema extends DBSchema {

@@ -2,7 +2,6 @@ import type { HtmlPreviewProps } from '@/services/cv/WebViewHtmlPreview';
 import { type ReactElement, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 
-
 /** An iframe ignores the viewport tag, so a transform scales the page to the view. */
 export function FrameHtmlPreview({
   html,

@@ -3,7 +3,6 @@ import axios from 'axios';
 import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
 
-
 import { FrameHtmlPreview } from './FrameHtmlPreview';
 
 function readBlobBase64(blob: Blob): Promise<string> {
