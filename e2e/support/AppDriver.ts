@@ -73,6 +73,13 @@ export class AppDriver {
     return { email, token: await this.getToken() };
   }
 
+  /** Ends on Home, with three months of sample history. */
+  async signInAsDemoUser() {
+    await this.page.goto('/');
+    await this.signIn(`demo+${randomUUID().slice(0, 8)}@example.com`);
+    await expect(this.getText('Hello, Amara')).toBeVisible();
+  }
+
   async signOut() {
     await this.pressButton('Settings');
     await this.pressButton(/^Sign out/);

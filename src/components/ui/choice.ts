@@ -4,7 +4,7 @@ export type ChoiceProps<Value extends string, Option = Choice<Value>> = {
   label: string;
   options: Option[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 };
 
 export function buildChoices<Value extends string>(labels: Record<Value, string>): Choice<Value>[] {

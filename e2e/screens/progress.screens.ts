@@ -1,0 +1,36 @@
+import { expect, test } from '../support/fixtures';
+
+test('Home and Progress with no records', async ({ app, captureScreen }) => {
+  await app.signUp();
+  await expect(app.getText('Start your first practice')).toBeVisible();
+  await captureScreen('progress-home-empty');
+
+  await app.openTab('Progress');
+  await expect(app.getText('No bands yet')).toBeVisible();
+  await captureScreen('progress-empty');
+
+  await app.pressButton('History');
+  await expect(app.getText('Nothing here yet')).toBeVisible();
+  await captureScreen('progress-history-empty');
+});
+
+test('Home and Progress with three months of history', async ({ app, captureScreen }) => {
+  await app.signInAsDemoUser();
+  await expect(app.getText('Recent')).toBeVisible();
+  await captureScreen('progress-home');
+
+  await app.openTab('Progress');
+  await expect(app.getText('7 results')).toBeVisible();
+  await captureScreen('progress-charts');
+
+  await app.pressButton('Estimated band: Writing');
+  await captureScreen('progress-series-menu');
+
+  await app.selectOption('Reading');
+  await app.getText('See how your CV scores').scrollIntoViewIfNeeded();
+  await captureScreen('progress-recommendations');
+
+  await app.pressButton('History');
+  await expect(app.getText('Writing Task 2')).toBeVisible();
+  await captureScreen('progress-history');
+});

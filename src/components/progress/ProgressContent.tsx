@@ -1,0 +1,62 @@
+import { type ReactElement, useState } from 'react';
+
+import { buildChoices } from '@/components/ui/choice';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Column, Row } from '@/components/ui/Stack';
+import { StatTile } from '@/components/ui/StatTile';
+import type { PracticeOverview } from '@/db/progress/overviewRepository';
+import { findLatestModule } from '@/domain/progress/recommendation';
+import { TIME_RANGE_LABELS, type TimeRange } from '@/domain/progress/trend';
+import { useRecommendations } from '@/hooks/progress/useRecommendations';
+
+import { AREA_BADGES } from './areaBadges';
+import { BandTrendCard } from './BandTrendCard';
+import { InterviewTrendCard } from './InterviewTrendCard';
+
+const RANGE_CHOICES = buildChoices(TIME_RANGE_LABELS);
+
+export function ProgressContent({ overview }: { overview: PracticeOverview }): ReactElement {
+  const { counts, records } = overview;
+  const [range, setRange] = useState<TimeRange>('all');
+  const { recommendations, openPractice } = useRecommendations(records);
+
+  return (
+    <>
+      <Row gap="sm">
+        <StatTile
+          value={String(counts.interview)}
+          label={counts.interview === 1 ? 'interview' : 'interviews'}
+        />
+        <StatTile
+          value={String(counts.ielts)}
+          label={counts.ielts === 1 ? 'IELTS task' : 'IELTS tasks'}
+        />
+        <StatTile value={String(counts.cv)} label={counts.cv === 1 ? 'CV check' : 'CV checks'} />
+      </Row>
+      {counts.interview + counts.ielts > 0 && (
+        <SegmentedControl
+          label="Time range"
+          options={RANGE_CHOICES}
+          value={range}
+          onChange={setRange}
+        />
+      )}
+      <InterviewTrendCard range={range} />
+      <BandTrendCard range={range} defaultModule={findLatestModule(records) ?? 'writing'} />
+      <SectionHeader title="Recommended for you" />
+      <Column gap="sm">
+        {recommendations.map((recommendation) => (
+          <ListRow
+            key={recommendation.title}
+            {...AREA_BADGES[recommendation.area]}
+            title={recommendation.title}
+            subtitle={recommendation.evidence}
+            onPress={() => openPractice(recommendation)}
+          />
+        ))}
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { formatDay } from '@/domain/formatting';
+import { type AttemptStatus, type IeltsModule } from '@/domain/ielts/attempt';
+import { getAttemptPath } from '@/domain/ielts/attemptPath';
+import { formatAttemptName } from '@/domain/ielts/attemptStatus';
+import { formatBand, getBandColor } from '@/domain/ielts/bands';
+import { INTERVIEW_TYPE_LABELS } from '@/domain/interview/interviewers';
+import type { SessionStatus } from '@/domain/interview/session';
+import { getScoreColor } from '@/domain/scoreColor';
+import type { InterviewType } from '@/generated';
+
+type ActivityStatus = SessionStatus | AttemptStatus;
+
+/** One practice record of any area, without its long text. */
+export type Activity = {
+  id: string;
+  /** The role, the material's title or the file name. */
+  subject: string;
+  status: ActivityStatus;
+  score: number | null;
+  dateMs: number;
+} & (
+  | { area: 'interview'; kind: InterviewType }
+  | { area: 'ielts'; kind: IeltsModule; taskKind: string }
+  | { area: 'cv' }
+);
+
+export type ActivityArea = Activity['area'];
+
+export type PracticeCounts = Record<ActivityArea, number>;
+
+const UNFINISHED_STATUS_LABELS: Partial<Record<ActivityStatus, string>> = {
+  in_progress: 'In progress',
+  draft: 'In progress',
+  evaluating: 'Being scored',
+  abandoned: 'Ended early',
+  failed: 'Not scored',
+};
+
+export function getActivityTitle(activity: Activity): string {
+  switch (activity.area) {
+    case 'interview':
+      return `${INTERVIEW_TYPE_LABELS[activity.kind]} interview`;
+    case 'ielts':
+      return formatAttemptName({ module: activity.kind, taskKind: activity.taskKind });
+    case 'cv':
+      return 'CV check';
+  }
+}
+
+export function getActivitySubtitle({ area, subject, status, dateMs }: Activity): string {
+  const description = area === 'ielts' ? 'Estimated band' : subject;
+  return `${UNFINISHED_STATUS_LABELS[status] ?? description} · ${formatDay(new Date(dateMs))}`;
+}
+
+export function getActivityScore({
+  area,
+  score,
+}: Activity): { text: string; color: string } | undefined {
+  if (score === null) return undefined;
+  return area === 'ielts'
+    ? { text: formatBand(score), color: getBandColor(score) }
+    : { text: String(score), color: getScoreColor(score, 100) };
+}
+
+export function getActivityPath(activity: Activity): string {
+  switch (activity.area) {
+    case 'interview':
+      return activity.status === 'completed' || activity.status === 'failed'
+        ? `/interview/${activity.id}/report`
+        : `/interview/${activity.id}`;
+    case 'ielts':
+      return getAttemptPath({ module: activity.kind, id: activity.id });
+    case 'cv':
+      return `/cv/analysis/${activity.id}`;
+  }
+}
