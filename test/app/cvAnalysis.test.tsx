@@ -168,7 +168,7 @@ describe('a CV analysis that does not finish', () => {
 
     await pressButton('Cancel');
 
-    expect(await screen.findByText('Saved on this phone for another try')).toBeOnTheScreen();
+    expect(await screen.findByText('Saved for another try')).toBeOnTheScreen();
   });
 
   it('offers a retry after a restart in the middle of the request', async () => {

@@ -88,9 +88,7 @@ export function AnalysisFailure({ analysis }: { analysis: CvAnalysis }): ReactEl
             icon="document-text-outline"
             iconColor={COLORS.cv}
             title={analysis.fileName}
-            subtitle={
-              isUnreadable ? "This didn't count as a check" : 'Saved on this phone for another try'
-            }
+            subtitle={isUnreadable ? "This didn't count as a check" : 'Saved for another try'}
           />
         </View>
       </MessageState>

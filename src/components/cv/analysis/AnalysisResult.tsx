@@ -55,7 +55,7 @@ export function AnalysisResult({ analysis }: { analysis: ScoredCvAnalysis }): Re
         icon="refresh"
         iconColor={COLORS.cv}
         title="Check a new version"
-        subtitle="Same role and keywords, to see the change"
+        subtitle="See how your score changes"
         onPress={() =>
           router.navigate({ pathname: '/cv/analysis', params: { previousId: analysisId } })
         }

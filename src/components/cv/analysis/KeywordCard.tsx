@@ -23,18 +23,20 @@ export function KeywordCard({ analysis }: { analysis: ScoredCvAnalysis }): React
               <Chip key={term} label={term} />
             ))}
           </Row>
-          <AppText variant="secondary">
-            Add only the ones that are true of you.
-            {foundKeywords.length > 0 && ' You already have:'}
-          </AppText>
+          <AppText variant="secondary">Add only the ones that are true of you.</AppText>
         </>
       )}
       {foundKeywords.length > 0 && (
-        <Row gap="sm" isWrapping>
-          {foundKeywords.map((term) => (
-            <Chip key={term} label={term} icon="checkmark" color={COLORS.success} />
-          ))}
-        </Row>
+        <>
+          <AppText variant="overline" color={COLORS.textSecondary}>
+            Already in your CV
+          </AppText>
+          <Row gap="sm" isWrapping>
+            {foundKeywords.map((term) => (
+              <Chip key={term} label={term} icon="checkmark" color={COLORS.success} />
+            ))}
+          </Row>
+        </>
       )}
     </Card>
   );

@@ -11,7 +11,7 @@ import type { CvWeakStatement } from '@/generated';
 
 import { RewriteText } from '../RewriteText';
 
-const COLLAPSED_COUNT = 2;
+const COLLAPSED_COUNT = 1;
 
 function WeakStatementCard({ statement }: { statement: CvWeakStatement }): ReactElement {
   const { weakness, original, suggestion } = statement;
@@ -50,7 +50,7 @@ export function WeakStatementCards({
       ))}
       {hiddenCount > 0 && (
         <Button
-          label={`Show ${formatCount(hiddenCount, 'more line')}`}
+          label={`Show ${formatCount(hiddenCount, 'more rewrite')}`}
           variant="plain"
           isSmall
           trailingIcon="chevron-down"

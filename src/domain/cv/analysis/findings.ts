@@ -26,6 +26,9 @@ export const MISSING_SECTION_TIPS: Partial<Record<CvSectionKind, string>> = {
 /** The checks that rewriting the weak statements improves. */
 const STATEMENT_CHECK_IDS = ['strong_openers', 'results', 'figures', 'achievement_per_entry'];
 
+/** The other failed checks appear only in the full list. */
+const MAX_CHECK_FIX_COUNT = 3;
+
 function calculatePoints(checks: CvCheck[]): number {
   const lostPoints = checks.reduce((sum, check) => sum + check.maxPoints - check.points, 0);
   return Math.ceil(lostPoints / SCORE_CATEGORIES.length);
@@ -52,7 +55,9 @@ export function listFixes(result: CvAnalysisResult): Fix[] {
       check,
       points: calculatePoints([check]),
     }));
-  return [...groupFixes, ...checkFixes].sort((a, b) => b.points - a.points);
+  const compareByPoints = (a: Fix, b: Fix): number => b.points - a.points;
+  const topCheckFixes = checkFixes.sort(compareByPoints).slice(0, MAX_CHECK_FIX_COUNT);
+  return [...groupFixes, ...topCheckFixes].sort(compareByPoints);
 }
 
 export function countFailedChecks(result: CvAnalysisResult): number {

@@ -100,11 +100,20 @@ describe('parseCv: jobs', () => {
     '*Staff Nurse, Eastfield Hospital, Leeds\t2019 – 2021',
     '*Eastfield Hospital | Staff Nurse | 2019 – 2021',
     '• Staff Nurse – Eastfield Hospital (2019–2021)',
+    '• Eastfield Hospital\tLeeds\nStaff Nurse\t2019 – 2021',
+    '*Staff Nurse, Eastfield Hospital, Leeds.\t2019 – 2021',
+    'Clinical\n2019–2021 Staff Nurse, Eastfield Hospital, Leeds.',
     'Employer: Eastfield Hospital\nPosition: Staff Nurse\nDates: 2019 to 2021',
   ])('reads the header %j', (header) => {
     expect(parseCvBody(`# Experience\n${header}`).content.experience).toMatchObject([
       { title: 'Staff Nurse', company: 'Eastfield Hospital', startDate: '2019', endDate: '2021' },
     ]);
+  });
+
+  it('does not give a job without an employer the employer of the job above', () => {
+    const { content } = parseCvBody(`# Experience\n${JOB}\n*Freelance Writer\t2018 – 2020`);
+
+    expect(content.experience[1]).toMatchObject({ title: 'Freelance Writer', company: '' });
   });
 
   it('gives several roles the employer named above them', () => {
@@ -125,6 +134,7 @@ describe('parseCv: jobs', () => {
     ['Jun – Aug 2022', '2022-06', '2022-08'],
     ['2017–19', '2017', '2019'],
     ['Jan ’19 — Dec ’20', '2019-01', '2020-12'],
+    ['Jan 15 - Sep 16', '2015-01', '2016-09'],
     ['since January 2016', '2016-01', 'present'],
     ['Summer 2021', '2021', '2021'],
   ])('reads the dates %j', (dates, startDate, endDate) => {

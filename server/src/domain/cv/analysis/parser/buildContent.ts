@@ -1,11 +1,14 @@
 import type { Block } from './buildBlocks.js';
+import { isProse } from './fields/findHeaderLines.js';
 import { readContact } from './fields/readContact.js';
-import { type Position, readJobs, readProjects, readQualifications } from './fields/readEntries.js';
+import { readJobs } from './fields/readJobs.js';
 import { readCertifications, readLanguages, readSkills } from './fields/readLists.js';
-import { isProse } from './fields/splitEntries.js';
+import { type Position, readPositions } from './fields/readPositions.js';
+import { readProjects } from './fields/readProjects.js';
 import type { Paragraph } from './layout/joinParagraphs.js';
 import type { Line } from './layout/types.js';
 import { MAX_WRAP_GAP } from './layout/wrapping.js';
+import { scoreQualification } from './vocabulary/roles.js';
 import type { CvContent, CvSectionKind, CvTextItem } from '../../../../schemas/cvContent.js';
 
 // The limits of `cvContentSchema`. Text beyond them is cut here and reported as unassigned.
@@ -104,11 +107,15 @@ export function buildContent(blocks: Block[], allLines: Line[]): CvContent {
       company: job.organisation,
       ...getSharedFields(job),
     })),
-    education: buildEntries('education', readBlocks('education', readQualifications), (entry) => ({
-      qualification: entry.role,
-      institution: entry.organisation,
-      ...getSharedFields(entry),
-    })),
+    education: buildEntries(
+      'education',
+      readBlocks('education', (paragraphs) => readPositions(paragraphs, scoreQualification)),
+      (entry) => ({
+        qualification: entry.role,
+        institution: entry.organisation,
+        ...getSharedFields(entry),
+      }),
+    ),
     skills: buildTextItems('skill', readBlocks('skills', readSkills), MAX_SKILL_COUNT),
     projects: buildEntries(
       'project',

@@ -1,8 +1,8 @@
 import type { Block } from './buildBlocks.js';
 import { findDateRange, isDateText, isOpenRange, removeDuration } from './fields/dates.js';
+import { FIELD_LABEL_PATTERN } from './fields/findHeaderLines.js';
 import { CONTACT_LABEL_PATTERN } from './fields/readContact.js';
 import { splitFields } from './fields/readEntryHeader.js';
-import { FIELD_LABEL_PATTERN } from './fields/splitEntries.js';
 import { getAllCells } from './layout/joinParagraphs.js';
 import { splitWords } from './vocabulary/wordSet.js';
 import type { CvContent } from '../../../../schemas/cvContent.js';

@@ -15,9 +15,12 @@ const DATE = [
   `${MONTH} ?['’]\\d\\d`,
   `${SEASON} ${YEAR}`,
   `(?:\\d{1,2}[/.])?${MONTH_NUMBER} ?[/.] ?${YEAR}`,
-  `${YEAR}[/.-](?:0[1-9]|1[0-2])(?:[/.-]\\d\\d)?(?!\\d)`,
+  `${YEAR}(?:[/.-]| / )(?:0[1-9]|1[0-2])(?:[/.-]\\d\\d)?(?!\\d)`,
   YEAR,
 ].join('|');
+const SHORT_DATE = `(?:${MONTH_NUMBER}/|${MONTH} )\\d\\d`;
+/** A template's date that was never filled in still marks where an entry is. */
+const UNFILLED_DATE = `(?:${MONTH} |month )?(?:20XX|YYYY|year)`;
 const PRESENT = '(?:present|current(?:ly)?|now|today|ongoing|(?:till |to )?date)';
 const DASH = '[-–—−‐‑~→]{1,3}';
 /** Some fonts map their dash to no character, which leaves a space between the two dates. */
@@ -26,7 +29,8 @@ const CONNECTOR = `(?: ?${DASH} ?| (?:to|until|till|through) |(?<=\\d) (?=${MONT
 const DATE_RANGE_PATTERN = new RegExp(
   `(?<![\\p{L}\\p{N}$£€/.])(?:${[
     `(?:from )?(?<start>${DATE}|${MONTH})${CONNECTOR}(?:expected )?(?<end>${DATE}|${PRESENT})`,
-    `(?<shortStart>${YEAR}|${MONTH_NUMBER}/\\d\\d)${CONNECTOR}(?<shortEnd>(?:${MONTH_NUMBER}/)?\\d\\d|${PRESENT})`,
+    `(?<shortStart>${YEAR}|${SHORT_DATE})${CONNECTOR}(?<shortEnd>${SHORT_DATE}|\\d\\d|${PRESENT})`,
+    `${UNFILLED_DATE} ?${DASH} ?(?:${UNFILLED_DATE}|${PRESENT})`,
     `since (?<since>${DATE})`,
     `(?:(?:expected|graduated|class of|issued):? )?(?<single>${DATE})`,
   ].join('|')})(?![\\p{L}\\p{N}%+])`,
@@ -50,14 +54,14 @@ function normalizeDate(text: string, fallbackYear = ''): string {
   const year =
     YEAR_PATTERN.exec(text)?.[0] ?? (shortYear ? expandShortYear(shortYear) : fallbackYear);
   const namedMonth = MONTH_PREFIXES.findIndex((prefix) => text.toLowerCase().includes(prefix)) + 1;
-  const numberedMonth = /^\d{4}[/.-](\d\d)|(\d{1,2}) ?[/.] ?(?:\d{4}|\d\d)$/.exec(text);
+  const numberedMonth = /^\d{4} ?[/.-] ?(\d\d)|(\d{1,2}) ?[/.] ?(?:\d{4}|\d\d)$/.exec(text);
   const month = namedMonth || Number(numberedMonth?.[1] ?? numberedMonth?.[2] ?? 0);
   return year && month >= 1 && month <= 12 ? `${year}-${String(month).padStart(2, '0')}` : year;
 }
 
 /** Finds the first date or date range in `text`. */
 export function findDateRange(text: string): DateMatch | undefined {
-  const match = /\d\d/.test(text) ? DATE_RANGE_PATTERN.exec(text) : null;
+  const match = /\d\d|YYYY|year/i.test(text) ? DATE_RANGE_PATTERN.exec(text) : null;
   if (!match?.groups) return undefined;
 
   const { start, end, shortStart, shortEnd, since, single } = match.groups;

@@ -1,7 +1,7 @@
 import { isDateText } from './dates.js';
+import { isProse } from './findHeaderLines.js';
 import { isLink } from './links.js';
 import { splitFields, trimPunctuation } from './readEntryHeader.js';
-import { isProse } from './splitEntries.js';
 import { findMaxBy, hasSameSize } from '../layout/geometry.js';
 import { removeMarker } from '../layout/glyphs.js';
 import type { Cell, Line } from '../layout/types.js';
@@ -21,7 +21,8 @@ export type Contact = {
 const EMAIL_PATTERN = /[\p{L}\p{N}][\p{L}\p{N}._%+'-]{0,63}@[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)+/u;
 const PHONE_PATTERN =
   /(?<![\p{L}\p{N}/=.-])\(?\+?\(?\d[\d ().\u2010-\u2013-]{5,22}\d(?![\p{L}\p{N}@/%])/gu;
-const DOCUMENT_TITLE_PATTERN = /^(?:curriculum vitae|r[eé]sum[eé]|cv)(?: of| for)?\b\W*/i;
+const DOCUMENT_TITLE_PATTERN =
+  /^(?:curriculum vitae|r[eé]sum[eé]|cv)(?: of| for)?\b\W*|\W+(?:curriculum vitae|r[eé]sum[eé]|cv)$/i;
 const MIN_PHONE_DIGIT_COUNT = 7;
 const MIN_UNPLACED_PHONE_DIGIT_COUNT = 10;
 const MAX_PHONE_DIGIT_COUNT = 15;

@@ -1,6 +1,7 @@
 import { type DateRange, findDateRange, isDateText, removeDuration } from './dates.js';
+import { FIELD_LABEL_PATTERN } from './findHeaderLines.js';
 import { isLink } from './links.js';
-import { type Entry, FIELD_LABEL_PATTERN } from './splitEntries.js';
+import type { Entry } from './splitEntries.js';
 import { getAllCells, type Paragraph } from '../layout/joinParagraphs.js';
 import type { Cell } from '../layout/types.js';
 import { isLocation } from '../vocabulary/locations.js';
@@ -16,10 +17,7 @@ export type EntryHeader = DateRange & { names: Part[]; location: string; link?: 
 export type NameScorer = (text: string) => number;
 
 const FIELD_SEPARATOR_PATTERN = /\s*[|•]\s*|\s+[·∙⋅◦▪]\s*|\t/;
-/** Employment types, and dates that a template's user has left unfilled. */
-const NON_NAME_PATTERN =
-  /^(?:(?:full|part)[- ]time|contract|permanent|temporary)$|\b(?:20XX|YYYY)\b/i;
-
+const EMPLOYMENT_TYPE_PATTERN = /^(?:(?:full|part)[- ]time|contract|permanent|temporary)$/i;
 const CAMPUS_PATTERN = /^University (?:of \p{L}+,|at) [^,]+$/u;
 
 export function trimPunctuation(text: string): string {
@@ -67,9 +65,9 @@ function listSplits({ text, cell }: Part): [string, string][] {
 
   const splits: [string, string][] = [
     ...splitAtMatches(/ (?:at|@) ?(?=\p{Lu})| @ /gu),
-    ...splitAtMatches(/ [-–—/]+ |—/g),
+    ...splitAtMatches(/ [-–—]+ |—/g),
     [text.slice(0, fontChangeIndex), text.slice(fontChangeIndex)],
-    ...splitAtMatches(/[,:] /g),
+    ...splitAtMatches(/[,:] | \/ /g),
     ...splitAtMatches(/ \((?=[^()]+\)$)/g).map(([a, b]): [string, string] => [a, b.slice(0, -1)]),
   ];
   return splits
@@ -123,6 +121,18 @@ export function separateNames(names: Part[], scoreName: NameScorer): Part[] {
   return [...split.map((text) => ({ ...first, text })), ...names.slice(1)];
 }
 
+/** Splits a cell into fields, without a label, enclosing brackets or a sentence's full stop. */
+function readFields(text: string): string[] {
+  const plainText = text
+    .replace(FIELD_LABEL_PATTERN, (label) => (label.endsWith(':') ? '' : label))
+    .replace(/(?<=, .*\p{L}{4})(?<!corp)\.$/iu, '');
+  return splitFields(plainText)
+    .map((field) => field.replace(/^\(([^()]+)\)$/, '$1'))
+    .filter(
+      (field) => /\p{L}/u.test(removeDuration(field)) && !EMPLOYMENT_TYPE_PATTERN.test(field),
+    );
+}
+
 /** In a header of two split lines, the left cells are the names and the right cells their details. */
 function orderNames(names: Part[], { header }: Entry): Part[] {
   const splitLines = header.map(getAllCells).filter((cells) => cells.length > 1);
@@ -143,12 +153,8 @@ export function readEntryHeader(entry: Entry): EntryHeader {
   const { startDate, endDate, sourceCells } = readDates(sources.map(({ cell }) => cell));
   const parts: Part[] = sources.flatMap((source) => {
     const { text } = source.cell;
-    const undatedText = sourceCells.includes(source.cell) ? removeDates(text) : text;
-    return splitFields(
-      undatedText.replace(FIELD_LABEL_PATTERN, (label) => (label.endsWith(':') ? '' : label)),
-    )
-      .filter((field) => /\p{L}/u.test(removeDuration(field)) && !NON_NAME_PATTERN.test(field))
-      .map((field) => ({ ...source, text: field }));
+    const fields = readFields(sourceCells.includes(source.cell) ? removeDates(text) : text);
+    return fields.map((field) => ({ ...source, text: field }));
   });
 
   const link = parts.slice(1).find((part) => isLink(part.text));

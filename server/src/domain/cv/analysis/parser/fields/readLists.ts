@@ -1,7 +1,7 @@
 import { findDateRange } from './dates.js';
+import { isProse } from './findHeaderLines.js';
 import { isLink } from './links.js';
 import { readEntryHeader, splitFields, trimPunctuation } from './readEntryHeader.js';
-import { isProse } from './splitEntries.js';
 import { hasSameFont } from '../layout/geometry.js';
 import { getAllCells, type Paragraph } from '../layout/joinParagraphs.js';
 import { startsWithLabel } from '../layout/wrapping.js';

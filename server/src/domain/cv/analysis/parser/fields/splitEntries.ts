@@ -1,64 +1,34 @@
-import { findDateRange, isDateText, isOpenRange } from './dates.js';
+import { isDateText, isOpenRange } from './dates.js';
+import {
+  FIELD_LABEL_PATTERN,
+  findHeaderLines,
+  hasDate,
+  hasDateRange,
+  isDateLine,
+  isOneLineHeader,
+} from './findHeaderLines.js';
 import { isLink } from './links.js';
 import { findBodyStyle, findMaxBy, hasSameFont } from '../layout/geometry.js';
 import { getAllCells, type Paragraph } from '../layout/joinParagraphs.js';
 import type { Cell } from '../layout/types.js';
-import { startsWithLabel } from '../layout/wrapping.js';
-import { hasJobTitleWord } from '../vocabulary/roles.js';
 
 /** One job, qualification or project: the lines that name it, then those that describe it. */
 export type Entry = { header: Paragraph[]; body: Paragraph[]; railCells: Cell[] };
 
 const MAX_LINES_BEFORE_DATE = 3;
 const MAX_HEADER_LINE_COUNT = 4;
-const MAX_HEADER_LENGTH = 160;
-const MIN_PROSE_WORD_COUNT = 4;
-// Distances are multiples of the font size.
-const MIN_BULLET_INDENT = 0.8;
-const MAX_BULLET_INDENT = 4;
+// Gaps are multiples of the font size.
 const MIN_DISTINCT_GAP = 0.15;
 const MAX_HEADER_LINE_GAP = 1.6;
 
-export const FIELD_LABEL_PATTERN =
-  /^(?:company|employer|organi[sz]ation|position|role|job title|title|designation|duration|dates?|period|location|degree|institution)(?: name)? ?(?::|$)/i;
-
-/** Tells a sentence from names, which are mostly capitalised. */
-export function isProse(text: string): boolean {
-  const words = text.split(' ').filter((word) => /^\p{L}{3}/u.test(word) && !isLink(word));
-  const lowerCaseCount = words.filter((word) =>
-    /^(?!and$|the$|for$|present$)\p{Ll}/u.test(word),
-  ).length;
-  const isSentence = /\p{Ll}{2}[.!;]$/u.test(text) && lowerCaseCount > 0;
-  const isMostlyLowerCase =
-    lowerCaseCount >= MIN_PROSE_WORD_COUNT && lowerCaseCount >= words.length / 2;
-  return isSentence || isMostlyLowerCase || text.length > MAX_HEADER_LENGTH;
-}
-
-function hasDate(paragraph: Paragraph): boolean {
-  return getAllCells(paragraph).some((cell) => findDateRange(cell.text));
-}
-
-function isDateLine(paragraph?: Paragraph): boolean {
-  return paragraph !== undefined && getAllCells(paragraph).every((cell) => isDateText(cell.text));
-}
-
-function hasDateRange(paragraph: Paragraph): boolean {
-  return getAllCells(paragraph).some(
-    (cell) => isDateText(cell.text) || findDateRange(cell.text)?.startDate,
-  );
-}
-
-/** `areEntriesListItems` is true where each job is itself a bullet. */
-function isHeaderLine(paragraph: Paragraph, areEntriesListItems: boolean): boolean {
-  const { text, hasMarker, railCells } = paragraph;
-  if (hasMarker) return areEntriesListItems && !isProse(text) && hasDate(paragraph);
-  const hasRailDate = railCells.some((cell) => isDateText(cell.text));
-  if (hasRailDate && text.length <= MAX_HEADER_LENGTH && !text.endsWith('.')) return true;
-  if (startsWithLabel(text) && !FIELD_LABEL_PATTERN.test(text)) {
-    return hasDateRange(paragraph) && !text.startsWith('GPA');
-  }
-  return !isProse(text);
-}
+/** How strongly each cue suggests that a line is the first of its entry. */
+const START_WEIGHTS = {
+  wholeHeader: 6,
+  widestGapAbove: 2.5,
+  fontOfFirstEntry: 2,
+  offsetOfFirstEntry: 1,
+  link: -5,
+};
 
 /** A date in a rail can sit beside the description, a line or two below the header that it dates. */
 function findDatedIndexes(paragraphs: Paragraph[], isHeader: boolean[]): number[] {
@@ -91,13 +61,19 @@ function findDatedStarts(paragraphs: Paragraph[], isHeader: boolean[]): Map<numb
     const firstIndex = Math.max(floorIndex, isHeader.lastIndexOf(false, datedIndex) + 1);
     const candidates = paragraphs.slice(firstIndex, datedIndex + 1);
     const maxGap = Math.max(...candidates.map((candidate) => candidate.gapBefore));
+    // Two lines that each have a left and a right cell are a whole header.
+    const splitLines = candidates.slice(-2).filter((line) => getAllCells(line).length > 1);
+    const wholeHeaderStart =
+      candidates.slice(-1).find(isOneLineHeader) ??
+      (splitLines.length === 2 ? splitLines[0] : undefined);
     const start = findMaxBy(candidates, (candidate) => {
       const dateOffset = candidates.length - 1 - candidates.indexOf(candidate);
       return (
-        (candidate.gapBefore >= maxGap - MIN_DISTINCT_GAP ? 2.5 : 0) +
-        (model && hasSameFont(model.paragraph, candidate) ? 2 : 0) +
-        (model?.dateOffset === dateOffset ? 1 : 0) -
-        (isLink(candidate.text) ? 5 : 0)
+        (candidate === wholeHeaderStart ? START_WEIGHTS.wholeHeader : 0) +
+        (candidate.gapBefore >= maxGap - MIN_DISTINCT_GAP ? START_WEIGHTS.widestGapAbove : 0) +
+        (model && hasSameFont(model.paragraph, candidate) ? START_WEIGHTS.fontOfFirstEntry : 0) +
+        (model?.dateOffset === dateOffset ? START_WEIGHTS.offsetOfFirstEntry : 0) +
+        (isLink(candidate.text) ? START_WEIGHTS.link : 0)
       );
     });
     if (!start) continue;
@@ -133,23 +109,6 @@ function findUndatedStarts(paragraphs: Paragraph[], isHeader: boolean[]): number
   });
 }
 
-/** Browsers draw list markers as shapes, which leaves only the indent to mark a short bullet. */
-function isUnmarkedBullet(paragraph: Paragraph, previous?: Paragraph): boolean {
-  const indent = (paragraph.left - (previous?.left ?? Infinity)) / paragraph.fontSize;
-  const isPhrase = / \p{Ll}{3,} .*\b\p{Ll}{3,}/u.test(paragraph.text);
-  return (
-    indent >= MIN_BULLET_INDENT &&
-    indent <= MAX_BULLET_INDENT &&
-    isPhrase &&
-    !hasDateRange(paragraph)
-  );
-}
-
-/** Some CVs head each entry with its dates alone, and name the job in the first bullet. */
-function isBulletedTitle({ text }: Paragraph, previous?: Paragraph): boolean {
-  return isDateLine(previous) && !isProse(text) && hasJobTitleWord(text);
-}
-
 function isTableHeader(paragraph: Paragraph): boolean {
   return (
     paragraph.cells.length > 1 &&
@@ -160,13 +119,7 @@ function isTableHeader(paragraph: Paragraph): boolean {
 /** Stage 5: divides the paragraphs of a section into entries. */
 export function splitEntries(sectionParagraphs: Paragraph[]): Entry[] {
   const paragraphs = sectionParagraphs.filter((paragraph) => !isTableHeader(paragraph));
-  const areEntriesListItems = paragraphs[0]?.hasMarker ?? false;
-  const isHeader = paragraphs.map(
-    (paragraph, index) =>
-      (isHeaderLine(paragraph, areEntriesListItems) &&
-        !isUnmarkedBullet(paragraph, paragraphs[index - 1])) ||
-      isBulletedTitle(paragraph, paragraphs[index - 1]),
-  );
+  const isHeader = findHeaderLines(paragraphs);
   const datedIndexByStart = findDatedStarts(paragraphs, isHeader);
   const datedHeaders = [...datedIndexByStart].map(([firstIndex, datedIndex]) => {
     const startsWithDateLine = firstIndex === datedIndex && isDateLine(paragraphs[datedIndex]);
@@ -179,8 +132,11 @@ export function splitEntries(sectionParagraphs: Paragraph[]): Entry[] {
 
   return starts.map((start, entryIndex) => {
     const members = paragraphs.slice(start, starts[entryIndex + 1]);
+    const maxHeaderLineCount = members.slice(0, 1).some(isOneLineHeader)
+      ? 1
+      : MAX_HEADER_LINE_COUNT;
     const bodyIndex = members.findIndex(
-      (_member, index) => !isHeader[start + index] || index === MAX_HEADER_LINE_COUNT,
+      (_member, index) => !isHeader[start + index] || index === maxHeaderLineCount,
     );
     const header = bodyIndex < 0 ? members : members.slice(0, bodyIndex);
     const body = members.slice(header.length);

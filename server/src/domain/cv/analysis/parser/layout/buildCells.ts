@@ -9,6 +9,7 @@ const MAX_MARKER_GAP = 3.5;
 const MAX_OVERPRINT_OFFSET = 0.15;
 
 const MAX_BASELINE_JITTER_PT = 0.1;
+const ICON_CHARACTER_PATTERN = /^[b-z!"#'()/:;<=?@[\]^_`{}~¡¢¤-¶¸-º¼-ÿ]$/;
 const RIGHT_TO_LEFT_PATTERN = /^[\p{Script=Arabic}\p{Script=Hebrew}\p{M}\s]+$/u;
 
 /** Groups items that share a baseline. Rows run top to bottom, and their items left to right. */
@@ -93,10 +94,26 @@ function buildCell(runs: TextRun[]): Cell[] {
   ];
 }
 
+/** An icon font without a Unicode map yields a stray character, in a font that sets no words. */
+function removeLeadingIcon(runs: TextRun[], wordFontIds: Set<string>): TextRun[] {
+  const [first, second] = runs;
+  const isIcon =
+    first &&
+    ICON_CHARACTER_PATTERN.test(first.text) &&
+    !wordFontIds.has(first.fontId) &&
+    (!second || measureGap(first, second) >= MIN_WORD_GAP);
+  return isIcon ? runs.slice(1) : runs;
+}
+
 /** Stage 1: cleans the runs of one page and merges neighbours into cells. */
 export function buildCells(runs: TextRun[]): Cell[] {
   const visibleRuns = runs
     .map((run) => ({ ...run, text: cleanRunText(run.text) }))
     .filter((run) => run.text.trim() !== '');
-  return groupIntoRows(visibleRuns).flatMap(splitAtWideGaps).flatMap(buildCell);
+  const wordFontIds = new Set(
+    visibleRuns.filter((run) => run.text.length > 1).map((run) => run.fontId),
+  );
+  return groupIntoRows(visibleRuns)
+    .flatMap(splitAtWideGaps)
+    .flatMap((cellRuns) => buildCell(removeLeadingIcon(cellRuns, wordFontIds)));
 }

@@ -55,7 +55,7 @@ export function countIcons(text: string): number {
 /** Kerned pairs stay together in letter-spaced text, as in `E D U C AT I O N`. */
 export function isLetterSpaced(text: string): boolean {
   const tokens = text.trim().split(' ');
-  const letterCount = tokens.filter((token) => /^[A-Za-zÀ-ɏЀ-ӿ.]$/.test(token)).length;
+  const letterCount = tokens.filter((token) => /^[A-Za-zÀ-ɏЀ-ӿ\d.]$/.test(token)).length;
   return (
     letterCount >= MIN_SPACED_LETTER_COUNT &&
     letterCount >= tokens.length * 0.6 &&

@@ -7,7 +7,7 @@ const JOB_TITLE_WORDS = createWordSet(`
   caregiver carer carpenter cashier ceo cfo chair chef chemist chief cio cleaner clerk clinician cmo
   coach consultant contractor contributor controller coo cook coordinator copywriter counsel
   counsellor counselor courier creator cto curator dean dentist designer developer dietitian
-  director dispatcher doctor driver economist editor educator electrician engineer estimator
+  director dispatcher doctor driver economist editor educator electrician employee engineer estimator
   evangelist examiner executive expert facilitator fellow firefighter fitter foreman founder
   freelancer fundraiser generalist guard guide hairdresser handler head headteacher helper host
   hostess housekeeper hygienist illustrator inspector installer instructor intern internship

@@ -11,22 +11,24 @@ import { type Entry, splitEntries } from './splitEntries.js';
 import { findMaxBy, hasSameFont } from '../layout/geometry.js';
 import type { Paragraph } from '../layout/joinParagraphs.js';
 import { isLocation } from '../vocabulary/locations.js';
-import { scoreJobTitle, scoreQualification } from '../vocabulary/roles.js';
 
 /** A job or a qualification: `role` is the title or degree, `organisation` the employer or school. */
 export type Position = DateRange & {
   role: string;
   organisation: string;
+  isOrganisationFirst: boolean;
   location: string;
   bullets: string[];
 };
 
-export type Project = DateRange & { name: string; url: string; bullets: string[] };
-
 const MAX_LOCATION_WORD_COUNT = 5;
 
 /** The description, preceded by each header line that gave no field. */
-function readBullets(entry: Entry, header: EntryHeader, usedParts: (Part | undefined)[]): string[] {
+export function readBullets(
+  entry: Entry,
+  header: EntryHeader,
+  usedParts: (Part | undefined)[],
+): string[] {
   const unusedLines = entry.header.filter((paragraph) => {
     const parts = header.names.filter((part) => part.paragraph === paragraph);
     const isWhole = parts.length === 1 && parts[0]?.text === paragraph.text;
@@ -70,6 +72,7 @@ function readPosition(
   return {
     role: role?.text ?? '',
     organisation: organisation?.text ?? '',
+    isOrganisationFirst: organisation === candidates[0],
     location: place?.text ?? header.location,
     startDate: header.startDate,
     endDate: header.endDate,
@@ -112,29 +115,6 @@ function readHeaders(
   });
 }
 
-/** Where the vocabulary cannot tell the two names apart, the section's other entries decide. */
-function readPositions(paragraphs: Paragraph[], scoreName: NameScorer): Position[] {
-  const entries = readHeaders(paragraphs, scoreName);
-  const roleFirstVoteCount = entries.reduce(
-    (
-      count,
-      {
-        header: {
-          names: [first, second],
-        },
-      },
-    ) => {
-      return (
-        count + (first && second ? Math.sign(scoreName(first.text) - scoreName(second.text)) : 0)
-      );
-    },
-    0,
-  );
-  return entries.map(({ entry, header }) =>
-    readPosition(entry, header, scoreName, roleFirstVoteCount >= 0),
-  );
-}
-
 /** Gives a line that holds only dates to the entry above it, and drops entries with no name. */
 function mergeNamelessPositions(positions: Position[]): Position[] {
   const merged: Position[] = [];
@@ -153,79 +133,19 @@ function mergeNamelessPositions(positions: Position[]): Position[] {
   return merged;
 }
 
-/** Several roles can share one employer, named above them or with the first of them. */
-function shareEmployers(positions: Position[]): Position[] {
-  const jobs: Position[] = [];
-  let employer: Position | undefined;
-
-  positions.forEach((position, index) => {
-    const next = positions[index + 1];
-    const loneName =
-      position.role && position.organisation ? '' : position.role || position.organisation;
-    const isUnknownName = loneName !== '' && scoreJobTitle(loneName) <= 0;
-    const previous = jobs.at(-1);
-
-    if (isUnknownName && next?.role && !next.organisation && position.bullets.length <= 1) {
-      employer = { ...position, organisation: loneName };
-    } else if (isUnknownName && !position.endDate && position.bullets.length === 0 && next) {
-      // A subheading between jobs.
-      employer = undefined;
-    } else if (isUnknownName && !position.endDate && previous?.endDate) {
-      // A subheading inside a description, such as "Key achievements".
-      previous.bullets.push(...position.bullets);
-    } else if (position.organisation || !employer) {
-      employer = position.organisation ? position : undefined;
-      jobs.push(position);
-    } else {
-      const isFirstRole =
-        !jobs.includes(employer) && previous?.organisation !== employer.organisation;
-      const dates = isFirstRole && !position.endDate ? employer : position;
-      jobs.push({
-        ...position,
-        organisation: employer.organisation,
-        location: position.location || employer.location,
-        startDate: dates.startDate,
-        endDate: dates.endDate,
-      });
-    }
-  });
-  return jobs;
+/** 1 when the header reads as a role and then an organisation, -1 for the reverse, 0 when unknown. */
+function voteOnOrder({ names: [first, second] }: EntryHeader, scoreName: NameScorer): number {
+  return first && second ? Math.sign(scoreName(first.text) - scoreName(second.text)) : 0;
 }
 
-export function readJobs(paragraphs: Paragraph[]): Position[] {
-  return shareEmployers(mergeNamelessPositions(readPositions(paragraphs, scoreJobTitle))).map(
-    (job) =>
-      // A job with one date, such as a summer placement, starts and ends in that period.
-      job.startDate || job.endDate === 'present' ? job : { ...job, startDate: job.endDate },
+/** Where the vocabulary cannot tell the two names apart, the section's other entries decide. */
+export function readPositions(paragraphs: Paragraph[], scoreName: NameScorer): Position[] {
+  const entries = readHeaders(paragraphs, scoreName);
+  const voteTotal = entries.reduce(
+    (total, { header }) => total + voteOnOrder(header, scoreName),
+    0,
   );
-}
-
-export function readQualifications(paragraphs: Paragraph[]): Position[] {
-  return mergeNamelessPositions(readPositions(paragraphs, scoreQualification));
-}
-
-export function readProjects(paragraphs: Paragraph[]): Project[] {
-  return splitEntries(paragraphs).flatMap((entry) => {
-    const header = readEntryHeader(entry);
-    const [name] = header.names;
-    if (!name)
-      return entry.body.map(({ text }) => ({
-        name: text,
-        url: '',
-        startDate: '',
-        endDate: '',
-        bullets: [],
-      }));
-    // A project with one date started then.
-    const dates = header.startDate ? header : { startDate: header.endDate, endDate: '' };
-    return [
-      {
-        name: name.text,
-        url: header.link?.text ?? '',
-        startDate: dates.startDate,
-        endDate: dates.endDate,
-        bullets: readBullets(entry, header, [name]),
-      },
-    ];
-  });
+  return mergeNamelessPositions(
+    entries.map(({ entry, header }) => readPosition(entry, header, scoreName, voteTotal >= 0)),
+  );
 }

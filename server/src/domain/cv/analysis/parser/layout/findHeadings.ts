@@ -1,0 +1,117 @@
+import { findBodyStyle, findMaxBy, hasSameFont, hasSameSize } from './geometry.js';
+import type { Line, TextRun } from './types.js';
+import { isDateText } from '../fields/dates.js';
+import {
+  findHeadingKind,
+  findQualifiedHeadingKind,
+  type SectionKind,
+} from '../vocabulary/headings.js';
+
+/** The first cell of a line. `kind` is set when its text is in the heading vocabulary. */
+type Candidate = TextRun & {
+  line: Line;
+  kind?: SectionKind;
+  isLarge: boolean;
+  isUpperCase: boolean;
+};
+
+const MIN_LARGE_SIZE_RATIO = 1.12;
+const MIN_SECONDARY_SIZE_RATIO = 0.85;
+const MAX_HEADING_WORD_COUNT = 5;
+const MAX_MODEL_CANDIDATE_COUNT = 100;
+/** Four points of size count as much as one more kind of section set in a style. */
+const MODEL_SCORE_PER_POINT = 0.25;
+
+/** In a narrow rail a heading wraps, so it is also read together with the cell below it. */
+function findKnownKind(cell: TextRun, cellBelow?: TextRun): SectionKind | undefined {
+  const isWrapped = cellBelow && hasSameFont(cell, cellBelow) && findHeadingKind(cellBelow.text);
+  return (
+    findHeadingKind(cell.text) ??
+    (isWrapped ? findHeadingKind(`${cell.text} ${cellBelow.text}`) : undefined)
+  );
+}
+
+function listCandidates(lines: Line[]): Candidate[] {
+  const bodySize = findBodyStyle(lines.flatMap((line) => line.cells))?.fontSize ?? 0;
+  return lines.flatMap((line, index) =>
+    line.cells.slice(0, 1).map((cell) => ({
+      ...cell,
+      line,
+      kind: findKnownKind(cell, lines[index + 1]?.cells[0]),
+      isLarge: cell.fontSize >= bodySize * MIN_LARGE_SIZE_RATIO,
+      isUpperCase: !/\p{Ll}/u.test(cell.text) && /\p{Lu}/u.test(cell.text),
+    })),
+  );
+}
+
+function hasSameStyle(a: Candidate, b: Candidate): boolean {
+  return (
+    a.isUpperCase === b.isUpperCase &&
+    (a.isLarge || a.isUpperCase ? hasSameSize(a, b) : hasSameFont(a, b))
+  );
+}
+
+/** Returns a heading in the style that the most kinds of section share. */
+function findModelHeading(knownCandidates: Candidate[]): Candidate | undefined {
+  return findMaxBy(knownCandidates.slice(0, MAX_MODEL_CANDIDATE_COUNT), (candidate) => {
+    const peerKinds = knownCandidates
+      .filter((other) => hasSameStyle(candidate, other))
+      .map((peer) => peer.kind);
+    return new Set(peerKinds).size + candidate.fontSize * MODEL_SCORE_PER_POINT;
+  });
+}
+
+/** A known word in another style, as a sidebar may use, is a heading only if it stands out. */
+function isSecondaryHeading(candidate: Candidate, model: Candidate): boolean {
+  // A font has a different id on each page of some files.
+  const isOnOtherPage = candidate.line.pageIndex !== model.line.pageIndex;
+  const isProminent =
+    candidate.isLarge || candidate.isUpperCase || (isOnOtherPage && hasSameSize(model, candidate));
+  // Skills and languages are also subheadings, but experience and education never are.
+  const isMainKind = candidate.kind === 'experience' || candidate.kind === 'education';
+  return (
+    isProminent && (isMainKind || candidate.fontSize >= model.fontSize * MIN_SECONDARY_SIZE_RATIO)
+  );
+}
+
+function hasHeadingShape({ text, line }: Candidate): boolean {
+  return (
+    /^\p{L}[\p{L}\p{M} &/,'’-]+:?$/u.test(text) &&
+    text.split(' ').length <= MAX_HEADING_WORD_COUNT &&
+    !isDateText(line.cells[1]?.text ?? '')
+  );
+}
+
+/** Returns the headings outside the vocabulary, or none when entry titles share the heading style. */
+function findUnknownHeadings(candidates: Candidate[], model: Candidate): Set<Candidate> {
+  const isPeer = (candidate: Candidate): boolean =>
+    !candidate.kind && hasSameFont(model, candidate) && hasSameStyle(model, candidate);
+  const knownCount = candidates.filter((candidate) => candidate.kind).length;
+  const isStyleShared =
+    candidates.filter(isPeer).length > knownCount * 2 ||
+    candidates.some((candidate, index) => candidates[index - 1]?.kind && isPeer(candidate));
+  const firstKnownIndex = candidates.findIndex((candidate) => candidate.kind);
+  return new Set(isStyleShared ? [] : candidates.slice(firstKnownIndex).filter(isPeer));
+}
+
+/** Learns the document's heading style from the known headings, and returns every heading line. */
+export function findHeadings(lines: Line[]): Map<Line, SectionKind> {
+  const candidates = listCandidates(lines);
+  const model = findModelHeading(candidates.filter((candidate) => candidate.kind));
+  if (!model) return new Map();
+  const unknownHeadings = findUnknownHeadings(candidates, model);
+
+  const classifyCandidate = (candidate: Candidate): SectionKind | undefined => {
+    const { kind, text } = candidate;
+    if (!hasSameStyle(model, candidate))
+      return isSecondaryHeading(candidate, model) ? kind : undefined;
+    if (kind || !hasHeadingShape(candidate)) return kind;
+    return findQualifiedHeadingKind(text) ?? (unknownHeadings.has(candidate) ? 'other' : undefined);
+  };
+  return new Map(
+    candidates.flatMap((candidate) => {
+      const kind = classifyCandidate(candidate);
+      return kind ? [[candidate.line, kind]] : [];
+    }),
+  );
+}
