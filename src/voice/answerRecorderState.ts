@@ -2,7 +2,7 @@ import type { AnswerResult, SpokenAnswer } from '@/domain/voice/spokenAnswer';
 
 import type { TranscriptionStatus } from './SegmentTranscriber';
 
-export const METER_LEVEL_COUNT = 40;
+const METER_LEVEL_COUNT = 40;
 
 export interface AnswerRecorderState {
   /** `transcribing`: the turn has ended, and the result waits for the last segments. */
