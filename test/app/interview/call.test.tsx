@@ -1,0 +1,133 @@
+import { screen } from '@testing-library/react-native';
+
+import { readPreference } from '@/db/account/preferenceRepository';
+import { TURN_DETECTION_PREFERENCE } from '@/domain/voice/voicePreferences';
+import { createInterviewApp, emitDeviceEvent } from '@test/support/interview/sessionApp';
+import { buildTurn } from '@test/support/interview/sessionFactories';
+import { advanceTime, fillField, pressButton, selectOption } from '@test/support/testApp';
+
+/** Resolves while the candidate is recording an answer. */
+async function startAnswer(overrides = {}) {
+  const app = await createInterviewApp();
+  await app.joinSession({ mode: 'voice', ...overrides });
+  await pressButton('Start answering');
+  return app;
+}
+
+async function speakPhrase({ services: { microphone } }, durationMs = 6000) {
+  await emitDeviceEvent(() => {
+    microphone.emitSpeech(durationMs);
+    microphone.emitSilence(800);
+  });
+}
+
+it("shows the interviewer's words while they are spoken in that interviewer's voice", async () => {
+  const app = await createInterviewApp();
+
+  await app.joinSession({ mode: 'voice', type: 'hr' });
+
+  expect(screen.getByText(/^Hello Amara, I'm Daniel/)).toBeOnTheScreen();
+  expect(app.api.getRequestBodies('POST /media/tts')[0].voice).toBe('male_1');
+});
+
+it('shows the transcript while the candidate talks', async () => {
+  const app = await startAnswer();
+
+  await speakPhrase(app);
+
+  expect(screen.getByText(/^We shipped it\./)).toBeOnTheScreen();
+});
+
+it('falls back to text with a banner when the microphone is refused', async () => {
+  const app = await createInterviewApp();
+  app.services.microphone.permission = 'denied';
+
+  await app.joinSession({ mode: 'voice' });
+
+  expect(screen.getByText(/^Microphone access is off/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your answer')).toBeOnTheScreen();
+});
+
+it('rejects a short answer', async () => {
+  const app = await startAnswer();
+  await speakPhrase(app, 2000);
+
+  await pressButton('Finish answer');
+
+  expect(screen.getByText(/^Answer too short/)).toBeOnTheScreen();
+});
+
+it('returns to an answer that ended too soon', async () => {
+  const app = await startAnswer();
+  await speakPhrase(app);
+  await pressButton('Finish answer');
+
+  await pressButton("I wasn't finished");
+
+  expect(screen.getByText('Question 1 of 3')).toBeOnTheScreen();
+  expect(app.services.microphone.isRecording).toBe(true);
+});
+
+it('offers typing when transcription fails', async () => {
+  const app = await startAnswer();
+  app.api.stubFailure('POST /media/speech', 'provider_unavailable');
+  await speakPhrase(app);
+  await advanceTime(1000);
+  expect(screen.getByText(/The recording is safe/)).toBeOnTheScreen();
+
+  await pressButton('Type instead');
+
+  expect(screen.getByLabelText('Your answer')).toBeOnTheScreen();
+});
+
+it('does not return to voice over typed words', async () => {
+  const app = await startAnswer();
+  await pressButton('Type instead');
+  await fillField('Your answer', 'Typed words');
+
+  await pressButton('Speak instead');
+
+  expect(screen.getByText('Send or clear what you typed first.')).toBeOnTheScreen();
+  expect(app.services.microphone.isRecording).toBe(false);
+});
+
+it('turns the microphone off while a sheet is open', async () => {
+  const app = await startAnswer();
+
+  await pressButton('Call options');
+  const wasRecording = app.services.microphone.isRecording;
+  await pressButton('Close');
+
+  expect([wasRecording, app.services.microphone.isRecording]).toEqual([false, true]);
+});
+
+it('remembers a switch to tap-to-finish', async () => {
+  const app = await startAnswer();
+
+  await pressButton('Call options');
+  await selectOption('Tap to finish');
+
+  expect(await readPreference(app.database, TURN_DETECTION_PREFERENCE)).toBe('manual');
+});
+
+it('starts system design on tap-to-finish', async () => {
+  await startAnswer({ type: 'system_design' });
+
+  expect(screen.getByText('Listening. Tap when you finish.')).toBeOnTheScreen();
+});
+
+it('sends a corrected last answer to the report', async () => {
+  const app = await startAnswer({ turns: [buildTurn(0), buildTurn(1)] });
+  await speakPhrase(app);
+  await pressButton('Finish answer');
+
+  await pressButton('Check the transcript');
+  await pressButton('Correct a word');
+  await fillField('What you said', 'We skipped it.');
+  await pressButton('Close');
+  await pressButton('Get my report');
+  await advanceTime();
+
+  const [{ turns }] = app.api.getRequestBodies('POST /interview/report');
+  expect(turns[2]).toMatchObject({ answerText: 'We skipped it.', answerDurationSec: 6 });
+});

@@ -1,0 +1,313 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { insertCvVersion } from '@/db/cv/cvVersionRepository';
+import { buildAccount, PREMIUM_ENTITLEMENT } from '@test/support/account/factories';
+import { buildCvVersion } from '@test/support/cv/sampleCvs';
+import { createInterviewApp, sendAnswer, SESSION_PATH } from '@test/support/interview/sessionApp';
+import { buildTurn, createSession, SESSION_ID } from '@test/support/interview/sessionFactories';
+import {
+  answerTurnRequest,
+  CLARIFICATION_TEXT,
+  FOLLOW_UP_TEXT,
+} from '@test/support/interview/turnResponses';
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  selectOption,
+  setOnline,
+} from '@test/support/testApp';
+
+const TURN_ROUTE = 'POST /interview/turn';
+
+describe('setup', () => {
+  it("starts five questions for the profile's role and level", async () => {
+    const app = await createInterviewApp();
+    await app.launch('/interview/setup');
+
+    await pressButton('Start interview');
+
+    expect(await screen.findByRole('button', { name: 'Join' })).toBeOnTheScreen();
+    expect(app.api.getRequestBodies(TURN_ROUTE)).toMatchObject([
+      { type: 'behavioral', role: 'Product Manager', level: 'mid', questionCount: 5 },
+    ]);
+  });
+
+  it('takes a type and a question count from its link', async () => {
+    const app = await createInterviewApp();
+
+    await app.launch('/interview/setup?type=hr&questionCount=10');
+
+    expect(await screen.findByRole('radio', { name: /^HR/ })).toBeChecked();
+    expect(screen.getByRole('button', { name: 'More questions' })).toBeDisabled();
+  });
+
+  it('ignores invalid link parameters', async () => {
+    const app = await createInterviewApp();
+
+    await app.launch('/interview/setup?type=quiz&questionCount=99&fromSessionId=x&cvId=y');
+
+    expect(await screen.findByRole('radio', { name: /^Behavioural/ })).toBeChecked();
+    expect(screen.getByText('About 12 minutes')).toBeOnTheScreen();
+  });
+
+  it("repeats an earlier session's job and avoids its competencies", async () => {
+    const app = await createInterviewApp();
+    const job = { company: 'Northwind', jobDescription: 'Own the roadmap.' };
+    await createSession(app.database, { ...job, turns: [buildTurn(0), buildTurn(1)] });
+    await app.launch(`/interview/setup?fromSessionId=${SESSION_ID}`);
+
+    await pressButton('Start interview');
+    await screen.findByRole('button', { name: 'Join' });
+
+    expect(app.api.getRequestBodies(TURN_ROUTE)).toMatchObject([
+      { ...job, questionCount: 3, recentCompetencyIds: ['competency_2', 'competency_1'] },
+    ]);
+  });
+
+  it("uses a CV's role, advert and text", async () => {
+    const app = await createInterviewApp();
+    const cv = buildCvVersion({ targetRole: 'Staff Nurse', jobDescription: 'Night shifts.' });
+    await insertCvVersion(app.database, cv);
+    await app.launch(`/interview/setup?cvId=${cv.id}`);
+
+    await pressButton('Start interview');
+    await screen.findByRole('button', { name: 'Join' });
+
+    expect(app.api.getRequestBodies(TURN_ROUTE)).toMatchObject([
+      {
+        role: 'Staff Nurse',
+        jobDescription: 'Night shifts.',
+        cvText: expect.stringContaining(cv.content.experience[0].company),
+      },
+    ]);
+  });
+
+  it('reopens the tailoring sheet when the advert is too long', async () => {
+    const app = await createInterviewApp();
+    await app.launch('/interview/setup');
+    await pressButton(/^Tailor it to a job/);
+    await fillField('Job advert (optional)', 'a'.repeat(12_001));
+    await pressButton('Done');
+
+    await pressButton('Start interview');
+
+    expect(screen.getByText(/^Use up to 12,000 characters/)).toBeOnTheScreen();
+  });
+
+  it('is disabled offline', async () => {
+    const app = await createInterviewApp();
+    await app.launch('/interview/setup');
+
+    await setOnline(false);
+
+    expect(await screen.findByRole('button', { name: 'Start interview' })).toBeDisabled();
+  });
+
+  it('does not ask for the microphone in text mode', async () => {
+    const app = await createInterviewApp();
+    app.services.microphone.permission = 'undetermined';
+    await app.launch('/interview/setup');
+    await selectOption('Text');
+
+    await pressButton('Start interview');
+    await pressButton('Join');
+
+    expect(app.services.microphone.permission).toBe('undetermined');
+  });
+
+  it('deletes a session that the candidate does not join', async () => {
+    const app = await createInterviewApp();
+    await createSession(app.database);
+    await app.launch(SESSION_PATH);
+
+    await pressButton('Not now');
+
+    expect(await app.findStoredSession()).toBeNull();
+  });
+});
+
+describe('the conversation', () => {
+  it('asks a follow-up under the same question number', async () => {
+    const app = await createInterviewApp();
+    await app.joinSession();
+
+    await sendAnswer('I led the launch.');
+
+    expect(screen.getByText(FOLLOW_UP_TEXT)).toBeOnTheScreen();
+    expect(screen.getByText('Question 1 of 3')).toBeOnTheScreen();
+  });
+
+  it('answers a clarifying question and keeps the question open', async () => {
+    const app = await createInterviewApp();
+    await app.joinSession();
+
+    await sendAnswer('How many users?');
+
+    expect(screen.getByText(CLARIFICATION_TEXT)).toBeOnTheScreen();
+    expect((await app.findStoredSession()).turns).toMatchObject([
+      { status: 'open', answerText: '' },
+    ]);
+  });
+
+  it('sends an answer once on a double tap', async () => {
+    const app = await createInterviewApp();
+    await app.joinSession();
+    await fillField('Your answer', 'We shipped it.');
+    const sendButton = screen.getByRole('button', { name: 'Send answer' });
+
+    fireEvent.press(sendButton);
+    fireEvent.press(sendButton);
+    await advanceTime();
+
+    expect((await app.findStoredSession()).turns).toMatchObject([
+      { status: 'answered' },
+      { status: 'open' },
+    ]);
+  });
+
+  it('keeps the design problem on screen', async () => {
+    const app = await createInterviewApp();
+    app.api.stubResponse(TURN_ROUTE, (request) => ({
+      ...answerTurnRequest(request),
+      problem: { title: 'A queue', statement: 'Design a queue.' },
+    }));
+    await app.joinSession({ type: 'system_design' });
+
+    await sendAnswer('It needs ordering.');
+
+    expect(
+      screen.getByRole('button', { name: 'The problem: A queue. Design a queue.' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('skips a question after a confirmation', async () => {
+    const app = await createInterviewApp();
+    await app.joinSession();
+
+    await pressButton('Skip');
+    await pressButton('Skip question');
+
+    expect(screen.getByText('Skipped')).toBeOnTheScreen();
+    expect(screen.getByText('Question text 2?')).toBeOnTheScreen();
+  });
+
+  it('opens the report after the last answer', async () => {
+    const app = await createInterviewApp();
+    await app.joinSession({ turns: [buildTurn(0), buildTurn(1)] });
+
+    await sendAnswer('We shipped it.');
+    await advanceTime();
+
+    expect(app.getPathname()).toBe(`${SESSION_PATH}/report`);
+  });
+
+  it('keeps an unsent answer across a restart', async () => {
+    const app = await createInterviewApp();
+    await app.joinSession();
+    await fillField('Your answer', 'Half an ans');
+
+    await app.launch(SESSION_PATH);
+    await pressButton('Rejoin');
+
+    expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('Half an ans');
+  });
+
+  it('refuses an answer over the limit and says by how much', async () => {
+    const app = await createInterviewApp();
+    await app.joinSession();
+
+    await fillField('Your answer', 'a'.repeat(6012));
+
+    expect(screen.getByText(/^Your answer is 12 characters too long/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send answer' })).toBeDisabled();
+  });
+
+  it('disables sending offline', async () => {
+    const app = await createInterviewApp();
+    await app.joinSession();
+    await fillField('Your answer', 'We shipped it.');
+
+    await setOnline(false);
+
+    expect(screen.getByRole('button', { name: 'Send answer' })).toBeDisabled();
+  });
+});
+
+describe('ending', () => {
+  it('abandons the session after one answer', async () => {
+    const app = await createInterviewApp();
+    await app.joinSession({ turns: [buildTurn(0)] });
+
+    await pressButton('End');
+    expect(screen.getByText(/This won't use a free interview/)).toBeOnTheScreen();
+    await pressButton('End without a report');
+
+    expect((await app.findStoredSession()).status).toBe('abandoned');
+    expect(app.api.getRequestBodies('POST /interview/report')).toEqual([]);
+  });
+
+  it('opens the report after two answers', async () => {
+    const app = await createInterviewApp();
+    await app.joinSession({ turns: [buildTurn(0), buildTurn(1)] });
+
+    await pressButton('End');
+    expect(screen.getByText(/This uses one free interview/)).toBeOnTheScreen();
+    await pressButton('End and get my report');
+    await advanceTime();
+
+    expect(app.getPathname()).toBe(`${SESSION_PATH}/report`);
+  });
+
+  it('leaves a session in progress to finish later', async () => {
+    const app = await createInterviewApp();
+    await app.joinSession();
+
+    await pressButton('End');
+    await pressButton('Save and finish later');
+
+    expect(app.getPathname()).toBe('/');
+    expect(await app.findStoredSession()).toMatchObject({ status: 'in_progress', endedAt: null });
+  });
+});
+
+describe('failures', () => {
+  it('retries a first question that failed', async () => {
+    const app = await createInterviewApp();
+    app.api.stubFailure(TURN_ROUTE, 'provider_timeout');
+    await app.joinSession();
+    app.api.stubResponse(TURN_ROUTE, answerTurnRequest);
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Question text 1?')).toBeOnTheScreen();
+  });
+
+  it('lets the candidate reword an answer that was refused', async () => {
+    const app = await createInterviewApp();
+    await app.joinSession();
+    app.api.stubFailure(TURN_ROUTE, 'provider_refused');
+    await sendAnswer('We shipped it.');
+
+    await pressButton('Edit my answer');
+
+    expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('We shipped it.');
+  });
+
+  it('opens the paywall on a 402, and continues after a purchase', async () => {
+    const app = await createInterviewApp();
+    await app.joinSession();
+    app.api.stubFailure(TURN_ROUTE, 'quota_exceeded');
+    await sendAnswer('We shipped it.');
+    app.api.stubResponse(TURN_ROUTE, answerTurnRequest);
+    app.services.billing.purchase.mockImplementation(async () => {
+      app.api.stubResponse('GET /account', buildAccount({}, PREMIUM_ENTITLEMENT));
+      return PREMIUM_ENTITLEMENT;
+    });
+
+    await pressButton('Get Premium');
+    await pressButton('Continue');
+
+    expect(await screen.findByText('Question text 2?')).toBeOnTheScreen();
+  });
+});
