@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { insertCvVersion } from '@/db/cv/cvVersionRepository';
 import { buildAccount, PREMIUM_ENTITLEMENT } from '@test/support/account/factories';
-import { buildCvVersion } from '@test/support/cv/sampleCvs';
+import { buildCvVersion, TYPICAL_CV_CONTENT } from '@test/support/cv/sampleCvs';
 import { createInterviewApp, sendAnswer, SESSION_PATH } from '@test/support/interview/sessionApp';
 import { buildTurn, createSession, SESSION_ID } from '@test/support/interview/sessionFactories';
 import {
@@ -67,7 +67,11 @@ describe('setup', () => {
 
   it("uses a CV's role, advert and text", async () => {
     const app = await createInterviewApp();
-    const cv = buildCvVersion({ targetRole: 'Staff Nurse', jobDescription: 'Night shifts.' });
+    const cv = buildCvVersion({
+      content: TYPICAL_CV_CONTENT,
+      targetRole: 'Staff Nurse',
+      jobDescription: 'Night shifts.',
+    });
     await insertCvVersion(app.database, cv);
     await app.launch(`/interview/setup?cvId=${cv.id}`);
 
