@@ -1,29 +1,42 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
-import { LiveTranscript } from '@/components/voice/TranscriptBubble';
+import { Column } from '@/components/ui/Stack';
 import { SpeakerQuestion } from '@/components/voice/SpeakerQuestion';
+import { LiveTranscript } from '@/components/voice/TranscriptBubble';
 import { INTERVIEWERS } from '@/domain/interview/interviewers';
 import type { SessionTurn } from '@/domain/interview/session';
 
 import { InterviewerBubble } from '../InterviewerBubble';
 import { useJoinedInterview } from './SessionContext';
 
-/** The call while it is the candidate's turn. */
-export function AnswerStage({ turn }: { turn: SessionTurn }): ReactElement {
+/** The transcript bubble's label and padding, and the gap above it. */
+const BUBBLE_FRAME_HEIGHT = 66;
+const MIN_TRANSCRIPT_HEIGHT = 52;
+
+type AnswerStageProps = { turn: SessionTurn; height: number };
+
+/** The call while it is the candidate's turn. The transcript takes the height that is left. */
+export function AnswerStage({ turn, height }: AnswerStageProps): ReactElement {
   const { state, controller } = useJoinedInterview();
+  const [questionHeight, setQuestionHeight] = useState(0);
   const { name } = INTERVIEWERS[state.session.type];
   const clarification = turn.clarifications.at(-1);
 
   return (
     <>
-      <SpeakerQuestion speakerName={name} question={turn.question} />
-      {clarification && (
-        <InterviewerBubble name={name}>
-          <AppText>{clarification.answer}</AppText>
-        </InterviewerBubble>
-      )}
-      <LiveTranscript recorder={controller.call.getCurrentRecorder()} />
+      <Column onLayout={(event) => setQuestionHeight(event.nativeEvent.layout.height)}>
+        <SpeakerQuestion speakerName={name} question={turn.question} />
+        {clarification && (
+          <InterviewerBubble name={name}>
+            <AppText>{clarification.answer}</AppText>
+          </InterviewerBubble>
+        )}
+      </Column>
+      <LiveTranscript
+        recorder={controller.call.getCurrentRecorder()}
+        maxHeight={Math.max(MIN_TRANSCRIPT_HEIGHT, height - questionHeight - BUBBLE_FRAME_HEIGHT)}
+      />
     </>
   );
 }

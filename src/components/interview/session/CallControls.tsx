@@ -6,7 +6,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Stack';
 import { RecorderControls, SIDE_CONTROL_SIZE } from '@/components/voice/RecorderControls';
 import { RecordingMeter } from '@/components/voice/RecordingMeter';
-import { getOpenTurn, type InterviewState } from '@/domain/interview/interviewState';
+import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import {
+  getAudioActivity,
+  getOpenTurn,
+  type InterviewState,
+} from '@/domain/interview/interviewState';
 
 import { CallNoticeBanner } from './CallNoticeBanner';
 import { useJoinedInterview } from './SessionContext';
@@ -29,9 +34,11 @@ export function CallControls(): ReactElement {
   }
 
   return (
-    <Column>
+    <Column style={styles.controls}>
       <CallNoticeBanner />
-      {phase === 'listening' && <RecordingMeter recorder={recorder} waveformHeight={44} />}
+      {getAudioActivity(state) === 'recording' && (
+        <RecordingMeter recorder={recorder} waveformHeight={44} />
+      )}
       {continuableTurnIndex !== null && (
         <Button
           label="I wasn't finished"
@@ -80,4 +87,7 @@ export function CallControls(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ continueButton: { alignSelf: 'center' } });
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.lg },
+  continueButton: { alignSelf: 'center' },
+});

@@ -1,7 +1,9 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { Screen } from '@/components/ui/Screen';
+import { LIST_CONTENT_STYLE, Screen } from '@/components/ui/Screen';
+import { SPACING } from '@/constants/layout';
 import { getAudioActivity, getOpenTurn } from '@/domain/interview/interviewState';
 import { playHaptic } from '@/services/haptics';
 
@@ -11,12 +13,15 @@ import { InterviewerStage } from './InterviewerStage';
 import { useJoinedInterview } from './SessionContext';
 import { SessionHeader } from './SessionHeader';
 
+const STAGE_PADDING = SPACING.md;
+
 /** The interview in voice mode. */
 export function CallScreen(): ReactElement {
   const { state, controller, openSheet } = useJoinedInterview();
   const { isPaused, phase } = state;
   const answerTurn = phase === 'speaking' ? undefined : getOpenTurn(state);
   const isRecording = getAudioActivity(state) === 'recording';
+  const [stageHeight, setStageHeight] = useState(0);
 
   useEffect(() => {
     if (!isRecording) return undefined;
@@ -26,7 +31,8 @@ export function CallScreen(): ReactElement {
 
   return (
     <Screen
-      glowCenterY={answerTurn ? 0.68 : 0.32}
+      isScrollable={false}
+      glowCenterY={answerTurn ? 0.72 : 0.32}
       header={
         <SessionHeader>
           <IconButton
@@ -41,9 +47,25 @@ export function CallScreen(): ReactElement {
           />
         </SessionHeader>
       }
-      footer={<CallControls />}
     >
-      {answerTurn ? <AnswerStage turn={answerTurn} /> : <InterviewerStage />}
+      <ScrollView
+        // Each stage starts at its top.
+        key={answerTurn?.index}
+        tabIndex={0}
+        onLayout={(event) => setStageHeight(event.nativeEvent.layout.height)}
+        contentContainerStyle={[LIST_CONTENT_STYLE, styles.stage]}
+      >
+        {answerTurn ? (
+          <AnswerStage turn={answerTurn} height={stageHeight - 2 * STAGE_PADDING} />
+        ) : (
+          <InterviewerStage />
+        )}
+      </ScrollView>
+      <CallControls />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  stage: { paddingTop: STAGE_PADDING, paddingBottom: STAGE_PADDING },
+});

@@ -1,5 +1,6 @@
 import { type ReactElement, useRef } from 'react';
 import { ActivityIndicator, ScrollView } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/ui/AppText';
 import { ChipButton } from '@/components/ui/Chip';
@@ -28,6 +29,7 @@ export function ChatScreen(): ReactElement {
   const { session, phase, failureCode } = state;
   const { name } = INTERVIEWERS[session.type];
   const openTurn = getOpenTurn(state);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollToEnd = (): void => scrollViewRef.current?.scrollToEnd({ animated: false });
   useAnnouncement(openTurn?.clarifications.at(-1)?.answer ?? openTurn?.question);
@@ -46,7 +48,7 @@ export function ChatScreen(): ReactElement {
               onPress={() => openSheet({ kind: 'skip' })}
             />
           </SessionHeader>
-          <TextFallbackBanner session={session} />
+          {!isKeyboardVisible && <TextFallbackBanner session={session} />}
         </>
       }
       footer={<AnswerComposer />}

@@ -35,7 +35,7 @@ export function InterviewerStage(): ReactElement {
   const isLongText = text.length > MAX_LARGE_TEXT_LENGTH;
 
   return (
-    <Column align="center" style={styles.stage}>
+    <Column align="center">
       <InterviewerOrb
         name={name}
         isPulsing={getAudioActivity(state) === 'playback'}
@@ -66,6 +66,5 @@ export function InterviewerStage(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, paddingTop: '3%' },
   longText: { fontSize: 18, lineHeight: 25 },
 });

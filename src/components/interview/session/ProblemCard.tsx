@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -14,6 +15,8 @@ import { INTERVIEW_TYPE_ICONS } from '../interviewTypeIcons';
 
 export function ProblemCard({ problem }: { problem: DesignProblem }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
+  // The keyboard leaves room for the title only.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   return (
     <Touchable
       aria-label={`The problem: ${problem.title}. ${problem.statement}`}
@@ -32,9 +35,11 @@ export function ProblemCard({ problem }: { problem: DesignProblem }): ReactEleme
             color={COLORS.textSecondary}
           />
         </Row>
-        <AppText variant="secondary" numberOfLines={isExpanded ? undefined : 2}>
-          {problem.statement}
-        </AppText>
+        {(isExpanded || !isKeyboardVisible) && (
+          <AppText variant="secondary" numberOfLines={isExpanded ? undefined : 2}>
+            {problem.statement}
+          </AppText>
+        )}
       </Card>
     </Touchable>
   );
