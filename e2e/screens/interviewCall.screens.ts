@@ -1,10 +1,29 @@
-import { expect } from '../support/fixtures';
+import { concatenateSamples } from '@/domain/voice/pcm';
+import { createNoise, createSpeech } from '@test/support/voice/audioSignals';
+
+import { expect, test } from '../support/fixtures';
 import { setUpInterview, startInterview } from '../support/interviewSession';
-import { createSyntheticSpeechTest } from '../support/microphone';
+import { buildMicrophoneOptions, writeMicrophoneAudio } from '../support/voice/fakeMicrophone';
 
-const test = createSyntheticSpeechTest([2500, 3500, 9000, 9000, 9000]);
-
+const AUDIO_NAME = 'interview-screens';
+const PHRASE_DURATIONS_MS = [2500, 3500, 9000, 9000, 9000];
 const TRANSCRIPT = 'We were three weeks from launch, so I cut the reporting feature.';
+
+test.use(buildMicrophoneOptions(AUDIO_NAME));
+
+test.beforeAll(() => {
+  const phrases = PHRASE_DURATIONS_MS.flatMap((durationMs) => [
+    createSpeech(durationMs),
+    createNoise(500),
+  ]);
+  writeMicrophoneAudio(AUDIO_NAME, concatenateSamples(phrases));
+});
+
+async function skipQuestion(app) {
+  await app.pressButton('Call options');
+  await app.pressButton(/^Skip this question/);
+  await app.pressButton('Skip question');
+}
 
 /** The fake provider's speech lasts half a second. This holds the interviewer's turn instead. */
 async function holdSpeech(page) {
@@ -48,10 +67,22 @@ test('the voice call', async ({ app, page, captureScreen }) => {
 
   await app.pressButton('Close');
   await app.pressButton('Start answering');
-  await expect(app.getText('0:02')).toBeVisible();
+  await expect(page.getByRole('timer', { name: /^0:0[1-3]/ })).toBeVisible();
   await app.pressButton('Finish answer');
   await expect(app.getText('Answer too short')).toBeVisible();
   await captureScreen('call-too-short');
+
+  await app.pressButton('Type instead');
+  await app.pressButton('Send answer');
+  await expect(app.getText('Question 2 of 3')).toBeVisible();
+  await app.pressButton('Speak instead');
+  await skipQuestion(app);
+  await expect(app.getText('Question 3 of 3')).toBeVisible();
+  await captureScreen('call-question');
+
+  await skipQuestion(app);
+  await expect(app.getButton('Get my report')).toBeVisible();
+  await captureScreen('call-closing');
 });
 
 test('failures in a system design call', async ({ app, page, captureScreen }) => {

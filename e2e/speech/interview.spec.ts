@@ -1,13 +1,20 @@
-import { expect } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { startInterview } from '../support/interviewSession';
-import { createSpeechTest } from '../support/microphone';
+import {
+  buildMicrophoneOptions,
+  synthesizeSpeechSamples,
+  writeMicrophoneAudio,
+} from '../support/voice/fakeMicrophone';
 
-const test = createSpeechTest(
-  'Last year our team had a difficult project. We talked to the customer every week, and we finished the work on time.',
-);
+const AUDIO_NAME = 'interview-speech';
+const ANSWER_TEXT =
+  'Last year our team had a difficult project. We talked to the customer every week, and we finished the work on time.';
+
+test.use(buildMicrophoneOptions(AUDIO_NAME));
 
 test('a spoken interview reaches its report with no tap after Join', async ({ app, page }) => {
   test.setTimeout(300_000);
+  writeMicrophoneAudio(AUDIO_NAME, synthesizeSpeechSamples(ANSWER_TEXT));
   await app.signUp();
 
   await startInterview(app, { mode: 'Voice' });
