@@ -1,23 +1,10 @@
-import { concatenateSamples } from '@/domain/voice/pcm';
-import { createNoise, createSpeech } from '@test/support/voice/audioSignals';
-
-import { expect, test } from '../support/fixtures';
+import { expect } from '../support/fixtures';
 import { setUpInterview, startInterview } from '../support/interviewSession';
-import { buildMicrophoneOptions, writeMicrophoneAudio } from '../support/voice/fakeMicrophone';
+import { createSyntheticSpeechTest } from '../support/microphone';
 
-const AUDIO_NAME = 'interview-screens';
-const PHRASE_DURATIONS_MS = [2500, 3500, 9000, 9000, 9000];
+const test = createSyntheticSpeechTest([2500, 3500, 9000, 9000, 9000]);
+
 const TRANSCRIPT = 'We were three weeks from launch, so I cut the reporting feature.';
-
-test.use(buildMicrophoneOptions(AUDIO_NAME));
-
-test.beforeAll(() => {
-  const phrases = PHRASE_DURATIONS_MS.flatMap((durationMs) => [
-    createSpeech(durationMs),
-    createNoise(500),
-  ]);
-  writeMicrophoneAudio(AUDIO_NAME, concatenateSamples(phrases));
-});
 
 async function skipQuestion(app) {
   await app.pressButton('Call options');

@@ -1,7 +1,7 @@
-import type { AnswerResult } from '../voice/spokenAnswer';
 import { type CallAction, getOpenTurn, type InterviewState } from './interviewState';
 import { reopenTurn, updateTurn } from './sessionChanges';
 import { enterPhase } from './transitions';
+import type { AnswerResult } from '../voice/spokenAnswer';
 
 function startListening(state: InterviewState): InterviewState {
   return enterPhase(state, 'listening', { isPaused: false, continuableTurnIndex: null });

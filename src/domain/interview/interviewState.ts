@@ -1,8 +1,8 @@
 import type { AnswerMode, InterviewTurnResponse } from '@/generated';
 
 import type { FailureCode } from '../errors';
-import type { AnswerResult } from '../voice/spokenAnswer';
 import type { InterviewSession, SessionTurn } from './session';
+import type { AnswerResult } from '../voice/spokenAnswer';
 
 export type InterviewPhase =
   | 'lobby'

@@ -1,4 +1,3 @@
-import { calculateDeliveryMetrics } from '../voice/deliveryMetrics';
 import {
   countAnswers,
   type InterviewSession,
@@ -6,6 +5,7 @@ import {
   MIN_REPORT_ANSWER_COUNT,
   type SessionTurn,
 } from './session';
+import { calculateDeliveryMetrics } from '../voice/deliveryMetrics';
 
 export const EMPTY_ANSWER = { answerText: '', recordingId: null, metrics: null };
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { useQuotaGate } from '../billing/useQuotaGate';
 import type { LiveInterview } from './useInterviewSession';
+import { useQuotaGate } from '../billing/useQuotaGate';
 
 /** Returns the retry of a failed request. A 402 opens the paywall, and a purchase retries. */
 export function useRequestRetry({ state, controller }: LiveInterview): () => Promise<void> {

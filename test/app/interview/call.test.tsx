@@ -110,6 +110,25 @@ it('remembers a switch to tap-to-finish', async () => {
   expect(await readPreference(app.database, TURN_DETECTION_PREFERENCE)).toBe('manual');
 });
 
+it('suggests tap-to-finish when no pause can be found', async () => {
+  const app = await startAnswer();
+  await emitDeviceEvent(() => app.services.microphone.emitSpeech(21_000));
+
+  await pressButton('Tap to finish');
+
+  expect(screen.getByText('Listening. Tap when you finish.')).toBeOnTheScreen();
+});
+
+it('shows that the interviewer is thinking while the response is pending', async () => {
+  const app = await startAnswer();
+  app.api.stubPendingResponse('POST /interview/turn');
+  await speakPhrase(app);
+
+  await pressButton('Finish answer');
+
+  expect(screen.getByText('Maya is thinking…')).toBeOnTheScreen();
+});
+
 it('starts system design on tap-to-finish', async () => {
   await startAnswer({ type: 'system_design' });
 

@@ -5,9 +5,9 @@ import { InterviewController } from '@/services/interview/InterviewController';
 import { RecordingStore } from '@/voice/RecordingStore';
 
 import { FakeFileStore } from '../FakeFileStore';
-import { createFakeVoiceServices } from '../voice/fakeVoiceServices';
 import { buildSession } from './sessionFactories';
 import { answerTurnRequest } from './turnResponses';
+import { createFakeVoiceServices } from '../voice/fakeVoiceServices';
 
 /** A voice interview without React. The URL of each speech is its text. Needs fake timers. */
 export class CallHarness {
