@@ -1,3 +1,4 @@
+import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { insertCvVersion } from '@/db/cv/cvVersionRepository';
@@ -72,8 +73,8 @@ describe('setup', () => {
       targetRole: 'Staff Nurse',
       jobDescription: 'Night shifts.',
     });
-    await insertCvVersion(app.database, cv);
-    await app.launch(`/interview/setup?cvId=${cv.id}`);
+    const cvId = await insertCvVersion(app.database, cv);
+    await app.launch(`/interview/setup?cvId=${cvId}`);
 
     await pressButton('Start interview');
     await screen.findByRole('button', { name: 'Join' });
@@ -85,6 +86,22 @@ describe('setup', () => {
         cvText: expect.stringContaining(cv.content.experience[0].company),
       },
     ]);
+  });
+
+  it('fills in the advert of a CV chosen in the tailoring sheet', async () => {
+    const app = await createInterviewApp();
+    const cvId = await insertCvVersion(
+      app.database,
+      buildCvVersion({ jobDescription: 'Night shifts.' }),
+    );
+    await app.launch('/interview/setup');
+    await pressButton(/^Tailor it to a job/);
+    await pressButton(/^Your CV/);
+
+    fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', cvId);
+    await advanceTime();
+
+    expect(screen.getByLabelText('Job advert (optional)')).toHaveDisplayValue('Night shifts.');
   });
 
   it('reopens the tailoring sheet when the advert is too long', async () => {
