@@ -11,6 +11,9 @@ const FIRST_ALPHANUMERIC_PATTERN = /[\p{L}\p{N}]/u;
 const isOverlapping = (first: TextRange, second: TextRange): boolean =>
   first.startIndex < second.endIndex && second.startIndex < first.endIndex;
 
+const isInside = (inner: TextRange, outer: TextRange): boolean =>
+  outer.startIndex <= inner.startIndex && inner.endIndex <= outer.endIndex;
+
 /** The range of `quote` with its outer punctuation, if `text` has exactly that at `wordRange`. */
 function findExactRange(text: string, quote: string, wordRange: TextRange): TextRange[] {
   const startIndex = wordRange.startIndex - quote.search(FIRST_ALPHANUMERIC_PATTERN);
@@ -26,10 +29,14 @@ function listCandidateRanges(
 ): TextRange[] {
   const allRanges = findRanges(originalText);
   const contextRanges = findRanges(context);
-  const rangesInContext = allRanges.filter((range) =>
+  const innerRanges = allRanges.filter((range) =>
+    contextRanges.some((contextRange) => isInside(range, contextRange)),
+  );
+  // A model may end its context in the middle of the quote.
+  const overlappingRanges = allRanges.filter((range) =>
     contextRanges.some((contextRange) => isOverlapping(range, contextRange)),
   );
-  const ranges = rangesInContext.length > 0 ? rangesInContext : allRanges;
+  const ranges = [innerRanges, overlappingRanges].find(({ length }) => length > 0) ?? allRanges;
   const exactRanges = ranges.flatMap((range) => findExactRange(text, originalText.trim(), range));
   return exactRanges.length > 0 ? exactRanges : ranges;
 }

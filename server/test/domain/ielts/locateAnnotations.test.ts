@@ -29,6 +29,18 @@ describe('locateAnnotations', () => {
     ]);
   });
 
+  it('prefers an occurrence inside the context to one that only overlaps it', () => {
+    const quoted = buildQuoted('a big', { context: 'big van and a big shed' });
+
+    expect(locateOffsets('a big van and a big shed', quoted)).toEqual([[14, 19]]);
+  });
+
+  it('uses a context that holds only part of the quote', () => {
+    const quoted = buildQuoted('a big', { context: 'van and a' });
+
+    expect(locateOffsets('a big van and a big shed', quoted)).toEqual([[14, 19]]);
+  });
+
   it('gives repeated annotations successive occurrences', () => {
     expect(locateOffsets('he go and he go', buildQuoted('he go'), buildQuoted('he go'))).toEqual([
       [0, 5],
