@@ -186,7 +186,7 @@ export const LOST_PROPERTY_REPORT: ListeningSet = {
       type: 'short_answer',
       prompt: 'How much will Daniel pay to collect his bag?',
       wordLimit: { maxWordCount: 1, allowsNumber: true },
-      answerKey: ['(£)4.50'],
+      answerKey: ['(£)4.50', '4.5'],
       explanation: 'The two-pound charge is for things such as umbrellas.',
       evidenceQuote: 'four pounds fifty for any kind of bag',
     },

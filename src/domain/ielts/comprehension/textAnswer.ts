@@ -6,6 +6,7 @@ import { normalizeDate, normalizeMoney, normalizeTime } from './quantityForms';
 import { convertToBritishSpelling } from './spellingVariants';
 
 const OPTIONAL_PART_PATTERN = /\(([^)]*)\)/;
+const OUTER_PUNCTUATION_PATTERN = /^[ "“”]+|[ "“”.。,;!]+$/g;
 const GAP_UNITS_PATTERN = /([£$€]?)____ ?([a-z%]*)/i;
 
 function normalizeCharacters(text: string): string {
@@ -16,8 +17,7 @@ function normalizeCharacters(text: string): string {
     .replace(/[‘’ʼ`]/g, "'")
     .replace(/[‐–]/g, '-')
     .replace(/\s+/g, ' ')
-    .replace(/\. ?$/, '')
-    .trim();
+    .replace(OUTER_PUNCTUATION_PATTERN, '');
 }
 
 /** Writes a number, an amount or a time as one token, however it was typed. */

@@ -11,6 +11,9 @@ describe('case, spaces and punctuation', () => {
   it.each([
     [' Library. ', 'library'],
     ['LIBRARY', 'library'],
+    ['library,', 'library'],
+    ['library。', 'library'],
+    ['“library”.', 'library'],
     ['duty \u00a0manager\n', 'duty manager'],
     ['library\u200b', 'library'],
     ['ｌｉｂｒａｒｙ', 'library'],
