@@ -16,7 +16,8 @@ test('IELTS speaking', async ({ app, page, captureScreen }) => {
   // The examiner speaks for as long as the request for her audio is pending.
   await page.route('**/media/tts', () => undefined);
   const speaking = new SpeakingDriver(app);
-  await app.signUp();
+  // The demo history has a band in the other three modules, so this test completes the hub.
+  await app.signInAsDemoUser();
   await speaking.openList();
   await expect(app.getText('0 of 12 done')).toBeVisible();
   await captureScreen('speaking-1-list');
@@ -71,6 +72,14 @@ test('IELTS speaking', async ({ app, page, captureScreen }) => {
   await captureScreen('speaking-result-next-steps');
 
   await app.pressButton('Back');
+  await app.pressButton('Back');
+  await expect(app.getText('Your target is 7.0.')).toBeVisible();
+  await captureScreen('ielts-hub-all-bands');
+
+  await app.pressButton(/, Reading · /);
+  await expect(app.getText('By question type')).toBeVisible();
+  await captureScreen('reading-result-four-sets');
+
   await app.pressButton('Back');
   await app.openTab('Home');
   await app.pressButton('Settings');

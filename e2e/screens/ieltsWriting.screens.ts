@@ -98,6 +98,10 @@ test('the lists around a scored essay', async ({ app, captureScreen }) => {
 
   await app.pressButton('Start writing');
   await app.getField('Your answer').fill('Homework takes up too many evenings.');
+  await app.pressButton('Submit');
+  await captureScreen('ielts-writing-very-short');
+
+  await app.pressButton('Keep writing');
   await app.pressButton('Back');
   await app.pressButton('Back');
   await expect(app.getText('6 words')).toBeVisible();

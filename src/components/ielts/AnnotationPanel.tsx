@@ -50,14 +50,8 @@ function AnnotationDetails({ annotation }: { annotation: IeltsAnnotation }): Rea
 }
 
 /** A screen's footer. It is not modal, so the text above it stays readable and tappable. */
-export function AnnotationPanel({
-  selection,
-}: {
-  selection: AnnotationSelection;
-}): ReactElement | null {
+export function AnnotationPanel({ selection }: { selection: AnnotationSelection }): ReactElement {
   const { annotations, selectedIndex, selectAnnotation, clearSelection } = selection;
-  if (annotations.length === 0) return null;
-
   const annotation = selectedIndex === null ? undefined : annotations[selectedIndex];
   if (selectedIndex === null || !annotation) {
     return (

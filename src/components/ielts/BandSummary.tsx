@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/ui/Banner';
 import { LabeledBar } from '@/components/ui/LabeledBar';
-import { ScoreRing } from '@/components/ui/ScoreRing';
 import { Column, Row } from '@/components/ui/Stack';
 import type { CriterionBand } from '@/domain/ielts/attempt';
 import { formatBand, getBandColor, MAX_BAND } from '@/domain/ielts/bands';
+
+import { BandRing } from './BandRing';
+import { RetakeBanner } from './RetakeBanner';
 
 type BandSummaryProps = { overallBand: number; criteria: CriterionBand[]; isRetake: boolean };
 
@@ -35,22 +36,14 @@ export function BandSummary({ overallBand, criteria, isRetake }: BandSummaryProp
   return (
     <>
       <Row gap="lg">
-        <ScoreRing
-          score={overallBand}
-          maxScore={MAX_BAND}
-          fractionDigits={1}
-          caption="Estimated band"
-          color={getBandColor(overallBand)}
-        />
+        <BandRing band={overallBand} />
         <Column gap="xs" isFlexible>
           {criteria.map(({ name, band }) => (
             <BandBar key={name} label={SHORT_CRITERION_NAMES[name] ?? name} band={band} />
           ))}
         </Column>
       </Row>
-      {isRetake && (
-        <Banner icon="repeat" message="This is a retake, so your estimate stays the same." />
-      )}
+      {isRetake && <RetakeBanner />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 
+import { Banner } from '@/components/ui/Banner';
 import { Chip } from '@/components/ui/Chip';
 import { COLORS } from '@/constants/colors';
 import { formatDuration } from '@/domain/formatting';
@@ -9,25 +10,29 @@ import { useNow } from '@/hooks/useNow';
 
 const WARNING_SEC = 5 * 60;
 
+/** Divides every time limit, so that the expiry is saved too. */
+const SAVE_INTERVAL_SEC = 5;
+
 type ExamTimerProps = {
   limitSec: number;
   /** Read once, on mounting. */
   initialElapsedSec: number;
-  /** Called each second until the time is up. */
-  onTick(elapsedSec: number): void;
+  /** Called every `SAVE_INTERVAL_SEC` until the time is up. */
+  onSave(elapsedSec: number): void;
 };
 
 /** Counts down by the clock, so time spent in the background counts. It stops nothing at zero. */
-export function ExamTimer({ limitSec, initialElapsedSec, onTick }: ExamTimerProps): ReactElement {
+export function ExamTimer({ limitSec, initialElapsedSec, onSave }: ExamTimerProps): ReactElement {
   const nowMs = useNow();
   const [startTimeMs] = useState(nowMs - initialElapsedSec * 1000);
   const elapsedSec = Math.min(limitSec, Math.max(0, Math.round((nowMs - startTimeMs) / 1000)));
   const remainingSec = limitSec - elapsedSec;
 
-  const reportTick = useEffectEvent(onTick);
+  const savedElapsedSec = elapsedSec - (elapsedSec % SAVE_INTERVAL_SEC);
+  const saveElapsedTime = useEffectEvent(onSave);
   useEffect(() => {
-    reportTick(elapsedSec);
-  }, [elapsedSec]);
+    saveElapsedTime(savedElapsedSec);
+  }, [savedElapsedSec]);
   useAnnouncement(remainingSec === WARNING_SEC ? 'Five minutes left' : null);
 
   const timeText = formatDuration(remainingSec);
@@ -41,4 +46,8 @@ export function ExamTimer({ limitSec, initialElapsedSec, onTick }: ExamTimerProp
       />
     </View>
   );
+}
+
+export function TimeUpBanner(): ReactElement {
+  return <Banner tone="warning" icon="time-outline" message="Time's up. You can still finish." />;
 }

@@ -42,8 +42,8 @@ export function MaterialListScreen<Item extends Material>({
 }: MaterialListScreenProps<Item>): ReactElement {
   const query = useAttemptSummaries();
   const launchAttempt = useAttemptLauncher(ensureCanStart);
-  const [doneMaterial, setDoneMaterial] = useState<Item | null>(null);
-  const closeSheet = (): void => setDoneMaterial(null);
+  const [completedMaterial, setCompletedMaterial] = useState<Item | null>(null);
+  const closeSheet = (): void => setCompletedMaterial(null);
 
   const listAttempts = ({ id }: Material): AttemptSummary[] =>
     query.data?.filter((attempt) => attempt.module === module && attempt.materialId === id) ?? [];
@@ -57,15 +57,17 @@ export function MaterialListScreen<Item extends Material>({
     const attempts = listAttempts(material);
     const unfinishedAttempt = attempts.find((attempt) => !isScored(attempt));
     if (unfinishedAttempt) openAttempt(unfinishedAttempt);
-    else if (attempts.length > 0) setDoneMaterial(material);
+    else if (attempts.length > 0) setCompletedMaterial(material);
     else await startMaterial(material);
   }
 
   const materials = sections.flatMap((section) => section.materials);
-  const doneCount = materials.filter((material) => listAttempts(material).some(isScored)).length;
+  const completedCount = materials.filter((material) =>
+    listAttempts(material).some(isScored),
+  ).length;
   const header = (
     <ScreenHeader title={MODULE_LABELS[module]}>
-      {query.data && <Chip label={`${doneCount} of ${materials.length} done`} />}
+      {query.data && <Chip label={`${completedCount} of ${materials.length} done`} />}
     </ScreenHeader>
   );
   if (!query.data) {
@@ -96,15 +98,15 @@ export function MaterialListScreen<Item extends Material>({
           />
         )}
       />
-      {doneMaterial && (
-        <Sheet isOpen title={doneMaterial.title} onClose={closeSheet}>
-          {listAttempts(doneMaterial).map((attempt) => (
+      {completedMaterial && (
+        <Sheet isOpen title={completedMaterial.title} onClose={closeSheet}>
+          {listAttempts(completedMaterial).map((attempt) => (
             <AttemptRow key={attempt.id} attempt={attempt} onOpen={closeSheet} />
           ))}
           <Button
             label="Retake"
             trailingIcon="repeat"
-            onPress={() => startMaterial(doneMaterial)}
+            onPress={() => startMaterial(completedMaterial)}
           />
           <AppText variant="secondary" isCentered>
             A retake is good practice, but it does not change your estimated band.

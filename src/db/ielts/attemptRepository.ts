@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, inArray, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 
 import type { FailureCode } from '@/domain/errors';
@@ -12,10 +12,7 @@ import {
 } from '@/domain/ielts/attempt';
 
 import type { Database } from '../database';
-import { ieltsAttempts } from './schema';
-
-const { feedback, promptText, responseText, progress, details, ...SUMMARY_COLUMNS } =
-  getTableColumns(ieltsAttempts);
+import { HAS_LEARNER_INPUT, ieltsAttempts, SUMMARY_COLUMNS } from './schema';
 
 const hasId = (attemptId: string): ReturnType<typeof eq> => eq(ieltsAttempts.id, attemptId);
 
@@ -28,6 +25,7 @@ export function listAttemptSummaries(database: Database): Promise<AttemptSummary
   return database
     .select(SUMMARY_COLUMNS)
     .from(ieltsAttempts)
+    .where(HAS_LEARNER_INPUT)
     .orderBy(
       desc(sql`coalesce(${ieltsAttempts.submittedAt}, ${ieltsAttempts.updatedAt})`),
       desc(sql`rowid`),

@@ -1,3 +1,4 @@
+import { getTableColumns, gt, isNull, ne, or } from 'drizzle-orm';
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { FailureCode } from '@/domain/errors';
@@ -31,3 +32,16 @@ export const ieltsAttempts = sqliteTable('ielts_attempts', {
   progress: text({ mode: 'json' }).notNull(),
   details: text({ mode: 'json' }),
 });
+
+const { feedback, promptText, responseText, progress, details, ...summaryColumns } =
+  getTableColumns(ieltsAttempts);
+
+/** The columns of an `AttemptSummary`. */
+export const SUMMARY_COLUMNS = summaryColumns;
+
+/** Opening material creates a draft. Lists leave it out until it holds the learner's own input. */
+export const HAS_LEARNER_INPUT = or(
+  ne(ieltsAttempts.status, 'draft'),
+  gt(ieltsAttempts.progressCount, 0),
+  isNull(ieltsAttempts.materialId),
+);

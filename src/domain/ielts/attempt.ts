@@ -1,5 +1,5 @@
 import type { FailureCode } from '@/domain/errors';
-import type { IeltsTrack } from '@/generated';
+import type { IeltsEvaluation, IeltsTrack } from '@/generated';
 
 import type { QuestionTypeCount } from './comprehension/marking';
 
@@ -74,4 +74,13 @@ export function isScored<Attempt extends AttemptSummary>(
   attempt: Attempt,
 ): attempt is Attempt & ScoredSummary {
   return attempt.status === 'scored';
+}
+
+export function buildEvaluatedResult(evaluation: IeltsEvaluation): AttemptResult<IeltsEvaluation> {
+  return {
+    overallBand: evaluation.overallBand,
+    criteria: evaluation.criteria.map(({ name, band }) => ({ name, band })),
+    feedback: evaluation.feedback,
+    details: evaluation,
+  };
 }

@@ -1,45 +1,46 @@
 import { type RefObject, useEffect, useRef } from 'react';
-import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+
+import type { TextRange } from '@/domain/textSpans';
 
 import type { AnnotationSelection } from './useAnnotationSelection';
 
-const TOP_MARGIN = 130;
+const TOP_MARGIN = 140;
+
+/** A range of the annotated text, and its position in the scroll view's content. */
+export type TextLayout = TextRange & { y: number; height: number };
 
 type AnnotationScroll = {
   scrollRef: RefObject<ScrollView | null>;
-  /** For the text's container, which must be a direct child of the scroll view. */
-  onTextLayout(event: LayoutChangeEvent): void;
+  onTextLayout(layout: TextLayout): void;
 };
 
 /** Nested text cannot be measured, so an annotation's position is estimated from its offset. */
-export function useAnnotationScroll(
-  { annotations, selectedIndex }: AnnotationSelection,
-  textLength: number,
-): AnnotationScroll {
+export function useAnnotationScroll({
+  annotations,
+  selectedIndex,
+}: AnnotationSelection): AnnotationScroll {
   const scrollRef = useRef<ScrollView>(null);
-  const textLayoutRef = useRef({ y: 0, height: 0 });
+  const layoutsRef = useRef(new Map<number, TextLayout>());
   const isMotionReduced = useReducedMotion();
-  const startIndex = selectedIndex === null ? undefined : annotations[selectedIndex]?.startIndex;
+  const offset = selectedIndex === null ? undefined : annotations[selectedIndex]?.startIndex;
 
   useEffect(() => {
-    if (startIndex === undefined) return undefined;
-    const { y, height } = textLayoutRef.current;
-    const annotationY = y + (height * startIndex) / textLength;
+    if (offset === undefined) return undefined;
+    const layout = [...layoutsRef.current.values()].find(
+      ({ startIndex, endIndex }) => startIndex <= offset && offset < endIndex,
+    );
+    if (!layout) return undefined;
+
+    const fraction = (offset - layout.startIndex) / (layout.endIndex - layout.startIndex);
+    const y = Math.max(0, layout.y + layout.height * fraction - TOP_MARGIN);
     // The annotation panel changes the scroll view's height in the same frame.
     const requestId = requestAnimationFrame(() =>
-      scrollRef.current?.scrollTo({
-        y: Math.max(0, annotationY - TOP_MARGIN),
-        animated: !isMotionReduced,
-      }),
+      scrollRef.current?.scrollTo({ y, animated: !isMotionReduced }),
     );
     return () => cancelAnimationFrame(requestId);
-  }, [startIndex, textLength, isMotionReduced]);
+  }, [offset, isMotionReduced]);
 
-  return {
-    scrollRef,
-    onTextLayout: (event) => {
-      textLayoutRef.current = event.nativeEvent.layout;
-    },
-  };
+  return { scrollRef, onTextLayout: (layout) => layoutsRef.current.set(layout.startIndex, layout) };
 }

@@ -43,7 +43,7 @@ export async function invalidateAttempt(
   ]);
 }
 
-/** Every attempt, newest first. Edits to a draft appear when the screen regains focus. */
+/** Newest first. Edits to a draft appear when the screen regains focus. */
 export function useAttemptSummaries(): UseQueryResult<AttemptSummary[]> {
   const { database, queryClient } = useAccount();
   useFocusEffect(

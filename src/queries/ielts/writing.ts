@@ -3,6 +3,7 @@ import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/re
 import { fetchIeltsEvaluation } from '@/api/ielts';
 import { type OpenAccount, useAccount } from '@/context/AccountContext';
 import { listQueuedWritingIds, returnAttemptToDraft } from '@/db/ielts/attemptRepository';
+import { buildEvaluatedResult } from '@/domain/ielts/attempt';
 import { getTaskKind, type WritingProgress } from '@/domain/ielts/writing/writingAttempt';
 import type { IeltsEvaluation } from '@/generated';
 
@@ -22,12 +23,7 @@ export const evaluateWriting: Evaluator<WritingProgress, IeltsEvaluation> = asyn
     responseText: attempt.responseText,
     chart: attempt.progress.chart,
   });
-  return {
-    overallBand: evaluation.overallBand,
-    criteria: evaluation.criteria.map(({ name, band }) => ({ name, band })),
-    feedback: evaluation.feedback,
-    details: evaluation,
-  };
+  return buildEvaluatedResult(evaluation);
 };
 
 type DraftOptions = { isQueued: boolean };

@@ -114,6 +114,20 @@ describe('the hub', () => {
     expect(await screen.findByText('Writing Task 2 · 3 words')).toBeOnTheScreen();
   });
 
+  it('lists no draft for a task that was only opened', async () => {
+    await launchApp('/ielts', [buildWritingDraft({ responseText: '', progressCount: 0 })]);
+
+    await screen.findByText('Find your band');
+
+    expect(screen.queryByText('Working from home')).toBeNull();
+  });
+
+  it("lists the learner's own question before it has an answer", async () => {
+    await launchApp('/ielts', [buildWritingDraft({ materialId: null, progressCount: 0 })]);
+
+    expect(await screen.findByText('Writing Task 2 · 0 words')).toBeOnTheScreen();
+  });
+
   it('shows a finished essay at once', async () => {
     await launchApp('/ielts', [buildWritingDraft()]);
     await pressButton(/^Working from home/);
@@ -146,7 +160,7 @@ describe('the history', () => {
   });
 
   it('explains a link to a deleted attempt', async () => {
-    await launchApp('/ielts/attempts/deleted');
+    await launchApp('/ielts/writing/deleted');
 
     expect(await screen.findByText("This isn't here")).toBeOnTheScreen();
   });

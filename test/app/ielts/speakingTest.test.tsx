@@ -32,16 +32,21 @@ describe('starting a speaking test', () => {
 
   it('opens the paywall before the test when no evaluation is left', async () => {
     const app = await createTestApp();
-    const account = buildAccount();
-    app.api.stubResponse('GET /account', {
-      ...account,
-      quota: { ...account.quota, ieltsEvaluations: 5 },
-    });
+    app.api.stubResponse('GET /account', buildAccount({ ieltsEvaluations: 5 }));
     await app.launch('/ielts/speaking');
 
     await pressButton(/^A journey that went wrong/);
 
     expect(app.getPathname()).toBe('/paywall');
+  });
+
+  it('says before a draft is continued that no free evaluation is left', async () => {
+    const app = await createSpeakingApp(1);
+    app.api.stubResponse('GET /account', buildAccount({ ieltsEvaluations: 5 }));
+
+    await app.openAttempt();
+
+    expect(await screen.findByText(/^No free evaluations until/)).toBeOnTheScreen();
   });
 
   it('explains why speaking needs the microphone when it is refused', async () => {
@@ -156,6 +161,14 @@ describe('Part 2', () => {
     await advanceTime(60_000);
 
     expect(app.microphone.isRecording).toBe(true);
+  });
+
+  it('shows the preparation time in the header, which the keyboard does not cover', async () => {
+    await startListening(PART_2_STEP_INDEX);
+
+    await advanceTime(18_000);
+
+    expect(screen.getByText('0:42 to prepare')).toBeOnTheScreen();
   });
 
   it('reopens with the notes and the remaining preparation time', async () => {

@@ -6,7 +6,11 @@ import {
   calculatePieSlices,
   describeChart,
 } from '@/domain/ielts/writing/chartLayout';
-import { buildCustomAttempt, getLengthError } from '@/domain/ielts/writing/writingAttempt';
+import {
+  buildCustomAttempt,
+  describeSubmission,
+  getLengthError,
+} from '@/domain/ielts/writing/writingAttempt';
 import type { IeltsChart } from '@/generated';
 import { zIeltsChart } from '@/generated/zod.gen';
 
@@ -97,6 +101,16 @@ describe('buildCustomAttempt', () => {
     ['😀'.repeat(60), `${'😀'.repeat(48)}…`],
   ])('derives a title from %j', (promptText, expected) => {
     expect(buildCustomAttempt('academic', promptText).title).toBe(expected);
+  });
+});
+
+describe('describeSubmission', () => {
+  it.each([
+    [20, 'always gets band 1, and still counts as an evaluation'],
+    [21, 'usually gets a lower band'],
+    [250, "You can't change your answer"],
+  ])('tells the writer of %d words "%s"', (wordCount, expected) => {
+    expect(describeSubmission(wordCount, 250)).toContain(expected);
   });
 });
 

@@ -4,16 +4,14 @@ import { type ReactElement, useEffect } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Column } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
 import type { SetAttempt } from '@/domain/ielts/comprehension/setAttempt';
 import type { ListeningSet } from '@/domain/ielts/questionSet';
 import { useScriptPlayer } from '@/hooks/ielts/comprehension/useScriptPlayer';
 import { useSetDraft } from '@/hooks/ielts/comprehension/useSetDraft';
-import { navigateBack } from '@/hooks/navigateBack';
 
-import { DeleteAttemptButton } from '../DeleteAttemptButton';
+import { AttemptHeader } from '../AttemptHeader';
 import { QuestionList } from './QuestionList';
 import { ScriptPlayerCard } from './ScriptPlayerCard';
 import { SubmitAnswersButton } from './SubmitAnswersButton';
@@ -41,10 +39,9 @@ export function ListeningDraft({
 
   const header = (
     <>
-      <ScreenHeader title="Listening">
-        <DeleteAttemptButton attempt={attempt} onConfirm={navigateBack} />
+      <AttemptHeader attempt={attempt}>
         <Chip label={`Part ${set.part}`} />
-      </ScreenHeader>
+      </AttemptHeader>
       <ScriptPlayerCard player={player} set={set} />
     </>
   );

@@ -72,10 +72,11 @@ function MarkedText({
   question: TextQuestion;
   mark: QuestionMark;
 }): ReactElement {
-  const typedText = mark.answer[0]?.trim();
+  const typedText = mark.answer[0]?.trim() ?? '';
   const [modelAnswer = '', ...otherAnswers] = question.answerKey.flatMap(expandAnswerKey);
-  if (mark.verdict === 'correct')
-    return <OptionRow text={typedText ?? ''} status={CORRECT_STATUS} />;
+  if (mark.verdict === 'correct') {
+    return <OptionRow text={typedText} status={CORRECT_STATUS} />;
+  }
 
   return (
     <>

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column } from '@/components/ui/Stack';
 import { READING_TIME_LIMIT_SEC, type SetAttempt } from '@/domain/ielts/comprehension/setAttempt';
@@ -12,11 +10,10 @@ import { getPassageBlocks } from '@/domain/ielts/comprehension/sourceText';
 import type { ReadingSet } from '@/domain/ielts/questionSet';
 import { usePanes } from '@/hooks/ielts/comprehension/usePanes';
 import { useSetDraft } from '@/hooks/ielts/comprehension/useSetDraft';
-import { navigateBack } from '@/hooks/navigateBack';
 
-import { DeleteAttemptButton } from '../DeleteAttemptButton';
+import { AttemptHeader } from '../AttemptHeader';
+import { ExamTimer, TimeUpBanner } from '../ExamTimer';
 import { QuestionList } from './QuestionList';
-import { ReadingTimer } from './ReadingTimer';
 import { SourceBlockView } from './SourceBlockView';
 import { SubmitAnswersButton } from './SubmitAnswersButton';
 
@@ -53,14 +50,15 @@ export function ReadingDraft({
 
   const header = (
     <>
-      <ScreenHeader title="Reading">
-        <DeleteAttemptButton attempt={attempt} onConfirm={navigateBack} />
-        <ReadingTimer initialElapsedSec={elapsedSec} draft={draft} />
-      </ScreenHeader>
+      <AttemptHeader attempt={attempt}>
+        <ExamTimer
+          limitSec={READING_TIME_LIMIT_SEC}
+          initialElapsedSec={elapsedSec}
+          onSave={(newElapsedSec) => draft.saveProgress({ elapsedSec: newElapsedSec })}
+        />
+      </AttemptHeader>
       <SegmentedControl label="Show" options={PANE_OPTIONS} value={pane} onChange={selectPane} />
-      {elapsedSec >= READING_TIME_LIMIT_SEC && (
-        <Banner tone="warning" icon="time-outline" message="Time's up. You can still finish." />
-      )}
+      {elapsedSec >= READING_TIME_LIMIT_SEC && <TimeUpBanner />}
     </>
   );
 

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/layout';
-import { findNextMistake } from '@/domain/ielts/comprehension/marking';
+import { findNextIncorrectMark } from '@/domain/ielts/comprehension/marking';
 import type { SetReviewState } from '@/hooks/ielts/comprehension/useSetReview';
 import { navigateBack } from '@/hooks/navigateBack';
 
@@ -13,12 +13,12 @@ export function ReviewFooter({ review }: { review: SetReviewState }): ReactEleme
   const { pane, marks, selectedMark, showQuestion } = review;
 
   if (pane === 'result') {
-    const firstMistake = findNextMistake(marks);
+    const firstIncorrectMark = findNextIncorrectMark(marks);
     return (
       <Button
-        label={firstMistake ? 'Review mistakes' : 'Review answers'}
+        label={firstIncorrectMark ? 'Review mistakes' : 'Review answers'}
         trailingIcon="arrow-forward"
-        onPress={() => showQuestion(firstMistake?.number ?? 1)}
+        onPress={() => showQuestion(firstIncorrectMark?.number ?? 1)}
       />
     );
   }
@@ -34,7 +34,7 @@ export function ReviewFooter({ review }: { review: SetReviewState }): ReactEleme
     );
   }
 
-  const nextMistake = findNextMistake(marks, number);
+  const nextIncorrectMark = findNextIncorrectMark(marks, number);
   return (
     <Row gap="sm">
       <IconButton
@@ -44,9 +44,9 @@ export function ReviewFooter({ review }: { review: SetReviewState }): ReactEleme
         onPress={() => showQuestion(number - 1)}
       />
       <Button
-        label={nextMistake ? 'Next mistake' : 'Done'}
-        trailingIcon={nextMistake ? 'arrow-forward' : 'checkmark'}
-        onPress={nextMistake ? () => showQuestion(nextMistake.number) : navigateBack}
+        label={nextIncorrectMark ? 'Next mistake' : 'Done'}
+        trailingIcon={nextIncorrectMark ? 'arrow-forward' : 'checkmark'}
+        onPress={nextIncorrectMark ? () => showQuestion(nextIncorrectMark.number) : navigateBack}
         style={styles.mainButton}
       />
       <IconButton

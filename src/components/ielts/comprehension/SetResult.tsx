@@ -1,16 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
-import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { LabeledBar } from '@/components/ui/LabeledBar';
-import { ProgressRing } from '@/components/ui/ProgressRing';
-import { ScoreRing } from '@/components/ui/ScoreRing';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Column, Row } from '@/components/ui/Stack';
-import { COLORS } from '@/constants/colors';
 import type { AttemptSummary, ScoredSummary } from '@/domain/ielts/attempt';
-import { getBandColor, MAX_BAND } from '@/domain/ielts/bands';
 import {
   calculateFourSetBand,
   type ComprehensionModule,
@@ -21,22 +16,13 @@ import { QUESTION_TYPE_LABELS } from '@/domain/ielts/comprehension/questionLabel
 import { getScoreColor } from '@/domain/scoreColor';
 import { useAttemptSummaries } from '@/queries/ielts/attempts';
 
+import { BandRing } from '../BandRing';
+import { CountRing } from '../CountRing';
+import { RetakeBanner } from '../RetakeBanner';
+
 type SetResultProps = { attempt: ScoredSummary; module: ComprehensionModule };
 
 const RING_SIZE = 136;
-
-function BandRing({ band }: { band: number }): ReactElement {
-  return (
-    <ScoreRing
-      score={band}
-      maxScore={MAX_BAND}
-      fractionDigits={1}
-      caption="Estimated band"
-      color={getBandColor(band)}
-      size={RING_SIZE}
-    />
-  );
-}
 
 /** Counts the attempts up to this one, so that a past result reopens unchanged. */
 function FourSetRing({
@@ -46,23 +32,16 @@ function FourSetRing({
 }: SetResultProps & { summaries: AttemptSummary[] }): ReactElement {
   const attempts = summaries.slice(summaries.findIndex((summary) => summary.id === attempt.id));
   const band = calculateFourSetBand(attempts, module, attempt.track);
-  if (band !== null) return <BandRing band={band} />;
+  if (band !== null) return <BandRing band={band} size={RING_SIZE} />;
 
   const setCount = getRecentFirstScores(attempts, module, attempt.track).length;
   return (
-    <ProgressRing
-      fraction={setCount / SETS_PER_TEST}
-      color={COLORS.ielts}
+    <CountRing
+      count={setCount}
+      requiredCount={SETS_PER_TEST}
+      caption="sets done"
       size={RING_SIZE}
-      accessibilityLabel={`${setCount} of ${SETS_PER_TEST} sets done`}
-    >
-      <AppText variant="number" maxFontSizeMultiplier={1}>
-        {setCount} of {SETS_PER_TEST}
-      </AppText>
-      <AppText variant="caption" maxFontSizeMultiplier={1}>
-        sets done
-      </AppText>
-    </ProgressRing>
+    />
   );
 }
 
@@ -70,16 +49,14 @@ export function SetResult({ attempt, module }: SetResultProps): ReactElement {
   const { data: summaries = [] } = useAttemptSummaries();
   return (
     <>
-      {attempt.isRetake && (
-        <Banner icon="repeat" message="This is a retake, so your estimate stays the same." />
-      )}
+      {attempt.isRetake && <RetakeBanner />}
       <Card>
         <AppText variant="row" role="heading" isCentered>
           {attempt.title}
         </AppText>
         <Row align="flex-start">
           <Column gap="sm" align="center" isFlexible>
-            <BandRing band={attempt.overallBand} />
+            <BandRing band={attempt.overallBand} size={RING_SIZE} />
             <AppText variant="label">This set</AppText>
           </Column>
           <Column gap="sm" align="center" isFlexible>

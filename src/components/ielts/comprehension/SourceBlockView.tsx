@@ -10,6 +10,7 @@ import type { SourceBlock } from '@/domain/ielts/comprehension/sourceText';
 type SourceBlockViewProps = Pick<ViewProps, 'onLayout'> & {
   block: SourceBlock;
   highlights?: Highlight[];
+  isLabelHidden?: boolean;
   /** Shown under the text. */
   children?: ReactNode;
 };
@@ -17,14 +18,17 @@ type SourceBlockViewProps = Pick<ViewProps, 'onLayout'> & {
 export function SourceBlockView({
   block,
   highlights = [],
+  isLabelHidden,
   onLayout,
   children,
 }: SourceBlockViewProps): ReactElement {
   return (
     <Column gap="xs" onLayout={onLayout}>
-      <AppText variant="overline" color={COLORS.ielts}>
-        {block.label}
-      </AppText>
+      {!isLabelHidden && (
+        <AppText variant="overline" color={COLORS.ielts}>
+          {block.label}
+        </AppText>
+      )}
       {!!block.heading && (
         <AppText variant="row" role="heading">
           {block.heading}

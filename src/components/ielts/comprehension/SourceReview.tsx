@@ -50,6 +50,7 @@ export function SourceReview({
         key={blockIndex}
         block={block}
         highlights={highlights}
+        isLabelHidden={block.label === blocks[blockIndex - 1]?.label}
         onLayout={handleLayout}
       >
         {highlights.length > 0 && (

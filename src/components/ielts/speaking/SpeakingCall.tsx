@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +8,7 @@ import { CallHeader } from '@/components/voice/CallHeader';
 import { RecorderControls, SIDE_CONTROL_SIZE } from '@/components/voice/RecorderControls';
 import { RecorderNotice } from '@/components/voice/RecorderNotice';
 import { RecordingMeter } from '@/components/voice/RecordingMeter';
+import { formatDuration } from '@/domain/formatting';
 import type { SpeakingPhase } from '@/domain/ielts/speaking/speakingReducer';
 import { type CueCard, PART_TITLES, type SpeakingStep } from '@/domain/ielts/speaking/speakingTest';
 import { REJECTED_ANSWER_MESSAGES } from '@/domain/voice/spokenAnswer';
@@ -33,6 +34,10 @@ const IDLE_CAPTIONS: Partial<Record<SpeakingPhase, string>> = {
 };
 
 function formatSubtitle({ state }: SpeakingTestFlow, { part }: SpeakingStep): string {
+  // The keyboard scrolls the large timer out of view while the learner types notes.
+  if (state.phase === 'preparing') {
+    return `${formatDuration(state.progress.remainingPreparationSec)} to prepare`;
+  }
   if (part === 2) return PART_TITLES[part];
   const questionCount = state.steps.filter((step) => step.part === part).length;
   const turnCount = state.progress.turns.filter((turn) => turn.part === part).length;

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { MessageState } from '@/components/ui/MessageState';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { COLORS } from '@/constants/colors';
 import type { SpeakingAttempt } from '@/domain/ielts/speaking/speakingAttempt';
 import {
@@ -13,7 +12,7 @@ import {
 import { navigateBack } from '@/hooks/navigateBack';
 import { useDeleteAttempt } from '@/queries/ielts/attempts';
 
-import { DeleteAttemptButton } from '../DeleteAttemptButton';
+import { AttemptHeader } from '../AttemptHeader';
 import { EvaluationStatus } from '../EvaluationStatus';
 import { SpeakingTranscript } from './SpeakingTranscript';
 
@@ -43,13 +42,7 @@ export function SpeakingEvaluationScreen({ attempt }: { attempt: SpeakingAttempt
   const hasFailed = attempt.status === 'failed';
 
   return (
-    <Screen
-      header={
-        <ScreenHeader title="Speaking">
-          {hasFailed && <DeleteAttemptButton attempt={attempt} onConfirm={navigateBack} />}
-        </ScreenHeader>
-      }
-    >
+    <Screen header={<AttemptHeader attempt={attempt} />}>
       {attempt.failureCode === MISSING_RECORDINGS_FAILURE_CODE ? (
         <MissingRecordingsState attemptId={attempt.id} />
       ) : (

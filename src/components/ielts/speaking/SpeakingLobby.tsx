@@ -9,17 +9,16 @@ import { ListRow } from '@/components/ui/ListRow';
 import { MessageState } from '@/components/ui/MessageState';
 import { Orb } from '@/components/ui/Orb';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Column } from '@/components/ui/Stack';
 import { openSystemSettings } from '@/components/voice/MicrophoneRefusedBanner';
 import { COLORS } from '@/constants/colors';
 import type { AttemptSummary } from '@/domain/ielts/attempt';
 import { EXAMINER, PART_TITLES, type SpeakingPart } from '@/domain/ielts/speaking/speakingTest';
-import { navigateBack } from '@/hooks/navigateBack';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMicrophonePermission } from '@/queries/voice/microphonePermission';
 
-import { DeleteAttemptButton } from '../DeleteAttemptButton';
+import { AttemptHeader } from '../AttemptHeader';
+import { NoQuotaBanner } from '../NoQuotaBanner';
 
 type SpeakingLobbyProps = {
   attempt: AttemptSummary;
@@ -60,11 +59,7 @@ export function SpeakingLobby({
   const isOnline = useIsOnline();
   const { isDenied } = useMicrophonePermission();
   const isResuming = isPaused || attempt.progressCount > 0;
-  const header = (
-    <ScreenHeader title="Speaking">
-      <DeleteAttemptButton attempt={attempt} onConfirm={navigateBack} />
-    </ScreenHeader>
-  );
+  const header = <AttemptHeader attempt={attempt} />;
 
   if (isDenied) {
     const footer = (
@@ -87,6 +82,7 @@ export function SpeakingLobby({
 
   const footer = (
     <>
+      <NoQuotaBanner />
       <Button
         label={isResuming ? 'Continue the test' : 'Start the test'}
         trailingIcon="mic"

@@ -8,6 +8,7 @@ import { RecordingPlayer } from '@/components/voice/RecordingPlayer';
 import { getAnswerStartIndex } from '@/domain/ielts/speaking/speakingAttempt';
 import type { SpeakingTurn } from '@/domain/ielts/speaking/speakingReducer';
 import { PART_TITLES } from '@/domain/ielts/speaking/speakingTest';
+import type { TextLayout } from '@/hooks/ielts/useAnnotationScroll';
 import type { AnnotationSelection } from '@/hooks/ielts/useAnnotationSelection';
 
 import { AnnotatedText } from '../AnnotatedText';
@@ -16,14 +17,26 @@ type SpeakingTranscriptProps = {
   turns: SpeakingTurn[];
   /** Absent until the test has been marked. */
   selection?: AnnotationSelection;
-  onAnswerLayout?: (turnIndex: number, layout: LayoutRectangle) => void;
+  onTextLayout?: (layout: TextLayout) => void;
 };
+
+/** The approximate height of the question and the replay row above an answer's text. */
+const CARD_HEADER_HEIGHT = 140;
 
 export function SpeakingTranscript({
   turns,
   selection,
-  onAnswerLayout,
+  onTextLayout,
 }: SpeakingTranscriptProps): ReactElement {
+  function handleCardLayout(turnIndex: number, { y, height }: LayoutRectangle): void {
+    onTextLayout?.({
+      startIndex: getAnswerStartIndex(turns, turnIndex),
+      endIndex: getAnswerStartIndex(turns, turnIndex + 1),
+      y: y + CARD_HEADER_HEIGHT,
+      height: height - CARD_HEADER_HEIGHT,
+    });
+  }
+
   return (
     <>
       {turns.map(({ part, question, answer }, turnIndex) => (
@@ -31,7 +44,7 @@ export function SpeakingTranscript({
           {part !== turns[turnIndex - 1]?.part && (
             <SectionHeader title={`Part ${part}: ${PART_TITLES[part]}`} />
           )}
-          <Card onLayout={(event) => onAnswerLayout?.(turnIndex, event.nativeEvent.layout)}>
+          <Card onLayout={(event) => handleCardLayout(turnIndex, event.nativeEvent.layout)}>
             <AppText variant="row">{question}</AppText>
             {answer ? (
               <RecordingPlayer recordingId={answer.recordingId} />

@@ -8,6 +8,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column, Row } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
 import { formatCount } from '@/domain/formatting';
+import { describeSubmission } from '@/domain/ielts/writing/writingAttempt';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { playHaptic } from '@/services/haptics';
 
@@ -29,10 +30,7 @@ export function SubmitBar({
   const [isConfirming, setIsConfirming] = useState(false);
   const isOnline = useIsOnline();
   const isShort = wordCount < minWordCount;
-  const wordCountText = formatCount(wordCount, 'word');
-  const lengthNote = isShort
-    ? `You have written ${wordCountText}, and this task needs at least ${minWordCount}. A short answer usually gets a lower band.`
-    : `You have written ${wordCountText}. You can't change your answer once it is marked.`;
+  const lengthNote = describeSubmission(wordCount, minWordCount);
 
   function openConfirmation(): void {
     Keyboard.dismiss();
@@ -50,7 +48,7 @@ export function SubmitBar({
       <Column gap="xs" isFlexible accessible>
         <Row gap="sm" justify="space-between" isWrapping>
           <AppText variant="buttonSmall" color={isShort ? COLORS.text : COLORS.success}>
-            {wordCountText}
+            {formatCount(wordCount, 'word')}
           </AppText>
           <AppText variant="caption">{`at least ${minWordCount}`}</AppText>
         </Row>

@@ -9,29 +9,30 @@ import type { WritingAttempt } from '@/domain/ielts/writing/writingAttempt';
 import { useEvaluation } from '@/hooks/ielts/useEvaluation';
 import { evaluateWriting, useReturnToDraft } from '@/queries/ielts/writing';
 
+import { AttemptHeader } from '../AttemptHeader';
 import { EvaluationStatus } from '../EvaluationStatus';
 import { WritingEditor } from './WritingEditor';
-import { WritingHeader } from './WritingHeader';
 import { WritingResult } from './WritingResult';
 
-/** The editor, the wait or the result, by the attempt's status. */
+/** The editor, the evaluation status or the result, by the attempt's status. */
 export function WritingAttemptView({ attempt }: { attempt: WritingAttempt }): ReactElement {
   const runEvaluation = useEvaluation(attempt.id, evaluateWriting);
-  const reopening = useReturnToDraft(attempt.id);
+  const returnToDraft = useReturnToDraft(attempt.id);
 
   if (attempt.details) return <WritingResult attempt={attempt} evaluation={attempt.details} />;
-  if (!attempt.submittedAt)
+  if (!attempt.submittedAt) {
     return <WritingEditor attempt={attempt} runEvaluation={runEvaluation} />;
+  }
 
   const editButton = (
     <Button
       label="Edit my answer"
       variant="secondary"
-      onPress={() => reopening.mutate({ isQueued: false })}
+      onPress={() => returnToDraft.mutate({ isQueued: false })}
     />
   );
   return (
-    <Screen header={<WritingHeader attempt={attempt} />}>
+    <Screen header={<AttemptHeader attempt={attempt} />}>
       {isQueued(attempt) ? (
         <MessageState
           icon="cloud-upload-outline"

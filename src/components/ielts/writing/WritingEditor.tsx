@@ -16,10 +16,11 @@ import {
 } from '@/domain/ielts/writing/writingAttempt';
 import { useWritingDraft } from '@/hooks/ielts/writing/useWritingDraft';
 
-import { ExamTimer } from '../ExamTimer';
+import { AttemptHeader } from '../AttemptHeader';
+import { ExamTimer, TimeUpBanner } from '../ExamTimer';
+import { NoQuotaBanner } from '../NoQuotaBanner';
 import { PromptPanel } from './PromptPanel';
 import { SubmitBar } from './SubmitBar';
-import { WritingHeader } from './WritingHeader';
 
 /** The exam has no writing aids. */
 const UNASSISTED_INPUT_PROPS = {
@@ -48,13 +49,13 @@ export function WritingEditor({ attempt, runEvaluation }: WritingEditorProps): R
     <Screen
       isScrollable={false}
       header={
-        <WritingHeader attempt={attempt} title={TASK_LABELS[taskKind]}>
+        <AttemptHeader attempt={attempt} title={TASK_LABELS[taskKind]}>
           <ExamTimer
             limitSec={limitSec}
             initialElapsedSec={elapsedSec}
-            onTick={draft.saveElapsedTime}
+            onSave={draft.saveElapsedTime}
           />
-        </WritingHeader>
+        </AttemptHeader>
       }
       footer={
         <SubmitBar
@@ -68,9 +69,8 @@ export function WritingEditor({ attempt, runEvaluation }: WritingEditorProps): R
       <Column gap="sm" isFlexible style={styles.body}>
         <PromptPanel attempt={attempt} isExpanded={isPromptExpanded} onToggle={togglePrompt} />
         {lengthError && <Banner tone="error" message={lengthError} />}
-        {!lengthError && elapsedSec >= limitSec && (
-          <Banner tone="warning" icon="time-outline" message="Time is up. You can still finish." />
-        )}
+        {!lengthError && elapsedSec >= limitSec && <TimeUpBanner />}
+        <NoQuotaBanner />
         <TextInput
           {...UNASSISTED_INPUT_PROPS}
           multiline

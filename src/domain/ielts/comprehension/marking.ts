@@ -98,8 +98,11 @@ export function countMarksByType(marks: QuestionMark[]): QuestionTypeCount[] {
   });
 }
 
-/** The first lost mark after question number `afterNumber`. */
-export function findNextMistake(marks: QuestionMark[], afterNumber = 0): QuestionMark | undefined {
+/** The first mark that is not correct after question number `afterNumber`. */
+export function findNextIncorrectMark(
+  marks: QuestionMark[],
+  afterNumber = 0,
+): QuestionMark | undefined {
   return marks.find((mark) => mark.number > afterNumber && mark.verdict !== 'correct');
 }
 

@@ -7,7 +7,7 @@ import { type Answers, countCorrectMarks, countMarksByType, markAnswers } from '
 
 export type SetProgress = {
   answers: Answers;
-  /** Reading: the time for which the set has been on screen. */
+  /** Reading: the time for which the set has been open. */
   elapsedSec: number;
   /** Listening: the script line at which playback resumes. */
   lineIndex: number;

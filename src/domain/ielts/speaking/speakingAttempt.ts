@@ -56,19 +56,6 @@ export function getAnswerStartIndex(turns: SpeakingTurn[], turnIndex: number): n
     .reduce((offset, turn) => offset + getAnswerText(turn).length + ANSWER_SEPARATOR.length, 0);
 }
 
-/** The turn that holds the character at `offset`, and how far through its answer that lies. */
-export function locateOffset(
-  turns: SpeakingTurn[],
-  offset: number,
-): { turnIndex: number; fraction: number } {
-  const turnIndex = turns.findLastIndex(
-    (_turn, index) => getAnswerStartIndex(turns, index) <= offset,
-  );
-  const startIndex = getAnswerStartIndex(turns, turnIndex);
-  const endIndex = getAnswerStartIndex(turns, turnIndex + 1);
-  return { turnIndex, fraction: (offset - startIndex) / (endIndex - startIndex) };
-}
-
 export function listExcerptRecordingIds(turns: SpeakingTurn[]): string[] {
   return EXCERPT_PART_ORDER.flatMap((part) =>
     turns.flatMap((turn) => (turn.part === part && turn.answer ? [turn.answer.recordingId] : [])),

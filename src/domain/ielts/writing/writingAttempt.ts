@@ -23,6 +23,9 @@ export const WRITING_RULES: Record<WritingTaskKind, { minWordCount: number; limi
   task_2: { minWordCount: 250, limitSec: 40 * 60 },
 };
 
+/** The server gives band 1 to a response of this many words or fewer. */
+const MAX_UNASSESSABLE_WORD_COUNT = 20;
+
 const MAX_TITLE_WORD_COUNT = 6;
 const MAX_TITLE_LENGTH = 48;
 
@@ -68,6 +71,19 @@ export function getLengthError(responseText: string): string | undefined {
   const excessLength = responseText.length - (zWritingResponseText.maxLength ?? Infinity);
   if (excessLength <= 0) return undefined;
   return `This is too long to mark. Remove at least ${formatCount(excessLength, 'character')}.`;
+}
+
+/** What the learner reads before confirming a submission. */
+export function describeSubmission(wordCount: number, minWordCount: number): string {
+  const countText = `You have written ${formatCount(wordCount, 'word')}`;
+  if (wordCount >= minWordCount) {
+    return `${countText}. You can't change your answer once it is marked.`;
+  }
+  const consequence =
+    wordCount <= MAX_UNASSESSABLE_WORD_COUNT
+      ? `An answer of ${MAX_UNASSESSABLE_WORD_COUNT} words or fewer always gets band 1, and still counts as an evaluation.`
+      : "A short answer usually gets a lower band, and words copied from the question don't count.";
+  return `${countText}, and this task needs at least ${minWordCount}. ${consequence}`;
 }
 
 export function getResponseName({

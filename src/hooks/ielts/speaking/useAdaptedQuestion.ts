@@ -1,6 +1,6 @@
 import { type Dispatch, useEffect } from 'react';
 
-import { fetchDiscussionQuestion } from '@/api/ieltsSpeaking';
+import { fetchDiscussionQuestion } from '@/api/ielts';
 import { useAccount } from '@/context/AccountContext';
 import { buildRequestAnswers } from '@/domain/ielts/speaking/speakingAttempt';
 import {

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import type { ApiClient } from '@/api/client';
-import { fetchSpeakingEvaluation } from '@/api/ieltsSpeaking';
+import { fetchIeltsEvaluation } from '@/api/ielts';
 import { type FailureCode, RequestError } from '@/domain/errors';
-import type { AttemptResult } from '@/domain/ielts/attempt';
+import { type AttemptResult, buildEvaluatedResult } from '@/domain/ielts/attempt';
 import {
   buildRequestAnswers,
   listExcerptRecordingIds,
@@ -32,19 +32,14 @@ async function evaluateSpeaking(
   );
   if (!excerpt) throw new RequestError(MISSING_RECORDINGS_FAILURE_CODE);
 
-  const evaluation = await fetchSpeakingEvaluation(api, {
+  const evaluation = await fetchIeltsEvaluation(api, {
     attemptId: id,
     module: 'speaking',
     track,
     answers: buildRequestAnswers(turns),
     audioWavBase64: encodeBase64(excerpt),
   });
-  return {
-    overallBand: evaluation.overallBand,
-    criteria: evaluation.criteria.map(({ name, band }) => ({ name, band })),
-    feedback: evaluation.feedback,
-    details: evaluation,
-  };
+  return buildEvaluatedResult(evaluation);
 }
 
 /** Evaluates a finished test that is still a draft, and returns the function that retries. */

@@ -42,8 +42,8 @@ export type SpeakingTestFlow = {
 function usePreparationTimer(isPreparing: boolean, dispatch: Dispatch<SpeakingAction>): void {
   useEffect(() => {
     if (!isPreparing) return undefined;
-    const timer = setInterval(() => dispatch({ type: 'preparation_second_elapsed' }), 1000);
-    return () => clearInterval(timer);
+    const intervalId = setInterval(() => dispatch({ type: 'preparation_second_elapsed' }), 1000);
+    return () => clearInterval(intervalId);
   }, [dispatch, isPreparing]);
 }
 

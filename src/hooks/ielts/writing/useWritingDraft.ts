@@ -22,7 +22,7 @@ export function useWritingDraft(
   const [text, setText] = useState(attempt.responseText);
   const wordCount = useMemo(() => countWords(text), [text]);
   const draftSave = useSaveDraft<WritingProgress>(attempt.id);
-  const queueing = useReturnToDraft(attempt.id);
+  const returnToDraft = useReturnToDraft(attempt.id);
   const isOnline = useIsOnline();
 
   function changeText(newText: string): void {
@@ -43,7 +43,7 @@ export function useWritingDraft(
       return;
     }
     if (isOnline) await runEvaluation();
-    else queueing.mutate({ isQueued: true });
+    else returnToDraft.mutate({ isQueued: true });
   }
 
   return { text, wordCount, changeText, saveElapsedTime, submitDraft };

@@ -1,5 +1,8 @@
 import { isAnswerComplete } from '@/domain/ielts/speaking/speakingAnswerRules';
-import { listExcerptRecordingIds, locateOffset } from '@/domain/ielts/speaking/speakingAttempt';
+import {
+  getAnswerStartIndex,
+  listExcerptRecordingIds,
+} from '@/domain/ielts/speaking/speakingAttempt';
 import type { SpeakingTurn } from '@/domain/ielts/speaking/speakingReducer';
 import { buildSpokenAnswer } from '@test/support/ielts/speakingFactories';
 
@@ -10,9 +13,9 @@ const TURNS: SpeakingTurn[] = [
   { part: 3, question: 'Who?', answer: buildSpokenAnswer('attempt/3', 'Adults') },
 ];
 
-describe('locateOffset', () => {
+describe('getAnswerStartIndex', () => {
   it('counts the separators of a skipped question', () => {
-    expect(locateOffset(TURNS, 16)).toEqual({ turnIndex: 2, fraction: 0.25 });
+    expect(getAnswerStartIndex(TURNS, 2)).toBe(14);
   });
 });
 

@@ -26,8 +26,9 @@ export default function SpeakingAttemptScreen(): ReactElement {
       </Screen>
     );
   }
-  if (attempt.details)
+  if (attempt.details) {
     return <SpeakingResultScreen attempt={attempt} evaluation={attempt.details} />;
+  }
   if (attempt.progress.turns.length < listSpeakingSteps(test).length) {
     return <SpeakingTestScreen attempt={attempt} test={test} />;
   }

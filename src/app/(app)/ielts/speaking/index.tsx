@@ -32,8 +32,8 @@ export default function SpeakingListScreen(): ReactElement {
         <MicrophoneRefusedBanner message="Speaking needs your microphone, and access is off." />
       )}
       <AppText color={COLORS.textSecondary}>
-        All three parts with a spoken examiner, in 11–14 minutes. The test is the same for Academic
-        and General Training.
+        11–14 minutes with a spoken examiner, in three parts. The test is the same for Academic and
+        General Training.
       </AppText>
     </MaterialListScreen>
   );

@@ -92,7 +92,7 @@ export function AxisChart({ chart, width }: { chart: IeltsChart; width: number }
         </Text>
       ))}
       {chart.series.map(({ name, values }, seriesIndex) => (
-        <Series key={name} {...{ chart, seriesIndex, values, scale }} />
+        <Series key={name} chart={chart} seriesIndex={seriesIndex} values={values} scale={scale} />
       ))}
     </Svg>
   );

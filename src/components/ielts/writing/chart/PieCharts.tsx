@@ -62,8 +62,8 @@ export function PieCharts({ chart, width }: { chart: IeltsChart; width: number }
     <Row gap="none" justify="space-around">
       {chart.series.map(({ name, values }) => (
         <Column key={name} gap="xs" align="center">
-          <Pie values={values} diameter={diameter} />
           <AppText variant="label">{name}</AppText>
+          <Pie values={values} diameter={diameter} />
         </Column>
       ))}
     </Row>

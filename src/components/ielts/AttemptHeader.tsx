@@ -1,19 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import type { AttemptSummary } from '@/domain/ielts/attempt';
 import { formatAttemptName } from '@/domain/ielts/attemptStatus';
-import type { WritingAttempt } from '@/domain/ielts/writing/writingAttempt';
 import { navigateBack } from '@/hooks/navigateBack';
 
-import { DeleteAttemptButton } from '../DeleteAttemptButton';
+import { DeleteAttemptButton } from './DeleteAttemptButton';
 
-type WritingHeaderProps = { attempt: WritingAttempt; title?: string; children?: ReactNode };
+type AttemptHeaderProps = { attempt: AttemptSummary; title?: string; children?: ReactNode };
 
-export function WritingHeader({
+export function AttemptHeader({
   attempt,
   title = formatAttemptName(attempt),
   children,
-}: WritingHeaderProps): ReactElement {
+}: AttemptHeaderProps): ReactElement {
   return (
     <ScreenHeader title={title}>
       {children}

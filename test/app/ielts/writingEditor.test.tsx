@@ -1,0 +1,107 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildAccount } from '@test/support/account/factories';
+import { openAttempt, submitShortAnswer } from '@test/support/ielts/writingApp';
+import { buildWritingDraft } from '@test/support/ielts/writingFactories';
+import { advanceTime, fillField, pressButton } from '@test/support/testApp';
+
+async function skipTime(durationMs: number) {
+  jest.setSystemTime(Date.now() + durationMs - 1000);
+  await advanceTime(1000);
+  await advanceTime();
+}
+
+describe('the editor', () => {
+  it('turns autocorrect and spell checking off', async () => {
+    await openAttempt();
+
+    expect(screen.getByLabelText('Your answer').props).toMatchObject({
+      autoCorrect: false,
+      spellCheck: false,
+    });
+  });
+
+  it('counts words as they are typed', async () => {
+    await openAttempt();
+
+    await fillField('Your answer', "It's a well-known fact - 55%");
+
+    expect(screen.getByText('5 words')).toBeOnTheScreen();
+  });
+
+  it('opens the question with one tap', async () => {
+    await openAttempt();
+
+    await pressButton('Question');
+
+    expect(screen.getByText('Should people work from home?')).toBeOnTheScreen();
+  });
+
+  it('reopens after a restart with the text and the remaining time', async () => {
+    const app = await openAttempt();
+    await fillField('Your answer', 'My first sentence.');
+    await skipTime(90_000);
+
+    await app.restartApp();
+
+    expect(await screen.findByDisplayValue('My first sentence.')).toBeOnTheScreen();
+    expect(screen.getByText('38:30')).toBeOnTheScreen();
+  });
+
+  it('counts the time in which no timer fired, as in the background', async () => {
+    await openAttempt();
+
+    await skipTime(600_000);
+
+    expect(screen.getByText('30:00')).toBeOnTheScreen();
+  });
+
+  it('lets the learner finish and submit after the time is up', async () => {
+    const app = await openAttempt();
+    await skipTime(41 * 60_000);
+    await screen.findByText(/Time's up/);
+
+    await fillField('Your answer', 'A late sentence.');
+    await submitShortAnswer();
+
+    expect(app.getRequests()).toMatchObject([{ responseText: 'A late sentence.' }]);
+  });
+
+  it.each([
+    ['task_1', 149, 'Your answer is short'],
+    ['task_1', 150, 'Ready to submit?'],
+    ['task_2', 249, 'Your answer is short'],
+    ['task_2', 250, 'Ready to submit?'],
+  ])('confirms a %s of %d words with "%s"', async (taskKind, wordCount, title) => {
+    await openAttempt(buildWritingDraft({ taskKind, responseText: 'word '.repeat(wordCount) }));
+
+    await pressButton('Submit');
+
+    expect(screen.getByText(title)).toBeOnTheScreen();
+  });
+
+  it('says before a draft is continued that no free evaluation is left', async () => {
+    const app = await openAttempt();
+    app.api.stubResponse('GET /account', buildAccount({ ieltsEvaluations: 5 }));
+
+    await app.restartApp();
+
+    expect(await screen.findByText(/^No free evaluations until/)).toBeOnTheScreen();
+  });
+
+  it('disables Submit for an answer with no words', async () => {
+    await openAttempt(buildWritingDraft({ responseText: ' - ' }));
+
+    expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+  });
+
+  it('keeps an over-long answer, and says why it cannot be submitted', async () => {
+    const app = await openAttempt();
+
+    await fillField('Your answer', 'a'.repeat(12_010));
+
+    expect(screen.getByText(/Remove at least 10 characters/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+    expect((await app.readAttempt()).responseText).toHaveLength(12_010);
+  });
+});
