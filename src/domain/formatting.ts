@@ -1,4 +1,7 @@
-import { format, isSameYear, isToday, isYesterday } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
 
 /** "Today", "Yesterday", "6 Jan", or "6 Jan 2025" in another year. */
 export function formatDay(date: Date): string {
