@@ -28,7 +28,8 @@ function listCandidateRanges(
   { originalText, context }: QuotedAnnotation,
 ): TextRange[] {
   const allRanges = findRanges(originalText);
-  const contextRanges = findRanges(context);
+  // The limit keeps the comparison linear in a text that repeats one phrase throughout.
+  const contextRanges = findRanges(context).slice(0, MAX_ANNOTATION_COUNT);
   const innerRanges = allRanges.filter((range) =>
     contextRanges.some((contextRange) => isInside(range, contextRange)),
   );
