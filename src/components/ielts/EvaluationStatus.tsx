@@ -4,14 +4,17 @@ import { ActivityIndicator } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import type { IconName } from '@/components/ui/Icon';
 import { MessageState } from '@/components/ui/MessageState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
-import { getFailureMessage } from '@/domain/errors';
+import { formatRenewalDate, getRemainingQuota } from '@/domain/billing/quota';
+import { type FailureCode, getFailureMessage } from '@/domain/errors';
 import type { AttemptSummary } from '@/domain/ielts/attempt';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useBillingStatus } from '@/queries/billing/billingStatus';
 
 type EvaluationStatusProps = {
   attempt: AttemptSummary;
@@ -19,6 +22,8 @@ type EvaluationStatusProps = {
   /** Further actions for a failed attempt. */
   children?: ReactNode;
 };
+
+type FailureDescription = { icon: IconName; title: string; reason: string; retryLabel: string };
 
 function EvaluatingState({ attempt }: Pick<EvaluationStatusProps, 'attempt'>): ReactElement {
   const title = `Marking your ${attempt.module}`;
@@ -41,22 +46,50 @@ function EvaluatingState({ attempt }: Pick<EvaluationStatusProps, 'attempt'>): R
   );
 }
 
+function describeFailure(failureCode: FailureCode, remainingQuota: number): FailureDescription {
+  if (failureCode !== 'quota_exceeded') {
+    return {
+      icon: 'alert-circle-outline',
+      title: "We couldn't mark this yet",
+      reason: getFailureMessage(failureCode),
+      retryLabel: 'Try again',
+    };
+  }
+  if (remainingQuota > 0) {
+    return {
+      icon: 'lock-open-outline',
+      title: 'Ready to be marked',
+      reason: 'You have evaluations available again.',
+      retryLabel: 'Mark it now',
+    };
+  }
+  // A retry without quota opens the paywall.
+  return {
+    icon: 'lock-closed-outline',
+    title: 'No free evaluations left',
+    reason: `They renew on ${formatRenewalDate()}.`,
+    retryLabel: 'See plans',
+  };
+}
+
 function FailedState({ attempt, onRetry, children }: EvaluationStatusProps): ReactElement {
   const isOnline = useIsOnline();
-  const isOverQuota = attempt.failureCode === 'quota_exceeded';
-  const reason = getFailureMessage(attempt.failureCode ?? 'internal_error');
-  const title = isOverQuota ? 'No free evaluations left' : "We couldn't mark this yet";
+  const remainingQuota = getRemainingQuota(useBillingStatus(), 'ieltsEvaluations');
+  const { icon, title, reason, retryLabel } = describeFailure(
+    attempt.failureCode ?? 'internal_error',
+    remainingQuota,
+  );
   useAnnouncement(`${title}. ${reason}`);
 
   return (
     <MessageState
-      icon={isOverQuota ? 'lock-closed-outline' : 'alert-circle-outline'}
+      icon={icon}
       color={COLORS.warning}
       title={title}
       message={`${reason} Your work is saved on this phone.`}
     >
       <Column gap="sm">
-        <Button label="Try again" trailingIcon="refresh" isDisabled={!isOnline} onPress={onRetry} />
+        <Button label={retryLabel} isDisabled={!isOnline} onPress={onRetry} />
         {!isOnline && (
           <AppText variant="secondary" isCentered>
             Marking needs a connection.

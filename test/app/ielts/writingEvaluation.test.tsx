@@ -21,7 +21,7 @@ import {
 const RESULT_LABEL = '6.5 Estimated band';
 
 describe('evaluation', () => {
-  it('shows the wait, then the result', async () => {
+  it('shows the result when the pending response arrives', async () => {
     const app = await openAttempt();
     const sendResponse = app.api.stubPendingResponse(EVALUATE_ROUTE);
     await submitShortAnswer();
@@ -90,6 +90,24 @@ describe('evaluation', () => {
 
     expect(app.getPathname()).toBe('/paywall');
     expect((await app.readAttempt()).responseText).toBe(ESSAY_TEXT);
+  });
+
+  it.each([
+    [5, 'See plans'],
+    [0, 'Mark it now'],
+  ])('with %d units used, offers "%s" for an essay that got a 402', async (usedCount, name) => {
+    const app = await openAttempt(
+      buildWritingDraft({
+        status: 'failed',
+        failureCode: 'quota_exceeded',
+        submittedAt: new Date(),
+      }),
+    );
+    app.api.stubResponse('GET /account', buildAccount({ ieltsEvaluations: usedCount }));
+
+    await app.restartApp();
+
+    expect(await screen.findByRole('button', { name })).toBeEnabled();
   });
 
   it('evaluates the essay when the learner leaves the paywall with Premium', async () => {

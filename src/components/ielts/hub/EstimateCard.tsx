@@ -12,7 +12,7 @@ import { calculateOverallEstimate, type ModuleEstimate } from '@/domain/ielts/es
 import { BandRing } from '../BandRing';
 import { CountRing } from '../CountRing';
 
-const RING_SIZE = 104;
+const RING_SIZE = 96;
 
 type EstimateCardProps = { estimates: ModuleEstimate[]; targetBand: number | null };
 
@@ -22,7 +22,7 @@ export function EstimateCard({ estimates, targetBand }: EstimateCardProps): Reac
 
   return (
     <Card>
-      <Row gap="lg">
+      <Row>
         {overallBand === null ? (
           <CountRing
             count={estimates.length}
