@@ -13,6 +13,7 @@ export function buildServerEnvironment(): Record<string, string> {
   return {
     DATABASE_URL: databaseUrl.href,
     PORT: new URL(API_URL).port,
+    FAKE_SPEECH_ENGINE: process.env.FAKE_SPEECH_ENGINE ?? 'fixed',
     CHROMIUM_PATH: findChromium() ?? '',
   };
 }

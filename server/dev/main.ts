@@ -1,7 +1,7 @@
 import { createDatabase } from './createDatabase.js';
 import { createDevApp } from './createDevApp.js';
 import { buildDevEnvironment } from './devEnvironment.js';
-import { FIXED_SPEECH_ENGINE, LOCAL_SPEECH_ENGINE } from './fakeProvider/speechEngines.js';
+import { selectSpeechEngine } from './fakeProvider/speechEngines.js';
 import { startStandIns } from './standIns.js';
 import { migrateDatabase } from '../migrations/index.js';
 import { ConfigError, parseConfig } from '../src/config.js';
@@ -17,8 +17,7 @@ await runEntryPoint(async () => {
     );
   }
 
-  const isLocalSpeech = process.env.FAKE_SPEECH_ENGINE === 'local';
-  const standIns = await startStandIns(isLocalSpeech ? LOCAL_SPEECH_ENGINE : FIXED_SPEECH_ENGINE);
+  const standIns = await startStandIns(selectSpeechEngine(process.env.FAKE_SPEECH_ENGINE));
   standIns.smtpSink.on('email', ({ recipient, code }) => {
     console.log(`Sign-in code for ${recipient}: ${code}`);
   });

@@ -19,6 +19,12 @@ function buildWavHeader(pcmBytes: number): Buffer {
   return header;
 }
 
+export function appendSilence(wav: Buffer, durationSec: number): Buffer {
+  const silence = Buffer.alloc(Math.round(durationSec * SAMPLE_RATE_HZ) * 2);
+  const pcm = Buffer.concat([wav.subarray(HEADER_BYTES), silence]);
+  return Buffer.concat([buildWavHeader(pcm.length), pcm]);
+}
+
 /** A 16 kHz mono sine tone that fades in and out. An `amplitude` of 0 gives digital silence. */
 export function buildToneWav(durationSec: number, amplitude = 3000): Buffer {
   const sampleCount = Math.round(durationSec * SAMPLE_RATE_HZ);
