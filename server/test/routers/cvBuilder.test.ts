@@ -100,6 +100,20 @@ describe.each(['/cv/suggest', '/cv/optimise'])('POST %s', (path) => {
     );
   });
 
+  it('sends the model at most 300 fields and 40,000 characters of CV text', async () => {
+    const bullets = Array.from({ length: 100 }, (_, index) => ({
+      id: `b${index}`,
+      text: 'Wrote reports. '.repeat(10),
+    }));
+    const experience = ['a', 'b', 'c', 'd'].map((id) => ({ ...buildJob(id, ''), bullets }));
+
+    await getSuggestions(path, {}, { content: { ...buildRequest().content, experience } });
+
+    const { fields, cvText } = provider.modelCalls[0].input;
+    expect(fields).toHaveLength(300);
+    expect(cvText.length).toBeLessThanOrEqual(40_000);
+  });
+
   it('uses no quota unit', async () => {
     const user = await createUser({ usedCvAnalysisCount: 2 });
 

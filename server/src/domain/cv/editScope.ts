@@ -33,6 +33,10 @@ export type EntrySection = (typeof ENTRY_SECTIONS)[number];
 
 const BULLET_SECTIONS = ['experience', 'education', 'projects'] as const;
 
+// The content schema admits more text than a model can read. Both limits exceed a ten-page CV.
+const MAX_CV_TEXT_LENGTH = 40_000;
+const MAX_FIELD_COUNT = 300;
+
 const SECTIONS_BY_STEP: Record<CvStep, CvSectionKind[]> = {
   contact: ['contact'],
   summary: ['summary'],
@@ -69,8 +73,9 @@ function formatSkills(content: CvContent): string {
   return content.skills.map((skill) => skill.text).join(', ');
 }
 
+/** Omits the lines past MAX_CV_TEXT_LENGTH. */
 function formatCv(content: CvContent): string {
-  return [
+  const text = [
     `HEADLINE\n${content.contact.headline}`,
     `SUMMARY\n${content.summary}`,
     `SKILLS\n${formatSkills(content)}`,
@@ -78,16 +83,19 @@ function formatCv(content: CvContent): string {
       [section.toUpperCase(), ...content[section].map(formatEntry)].join('\n'),
     ),
   ].join('\n\n');
+  if (text.length <= MAX_CV_TEXT_LENGTH) return text;
+  return text.slice(0, text.lastIndexOf('\n', MAX_CV_TEXT_LENGTH));
 }
 
 function getLists(content: CvContent, cvText: string): (EditTarget & { items: CvTextItem[] })[] {
+  const skillsText = formatSkills(content);
   const bulletLists = BULLET_SECTIONS.flatMap((section) =>
     content[section].map((entry) => ({
       section,
       path: `content/${section}/${entry.id}/bullets`,
       heading: formatHeading(entry),
       // A result from one job is no evidence for another.
-      sourceText: `${formatEntry(entry)}\n${formatSkills(content)}`,
+      sourceText: `${formatEntry(entry)}\n${skillsText}`,
       items: entry.bullets,
     })),
   );
@@ -110,7 +118,7 @@ export function buildEditScope(request: CvSuggestRequest): EditScope {
   const { content, step, targetRole } = request;
   const sections = SECTIONS_BY_STEP[step];
   const cvText = formatCv(content);
-  const lists = getLists(content, cvText);
+  const lists = getLists(content, cvText).filter((list) => sections.includes(list.section));
 
   const introduction = { heading: '', sourceText: `${cvText}\n${targetRole}` };
   const fields: EditScope['fields'] = [
@@ -121,17 +129,23 @@ export function buildEditScope(request: CvSuggestRequest): EditScope {
       text: content.contact.headline,
     },
     { ...introduction, section: 'summary', path: 'content/summary', text: content.summary },
-    ...lists.flatMap(({ items, ...list }) =>
+    ...lists.flatMap(({ section, path, heading, sourceText, items }) =>
       items
         .filter((item) => item.text.trim())
-        .map((item) => ({ ...list, path: `${list.path}/${item.id}/text`, text: item.text })),
+        .map((item) => ({
+          section,
+          path: `${path}/${item.id}/text`,
+          heading,
+          sourceText,
+          text: item.text,
+        })),
     ),
   ];
 
   return {
     cvText,
-    fields: fields.filter((field) => sections.includes(field.section)),
-    lists: lists.filter((list) => sections.includes(list.section)),
+    fields: fields.filter((field) => sections.includes(field.section)).slice(0, MAX_FIELD_COUNT),
+    lists,
     entrySections: ENTRY_SECTIONS.filter((section) => sections.includes(section)),
     order: getOrderTarget(request),
   };

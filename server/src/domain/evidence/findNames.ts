@@ -1,7 +1,7 @@
 import { COMMON_SUFFIX_PATTERN, COMMON_WORDS, SUFFIXED_NAMES } from './commonWords.js';
 import type { TextRange } from './findQuote.js';
 
-export type Token = TextRange & { text: string; stem: string };
+export type Token = TextRange & { text: string };
 
 // "Node.js", "AT&T" and "C++" are one token each. The "s" of a possessive is not a token.
 const TOKEN_PATTERN = /(?<!\p{L}['’]|[\p{L}\p{M}\p{N}])[\p{L}\p{M}\p{N}]+(?:[.&]\p{L}+)?[+#]*/gu;
@@ -23,7 +23,6 @@ const COMMON_STEMS = new Set(COMMON_WORDS.map(getStem));
 function splitTokens(text: string): Token[] {
   return Array.from(text.matchAll(TOKEN_PATTERN), (match) => ({
     text: match[0],
-    stem: getStem(match[0]),
     startIndex: match.index,
     endIndex: match.index + match[0].length,
   }));
@@ -41,7 +40,7 @@ function isSentenceStart(text: string, { startIndex }: Token): boolean {
 
 export function isCommonWord(token: Token): boolean {
   if (SUFFIXED_NAMES.includes(token.text)) return false;
-  return COMMON_STEMS.has(token.stem) || COMMON_SUFFIX_PATTERN.test(token.text);
+  return COMMON_STEMS.has(getStem(token.text)) || COMMON_SUFFIX_PATTERN.test(token.text);
 }
 
 function isName(text: string, token: Token): boolean {
