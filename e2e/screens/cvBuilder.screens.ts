@@ -98,7 +98,7 @@ test('CV builder', async ({ app, page, server, captureScreen }) => {
   await app.pressButton('Zoom in');
   await captureScreen('cv-preview-zoomed');
 
-  await app.pressButton('Review');
+  await app.pressButton('Review 2 changes');
   await app.pressButton('Use this');
   await captureScreen('cv-preview-review');
 

@@ -40,6 +40,54 @@ describe('editing', () => {
     expect((await app.readCv()).content.education).toEqual([]);
   });
 
+  it('discards an entry that was blank when the app closed', async () => {
+    const app = await launchBuilder('experience', EMPTY_CV);
+    await pressButton('Add a job');
+
+    await app.relaunch();
+
+    expect(await screen.findByText(/^No jobs yet/)).toBeOnTheScreen();
+  });
+
+  it('focuses the first field of a new entry', async () => {
+    await launchBuilder('experience', EMPTY_CV);
+
+    await pressButton('Add a job');
+
+    expect(screen.getByLabelText('Job title')).toHaveProp('autoFocus', true);
+  });
+
+  it('splits a pasted list into bullets at the position of the field', async () => {
+    const app = await launchBuilder('experience');
+    await pressButton(/^Edit Product Manager/);
+
+    await fillField('Point 1', '• Triaged patients.\n• Trained students.');
+
+    expect((await app.readCv()).content.experience[0].bullets.map(({ text }) => text)).toEqual([
+      'Triaged patients.',
+      'Trained students.',
+      'Responsible for the onboarding flow.',
+    ]);
+  });
+
+  it('advances one step on a double tap', async () => {
+    await launchBuilder('contact');
+
+    await pressButton(/^Next/);
+    await pressButton(/^Next/);
+
+    expect(screen.getByLabelText('All steps, 2 of 8')).toBeOnTheScreen();
+  });
+
+  it('offers future years for the end of a qualification', async () => {
+    await launchBuilder('education', EMPTY_CV);
+    await pressButton('Add a qualification');
+
+    await pressButton(/^End date/);
+
+    expect(screen.getByLabelText(String(new Date().getFullYear() + 4))).toBeOnTheScreen();
+  });
+
   it('restores a deleted entry on Undo', async () => {
     const app = await launchBuilder('experience');
     await pressButton(/^Edit Support Lead/);
@@ -172,6 +220,17 @@ describe('imported text without a section', () => {
     await pressButton('Discard');
 
     expect((await app.readCv()).unassignedText).toEqual([]);
+  });
+
+  it('loses only one piece to a double tap on Discard', async () => {
+    const unassignedText = buildTextItems('text', ['Page 1', 'Employee of the year']);
+    const app = await launchBuilder('contact', { unassignedText });
+    await pressButton('Place');
+
+    await pressButton('Discard');
+    await pressButton('Discard');
+
+    expect((await app.readCv()).unassignedText).toMatchObject([{ text: 'Employee of the year' }]);
   });
 });
 

@@ -79,12 +79,26 @@ describe('reviewing a suggestion', () => {
       content: CONTENT,
       suggestions: [SUMMARY_REWRITE, BULLET_REWRITE],
     });
-    await pressButton('Review');
+    await pressButton('Review 2 changes');
 
     fireEvent.press(screen.getByRole('button', { name: 'Use this' }));
     await pressButton('Use this');
 
     expect((await app.readCv()).suggestions).toEqual([BULLET_REWRITE]);
+  });
+
+  it('blocks export on an accepted placeholder after a restart', async () => {
+    const app = await launchBuilder('preview', {
+      content: CONTENT,
+      suggestions: [{ ...SUMMARY_REWRITE, suggestedText: 'Led [team size] people.' }],
+    });
+    await pressButton('Review 1 change');
+    await pressButton('Use this');
+    await app.relaunch();
+
+    await pressButton('Export PDF');
+
+    expect(screen.getByText('Fill in or remove [team size]')).toBeOnTheScreen();
   });
 
   it('offers a stored rewrite at its bullet', async () => {
@@ -140,6 +154,27 @@ describe('requesting suggestions', () => {
     expect(app.api.getRequestBodies(SUGGEST_ROUTE)).toMatchObject([
       { answers: [{ question: 'What did you study, and where?', answer: 'Economics at Leeds' }] },
     ]);
+  });
+
+  it('redacts contact details in the answers', async () => {
+    const app = await launchBuilder('education', { content: CONTENT });
+    await pressButton('Suggest');
+
+    await fillField('What did you study, and where?', 'I am Amara Okafor');
+    await pressButton('Write it for me');
+
+    expect(app.api.getRequestBodies(SUGGEST_ROUTE)).toMatchObject([
+      { answers: [{ answer: 'I am [contact detail]' }] },
+    ]);
+  });
+
+  it('asks questions on "Projects and more" when it holds only a language', async () => {
+    const languages = [{ id: 'igbo', name: 'Igbo', proficiency: '' }];
+    await launchBuilder('extras', { content: buildCvContent({ languages }) });
+
+    await pressButton('Suggest');
+
+    expect(screen.getByLabelText('What have you made or organised?')).toBeOnTheScreen();
   });
 
   it('requires one answer', async () => {

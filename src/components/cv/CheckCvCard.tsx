@@ -17,7 +17,7 @@ export function CheckCvCard(): ReactElement {
           <IconBadge icon="cloud-upload-outline" color={COLORS.brandText} />
           <Column gap="none" isFlexible>
             <AppText variant="row">Check an existing CV</AppText>
-            <AppText variant="secondary">Upload a PDF and see how it scores</AppText>
+            <AppText variant="secondary">Upload a PDF to see its score</AppText>
           </Column>
           <Icon name="chevron-forward" />
         </Row>

@@ -13,16 +13,15 @@ type EntryForm = {
   title: string;
   addLabel: string;
   emptyMessage: string;
-  fields: CvFieldDefinition[];
-  dateFields: { key: string; label: string }[];
+  fields: [CvFieldDefinition, ...CvFieldDefinition[]];
+  dateFields: { key: string; label: string; futureYearCount?: number }[];
   /** Absent for an entry that has no bullets. */
   bulletPlaceholder?: string;
 };
 
-const DATE_RANGE_FIELDS = [
-  { key: 'startDate', label: 'Start date' },
-  { key: 'endDate', label: 'End date' },
-];
+const START_DATE_FIELD = { key: 'startDate', label: 'Start date' };
+const END_DATE_FIELD = { key: 'endDate', label: 'End date' };
+const DATE_RANGE_FIELDS = [START_DATE_FIELD, END_DATE_FIELD];
 
 const LOCATION_FIELD: CvFieldDefinition = {
   key: 'location',
@@ -81,7 +80,8 @@ export const ENTRY_FORMS: Record<CvEntrySection, EntryForm> = {
       },
       LOCATION_FIELD,
     ],
-    dateFields: DATE_RANGE_FIELDS,
+    // A student's end date is an expected graduation.
+    dateFields: [START_DATE_FIELD, { ...END_DATE_FIELD, futureYearCount: 4 }],
     bulletPlaceholder: 'A grade, module or award',
   },
   projects: {

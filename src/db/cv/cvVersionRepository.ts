@@ -16,6 +16,9 @@ import type { CvContent, CvSectionKind } from '@/generated';
 import type { Database } from '../database';
 import { cvSections, cvVersions } from './schema';
 
+type NewCvVersion = Omit<CvVersion, 'id' | 'updatedAt' | 'placeholders'> &
+  Partial<Pick<CvVersion, 'placeholders'>>;
+
 function toSectionRows(cvId: string, content: CvContent): (typeof cvSections.$inferInsert)[] {
   return Object.entries(content).map(([kind, items]) => ({
     cvId,
@@ -46,20 +49,24 @@ export async function findCvVersion(database: Database, cvId: string): Promise<C
 }
 
 /** Numbers `cv.name` if it is taken, and returns the new id. Throws CvLimitError at the limit. */
-export async function insertCvVersion(
-  database: Database,
-  cv: Omit<CvVersion, 'id' | 'updatedAt'>,
-): Promise<string> {
+export async function insertCvVersion(database: Database, cv: NewCvVersion): Promise<string> {
   const takenNames = (await listCvVersions(database)).map((version) => version.name);
   if (takenNames.length >= MAX_CV_VERSION_COUNT) throw new CvLimitError();
 
-  const { content, ...columns } = cv;
+  const { content, placeholders = [], ...columns } = cv;
   const id = randomUUID();
   const name = getUniqueCvName(cv.name, takenNames);
   await database.batch([
     database
       .insert(cvVersions)
-      .values({ ...columns, id, name, nameKey: getNameKey(name), updatedAt: new Date() }),
+      .values({
+        ...columns,
+        placeholders,
+        id,
+        name,
+        nameKey: getNameKey(name),
+        updatedAt: new Date(),
+      }),
     database.insert(cvSections).values(toSectionRows(id, content)),
   ]);
   return id;
@@ -78,7 +85,7 @@ export async function updateCvDetails(
 
 /** Writes everything that the builder edits, so one success makes up for any earlier failure. */
 export async function saveCvEdits(database: Database, cv: CvVersion): Promise<void> {
-  const { templateId, paperSize, sectionOrder, suggestions, unassignedText } = cv;
+  const { templateId, paperSize, sectionOrder, suggestions, placeholders, unassignedText } = cv;
   await database.batch([
     database
       .update(cvVersions)
@@ -87,6 +94,7 @@ export async function saveCvEdits(database: Database, cv: CvVersion): Promise<vo
         paperSize,
         sectionOrder,
         suggestions,
+        placeholders,
         unassignedText,
         updatedAt: new Date(),
       })

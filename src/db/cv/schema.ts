@@ -13,6 +13,7 @@ export const cvVersions = sqliteTable('cv_versions', {
   paperSize: text().$type<CvVersion['paperSize']>().notNull(),
   sectionOrder: text({ mode: 'json' }).$type<CvVersion['sectionOrder']>().notNull(),
   suggestions: text({ mode: 'json' }).$type<CvVersion['suggestions']>().notNull(),
+  placeholders: text({ mode: 'json' }).$type<CvVersion['placeholders']>().notNull(),
   unassignedText: text({ mode: 'json' }).$type<CvVersion['unassignedText']>().notNull(),
   updatedAt: integer({ mode: 'timestamp_ms' }).notNull(),
 });

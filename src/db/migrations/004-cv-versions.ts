@@ -9,6 +9,7 @@ export const CREATE_CV_VERSION_TABLES = `
     paper_size TEXT NOT NULL,
     section_order TEXT NOT NULL,
     suggestions TEXT NOT NULL,
+    placeholders TEXT NOT NULL,
     unassigned_text TEXT NOT NULL,
     updated_at INTEGER NOT NULL
   );

@@ -68,6 +68,14 @@ export function isEntryBlank(entry: CvEntry): boolean {
   return joinParts([...Object.values(fields), ...bullets.map((bullet) => bullet.text)]) === '';
 }
 
+export function removeBlankEntries(content: CvContent): CvContent {
+  const sections = ENTRY_SECTIONS.map((section) => [
+    section,
+    content[section].filter((entry) => !isEntryBlank(entry)),
+  ]);
+  return { ...content, ...Object.fromEntries(sections) };
+}
+
 /** "Product Manager · Northwind" */
 export function formatEntryHeading(entry: CvEntry): string {
   const { title, subtitle } = toEntryView(entry);
@@ -79,24 +87,4 @@ export function joinParts(parts: string[], separator = ' · '): string {
     .map((part) => part.trim())
     .filter(Boolean)
     .join(separator);
-}
-
-/** Splits typed or pasted text into one string per line, without list markers. */
-export function splitLines(text: string): string[] {
-  return text
-    .split(/[\r\n]+/)
-    .map((line) => line.replace(/^\s*(?:[•●▪◦]|[*–-]\s)/, '').trim())
-    .filter(Boolean);
-}
-
-/** Splits a typed or pasted list of skills, omitting those already in `existingSkills`. */
-export function parseSkills(text: string, existingSkills: CvTextItem[]): string[] {
-  const knownKeys = new Set(existingSkills.map((skill) => skill.text.trim().toLowerCase()));
-  // A separator inside brackets, as in "Excel (pivot tables, macros)", does not end a skill.
-  const skills = splitLines(text.replace(/[,;·•|，、،](?![^()]*\))/g, '\n'));
-  return skills.filter((skill) => {
-    const isNew = !knownKeys.has(skill.toLowerCase());
-    knownKeys.add(skill.toLowerCase());
-    return isNew;
-  });
 }

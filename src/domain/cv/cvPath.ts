@@ -57,6 +57,16 @@ export function appendItems(cv: CvVersion, listPath: CvPath, items: CvListElemen
   return setValue(cv, listPath, [...getList(cv, listPath), ...items]);
 }
 
+export function insertItems(
+  cv: CvVersion,
+  listPath: CvPath,
+  index: number,
+  items: CvListElement[],
+): CvVersion {
+  const list = getList(cv, listPath);
+  return setValue(cv, listPath, [...list.slice(0, index), ...items, ...list.slice(index)]);
+}
+
 export function removeItem(cv: CvVersion, listPath: CvPath, itemId: string): CvVersion {
   const items = getList(cv, listPath).filter((item) => getElementId(item) !== itemId);
   return setValue(cv, listPath, items);

@@ -40,10 +40,16 @@ export function hasStepContent(content: CvContent, step: CvStep): boolean {
   }
 }
 
-/** Whether `step` has text for the model to work from. On Contact, that text is the headline. */
+/** Whether `step` has text that the model can rewrite. Certificates and languages have none. */
 export function hasSourceText(content: CvContent, step: CvStep): boolean {
-  if (step === 'template') return true;
-  return step === 'contact'
-    ? content.contact.headline.trim() !== ''
-    : hasStepContent(content, step);
+  switch (step) {
+    case 'contact':
+      return content.contact.headline.trim() !== '';
+    case 'extras':
+      return content.projects.length > 0;
+    case 'template':
+      return true;
+    default:
+      return hasStepContent(content, step);
+  }
 }

@@ -24,6 +24,8 @@ export type CvVersion = CvVersionSummary & {
   content: CvContent;
   /** Changes that the user has not yet accepted or declined. */
   suggestions: CvSuggestion[];
+  /** The bracketed texts that accepted suggestions have added. Each blocks export while present. */
+  placeholders: string[];
   /** Imported text that belongs to no section yet. It is not printed. */
   unassignedText: CvTextItem[];
 };

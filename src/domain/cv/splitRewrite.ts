@@ -7,7 +7,8 @@ const WORD_PATTERN = /[\p{L}\p{N}]/u;
 export function splitRewrite(originalText: string, suggestedText: string): RewriteSegment[] {
   const originalTokens = new Set(originalText.toLowerCase().match(SEGMENT_PATTERN));
   const tokens = suggestedText.match(SEGMENT_PATTERN) ?? [];
-  const isPlaceholder = (token: string): boolean => token.startsWith('[') && token.endsWith(']');
+  const isPlaceholder = (token: string): boolean =>
+    token.startsWith('[') && token.endsWith(']') && !originalText.includes(token);
   const isAddedWord = (token = ''): boolean =>
     originalTokens.size > 0 &&
     WORD_PATTERN.test(token) &&

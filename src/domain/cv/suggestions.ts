@@ -4,6 +4,8 @@ import { BULLET_SECTIONS } from './cvEntries';
 import { appendItems, getElementId, getList, getText, getValue, setValue } from './cvPath';
 import { getPathStep } from './cvSteps';
 import type { CvVersion } from './cvVersion';
+import { describeSuggestion } from './describeSuggestion';
+import { findAddedPlaceholders } from './placeholders';
 
 export type BulletRewrite = {
   bulletId: string;
@@ -37,9 +39,7 @@ export function getStepSuggestions(cv: CvVersion, step: CvStep): CvSuggestion[] 
   );
 }
 
-export function applySuggestion(cv: CvVersion, suggestion: CvSuggestion): CvVersion {
-  if (!isSuggestionCurrent(cv, suggestion)) return cv;
-
+function applyChange(cv: CvVersion, suggestion: CvSuggestion): CvVersion {
   switch (suggestion.kind) {
     case 'rewrite':
       return setValue(cv, suggestion.path, suggestion.suggestedText);
@@ -50,6 +50,18 @@ export function applySuggestion(cv: CvVersion, suggestion: CvSuggestion): CvVers
       return setValue(cv, suggestion.path, items);
     }
   }
+}
+
+/** Also records the placeholders that `suggestion` adds, so that they block export. */
+export function applySuggestion(cv: CvVersion, suggestion: CvSuggestion): CvVersion {
+  if (!isSuggestionCurrent(cv, suggestion)) return cv;
+
+  const { beforeText, afterText } = describeSuggestion(cv, suggestion);
+  const placeholders = new Set([
+    ...cv.placeholders,
+    ...findAddedPlaceholders(beforeText, afterText),
+  ]);
+  return { ...applyChange(cv, suggestion), placeholders: [...placeholders] };
 }
 
 /** The server sees redacted text, so each rewrite takes its original from the version that was sent. */

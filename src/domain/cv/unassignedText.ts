@@ -1,8 +1,9 @@
 import type { CvContent, CvTextItem } from '@/generated';
 
-import { BULLET_SECTIONS, formatEntryHeading, joinParts, parseSkills } from './cvEntries';
+import { BULLET_SECTIONS, formatEntryHeading, joinParts } from './cvEntries';
 import { appendItems, type CvPath, removeItem, setValue } from './cvPath';
 import { type CvVersion, SECTION_TITLES } from './cvVersion';
+import { parseSkills, splitParagraphs } from './parseText';
 
 export type AssignmentTarget = { path: CvPath; label: string; description: string };
 
@@ -27,7 +28,8 @@ export function assignText(cv: CvVersion, item: CvTextItem, targetPath: CvPath):
   if (targetPath === 'content/summary') {
     return setValue(remainingCv, targetPath, joinParts([summary, item.text], '\n'));
   }
-  const texts = targetPath === 'content/skills' ? parseSkills(item.text, skills) : [item.text];
+  const texts =
+    targetPath === 'content/skills' ? parseSkills(item.text, skills) : splitParagraphs(item.text);
   return appendItems(
     remainingCv,
     targetPath,

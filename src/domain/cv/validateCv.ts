@@ -68,30 +68,31 @@ function findEntryIssues(content: CvContent, section: CvEntrySection): CvIssue[]
   });
 }
 
-function getTextMessage(text: string, path: CvPath): string | undefined {
+function getTextMessage(text: string, path: CvPath, placeholders: string[]): string | undefined {
   const { maxLength } = /\/(?:text|summary)$/.test(path) ? zCvLongText : zCvShortText;
   if (maxLength && text.length > maxLength) return `Use ${maxLength} characters or fewer`;
-  const placeholder = findPlaceholder(text);
-  return placeholder && `Replace ${placeholder} with your own detail, or remove it`;
+  const placeholder = findPlaceholder(text, placeholders);
+  return placeholder && `Fill in or remove ${placeholder}`;
 }
 
-function findTextIssues(node: unknown, path: CvPath): CvIssue[] {
+function findTextIssues(node: unknown, path: CvPath, placeholders: string[]): CvIssue[] {
   if (typeof node === 'string') {
-    const message = getTextMessage(node, path);
+    const message = getTextMessage(node, path, placeholders);
     return message ? [{ path, message }] : [];
   }
-  if (Array.isArray(node))
-    return node.flatMap((item) => findTextIssues(item, `${path}/${item.id}`));
+  if (Array.isArray(node)) {
+    return node.flatMap((item) => findTextIssues(item, `${path}/${item.id}`, placeholders));
+  }
   return Object.entries(node as object).flatMap(([key, child]) =>
-    findTextIssues(child, `${path}/${key}`),
+    findTextIssues(child, `${path}/${key}`, placeholders),
   );
 }
 
-export function findCvIssues(content: CvContent): CvIssue[] {
+export function findCvIssues(content: CvContent, placeholders: string[] = []): CvIssue[] {
   return [
     ...findContactIssues(content.contact),
     ...ENTRY_SECTIONS.flatMap((section) => findEntryIssues(content, section)),
-    ...findTextIssues(content, 'content'),
+    ...findTextIssues(content, 'content', placeholders),
   ];
 }
 

@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { type CvAssistantAction, fetchCvSuggestions } from '@/api/cvBuilder';
 import { useAccount } from '@/context/AccountContext';
 import { useCvEditor } from '@/context/cv/CvEditorContext';
-import { removeContactDetails } from '@/domain/cv/cvText';
+import { createRedactor, removeContactDetails } from '@/domain/cv/cvText';
 import { addSuggestions, isSuggestionCurrent, restoreOriginalTexts } from '@/domain/cv/suggestions';
 import { RequestError } from '@/domain/errors';
 import type { CvAnswer, CvStep } from '@/generated';
@@ -33,6 +33,7 @@ export function useCvAssistant(step: CvStep): CvAssistant {
     const content = removeContactDetails(sentCv.content);
     if (!zCvContent.safeParse(content).success) throw new RequestError('payload_too_large');
 
+    const redactText = createRedactor(sentCv.content.contact);
     const request = {
       step,
       targetRole,
@@ -40,7 +41,7 @@ export function useCvAssistant(step: CvStep): CvAssistant {
       careerStage: stage,
       content,
       sectionOrder,
-      answers,
+      answers: answers?.map(({ question, answer }) => ({ question, answer: redactText(answer) })),
     };
     const suggestions = restoreOriginalTexts(
       await fetchCvSuggestions(api, action, request),

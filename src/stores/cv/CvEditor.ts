@@ -1,11 +1,13 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { ENTRY_FORMS } from '@/content/cv/entryForms';
 import {
   createEmptyEntry,
   type CvEntry,
   type CvEntrySection,
   ENTRY_SECTIONS,
   isEntryBlank,
+  removeBlankEntries,
 } from '@/domain/cv/cvEntries';
 import { canUndoRevision, type CvRevision, undoRevision } from '@/domain/cv/cvHistory';
 import {
@@ -18,6 +20,7 @@ import {
 } from '@/domain/cv/cvPath';
 import { getPathStep } from '@/domain/cv/cvSteps';
 import type { CvVersion } from '@/domain/cv/cvVersion';
+import { waitForDoubleTapInterval } from '@/domain/cv/doubleTap';
 import { type CvIssue, findCvIssues } from '@/domain/cv/validateCv';
 import type { CvStep } from '@/generated';
 
@@ -38,16 +41,19 @@ export type CvEditorState = {
   /** False for a new entry, whose empty fields are not yet mistakes. */
   areErrorsVisible: boolean;
   isExportBlocked: boolean;
+  isFooterLocked: boolean;
 };
 
 /** The open CV and the builder's position in it. Fields subscribe to single values of `store`. */
 export class CvEditor {
   readonly store: StoreApi<CvEditorState>;
 
-  constructor(cv: CvVersion, step: CvStep) {
+  constructor(storedCv: CvVersion, step: CvStep) {
+    // A blank entry stays stored when the user leaves by the back gesture or closes the app.
+    const cv = { ...storedCv, content: removeBlankEntries(storedCv.content) };
     this.store = createStore<CvEditorState>(() => ({
       cv,
-      issues: findCvIssues(cv.content),
+      issues: findCvIssues(cv.content, cv.placeholders),
       revisions: [],
       hasSaveFailed: false,
       step,
@@ -56,6 +62,7 @@ export class CvEditor {
       focusPath: null,
       areErrorsVisible: false,
       isExportBlocked: false,
+      isFooterLocked: false,
     }));
   }
 
@@ -65,7 +72,7 @@ export class CvEditor {
 
   edit(transform: CvTransform): void {
     const cv = transform(this.getCv());
-    this.store.setState({ cv, issues: findCvIssues(cv.content) });
+    this.store.setState({ cv, issues: findCvIssues(cv.content, cv.placeholders) });
   }
 
   /** `paths` must cover every value that `transform` changes. */
@@ -96,10 +103,22 @@ export class CvEditor {
     });
   }
 
+  /** The footer's button changes with the view, so a double tap would also press its successor. */
+  async lockFooter(): Promise<void> {
+    this.store.setState({ isFooterLocked: true });
+    await waitForDoubleTapInterval();
+    this.store.setState({ isFooterLocked: false });
+  }
+
   addEntry(section: CvEntrySection, entryId: string): void {
     const listPath = `content/${section}`;
     this.edit((cv) => appendItems(cv, listPath, [createEmptyEntry(section, entryId)]));
-    this.store.setState({ openEntryPath: `${listPath}/${entryId}`, areErrorsVisible: false });
+    const entryPath = `${listPath}/${entryId}`;
+    this.store.setState({
+      openEntryPath: entryPath,
+      focusPath: `${entryPath}/${ENTRY_FORMS[section].fields[0].key}`,
+      areErrorsVisible: false,
+    });
   }
 
   openEntry(entryPath: CvPath): void {

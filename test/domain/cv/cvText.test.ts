@@ -1,6 +1,5 @@
-import { parseSkills } from '@/domain/cv/cvEntries';
-import { getCvText } from '@/domain/cv/cvText';
-import { buildCvVersion, buildTextItems, TYPICAL_CV_CONTENT } from '@test/support/cv/sampleCvs';
+import { createRedactor, getCvText } from '@/domain/cv/cvText';
+import { buildCvVersion, TYPICAL_CV_CONTENT } from '@test/support/cv/sampleCvs';
 
 describe('getCvText', () => {
   it('lists each job with its dates and bullets', () => {
@@ -18,13 +17,13 @@ describe('getCvText', () => {
   });
 });
 
-describe('parseSkills', () => {
+describe('createRedactor', () => {
   it.each([
-    ['SQL, Python; Figma', ['SQL', 'Python', 'Figma']],
-    ['• SQL\r\n- Python\n', ['SQL', 'Python']],
-    ['Sheets (pivots, macros), CI/CD', ['Sheets (pivots, macros)', 'CI/CD']],
-    ['excel, SQL, sql', ['SQL']],
-  ])('parses %j', (text, expectedSkills) => {
-    expect(parseSkills(text, buildTextItems('skill', ['Excel']))).toEqual(expectedSkills);
+    ['Call 07700900123 today', 'Call [contact detail] today'],
+    ['Call +44 (0)7700 900-123.', 'Call [contact detail].'],
+    ['AMARA OKAFOR, nurse', '[contact detail], nurse'],
+    ['Served 7,700 people in 2023', 'Served 7,700 people in 2023'],
+  ])('turns %j into %j', (text, expectedText) => {
+    expect(createRedactor(TYPICAL_CV_CONTENT.contact)(text)).toBe(expectedText);
   });
 });

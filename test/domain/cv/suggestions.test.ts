@@ -32,6 +32,15 @@ describe('applySuggestion', () => {
     expect(applySuggestion(buildCv('Edited'), REWRITE).content.summary).toBe('Edited');
   });
 
+  it('records only the bracketed text that the rewrite adds', () => {
+    const originalText = 'A paper [in press]';
+    const suggestedText = 'Wrote a paper [in press] on [topic]';
+
+    const cv = applySuggestion(buildCv(originalText), { ...REWRITE, originalText, suggestedText });
+
+    expect(cv.placeholders).toEqual(['[topic]']);
+  });
+
   it('appends an item', () => {
     const item = { id: 'new', text: 'Python' };
 
@@ -93,7 +102,7 @@ describe('addSuggestions', () => {
 });
 
 describe('toBulletSuggestions', () => {
-  it('places a rewrite at its bullet', () => {
+  it('addresses a rewrite to its bullet', () => {
     const rewrite = {
       bulletId: 'lead-0',
       originalText: 'Led',

@@ -56,15 +56,22 @@ describe('findCvIssues', () => {
     expect(issues).toEqual([
       {
         path: 'content/experience/job/bullets/bullet-0/text',
-        message: 'Replace [your figure] with your own detail, or remove it',
+        message: 'Fill in or remove [your figure]',
       },
     ]);
   });
 
-  it('does not take code or a citation for a placeholder', () => {
-    expect(
-      findCvIssues(buildCvContent({ summary: 'Fixed items[index] in my paper [2].' })),
-    ).toEqual([]);
+  it.each(['Wrote a paper [in press].', 'Fixed items[index].', 'See my paper [2].'])(
+    "accepts the user's own brackets in %j",
+    (summary) => {
+      expect(findCvIssues(buildCvContent({ summary }), ['[team size]'])).toEqual([]);
+    },
+  );
+
+  it('finds a placeholder that a suggestion added', () => {
+    const issues = findCvIssues(buildCvContent({ summary: 'Led [team size].' }), ['[team size]']);
+
+    expect(issues).toEqual([{ path: 'content/summary', message: 'Fill in or remove [team size]' }]);
   });
 });
 

@@ -44,6 +44,7 @@ export function buildCvVersion(overrides: Partial<CvVersion> = {}): CvVersion {
     sectionOrder: getDefaultSectionOrder(false),
     content: buildCvContent(),
     suggestions: [],
+    placeholders: [],
     unassignedText: [],
     updatedAt: new Date('2026-01-06T10:00:00Z'),
     ...overrides,

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -66,13 +67,23 @@ function NextStepButton(): ReactElement {
   }));
   const nextStep = (!isExportBlocked && CV_STEPS[CV_STEPS.indexOf(step) + 1]) || 'preview';
 
+  function goToNextStep(): Promise<void> {
+    editor.goToStep(nextStep);
+    return editor.lockFooter();
+  }
+
   return (
     <Button
       label={isExportBlocked ? 'Back to preview' : `Next: ${STEP_CONTENT[nextStep].title}`}
       trailingIcon="arrow-forward"
-      onPress={() => editor.goToStep(nextStep)}
+      onPress={goToNextStep}
     />
   );
+}
+
+function FooterAction({ children }: { children: ReactNode }): ReactElement {
+  const isLocked = useCvSelector((state) => state.isFooterLocked);
+  return <View style={isLocked && styles.lockedAction}>{children}</View>;
 }
 
 /** The header and footer that every view of the builder shares. */
@@ -98,7 +109,7 @@ export function BuilderScreen({
   const footer = (
     <>
       <UndoBanner />
-      {action}
+      <FooterAction>{action}</FooterAction>
     </>
   );
 
@@ -108,3 +119,5 @@ export function BuilderScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ lockedAction: { pointerEvents: 'none' } });

@@ -18,9 +18,19 @@ import { playHaptic } from '@/services/haptics';
 
 import { YearMonthPicker } from './YearMonthPicker';
 
-type CvDateFieldProps = { path: CvPath; label: string; canBePresent: boolean };
+type CvDateFieldProps = {
+  path: CvPath;
+  label: string;
+  canBePresent: boolean;
+  futureYearCount?: number;
+};
 
-export function CvDateField({ path, label, canBePresent }: CvDateFieldProps): ReactElement {
+export function CvDateField({
+  path,
+  label,
+  canBePresent,
+  futureYearCount = 0,
+}: CvDateFieldProps): ReactElement {
   const { text: date, issueMessage, areErrorsVisible, setText: setDate } = useCvField(path);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const dateText = formatCvDate(date) || 'Choose';
@@ -52,7 +62,11 @@ export function CvDateField({ path, label, canBePresent }: CvDateFieldProps): Re
         {canBePresent && (
           <Button label="Present" isSmall onPress={() => selectDate(PRESENT_DATE)} />
         )}
-        <YearMonthPicker initialDate={date} onSelect={selectDate} />
+        <YearMonthPicker
+          initialDate={date}
+          futureYearCount={futureYearCount}
+          onSelect={selectDate}
+        />
         {!!date && (
           <Button label="Remove date" variant="plain" isSmall onPress={() => selectDate('')} />
         )}

@@ -49,7 +49,13 @@ export function EntryCard({
         {bullets.slice(0, MAX_BULLET_COUNT).map(({ id, text }) => (
           <Row key={id} gap="sm" align="flex-start">
             <AppText color={COLORS.textSecondary}>•</AppText>
-            <RewriteText text={text} numberOfLines={2} style={styles.text} />
+            {/* Bracketed text in an entry without issues is the user's own, so it is not coloured. */}
+            <RewriteText
+              text={text}
+              originalText={issueMessage ? '' : text}
+              numberOfLines={2}
+              style={styles.text}
+            />
           </Row>
         ))}
         {bullets.length > MAX_BULLET_COUNT && (

@@ -22,6 +22,11 @@ export function EntryEditor({ entryPath }: { entryPath: CvPath }): ReactElement 
   const closeEntry = useCallback(() => editor.closeEntry(), [editor]);
   useAndroidBackButton(closeEntry);
 
+  function finishEntry(): Promise<void> {
+    editor.closeEntry();
+    return editor.lockFooter();
+  }
+
   function deleteEntry(): void {
     const listPath = `content/${section}`;
     const { id } = getValue(editor.getCv(), entryPath) as CvEntry;
@@ -35,17 +40,17 @@ export function EntryEditor({ entryPath }: { entryPath: CvPath }): ReactElement 
       onBack={closeEntry}
       action={
         isExportBlocked ? undefined : (
-          <Button label="Done" trailingIcon="checkmark" onPress={closeEntry} />
+          <Button label="Done" trailingIcon="checkmark" onPress={finishEntry} />
         )
       }
     >
       <CvTextFields parentPath={entryPath} fields={form.fields} />
       <Row align="flex-start" isWrapping>
-        {form.dateFields.map(({ key, label }) => (
+        {form.dateFields.map(({ key, ...field }) => (
           <CvDateField
             key={key}
             path={`${entryPath}/${key}`}
-            label={label}
+            {...field}
             canBePresent={key === 'endDate'}
           />
         ))}

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -34,24 +33,27 @@ export function PreviewActions(): ReactElement {
 
   return (
     <>
-      {suggestionCount > 0 && (
-        <Banner
-          icon="sparkles"
-          message={`${formatCount(suggestionCount, 'suggestion')} to review.`}
-          action={{ label: 'Review', onPress: () => setIsReviewing(true) }}
-        />
-      )}
       <Row gap="sm" isWrapping>
-        <Button
-          label="Optimise for role"
-          icon="color-wand"
-          variant="secondary"
-          isSmall
-          isLoading={assistant.isPending}
-          isDisabled={!isOnline}
-          onPress={optimiseCv}
-          style={styles.button}
-        />
+        {suggestionCount > 0 && !assistant.isPending ? (
+          <Button
+            label={`Review ${formatCount(suggestionCount, 'change')}`}
+            icon="sparkles"
+            isSmall
+            onPress={() => setIsReviewing(true)}
+            style={styles.button}
+          />
+        ) : (
+          <Button
+            label="Optimise for role"
+            icon="color-wand"
+            variant="secondary"
+            isSmall
+            isLoading={assistant.isPending}
+            isDisabled={!isOnline}
+            onPress={optimiseCv}
+            style={styles.button}
+          />
+        )}
         <Button
           label="Check this CV"
           variant="secondary"
@@ -67,6 +69,16 @@ export function PreviewActions(): ReactElement {
         <AssistantStatus assistant={assistant} />
         {assistant.isPending ? <Skeleton heights={[220]} /> : <SuggestionQueue step="preview" />}
         <UndoBanner />
+        {assistant.isIdle && suggestionCount > 0 && (
+          <Button
+            label="Optimise for role"
+            icon="color-wand"
+            variant="plain"
+            isSmall
+            isDisabled={!isOnline}
+            onPress={optimiseCv}
+          />
+        )}
         {!assistant.isPending && suggestionCount === 0 && (
           <Button label="See my CV" onPress={closeReview} />
         )}

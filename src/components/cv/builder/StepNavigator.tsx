@@ -18,7 +18,13 @@ import { playHaptic } from '@/services/haptics';
 
 const STATUS_STYLES: Record<
   CvStepStatus,
-  { label: string; icon: IconName; iconColor: string; segmentColor: string }
+  {
+    label: string;
+    icon: IconName;
+    iconColor: string;
+    segmentColor: string;
+    currentSegmentColor?: string;
+  }
 > = {
   complete: {
     label: 'Complete',
@@ -37,6 +43,7 @@ const STATUS_STYLES: Record<
     icon: 'ellipse-outline',
     iconColor: COLORS.textMuted,
     segmentColor: COLORS.track,
+    currentSegmentColor: COLORS.textMuted,
   },
 };
 
@@ -67,13 +74,16 @@ export function StepNavigator(): ReactElement {
         onPress={() => setIsSheetOpen(true)}
         style={styles.bar}
       >
-        {steps.map(({ step, segmentColor }) => (
+        {steps.map(({ step, segmentColor, currentSegmentColor = segmentColor }) => (
           <View
             key={step}
             style={[
               styles.segment,
-              step === currentStep && styles.currentSegment,
               { backgroundColor: segmentColor },
+              step === currentStep && [
+                styles.currentSegment,
+                { backgroundColor: currentSegmentColor },
+              ],
             ]}
           />
         ))}

@@ -9,22 +9,24 @@ import { COLORS } from '@/constants/colors';
 import { useCvEditor } from '@/context/cv/CvEditorContext';
 import { removeItem } from '@/domain/cv/cvPath';
 import { describeSuggestion } from '@/domain/cv/describeSuggestion';
+import { waitForDoubleTapInterval } from '@/domain/cv/doubleTap';
 import { applySuggestion } from '@/domain/cv/suggestions';
 import type { CvSuggestion } from '@/generated';
 import { playHaptic } from '@/services/haptics';
 
 import { RewriteText } from '../RewriteText';
 
-type SuggestionCardProps = { suggestion: CvSuggestion; /** Such as "1 of 2". */ position?: string };
+type SuggestionCardProps = {
+  suggestion: CvSuggestion;
+  /** Such as "1 of 2". */
+  position?: string;
+};
 
 const KIND_TEXTS = {
   rewrite: { title: 'Suggested rewrite', declineLabel: 'Keep mine' },
   addition: { title: 'Suggested addition', declineLabel: 'No thanks' },
   reorder: { title: 'Suggested order', declineLabel: 'Keep mine' },
 };
-
-// The next card's buttons appear under the finger, so the second tap of a double tap is ignored.
-const DOUBLE_TAP_INTERVAL_MS = 300;
 
 export function SuggestionCard({ suggestion, position }: SuggestionCardProps): ReactElement {
   const editor = useCvEditor();
@@ -40,7 +42,7 @@ export function SuggestionCard({ suggestion, position }: SuggestionCardProps): R
       (cv) =>
         removeItem(isAccepted ? applySuggestion(cv, suggestion) : cv, 'suggestions', suggestion.id),
     );
-    return new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
+    return waitForDoubleTapInterval();
   }
 
   return (

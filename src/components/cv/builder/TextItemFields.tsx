@@ -8,7 +8,8 @@ import { Column, Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/layout';
 import type { CvInputKind } from '@/content/cv/entryForms';
 import { useCvEditor, useCvSelector } from '@/context/cv/CvEditorContext';
-import { appendItems, type CvPath } from '@/domain/cv/cvPath';
+import { type CvPath, insertItems, setValue } from '@/domain/cv/cvPath';
+import { parseBulletInput } from '@/domain/cv/parseText';
 import { getCurrentSuggestions } from '@/domain/cv/suggestions';
 import { useCvList } from '@/hooks/cv/useCvList';
 
@@ -43,10 +44,21 @@ export function TextItemFields({
   const editor = useCvEditor();
   const { itemIds, move, remove } = useCvList(listPath);
 
-  function addItem(): void {
-    const item = { id: randomUUID(), text: '' };
-    editor.store.setState({ focusPath: `${listPath}/${item.id}/text` });
-    editor.edit((cv) => appendItems(cv, listPath, [item]));
+  const getTextPath = (itemId: string): CvPath => `${listPath}/${itemId}/text`;
+
+  /** The last of the new fields takes the focus. */
+  function insertTexts(index: number, texts: string[]): void {
+    const items = texts.map((text) => ({ id: randomUUID(), text }));
+    const lastItem = items.at(-1);
+    if (!lastItem) return;
+    editor.store.setState({ focusPath: getTextPath(lastItem.id) });
+    editor.edit((cv) => insertItems(cv, listPath, index, items));
+  }
+
+  function updateItem(itemId: string, inputText: string): void {
+    const [text, ...followingTexts] = isMultiline ? parseBulletInput(inputText) : [inputText];
+    editor.edit((cv) => setValue(cv, getTextPath(itemId), text));
+    insertTexts(itemIds.indexOf(itemId) + 1, followingTexts);
   }
 
   return (
@@ -55,7 +67,8 @@ export function TextItemFields({
         <Column key={itemId}>
           <Row gap="xs" align="flex-start" style={styles.row}>
             <CvTextField
-              path={`${listPath}/${itemId}/text`}
+              path={getTextPath(itemId)}
+              onChangeText={(text) => updateItem(itemId, text)}
               label={`${label} ${index + 1}`}
               multiline={isMultiline}
               containerStyle={styles.field}
@@ -79,10 +92,15 @@ export function TextItemFields({
               )}
             </Column>
           </Row>
-          <FieldSuggestion path={`${listPath}/${itemId}/text`} />
+          <FieldSuggestion path={getTextPath(itemId)} />
         </Column>
       ))}
-      <Button label={`Add a ${noun}`} icon="add" variant="plain" onPress={addItem} />
+      <Button
+        label={`Add a ${noun}`}
+        icon="add"
+        variant="plain"
+        onPress={() => insertTexts(itemIds.length, [''])}
+      />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { COLORS } from '@/constants/colors';
 import { useCvEditor, useCvSelector } from '@/context/cv/CvEditorContext';
 import { removeItem } from '@/domain/cv/cvPath';
+import { waitForDoubleTapInterval } from '@/domain/cv/doubleTap';
 import {
   type AssignmentTarget,
   assignText,
@@ -21,16 +22,18 @@ import { UndoBanner } from './UndoBanner';
 function AssignmentOptions({ item }: { item: CvTextItem }): ReactElement {
   const editor = useCvEditor();
 
-  function assign({ path, label }: AssignmentTarget): void {
+  function assign({ path, label }: AssignmentTarget): Promise<void> {
     editor.editWithUndo(`Added to ${label}.`, [path, 'unassignedText'], (cv) =>
       assignText(cv, item, path),
     );
+    return waitForDoubleTapInterval();
   }
 
-  function discard(): void {
+  function discard(): Promise<void> {
     editor.editWithUndo('Text discarded.', ['unassignedText'], (cv) =>
       removeItem(cv, 'unassignedText', item.id),
     );
+    return waitForDoubleTapInterval();
   }
 
   return (

@@ -8,11 +8,22 @@ import { Row } from '@/components/ui/Stack';
 import { MONTH_LABELS, toCvDate } from '@/domain/cv/cvDates';
 import type { CvDate } from '@/generated';
 
-type YearMonthPickerProps = { initialDate: CvDate; onSelect(date: CvDate): void };
+type YearMonthPickerProps = {
+  initialDate: CvDate;
+  /** How many years after the current one the first page offers. */
+  futureYearCount: number;
+  onSelect(date: CvDate): void;
+};
 
 type GridProps = { labels: string[]; selectedLabel?: string; onSelect(index: number): void };
 
 const YEARS_PER_PAGE = 12;
+
+/** The first page ends two years after a chosen year, and otherwise in the current or a future year. */
+function getInitialLastYear(date: CvDate, futureYearCount: number): number {
+  const chosenYear = Number.parseInt(date, 10);
+  return Number.isNaN(chosenYear) ? new Date().getFullYear() + futureYearCount : chosenYear + 2;
+}
 
 function Grid({ labels, selectedLabel, onSelect }: GridProps): ReactElement {
   return (
@@ -32,11 +43,13 @@ function Grid({ labels, selectedLabel, onSelect }: GridProps): ReactElement {
 }
 
 /** Asks for a year and then an optional month. The platforms' date pickers insist on a day. */
-export function YearMonthPicker({ initialDate, onSelect }: YearMonthPickerProps): ReactElement {
+export function YearMonthPicker({
+  initialDate,
+  futureYearCount,
+  onSelect,
+}: YearMonthPickerProps): ReactElement {
   const [year, setYear] = useState<number | null>(null);
-  const [lastYear, setLastYear] = useState(
-    () => Number.parseInt(initialDate, 10) + 2 || new Date().getFullYear(),
-  );
+  const [lastYear, setLastYear] = useState(() => getInitialLastYear(initialDate, futureYearCount));
   const firstYear = lastYear - YEARS_PER_PAGE + 1;
 
   if (year !== null) {

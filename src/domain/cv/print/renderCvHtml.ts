@@ -9,9 +9,10 @@ import {
   renderWebLink,
 } from './html';
 import { type CvFonts, renderStylesheet } from './renderStylesheet';
-import { type CvEntry, joinParts, splitLines, toEntryView } from '../cvEntries';
+import { type CvEntry, joinParts, toEntryView } from '../cvEntries';
 import { type CvBodySection, type CvVersion, SECTION_TITLES } from '../cvVersion';
 import { getPageWidthPx } from '../paper';
+import { splitParagraphs } from '../parseText';
 
 export type PrintableCv = Pick<CvVersion, 'content' | 'sectionOrder' | 'templateId' | 'paperSize'>;
 
@@ -39,7 +40,7 @@ function renderBullet(text: string, className: string): string {
 
 function renderEntry(entry: CvEntry): Block {
   const { title, subtitle, location, url, dates, bullets } = toEntryView(entry);
-  const [firstLine, ...otherLines] = bullets.flatMap((bullet) => splitLines(bullet.text));
+  const [firstLine, ...otherLines] = bullets.flatMap((bullet) => splitParagraphs(bullet.text));
   const titleHtml = renderText(title, 'title');
   const details = [renderText(subtitle), renderText(location), renderWebLink(url)];
   const isSingleLine = 'issuer' in entry;
@@ -67,7 +68,7 @@ function renderLanguage({ name, proficiency }: CvLanguage): string {
 function renderBlocks(content: CvContent, section: CvBodySection): Block[] {
   switch (section) {
     case 'summary':
-      return splitLines(content.summary).map((line) => ({ opening: renderText(line) }));
+      return splitParagraphs(content.summary).map((line) => ({ opening: renderText(line) }));
     case 'skills':
       return [{ opening: renderInlineList(content.skills.map((skill) => renderText(skill.text))) }];
     case 'languages':

@@ -6,8 +6,8 @@ import { Column } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { COLORS } from '@/constants/colors';
 import { useCvEditor } from '@/context/cv/CvEditorContext';
-import { parseSkills } from '@/domain/cv/cvEntries';
 import { setValue } from '@/domain/cv/cvPath';
+import { parseSkills } from '@/domain/cv/parseText';
 import { useCvField } from '@/hooks/cv/useCvField';
 import { useCvList } from '@/hooks/cv/useCvList';
 

@@ -1,0 +1,6 @@
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
+/** For a control whose successor appears under the finger and must ignore a double tap's second tap. */
+export function waitForDoubleTapInterval(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
+}
