@@ -22,27 +22,29 @@ export const PRIVACY_NOTICE: LegalDocument = {
         'Interviews: your role, level and career stage, the questions, your answers, and any company, advert or CV that you add. Your name is sent so that the interviewer can greet you aloud.',
         'Speaking: your audio is sent to be turned into text. For IELTS, up to a minute of it is sent again to judge pronunciation.',
         'IELTS writing: the task and your answer.',
-        'CV builder: the CV without your contact details, your target role and any advert. CV check: the whole PDF goes to our server, which reads it and passes parts of its text to the AI.',
+        'CV builder: the CV without your contact details, your target role and career stage, any advert, and your replies to its questions.',
+        'CV check: the whole PDF and its file name go to our server, which reads it. The AI gets your target role, any advert, and each weak statement with the title of its job or project.',
         'All of this is encrypted on its way to our server and on to the AI providers that we use. They handle it under their own terms.',
       ],
     },
     {
       heading: 'What our server keeps',
       paragraphs: [
-        'Your email address, your Google or Apple sign-in ID if you use one, your plan, and a count of the practice you have used. After a CV check, it keeps the list of keywords for that role, so that the same CV gets the same score.',
-        "The interviewer's and examiner's speech is kept for up to an hour so that your phone can play it. We keep none of your recordings, transcripts, essays or CVs.",
+        'Your email address, your Google or Apple sign-in ID if you use one, your plan, and a count of the practice you have used. Your sign-in code goes through our email provider. To stop abuse, we count recent requests under a scrambled form of your email and internet addresses.',
+        "After a CV check, it keeps the keywords that the AI listed for that role and advert, so that the same CV gets the same score. The list holds nothing from your CV and isn't linked to you, so it stays if you delete your account.",
+        "The interviewer's and examiner's speech, which can include your name or refer to your answers, is kept for about an hour so that your phone can play it. We keep none of your recordings, transcripts, essays or CVs.",
       ],
     },
     {
       heading: 'Crash reports',
       paragraphs: [
-        "If the app fails, it may send Bugsnag the type of error, where in the code it happened, and your phone's model and system version with a random ID. Nothing that you said or wrote is included.",
+        "If the app fails, it may send Bugsnag the type of error, where in the code it happened, and your phone's model and system version with a random ID. Bugsnag also sees your internet address. Nothing that you said or wrote is included.",
       ],
     },
     {
       heading: 'Deleting your data',
       paragraphs: [
-        'Settings → Delete account removes your account from our server and everything of yours in the app on this phone. Signing out keeps your work here for when you return.',
+        "Settings → Delete account removes your account from our server and everything of yours in the app on this phone. It can't reach another phone, a backup or a PDF that you have shared. Signing out keeps your work here for when you return.",
       ],
     },
   ],
