@@ -4,7 +4,8 @@ import type { Entitlement } from '@/generated';
 import type { CredentialStorage } from '@/services/account/credentialStorage';
 import { type Billing, PurchaseCancelledError } from '@/services/billing/Billing';
 import axios from 'axios';
-import { addMonths, addYears } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { addYears } from 'date-fns/addYears';
 
 import { readDevSettings } from './devSettings';
 

@@ -18,12 +18,20 @@ import { buildWritingAttempt } from '@/domain/ielts/writing/writingAttempt';
 import type { IeltsEvaluation } from '@/generated';
 
 /** How many questions of each successive set are answered. The rest are left blank. */
-const SET_RESULTS = [
-  { daysAgo: 78, answeredCount: 5 },
-  { daysAgo: 52, answeredCount: 6 },
-  { daysAgo: 30, answeredCount: 7 },
-  { daysAgo: 9, answeredCount: 8 },
-];
+const SET_RESULTS: Record<ComprehensionModule, { daysAgo: number; answeredCount: number }[]> = {
+  reading: [
+    { daysAgo: 78, answeredCount: 5 },
+    { daysAgo: 52, answeredCount: 6 },
+    { daysAgo: 30, answeredCount: 7 },
+    { daysAgo: 1, answeredCount: 8 },
+  ],
+  listening: [
+    { daysAgo: 73, answeredCount: 6 },
+    { daysAgo: 47, answeredCount: 5 },
+    { daysAgo: 20, answeredCount: 7 },
+    { daysAgo: 9, answeredCount: 7 },
+  ],
+};
 
 const ESSAY = `Over the last decade, offices have changed more than anyone expected. Many people is now working at their kitchen tables, and in my view the advantages are greater than the drawbacks.
 
@@ -93,7 +101,7 @@ async function seedSets(
   sets: (ReadingSet | ListeningSet)[],
 ): Promise<void> {
   for (const [setIndex, set] of sets.entries()) {
-    const result = SET_RESULTS[setIndex];
+    const result = SET_RESULTS[module][setIndex];
     if (!result) return;
     const answers = { ...set.questions.slice(0, result.answeredCount).map(getCorrectAnswer) };
     const attempt = buildSetAttempt(set, module, 'academic');
@@ -123,7 +131,7 @@ async function seedEssay(database: Database): Promise<void> {
     responseText: ESSAY,
     progressCount: countWords(ESSAY),
   };
-  await insertScoredAttempt(database, attempt, 1);
+  await insertScoredAttempt(database, attempt, 3);
 }
 
 export async function seedIeltsAttempts(database: Database): Promise<void> {

@@ -23,10 +23,13 @@ test('Home and Progress with three months of history', async ({ app, captureScre
   await expect(app.getText('7 results')).toBeVisible();
   await captureScreen('progress-charts');
 
-  await app.pressButton('Estimated band: Writing');
+  await app.pressButton('Estimated band: Reading');
   await captureScreen('progress-series-menu');
 
-  await app.selectOption('Reading');
+  await app.selectOption('Writing');
+  await app.getText('1 result').scrollIntoViewIfNeeded();
+  await captureScreen('progress-one-result');
+
   await app.getText('See how your CV scores').scrollIntoViewIfNeeded();
   await captureScreen('progress-recommendations');
 

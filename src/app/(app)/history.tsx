@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { ActivityRow } from '@/components/progress/ActivityRow';
+import { Button } from '@/components/ui/Button';
 import { buildChoices } from '@/components/ui/choice';
 import { MessageState } from '@/components/ui/MessageState';
 import { QueryFallback } from '@/components/ui/QueryFallback';
@@ -51,7 +53,9 @@ export default function HistoryScreen(): ReactElement {
               icon="time-outline"
               title="Nothing here yet"
               message="Each practice is listed here with its result, ready to open again."
-            />
+            >
+              <Button label="Choose a practice" onPress={() => router.dismissTo('/')} />
+            </MessageState>
           ) : (
             <QueryFallback query={historyQuery} skeletonHeights={[62, 62, 62]} />
           )

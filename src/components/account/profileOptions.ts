@@ -15,12 +15,12 @@ export const PROFILE_OPTIONS = {
   stage: buildOptions(STAGE_LABELS, {
     student: { description: 'Preparing for my first role', icon: 'school-outline' },
     job_seeker: { description: 'Applying and interviewing now', icon: 'search-outline' },
-    professional: { description: 'Working, and planning my next move', icon: 'briefcase-outline' },
+    professional: { description: 'Planning my next move', icon: 'briefcase-outline' },
   }),
   level: buildOptions(LEVEL_LABELS, {
     entry: { description: 'Studying, or up to 2 years', icon: 'leaf-outline' },
-    mid: { description: 'I own my work from start to finish', icon: 'trending-up-outline' },
-    senior: { description: 'I make the hard calls and guide others', icon: 'ribbon-outline' },
+    mid: { description: 'I own my work end to end', icon: 'trending-up-outline' },
+    senior: { description: 'I decide, and guide others', icon: 'ribbon-outline' },
     lead: { description: 'I set direction for a team', icon: 'people-outline' },
   }),
   ieltsTrack: buildOptions(TRACK_LABELS, {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Headline } from '@/components/ui/Headline';
@@ -9,16 +8,14 @@ import { Column, Row } from '@/components/ui/Stack';
 import { formatRenewalDate, QUOTA_UNIT_NAMES } from '@/domain/billing/quota';
 import { formatCount } from '@/domain/formatting';
 import type { QuotaKind } from '@/generated';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { useBillingStatus } from '@/queries/billing/billingStatus';
 
 import { PRACTICE_AREAS } from './practiceAreas';
 
-/** Below this window height the logo would push the plans out of view. */
-const MIN_HEIGHT_FOR_LOGO = 740;
-
 export function PremiumBenefits({ exhaustedKind }: { exhaustedKind?: QuotaKind }): ReactElement {
   const { limits } = useBillingStatus();
-  const isTall = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
+  const isTall = useIsTallWindow();
   const usedUnits =
     exhaustedKind && formatCount(limits[exhaustedKind], `free ${QUOTA_UNIT_NAMES[exhaustedKind]}`);
   const description = usedUnits

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { buildChoices } from '@/components/ui/choice';
@@ -14,7 +15,7 @@ import { Trend } from './Trend';
 import { TrendCard } from './TrendCard';
 
 const MODULE_CHOICES = buildChoices(MODULE_LABELS);
-const BAND_SCALE: ScoreScale = { maxValue: MAX_BAND, step: 1, fractionDigits: 1 };
+const BAND_SCALE: ScoreScale = { maxValue: MAX_BAND, step: 1, wideStep: 3, fractionDigits: 1 };
 
 type BandTrendCardProps = { range: TimeRange; defaultModule: IeltsModule };
 
@@ -41,6 +42,10 @@ export function BandTrendCard({ range, defaultModule }: BandTrendCardProps): Rea
             ? `No bands yet. Finish an IELTS ${module} task to start this chart.`
             : `No ${module} in this period.`
         }
+        emptyAction={{
+          label: `Practise ${module}`,
+          onPress: () => router.navigate(`/ielts/${module}`),
+        }}
         onOpenResult={(id) => openAttempt({ module, id })}
       />
     </TrendCard>

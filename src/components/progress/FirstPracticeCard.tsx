@@ -9,14 +9,17 @@ import { Column } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
 import { INTERVIEWERS } from '@/domain/interview/interviewers';
 import { estimateDurationMin } from '@/domain/interview/setupForm';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 
 const QUESTION_COUNT = 3;
 
 export function FirstPracticeCard(): ReactElement {
+  const isTall = useIsTallWindow();
+
   return (
     <Card variant="featured">
       <Column gap="sm" align="center">
-        <Orb name={INTERVIEWERS.behavioral.name} size={84} ringCount={2} />
+        <Orb name={INTERVIEWERS.behavioral.name} size={isTall ? 84 : 56} ringCount={2} />
         <AppText variant="section" role="heading" isCentered>
           Start your first practice
         </AppText>

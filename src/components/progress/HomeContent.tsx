@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Column } from '@/components/ui/Stack';
 import type { PracticeOverview } from '@/db/progress/overviewRepository';
-import { formatRenewalDate, isPremium } from '@/domain/billing/quota';
+import { formatRenewalDate, hasExhaustedQuota, isPremium } from '@/domain/billing/quota';
 import { INTERVIEW_TYPE_LABELS, INTERVIEWERS } from '@/domain/interview/interviewers';
 import { useRecommendations } from '@/hooks/progress/useRecommendations';
 import { useBillingStatus } from '@/queries/billing/billingStatus';
@@ -14,13 +14,15 @@ import { useBillingStatus } from '@/queries/billing/billingStatus';
 import { ActivityRow } from './ActivityRow';
 import { FirstPracticeCard } from './FirstPracticeCard';
 import { PromptCard } from './PromptCard';
+import { RecommendationRow } from './RecommendationRow';
 
 export function HomeContent({ overview }: { overview: PracticeOverview }): ReactElement {
   const { recentActivities, resumableInterview, records } = overview;
   const { recommendations, openPractice } = useRecommendations(records);
   const [recommendation] = recommendations;
-  const hasPremium = isPremium(useBillingStatus());
+  const billingStatus = useBillingStatus();
   const hasActivity = recentActivities.length > 0;
+  const isRenewalShown = hasActivity ? hasExhaustedQuota(billingStatus) : !isPremium(billingStatus);
 
   return (
     <>
@@ -44,6 +46,14 @@ export function HomeContent({ overview }: { overview: PracticeOverview }): React
         />
       )}
       <PracticeTiles />
+      {isRenewalShown && (
+        <AppText variant="secondary" isCentered>
+          Free practice renews on {formatRenewalDate()}
+        </AppText>
+      )}
+      {resumableInterview && recommendation && (
+        <RecommendationRow recommendation={recommendation} onOpen={openPractice} />
+      )}
       {hasActivity && (
         <>
           <SectionHeader
@@ -56,11 +66,6 @@ export function HomeContent({ overview }: { overview: PracticeOverview }): React
             ))}
           </Column>
         </>
-      )}
-      {!hasPremium && (
-        <AppText variant="secondary" isCentered>
-          Free practice renews on {formatRenewalDate()}
-        </AppText>
       )}
     </>
   );

@@ -16,8 +16,18 @@ import { Trend } from './Trend';
 import { TrendCard } from './TrendCard';
 
 const METRIC_CHOICES = buildChoices<InterviewMetric>({ overall: 'Overall', ...CRITERION_LABELS });
-const OVERALL_SCALE: ScoreScale = { maxValue: MAX_OVERALL_SCORE, step: 10, fractionDigits: 0 };
-const CRITERION_SCALE: ScoreScale = { maxValue: MAX_CRITERION_SCORE, step: 1, fractionDigits: 0 };
+const OVERALL_SCALE: ScoreScale = {
+  maxValue: MAX_OVERALL_SCORE,
+  step: 10,
+  wideStep: 20,
+  fractionDigits: 0,
+};
+const CRITERION_SCALE: ScoreScale = {
+  maxValue: MAX_CRITERION_SCORE,
+  step: 1,
+  wideStep: 2,
+  fractionDigits: 0,
+};
 
 export function InterviewTrendCard({ range }: { range: TimeRange }): ReactElement {
   const [metric, setMetric] = useState<InterviewMetric>('overall');
@@ -34,6 +44,10 @@ export function InterviewTrendCard({ range }: { range: TimeRange }): ReactElemen
             ? 'No scores yet. Finish an interview to start this chart.'
             : 'No interviews in this period.'
         }
+        emptyAction={{
+          label: 'Set up an interview',
+          onPress: () => router.navigate('/interview/setup'),
+        }}
         onOpenResult={(sessionId) => router.navigate(`/interview/${sessionId}/report`)}
       />
     </TrendCard>

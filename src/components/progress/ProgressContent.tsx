@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import { buildChoices } from '@/components/ui/choice';
-import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column, Row } from '@/components/ui/Stack';
@@ -11,9 +10,9 @@ import { findLatestModule } from '@/domain/progress/recommendation';
 import { TIME_RANGE_LABELS, type TimeRange } from '@/domain/progress/trend';
 import { useRecommendations } from '@/hooks/progress/useRecommendations';
 
-import { AREA_BADGES } from './areaBadges';
 import { BandTrendCard } from './BandTrendCard';
 import { InterviewTrendCard } from './InterviewTrendCard';
+import { RecommendationRow } from './RecommendationRow';
 
 const RANGE_CHOICES = buildChoices(TIME_RANGE_LABELS);
 
@@ -48,12 +47,10 @@ export function ProgressContent({ overview }: { overview: PracticeOverview }): R
       <SectionHeader title="Recommended for you" />
       <Column gap="sm">
         {recommendations.map((recommendation) => (
-          <ListRow
+          <RecommendationRow
             key={recommendation.title}
-            {...AREA_BADGES[recommendation.area]}
-            title={recommendation.title}
-            subtitle={recommendation.evidence}
-            onPress={() => openPractice(recommendation)}
+            recommendation={recommendation}
+            onOpen={openPractice}
           />
         ))}
       </Column>

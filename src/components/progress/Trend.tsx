@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { QueryFallback } from '@/components/ui/QueryFallback';
@@ -17,6 +18,7 @@ import { CHART_HEIGHT, TrendChart, type TrendChartProps } from './TrendChart';
 type TrendProps = Omit<TrendChartProps, 'points'> & {
   query: UseQueryResult<ScorePoint[]>;
   emptyMessage: string;
+  emptyAction: { label: string; onPress(): void };
 };
 
 function ChangeChip({
@@ -35,8 +37,42 @@ function ChangeChip({
   );
 }
 
+type AxisCaptionProps = { first: ScorePoint; latest: ScorePoint; pointCount: number };
+
+function AxisCaption({ first, latest, pointCount }: AxisCaptionProps): ReactElement {
+  const latestDay = formatDay(new Date(latest.dateMs));
+  const countText = formatCount(pointCount, 'result');
+  if (pointCount === 1) {
+    return <AppText variant="caption" isCentered>{`${countText} · ${latestDay}`}</AppText>;
+  }
+
+  const groupSize = getGroupSize(pointCount);
+  return (
+    <>
+      <Row justify="space-between">
+        <AppText variant="caption">{formatDay(new Date(first.dateMs))}</AppText>
+        <AppText variant="caption" isCentered style={styles.flexibleText}>
+          {countText}
+        </AppText>
+        <AppText variant="caption">{latestDay}</AppText>
+      </Row>
+      {groupSize > 1 && (
+        <AppText
+          variant="caption"
+          isCentered
+        >{`Each point is an average of up to ${groupSize} results`}</AppText>
+      )}
+    </>
+  );
+}
+
 /** A chart with its text summary, or its empty, loading or failed state. */
-export function Trend({ query, emptyMessage, ...chartProps }: TrendProps): ReactElement {
+export function Trend({
+  query,
+  emptyMessage,
+  emptyAction,
+  ...chartProps
+}: TrendProps): ReactElement {
   const points = query.data;
   if (!points) return <QueryFallback query={query} skeletonHeights={[30, CHART_HEIGHT, 18]} />;
 
@@ -48,13 +84,12 @@ export function Trend({ query, emptyMessage, ...chartProps }: TrendProps): React
         <AppText variant="secondary" isCentered>
           {emptyMessage}
         </AppText>
+        <Button {...emptyAction} variant="secondary" isSmall />
       </Column>
     );
   }
 
   const { fractionDigits } = chartProps.scale;
-  const groupSize = getGroupSize(points.length);
-  const countText = formatCount(points.length, 'result');
 
   return (
     <>
@@ -74,13 +109,7 @@ export function Trend({ query, emptyMessage, ...chartProps }: TrendProps): React
         )}
       </Row>
       <TrendChart points={groupPoints(points)} {...chartProps} />
-      <Row justify="space-between">
-        <AppText variant="caption">{formatDay(new Date(first.dateMs))}</AppText>
-        <AppText variant="caption" isCentered style={styles.flexibleText}>
-          {groupSize > 1 ? `${countText}, averaged in ${groupSize}s` : countText}
-        </AppText>
-        <AppText variant="caption">{formatDay(new Date(latest.dateMs))}</AppText>
-      </Row>
+      <AxisCaption first={first} latest={latest} pointCount={points.length} />
     </>
   );
 }
@@ -88,7 +117,7 @@ export function Trend({ query, emptyMessage, ...chartProps }: TrendProps): React
 const styles = StyleSheet.create({
   empty: {
     minHeight: CHART_HEIGHT,
-    padding: SPACING.xl,
+    padding: SPACING.lg,
     borderRadius: SPACING.md,
     borderWidth: 1,
     borderStyle: 'dashed',

@@ -1,4 +1,5 @@
 import type { Entitlement, Quota, QuotaKind, QuotaLimits } from '@/generated';
+import { zQuotaKind } from '@/generated/zod.gen';
 
 /** The server's last known answers, stored so that the app opens offline. */
 export type BillingStatus = {
@@ -33,6 +34,10 @@ export function getRemainingQuota(
   const { quota, limits } = status;
   const usedCount = quota && new Date(quota.renewsAt) > now ? quota[kind] : 0;
   return Math.max(0, limits[kind] - usedCount);
+}
+
+export function hasExhaustedQuota(status: BillingStatus): boolean {
+  return zQuotaKind.options.some((kind) => getRemainingQuota(status, kind) === 0);
 }
 
 export function formatRemainingQuota(remainingQuota: number): string {

@@ -7,6 +7,8 @@ import { zInterviewType } from '@/generated/zod.gen';
 import type { PracticeRecords, Recommendation, ReportScores } from './recommendation';
 
 const COMPARED_REPORT_COUNT = 3;
+/** A criterion with this mean score is no weakness, even when it is the lowest. */
+const MIN_STRONG_SCORE = 9;
 
 const CRITERION_ADVICE: Record<Criterion, string> = {
   clarity: 'Make one point at a time',
@@ -42,6 +44,13 @@ export function recommendWeakestCriterion({
   );
   const scope = reports.length === 1 ? 'interview' : `${reports.length} interviews`;
   const meanScore = Number(getMean(weakest).toFixed(1));
+  if (meanScore >= MIN_STRONG_SCORE) {
+    return {
+      ...buildRepeatAction(latestReport),
+      title: 'Try a higher level or more questions',
+      evidence: `Every score averaged ${MIN_STRONG_SCORE} or more in your last ${scope}.`,
+    };
+  }
 
   return {
     ...buildRepeatAction(latestReport),

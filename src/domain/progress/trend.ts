@@ -12,11 +12,17 @@ export const TIME_RANGE_LABELS: Record<TimeRange, string> = {
   all: 'All time',
 };
 
-/** `step` is the unit that the axis bounds are rounded to. */
-export type ScoreScale = { maxValue: number; step: number; fractionDigits: number };
+/** Ticks are `step` apart, or `wideStep` apart over a wide range. Both divide `maxValue`. */
+export type ScoreScale = {
+  maxValue: number;
+  step: number;
+  wideStep: number;
+  fractionDigits: number;
+};
 
 /** More points than this cannot be told apart, or tapped, on a phone. */
 const MAX_CHART_POINT_COUNT = 24;
+const MAX_TICK_COUNT = 6;
 
 export function getRangeStartMs(range: TimeRange, now = new Date()): number {
   if (range === 'all') return 0;
@@ -39,19 +45,19 @@ export function groupPoints(points: ScorePoint[]): ScorePoint[] {
   });
 }
 
-/** Evenly spaced ticks, highest first, that cover `values` and stay inside the scale. */
-export function calculateTicks(values: number[], { maxValue, step }: ScoreScale): number[] {
-  const lowestStep = Math.floor(Math.min(...values) / step);
-  const highestStep = Math.ceil(Math.max(...values) / step);
-  const maxStep = maxValue / step;
+function listTicks(lowestValue: number, highestValue: number, step: number): number[] {
+  const topStepIndex = Math.ceil(highestValue / step);
+  const tickCount = topStepIndex - Math.floor(lowestValue / step) + 1;
+  return Array.from({ length: tickCount }, (_, index) => (topStepIndex - index) * step);
+}
 
-  const spanStepCount = Math.max(2, highestStep - lowestStep);
-  const stepsPerInterval = Math.ceil(spanStepCount / 5);
-  const intervalCount = Math.ceil(spanStepCount / stepsPerInterval);
-  const topStep = Math.min(maxStep, lowestStep + intervalCount * stepsPerInterval);
-
-  return Array.from(
-    { length: intervalCount + 1 },
-    (_, index) => Math.max(0, topStep - index * stepsPerInterval) * step,
-  );
+/** Evenly spaced ticks, highest first, that cover `values` with a margin and stay in the scale. */
+export function calculateTicks(
+  values: number[],
+  { maxValue, step, wideStep }: ScoreScale,
+): number[] {
+  const lowestValue = Math.max(0, Math.min(...values) - step / 2);
+  const highestValue = Math.min(maxValue, Math.max(...values) + step / 2);
+  const ticks = listTicks(lowestValue, highestValue, step);
+  return ticks.length <= MAX_TICK_COUNT ? ticks : listTicks(lowestValue, highestValue, wideStep);
 }

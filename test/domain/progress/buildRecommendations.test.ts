@@ -42,6 +42,14 @@ describe('buildRecommendations', () => {
     );
   });
 
+  it('calls no criterion weak when all average 9 or more', () => {
+    const scores = { clarity: 9, confidence: 10, structure: 10, relevance: 10, delivery: 10 };
+
+    expect(listTitles({ recentReports: [buildReportScores(scores)] })[0]).toBe(
+      'Try a higher level or more questions',
+    );
+  });
+
   it('opens the setup of the latest interview', () => {
     const [recommendation] = listRecommendations({ recentReports: [buildReportScores()] });
 

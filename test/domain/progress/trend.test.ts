@@ -1,7 +1,7 @@
 import { calculateTicks, getRangeStartMs, groupPoints } from '@/domain/progress/trend';
 
-const OVERALL_SCALE = { maxValue: 100, step: 10, fractionDigits: 0 };
-const BAND_SCALE = { maxValue: 9, step: 1, fractionDigits: 1 };
+const OVERALL_SCALE = { maxValue: 100, step: 10, wideStep: 20, fractionDigits: 0 };
+const BAND_SCALE = { maxValue: 9, step: 1, wideStep: 3, fractionDigits: 1 };
 
 function buildPoints(pointCount: number) {
   return Array.from({ length: pointCount }, (_, index) => ({
@@ -27,14 +27,18 @@ describe('groupPoints', () => {
 
 describe('calculateTicks', () => {
   it.each([
-    [[52, 76], OVERALL_SCALE, [80, 70, 60, 50]],
-    [[100], OVERALL_SCALE, [100, 90, 80]],
-    [[0], OVERALL_SCALE, [20, 10, 0]],
+    [[52, 76], OVERALL_SCALE, [90, 80, 70, 60, 50, 40]],
+    [[100], OVERALL_SCALE, [100, 90]],
+    [[0], OVERALL_SCALE, [10, 0]],
     [[0, 100], OVERALL_SCALE, [100, 80, 60, 40, 20, 0]],
-    [[5.5, 7], BAND_SCALE, [7, 6, 5]],
-    [[0, 9], BAND_SCALE, [9, 7, 5, 3, 1, 0]],
+    [[5.5, 7], BAND_SCALE, [8, 7, 6, 5]],
+    [[0, 9], BAND_SCALE, [9, 6, 3, 0]],
   ])('covers %j', (values, scale, expectedTicks) => {
     expect(calculateTicks(values, scale)).toEqual(expectedTicks);
+  });
+
+  it('centres a single value', () => {
+    expect(calculateTicks([6], BAND_SCALE)).toEqual([7, 6, 5]);
   });
 });
 

@@ -29,7 +29,7 @@ export default function SettingsScreen(): ReactElement {
         <ListRow
           icon="reader-outline"
           title="Terms"
-          subtitle="What you can expect from Aplomb"
+          subtitle="What you can expect from us"
           onPress={() => router.navigate('/terms')}
         />
         <SignOutRow />
