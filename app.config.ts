@@ -39,6 +39,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-apple-authentication',
+    // The plugin's Android backup rules would exclude the database. Without them a backup holds
+    // the encrypted token but not its key, and the module discards that entry after a restore.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-audio',

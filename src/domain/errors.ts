@@ -1,5 +1,7 @@
 import type { ErrorCode } from '@/generated';
 
+import { formatCount } from './formatting';
+
 export type FailureCode = ErrorCode | 'network' | 'timeout' | 'invalid_response' | 'cancelled';
 
 /** A failed API call. It holds no request or response body, so it is safe to report. */
@@ -49,10 +51,27 @@ export function getFailureCode(error: unknown): FailureCode {
   return error instanceof RequestError ? error.code : 'internal_error';
 }
 
+/** Whether the request was aborted or the user was signed out, so that no screen awaits it. */
+export function isInterruption(error: unknown): boolean {
+  const code = getFailureCode(error);
+  return code === 'cancelled' || code === 'unauthorized';
+}
+
 export function getFailureMessage(code: FailureCode): string {
   return FAILURE_MESSAGES[code];
 }
 
+function formatWait(durationSec: number): string {
+  if (durationSec < 60) return formatCount(durationSec, 'second');
+  const durationMin = Math.ceil(durationSec / 60);
+  return durationMin <= 60
+    ? formatCount(durationMin, 'minute')
+    : formatCount(Math.ceil(durationMin / 60), 'hour');
+}
+
 export function getErrorMessage(error: unknown): string {
+  if (error instanceof RequestError && error.code === 'rate_limited' && error.retryAfterSec) {
+    return `Too many tries for now. Please try again in ${formatWait(error.retryAfterSec)}.`;
+  }
   return getFailureMessage(getFailureCode(error));
 }

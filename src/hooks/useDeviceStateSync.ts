@@ -3,9 +3,6 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-// The default reachability check would contact a third party's server.
-NetInfo.configure({ reachabilityShouldRun: () => false });
-
 /** Tells React Query when the device is online and when the app is in the foreground. */
 export function useDeviceStateSync(): void {
   useEffect(

@@ -1,6 +1,6 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 
-import { getErrorMessage, getFailureCode } from '@/domain/errors';
+import { getErrorMessage, isInterruption } from '@/domain/errors';
 import { showToast } from '@/stores/toastStore';
 
 declare module '@tanstack/react-query' {
@@ -10,8 +10,13 @@ declare module '@tanstack/react-query' {
   }
 }
 
+type QueryClientOptions = {
+  /** Once it returns true, mutations fail on a closed database, which users need not be told. */
+  isClosed?: () => boolean;
+};
+
 /** Most data is local: it loads offline, and stays fresh until a mutation invalidates it. */
-export function createQueryClient(): QueryClient {
+export function createQueryClient({ isClosed }: QueryClientOptions = {}): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, retry: false },
@@ -19,7 +24,7 @@ export function createQueryClient(): QueryClient {
     },
     mutationCache: new MutationCache({
       onError: (error, _variables, _context, mutation) => {
-        if (mutation.meta?.hasInlineError || getFailureCode(error) === 'cancelled') return;
+        if (mutation.meta?.hasInlineError || isClosed?.() || isInterruption(error)) return;
         showToast({ message: getErrorMessage(error), tone: 'error' });
       },
     }),

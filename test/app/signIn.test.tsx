@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAuthSession } from '@test/support/account/factories';
 import {
@@ -53,6 +53,25 @@ describe('email sign-in', () => {
     expect(app.api.getRequestBodies('POST /auth/email/start')).toEqual([
       { email: 'amara@example.com' },
     ]);
+  });
+
+  it("requests one code when the keyboard's send key is pressed again", async () => {
+    const app = await launchSignedOut();
+    app.api.stubPendingResponse('POST /auth/email/start');
+    await submitEmail();
+
+    fireEvent(screen.getByLabelText('Email'), 'submitEditing');
+    await advanceTime();
+
+    expect(app.api.getRequestBodies('POST /auth/email/start')).toHaveLength(1);
+  });
+
+  it('asks for the address when a link opens the code screen without one', async () => {
+    const app = await launchSignedOut();
+
+    await app.launch('/sign-in/code');
+
+    expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
   });
 
   it('shows an example for an invalid address', async () => {

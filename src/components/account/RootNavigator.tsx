@@ -14,7 +14,10 @@ export function RootNavigator(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isReady = authState.status !== 'loading' && (areFontsLoaded || fontError !== null);
 
-  useEffect(() => void authController.restoreSession(), [authController]);
+  useEffect(() => {
+    void authController.restoreSession();
+    return () => void authController.dispose();
+  }, [authController]);
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);

@@ -86,6 +86,16 @@ export class AuthController {
     this.setState({ status: 'signed_out', reason: 'deleted' });
   }
 
+  /**
+   * Android can destroy the root view and keep the process. expo-sqlite counts references to a
+   * database, and refuses to delete one that an earlier root view left open.
+   */
+  async dispose(): Promise<void> {
+    const state = this.store.getState();
+    this.setState({ status: 'loading' });
+    if (state.status === 'signed_in') await state.account.close();
+  }
+
   private async enterAccount(credentials: Credentials): Promise<void> {
     const account = await openAccount(this.services, credentials, () => this.signOut('expired'));
     this.setState({ status: 'signed_in', credentials, account });

@@ -26,7 +26,9 @@ export function useEmailForm(): EmailForm {
     router.navigate({ pathname: '/sign-in/code', params: { email } });
   }
 
-  const submitEmail = form.handleSubmit(({ email }) =>
+  function sendCode({ email }: { email: string }): void {
+    // The keyboard's send key stays active while the button shows its spinner.
+    if (codeRequest.isPending) return;
     codeRequest.mutate(email, {
       onSuccess: () => openCodeScreen(email),
       // A user who went back and resubmitted too soon still has the first code.
@@ -35,12 +37,12 @@ export function useEmailForm(): EmailForm {
           openCodeScreen(email);
         }
       },
-    }),
-  );
+    });
+  }
 
   return {
     control: form.control,
-    submitEmail: () => submitEmail(),
+    submitEmail: () => form.handleSubmit(sendCode)(),
     isSending: codeRequest.isPending,
     errorMessage: codeRequest.error ? getErrorMessage(codeRequest.error) : undefined,
   };

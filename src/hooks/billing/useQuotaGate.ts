@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 
 import { useAccount } from '@/context/AccountContext';
 import { getRemainingQuota } from '@/domain/billing/quota';
+import { isInterruption } from '@/domain/errors';
 import type { QuotaKind } from '@/generated';
 import { refreshBillingStatus } from '@/queries/billing/billingStatus';
 import { waitForPaywallClose } from '@/stores/billing/paywallStore';
@@ -14,6 +15,12 @@ type QuotaGate = {
   /** Call after a 402. True means that a unit is available once the paywall has closed. */
   openPaywall(): Promise<boolean>;
 };
+
+/** After a sign-out, practice must not start and the paywall must not open. */
+function denyOnInterruption(error: unknown): false {
+  if (isInterruption(error)) return false;
+  throw error;
+}
 
 export function useQuotaGate(kind: QuotaKind): QuotaGate {
   const account = useAccount();
@@ -26,11 +33,11 @@ export function useQuotaGate(kind: QuotaKind): QuotaGate {
   const openPaywall = useCallback(async () => {
     router.navigate({ pathname: '/paywall', params: { kind } });
     await waitForPaywallClose();
-    return onlineManager.isOnline() && hasQuota();
+    return onlineManager.isOnline() && hasQuota().catch(denyOnInterruption);
   }, [hasQuota, kind]);
 
   const ensureQuota = useCallback(
-    async () => (await hasQuota()) || openPaywall(),
+    () => hasQuota().then((isAvailable) => isAvailable || openPaywall(), denyOnInterruption),
     [hasQuota, openPaywall],
   );
 

@@ -4,6 +4,7 @@ import { fetchAccount, fetchFlags } from '@/api/account';
 import { type OpenAccount, useAccount } from '@/context/AccountContext';
 import { readPreference } from '@/db/account/preferenceRepository';
 import { type BillingStatus, DEFAULT_BILLING_STATUS } from '@/domain/billing/quota';
+import { isInterruption } from '@/domain/errors';
 import type { Preference } from '@/domain/preference';
 
 import { storePreference, usePreference } from '../account/preferences';
@@ -18,11 +19,19 @@ const BILLING_STATUS_PREFERENCE: Preference<BillingStatus> = {
   defaultValue: DEFAULT_BILLING_STATUS,
 };
 
-/** Asks the server and stores its answers. A call that fails leaves its stored answer in place. */
+function ignoreServerFailure(error: unknown): null {
+  if (isInterruption(error)) throw error;
+  return null;
+}
+
+/**
+ * Fetches and stores the status. A request that fails leaves its stored value unchanged.
+ * Rejects if the user is signed out meanwhile.
+ */
 export async function refreshBillingStatus(account: OpenAccount): Promise<BillingStatus> {
   const [serverAccount, flags] = await Promise.all([
-    fetchAccount(account.api).catch(() => null),
-    fetchFlags(account.api).catch(() => null),
+    fetchAccount(account.api).catch(ignoreServerFailure),
+    fetchFlags(account.api).catch(ignoreServerFailure),
   ]);
   const storedStatus = await readPreference(account.database, BILLING_STATUS_PREFERENCE);
   const status = {

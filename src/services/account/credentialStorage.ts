@@ -13,6 +13,9 @@ const STORAGE_KEY = 'aplomb.credentials';
 export const phoneCredentialStorage: CredentialStorage = {
   readCredentials: async () => JSON.parse((await SecureStore.getItemAsync(STORAGE_KEY)) ?? 'null'),
   writeCredentials: (credentials) =>
-    SecureStore.setItemAsync(STORAGE_KEY, JSON.stringify(credentials)),
+    SecureStore.setItemAsync(STORAGE_KEY, JSON.stringify(credentials), {
+      // Otherwise an iOS backup would carry the token to another device.
+      keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+    }),
   deleteCredentials: () => SecureStore.deleteItemAsync(STORAGE_KEY),
 };

@@ -1,17 +1,21 @@
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 
 type PaywallState = {
-  /** Resumes the action that opened the paywall. */
-  onClose: (() => void) | null;
+  /** Each resumes one action that opened the paywall. */
+  closeListeners: (() => void)[];
 };
 
-const usePaywallStore = create<PaywallState>(() => ({ onClose: null }));
+const paywallStore = createStore<PaywallState>(() => ({ closeListeners: [] }));
 
 export function waitForPaywallClose(): Promise<void> {
-  return new Promise((resolve) => usePaywallStore.setState({ onClose: resolve }));
+  return new Promise((resolve) =>
+    paywallStore.setState(({ closeListeners }) => ({
+      closeListeners: [...closeListeners, resolve],
+    })),
+  );
 }
 
 export function notifyPaywallClosed(): void {
-  usePaywallStore.getState().onClose?.();
-  usePaywallStore.setState({ onClose: null });
+  paywallStore.getState().closeListeners.forEach((listener) => listener());
+  paywallStore.setState({ closeListeners: [] });
 }

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { CodeInput } from '@/components/account/CodeInput';
@@ -34,6 +34,8 @@ export default function CodeScreen(): ReactElement {
     signIn.reset();
     if (nextCode.length === SIGN_IN_CODE_LENGTH && isOnline) submitCode(nextCode);
   }
+
+  if (!email) return <Redirect href="/sign-in/email" />;
 
   return (
     <Screen

@@ -1,0 +1,210 @@
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+
+import { buildAccount, buildAuthSession } from '@test/support/account/factories';
+import { FakeApiFailure } from '@test/support/FakeApi';
+import {
+  buildEvaluation,
+  buildWritingDraft,
+  insertAttempts,
+} from '@test/support/ielts/writingFactories';
+import {
+  advanceTime,
+  createTestApp,
+  fillField,
+  pressButton,
+  setOnline,
+} from '@test/support/testApp';
+
+const OTHER_USER_ID = '22222222-2222-4222-8222-222222222222';
+const EVALUATE_ROUTE = 'POST /ielts/evaluate';
+
+/** Makes connections behave as on a phone: a closed one rejects. Returns the open ones. */
+function trackConnections({ services: { databaseStorage } }) {
+  const openConnections = new Set();
+  const openConnection = databaseStorage.openConnection.bind(databaseStorage);
+  jest.spyOn(databaseStorage, 'openConnection').mockImplementation(async (userId) => {
+    const connection = await openConnection(userId);
+    openConnections.add(connection);
+    return {
+      ...connection,
+      queryRows: (sql, parameters) =>
+        openConnections.has(connection)
+          ? connection.queryRows(sql, parameters)
+          : Promise.reject(new Error('The connection is closed')),
+      close: async () => void openConnections.delete(connection),
+    };
+  });
+  return openConnections;
+}
+
+async function signOut() {
+  await pressButton(/^Sign out/);
+  await pressButton('Yes, sign out');
+}
+
+async function signInWithGoogle(app, userId?: string) {
+  app.api.stubResponse('POST /auth/oauth', buildAuthSession(userId));
+  app.services.oauthClient.requestIdentity.mockResolvedValue({ provider: 'google' });
+  await pressButton('Continue with Google');
+  await advanceTime();
+}
+
+async function createAppWithQueuedWriting() {
+  const app = await createTestApp();
+  trackConnections(app);
+  app.api.stubResponse(EVALUATE_ROUTE, buildEvaluation());
+  await insertAttempts(app.database, [buildWritingDraft({ submittedAt: new Date() })]);
+  return app;
+}
+
+describe('writing queued by an account that has signed out', () => {
+  async function signOutOffline() {
+    const app = await createAppWithQueuedWriting();
+    await setOnline(false);
+    await app.launch('/settings');
+    await signOut();
+    await setOnline(true);
+    return app;
+  }
+
+  it('is not sent by a second account', async () => {
+    const app = await signOutOffline();
+
+    await signInWithGoogle(app, OTHER_USER_ID);
+
+    await screen.findByText('What should we call you?');
+    expect(app.api.getRequestBodies(EVALUATE_ROUTE)).toEqual([]);
+  });
+
+  it('is sent when its owner signs in again', async () => {
+    const app = await signOutOffline();
+
+    await signInWithGoogle(app);
+
+    expect(await screen.findByText('Your writing has been marked.')).toBeOnTheScreen();
+  });
+});
+
+describe('an evaluation in flight', () => {
+  it('can be retried after a sign-out', async () => {
+    const app = await createAppWithQueuedWriting();
+    app.api.stubPendingResponse(EVALUATE_ROUTE);
+    await app.launch('/settings');
+    await signOut();
+
+    await signInWithGoogle(app);
+
+    expect(await screen.findByText(/^Not scored/)).toBeOnTheScreen();
+  });
+
+  it('shows no failure on Welcome when the token expires', async () => {
+    const app = await createAppWithQueuedWriting();
+    const sendResponse = app.api.stubPendingResponse(EVALUATE_ROUTE);
+    await app.launch();
+
+    await act(async () => sendResponse(Promise.reject(new FakeApiFailure('unauthorized'))));
+
+    await screen.findByText(/Please sign in again/);
+    expect(screen.queryByText(/Something went wrong|We couldn't/)).toBeNull();
+  });
+});
+
+describe('a token that expires as practice starts', () => {
+  it('returns to Welcome without another failure', async () => {
+    const app = await createTestApp();
+    trackConnections(app);
+    await app.launch('/interview/setup');
+    app.api.stubFailure('GET /account', 'unauthorized');
+
+    await pressButton('Start interview');
+
+    await screen.findByText(/Please sign in again/);
+    expect(screen.queryByText(/Something went wrong/)).toBeNull();
+  });
+});
+
+describe('the database connection', () => {
+  it('is closed when the root view is replaced', async () => {
+    const app = await createTestApp();
+    const openConnections = trackConnections(app);
+    await app.launch();
+
+    await app.launch();
+
+    expect(openConnections.size).toBe(1);
+  });
+
+  it('is closed when the account fails to open', async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+    const app = await createTestApp();
+    const openConnections = trackConnections(app);
+    await app.database.run('DROP TABLE ielts_attempts');
+
+    await app.launch();
+
+    await screen.findByText('Something went wrong');
+    expect(openConnections.size).toBe(0);
+  });
+});
+
+describe('the hardware back button', () => {
+  const listeners = new Set<() => boolean>();
+
+  beforeEach(() => {
+    jest
+      .spyOn(BackHandler, 'addEventListener')
+      .mockImplementation((_event, listener: () => boolean) => {
+        listeners.add(listener);
+        return { remove: () => listeners.delete(listener) };
+      });
+  });
+
+  /** Returns false when no listener handles the press, so that Android would leave the app. */
+  async function pressHardwareBack() {
+    const isHandled = await act(async () =>
+      [...listeners].reverse().some((listener) => listener()),
+    );
+    await advanceTime();
+    return isHandled;
+  }
+
+  it('returns to the previous onboarding question', async () => {
+    const app = await createTestApp({ profile: null });
+    await app.launch();
+    await fillField('Name', 'Ada');
+    await pressButton('Continue');
+
+    await pressHardwareBack();
+
+    expect(screen.getByDisplayValue('Ada')).toBeOnTheScreen();
+  });
+
+  it('closes the paywall without starting the interview', async () => {
+    const app = await createTestApp();
+    app.api.stubResponse('GET /account', buildAccount({ interviews: 3 }));
+    await app.launch('/interview/setup');
+    await pressButton('Start interview');
+    await screen.findByText('Unlimited interviews');
+
+    await pressHardwareBack();
+
+    expect(app.getPathname()).toBe('/interview/setup');
+  });
+
+  it('leaves the app after a sign-out', async () => {
+    const app = await createTestApp();
+    await app.launch('/settings');
+    await signOut();
+
+    expect(await pressHardwareBack()).toBe(false);
+  });
+
+  it('leaves the app after a sign-in', async () => {
+    const app = await createTestApp({ isSignedIn: false });
+    await app.launch();
+    await signInWithGoogle(app);
+
+    expect(await pressHardwareBack()).toBe(false);
+  });
+});
