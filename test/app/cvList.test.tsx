@@ -147,6 +147,15 @@ describe('the actions of a version', () => {
     expect((await app.readCv('General')).jobDescription).toBe('');
   });
 
+  it('opens interview setup with the version selected', async () => {
+    await launchList(['General']);
+    await pressButton('Actions for General');
+
+    await pressButton(/^Practise an interview/);
+
+    expect(await screen.findByText('CV added')).toBeOnTheScreen();
+  });
+
   it('refuses a job description over 12,000 characters', async () => {
     await launchList(['General']);
     await pressButton('Actions for General');

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
@@ -5,6 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { Column } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
 import {
   CV_LIMIT_MESSAGE,
@@ -53,10 +55,15 @@ export function CvActionsSheet({ cv, allNames, onClose }: CvActionsSheetProps): 
     openCvBuilder(copyId, 'preview');
   }
 
+  function openInterviewSetup(): void {
+    onClose();
+    router.navigate({ pathname: '/interview/setup', params: { cvId: cv.id } });
+  }
+
   return (
     <Sheet title={view === 'menu' ? name : VIEW_TITLES[view]} isOpen onClose={onClose}>
       {view === 'menu' && (
-        <>
+        <Column gap="sm">
           {isAtLimit && <Banner tone="warning" message={CV_LIMIT_MESSAGE} />}
           <ListRow
             icon="color-wand-outline"
@@ -65,6 +72,13 @@ export function CvActionsSheet({ cv, allNames, onClose }: CvActionsSheetProps): 
             subtitle="A copy aimed at one advert"
             isDisabled={isAtLimit}
             onPress={() => setView('tailor')}
+          />
+          <ListRow
+            icon="mic-outline"
+            iconColor={COLORS.brandText}
+            title="Practise an interview"
+            subtitle="With questions about this CV"
+            onPress={openInterviewSetup}
           />
           <ListRow
             icon="copy-outline"
@@ -84,7 +98,7 @@ export function CvActionsSheet({ cv, allNames, onClose }: CvActionsSheetProps): 
             isDestructive
             onPress={() => setView('delete')}
           />
-        </>
+        </Column>
       )}
       {view === 'tailor' && (
         <CvDetailsForm
