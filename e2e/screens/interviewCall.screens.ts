@@ -9,7 +9,6 @@ const TRANSCRIPT = 'We were three weeks from launch, so I cut the reporting feat
 async function skipQuestion(app) {
   await app.pressButton('Call options');
   await app.pressButton(/^Skip this question/);
-  await app.pressButton('Skip question');
 }
 
 /** The fake provider's speech lasts half a second. This holds the interviewer's turn instead. */

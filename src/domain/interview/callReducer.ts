@@ -4,7 +4,11 @@ import { enterPhase } from './transitions';
 import type { AnswerResult } from '../voice/spokenAnswer';
 
 function startListening(state: InterviewState): InterviewState {
-  return enterPhase(state, 'listening', { isPaused: false, continuableTurnIndex: null });
+  const isContinuing = state.continuableTurnIndex === state.session.turns.at(-1)?.index;
+  return enterPhase(state, 'listening', {
+    isPaused: false,
+    continuableTurnIndex: isContinuing ? null : state.continuableTurnIndex,
+  });
 }
 
 function advanceSpeech(state: InterviewState): InterviewState {
@@ -69,6 +73,9 @@ export function reduceCall(state: InterviewState, action: CallAction): Interview
       return openTurn ? startListening(state) : state;
     case 'microphone_failed':
       return enterPhase(state, 'awaiting_answer', { notice: 'microphone_failed' });
+    case 'transcript_extended':
+      if (phase === 'transcribing' || continuableTurnIndex === null) return state;
+      return { ...state, continuableTurnIndex: null };
     case 'recording_ended':
       if (!openTurn) return state;
       return enterPhase(state, 'transcribing', {
@@ -84,7 +91,7 @@ export function reduceCall(state: InterviewState, action: CallAction): Interview
     case 'voice_selected':
       return state;
     case 'paused':
-      return phase === 'lobby' ? state : { ...state, isPaused: true };
+      return phase === 'awaiting_join' ? state : { ...state, isPaused: true };
     case 'resumed':
       return { ...state, isPaused: false };
   }

@@ -1,16 +1,16 @@
 import { formatCount } from '../formatting';
-import { getOpenTurn, type InterviewState } from './interviewState';
-import { countAnswers, MIN_REPORT_ANSWER_COUNT } from './session';
+import { countAnswers, type InterviewSession, MIN_REPORT_ANSWER_COUNT } from './session';
 import { hasEnoughAnswers } from './sessionChanges';
 
+type EndingOptions = { isPremium: boolean; hasUnsentAnswer: boolean };
+
 /** What ending the interview now would do, including to the free quota. */
-export function describeEnding(state: InterviewState, isPremium: boolean): string {
-  const hasReport = hasEnoughAnswers(state.session);
-  const answers = formatCount(countAnswers(state.session.turns), 'answer');
-  const hasUnsentAnswer =
-    !!getOpenTurn(state)?.answerText ||
-    state.phase === 'listening' ||
-    state.phase === 'transcribing';
+export function describeEnding(
+  session: InterviewSession,
+  { isPremium, hasUnsentAnswer }: EndingOptions,
+): string {
+  const hasReport = hasEnoughAnswers(session);
+  const answers = formatCount(countAnswers(session.turns), 'answer');
 
   const outcome = hasReport
     ? `You'll get a report on your ${answers}.`

@@ -33,9 +33,13 @@ function skipQuestion(state: InterviewState): InterviewState {
 /** An action that does not apply in the current phase returns the same state. */
 export function reduceInterview(state: InterviewState, action: InterviewAction): InterviewState {
   const { phase, session } = state;
+  if (phase === 'ended') return state;
+
   switch (action.type) {
     case 'joined':
-      return phase === 'lobby' ? resumeSession({ ...state, inputMode: action.inputMode }) : state;
+      return phase === 'awaiting_join'
+        ? resumeSession({ ...state, inputMode: action.inputMode })
+        : state;
     case 'question_received':
       return phase === 'awaiting_question' ? applyQuestion(state, action.response) : state;
     case 'response_received':

@@ -5,7 +5,7 @@ import type { InterviewSession, SessionTurn } from './session';
 import type { AnswerResult } from '../voice/spokenAnswer';
 
 export type InterviewPhase =
-  | 'lobby'
+  | 'awaiting_join'
   | 'awaiting_question'
   | 'speaking'
   /** A question is open and the microphone is off: the candidate types, or taps to speak. */
@@ -31,7 +31,7 @@ export type InterviewState = {
   /** Set when the request of `awaiting_question` or `awaiting_response` has failed. */
   failureCode: FailureCode | null;
   notice: CallNotice | null;
-  /** The spoken answer that the candidate can still continue. */
+  /** The last spoken answer, which can be continued until the next one has words. */
   continuableTurnIndex: number | null;
 };
 
@@ -55,6 +55,7 @@ export type CallAction =
   | { type: 'question_repeated' }
   | { type: 'recording_requested' }
   | { type: 'microphone_failed' }
+  | { type: 'transcript_extended' }
   | { type: 'recording_ended'; canContinue: boolean }
   | { type: 'recording_transcribed'; result: AnswerResult }
   | { type: 'answer_continued' }
@@ -77,7 +78,7 @@ export function createInterviewState(
   return {
     session,
     candidateName,
-    phase: 'lobby',
+    phase: 'awaiting_join',
     inputMode: session.mode,
     isPaused: false,
     speechTexts: [],

@@ -1,9 +1,9 @@
 import { formatCount } from '../formatting';
 import { INTERVIEWERS } from './interviewers';
 import type { InterviewState } from './interviewState';
-import { countMainQuestions } from './session';
+import { isAnswered, type SessionTurn } from './session';
 
-const ACKNOWLEDGEMENTS = ['Okay, thanks.', 'Thank you.', 'I see, thanks.'];
+const ACKNOWLEDGEMENTS = ['Okay.', 'Thanks.', 'I see.'] as const;
 
 export function getGreeting({ session, candidateName }: InterviewState): string {
   const { name } = INTERVIEWERS[session.type];
@@ -15,27 +15,24 @@ export function getClosing({ candidateName }: InterviewState): string {
   return `That was my last question. Thank you, ${candidateName}. I'll write up your feedback now.`;
 }
 
-/**
- * What the interviewer says to ask the next main question. An acknowledgement shares the question's
- * audio, so that no gap can follow it.
- */
+export function getAcknowledgement(turnIndex: number): string {
+  return ACKNOWLEDGEMENTS[turnIndex % ACKNOWLEDGEMENTS.length] ?? ACKNOWLEDGEMENTS[0];
+}
+
+/** What the interviewer says to ask the next main question. */
 export function getQuestionSpeech(
   state: InterviewState,
   question: string,
   problemStatement?: string,
 ): string[] {
-  const { turns, questionCount } = state.session;
-  const askedCount = countMainQuestions(turns);
-  if (askedCount === 0) {
-    return [getGreeting(state), ...(problemStatement ? [problemStatement] : []), question];
-  }
+  if (state.session.turns.length > 0) return [question];
+  return [getGreeting(state), ...(problemStatement ? [problemStatement] : []), question];
+}
 
-  const acknowledgement =
-    turns.at(-1)?.status === 'skipped'
-      ? 'No problem.'
-      : ACKNOWLEDGEMENTS[askedCount % ACKNOWLEDGEMENTS.length];
-  const isLastQuestion = askedCount + 1 === questionCount;
-  return [`${acknowledgement} ${isLastQuestion ? 'Last question. ' : ''}${question}`];
+/** Shown after each turn, including when there is no wait in which to speak it. */
+export function getTurnReaction(turn: SessionTurn): string | null {
+  if (turn.status === 'skipped') return 'No problem.';
+  return isAnswered(turn) ? getAcknowledgement(turn.index) : null;
 }
 
 export function getRejoinSpeech(question: string): string[] {

@@ -46,7 +46,7 @@ type SetupSources = {
   cvs: CvVersionSummary[];
 };
 
-/** A CV brings its role and advert, where it has them. */
+/** A CV brings its role and job description, where it has them. */
 export function applyCv(fields: SetupFields, cv: CvVersionSummary | null): SetupFields {
   return {
     ...fields,

@@ -12,7 +12,7 @@ import { useQuotaGate } from '../billing/useQuotaGate';
 type InterviewSetup = {
   form: UseFormReturn<SetupFields>;
   isStarting: boolean;
-  hasUnusedAdvert: boolean;
+  hasUnsavedJobDescription: boolean;
   startInterview(fields: SetupFields): Promise<void>;
 };
 
@@ -40,7 +40,8 @@ export function useInterviewSetup(defaultValues: SetupFields): InterviewSetup {
   return {
     form,
     isStarting: form.formState.isSubmitting || createSession.isPending,
-    hasUnusedAdvert: !!form.formState.dirtyFields.jobDescription && !createSession.isSuccess,
+    hasUnsavedJobDescription:
+      !!form.formState.dirtyFields.jobDescription && !createSession.isSuccess,
     startInterview,
   };
 }

@@ -2,11 +2,16 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getFailureCode } from '@/domain/errors';
 import { reduceInterview } from '@/domain/interview/interviewReducer';
-import type { InterviewAction, InterviewState } from '@/domain/interview/interviewState';
+import {
+  getOpenTurn,
+  type InterviewAction,
+  type InterviewState,
+} from '@/domain/interview/interviewState';
 import { isClosingComplete } from '@/domain/interview/transitions';
 import type { AnswerRecorderDependencies } from '@/voice/AnswerRecorder';
-import { SpeechPlayer, type SpeechPlayerDependencies } from '@/voice/SpeechPlayer';
+import type { SpeechPlayerDependencies } from '@/voice/SpeechPlayer';
 
+import { InterviewerVoice } from './InterviewerVoice';
 import { SessionWriter, type SessionWriterDependencies } from './SessionWriter';
 import { TurnPrefetcher } from './TurnPrefetcher';
 import { TurnRequester, type TurnRequesterDependencies } from './TurnRequester';
@@ -16,6 +21,12 @@ export type InterviewDependencies = AnswerRecorderDependencies &
   SpeechPlayerDependencies &
   SessionWriterDependencies &
   TurnRequesterDependencies;
+
+/** These start their phase's work again even if the phase has not changed. */
+const PHASE_RESTART_ACTION_TYPES: InterviewAction['type'][] = [
+  'request_retried',
+  'answer_continued',
+];
 
 /** Runs one interview: it reduces each action, stores the session and starts the phase's work. */
 export class InterviewController {
@@ -28,14 +39,14 @@ export class InterviewController {
   private phaseId = 0;
 
   constructor(dependencies: InterviewDependencies, initialState: InterviewState) {
-    const speechPlayer = new SpeechPlayer(dependencies);
+    const voice = new InterviewerVoice(dependencies);
     this.store = createStore(() => initialState);
     this.writer = new SessionWriter(dependencies, initialState.session.turns);
     this.requester = new TurnRequester(dependencies);
-    this.prefetcher = new TurnPrefetcher(this.requester, speechPlayer);
+    this.prefetcher = new TurnPrefetcher(this.requester, voice.player);
     this.call = new VoiceCall({
       ...dependencies,
-      speechPlayer,
+      voice,
       prefetcher: this.prefetcher,
       getState: this.store.getState,
       dispatch: this.dispatch,
@@ -63,12 +74,25 @@ export class InterviewController {
     if (state.session !== previousState.session) this.writer.writeSession(state.session);
     this.call.applyState(state, previousState);
     if (isClosingComplete(state)) this.endInterview();
-    else if (state.phase !== previousState.phase || action.type === 'request_retried') {
+    else if (
+      state.phase !== previousState.phase ||
+      PHASE_RESTART_ACTION_TYPES.includes(action.type)
+    ) {
       this.startPhase(state);
     }
   };
 
   readonly endInterview = (): void => this.dispatch({ type: 'ended', endedAt: new Date() });
+
+  /** True when the open turn has typed or spoken words, which a skip or an early end would drop. */
+  hasUnsentAnswer(): boolean {
+    const state = this.store.getState();
+    const openTurn = getOpenTurn(state);
+    if (!openTurn) return false;
+    if (state.inputMode === 'text') return openTurn.answerText.trim() !== '';
+    const { transcript, transcriptionStatus } = this.call.getCurrentRecorder().store.getState();
+    return transcript !== '' || transcriptionStatus !== 'complete';
+  }
 
   /** Reconnecting sends the queued audio, and retries a request that the network failed. */
   setOnline(isOnline: boolean): void {
@@ -81,7 +105,7 @@ export class InterviewController {
   private startPhase(state: InterviewState): void {
     this.phaseId += 1;
     switch (state.phase) {
-      case 'lobby':
+      case 'awaiting_join':
         if (state.session.turns.length === 0) void this.prefetcher.prefetchNextQuestion(state);
         return;
       case 'awaiting_answer':

@@ -1,4 +1,8 @@
-import { getClosing, getQuestionSpeech } from '@/domain/interview/interviewerScript';
+import {
+  getAcknowledgement,
+  getClosing,
+  getQuestionSpeech,
+} from '@/domain/interview/interviewerScript';
 import { getOpenTurn, type InterviewState } from '@/domain/interview/interviewState';
 import { hasRemainingQuestions } from '@/domain/interview/session';
 import type { SpokenAnswer } from '@/domain/voice/spokenAnswer';
@@ -19,6 +23,8 @@ export class TurnPrefetcher {
   ) {}
 
   async prefetchNextQuestion(state: InterviewState): Promise<void> {
+    const turn = getOpenTurn(state);
+    if (turn) this.prefetchSpeech(state, [getAcknowledgement(turn.index)]);
     if (!hasRemainingQuestions(state.session)) {
       this.prefetchSpeech(state, [getClosing(state)]);
       return;

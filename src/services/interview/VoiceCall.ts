@@ -1,3 +1,4 @@
+import { getAcknowledgement } from '@/domain/interview/interviewerScript';
 import {
   getAudioActivity,
   getOpenTurn,
@@ -7,17 +8,19 @@ import {
 import { getCurrentRecordingId } from '@/domain/interview/session';
 import type { AnswerRecorder, AnswerRecorderDependencies } from '@/voice/AnswerRecorder';
 import type { AnswerRecorderEvent } from '@/voice/answerRecorderState';
-import type { SpeechPlayer } from '@/voice/SpeechPlayer';
 
+import type { InterviewerVoice } from './InterviewerVoice';
 import { RecorderPool } from './RecorderPool';
 import type { TurnPrefetcher } from './TurnPrefetcher';
 
 export interface VoiceCallDependencies extends AnswerRecorderDependencies {
-  speechPlayer: SpeechPlayer;
+  voice: InterviewerVoice;
   prefetcher: TurnPrefetcher;
   getState(): InterviewState;
   dispatch(action: InterviewAction): void;
 }
+
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 const ACTION_TYPES_BY_PLAYBACK_RESULT = {
   ended: 'speech_ended',
@@ -26,11 +29,22 @@ const ACTION_TYPES_BY_PLAYBACK_RESULT = {
   stopped: 'paused',
 } as const;
 
+function hasActivityChanged(state: InterviewState, previousState: InterviewState): boolean {
+  const activity = getAudioActivity(state);
+  if (activity !== getAudioActivity(previousState)) return true;
+  if (activity === 'playback') return state.speechTexts !== previousState.speechTexts;
+  return (
+    activity === 'recording' &&
+    getCurrentRecordingId(state.session) !== getCurrentRecordingId(previousState.session)
+  );
+}
+
 /** Makes the speaker and the microphone follow the state, and turns their events into actions. */
 export class VoiceCall {
   readonly recorders: RecorderPool;
   /** Changes with the audio activity, so that the result of an earlier one is ignored. */
   private activityId = 0;
+  private turnEndedAtMs = -Infinity;
 
   constructor(private readonly dependencies: VoiceCallDependencies) {
     this.recorders = new RecorderPool(dependencies, (recorder) => this.observeRecorder(recorder));
@@ -42,14 +56,22 @@ export class VoiceCall {
 
   applyState(state: InterviewState, previousState: InterviewState): void {
     this.discardUnusedRecording(state, previousState);
+    this.updateAcknowledgement(state, previousState);
+    if (!hasActivityChanged(state, previousState)) return;
 
     const activity = getAudioActivity(state);
-    const hasNewSpeech = activity === 'playback' && state.speechTexts !== previousState.speechTexts;
-    if (activity === getAudioActivity(previousState) && !hasNewSpeech) return;
-
-    this.stopActivity();
+    this.activityId += 1;
+    this.recorders.pauseRecorders();
     if (activity === 'playback') void this.speakTexts(state.speechTexts);
+    else this.dependencies.voice.stop();
     if (activity === 'recording') void this.startRecording();
+  }
+
+  /** A tap just after a turn has ended was meant to end it, and must not interrupt the reply. */
+  requestRecording(): void {
+    if (Date.now() - this.turnEndedAtMs < DOUBLE_TAP_INTERVAL_MS) return;
+    const { getState, dispatch } = this.dependencies;
+    dispatch({ type: getOpenTurn(getState()) ? 'recording_requested' : 'answer_continued' });
   }
 
   restartAnswer(): void {
@@ -65,22 +87,29 @@ export class VoiceCall {
   /** Stops all audio and its requests. Recordings are kept. */
   stop(): void {
     this.activityId += 1;
-    this.dependencies.speechPlayer.reset();
+    this.dependencies.voice.stop();
+    this.dependencies.voice.player.reset();
     this.recorders.resetRecorders();
   }
 
-  private stopActivity(): void {
-    this.activityId += 1;
-    this.dependencies.speechPlayer.stop();
-    this.recorders.pauseRecorders();
+  private updateAcknowledgement(state: InterviewState, previousState: InterviewState): void {
+    const { voice } = this.dependencies;
+    const turn = state.session.turns.at(-1);
+    if (state.isPaused || state.inputMode === 'text') voice.stop();
+    else if (previousState.phase === 'transcribing' && turn?.status === 'submitted') {
+      voice.scheduleAcknowledgement(getAcknowledgement(turn.index));
+    }
   }
 
-  private async speakTexts([text = '', ...laterTexts]: string[]): Promise<void> {
-    const { speechPlayer, dispatch } = this.dependencies;
+  private async speakTexts(texts: string[]): Promise<void> {
+    const { voice, dispatch } = this.dependencies;
     const { activityId } = this;
-    const playback = speechPlayer.speak(text);
-    laterTexts.forEach((laterText) => speechPlayer.prefetch(laterText));
-    const result = await playback;
+    const [text = ''] = texts;
+    texts.forEach((queuedText) => voice.player.prefetch(queuedText));
+    await voice.waitForAcknowledgement(text);
+    if (activityId !== this.activityId) return;
+
+    const result = await voice.player.speak(text);
     if (activityId === this.activityId) dispatch({ type: ACTION_TYPES_BY_PLAYBACK_RESULT[result] });
   }
 
@@ -109,18 +138,20 @@ export class VoiceCall {
 
   private observeRecorder(recorder: AnswerRecorder): void {
     recorder.setEventListener((event) => this.handleRecorderEvent(recorder, event));
-    recorder.store.subscribe(({ transcript }, previous) =>
-      this.extendDraft(transcript, previous.transcript),
-    );
+    recorder.store.subscribe(({ transcript }, { transcript: previousTranscript }) => {
+      if (transcript.length > previousTranscript.length) {
+        this.handleTranscriptGrowth(transcript, previousTranscript);
+      }
+    });
   }
 
   /** Words that are transcribed after a switch to typing join the draft, unless it was edited. */
-  private extendDraft(transcript: string, previousTranscript: string): void {
-    const state = this.dependencies.getState();
-    const isDraftUnedited = getOpenTurn(state)?.answerText === previousTranscript;
-    const hasGrown = transcript.length > previousTranscript.length;
-    if (state.inputMode === 'text' && isDraftUnedited && hasGrown) {
-      this.dependencies.dispatch({ type: 'draft_changed', text: transcript });
+  private handleTranscriptGrowth(transcript: string, previousTranscript: string): void {
+    const { getState, dispatch } = this.dependencies;
+    const state = getState();
+    if (state.inputMode === 'voice') dispatch({ type: 'transcript_extended' });
+    else if (getOpenTurn(state)?.answerText === previousTranscript) {
+      dispatch({ type: 'draft_changed', text: transcript });
     }
   }
 
@@ -135,6 +166,7 @@ export class VoiceCall {
       case 'speech_resumed':
         return prefetcher.cancelResponse();
       case 'turn_ended':
+        this.turnEndedAtMs = Date.now();
         return dispatch({ type: 'recording_ended', canContinue: event.reason !== 'max_duration' });
       case 'finished':
         return dispatch({ type: 'recording_transcribed', result: event.result });

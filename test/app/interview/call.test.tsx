@@ -129,6 +129,42 @@ it('shows that the interviewer is thinking while the response is pending', async
   expect(screen.getByText('Maya is thinking…')).toBeOnTheScreen();
 });
 
+it('shows an acknowledgement in front of the next question', async () => {
+  const app = await startAnswer();
+  await speakPhrase(app);
+
+  await pressButton('Finish answer');
+
+  expect(screen.getByText('Okay. Question text 2?')).toBeOnTheScreen();
+});
+
+it('skips without a confirmation when nothing has been said', async () => {
+  await startAnswer();
+
+  await pressButton('Call options');
+  await pressButton(/^Skip this question/);
+
+  expect(screen.getByText('No problem. Question text 2?')).toBeOnTheScreen();
+});
+
+it('asks before a skip clears spoken words', async () => {
+  await speakPhrase(await startAnswer());
+
+  await pressButton('Call options');
+  await pressButton(/^Skip this question/);
+
+  expect(screen.getByText('Skip this question?')).toBeOnTheScreen();
+});
+
+it('warns that ending drops the words spoken before a repeat', async () => {
+  await speakPhrase(await startAnswer());
+  await pressButton('Repeat the question');
+
+  await pressButton('End');
+
+  expect(screen.getByText(/The answer you haven't finished won't be kept/)).toBeOnTheScreen();
+});
+
 it('starts system design on tap-to-finish', async () => {
   await startAnswer({ type: 'system_design' });
 

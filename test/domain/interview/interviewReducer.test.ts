@@ -87,6 +87,14 @@ describe('ending', () => {
     },
   );
 
+  it('ignores a second end', () => {
+    const secondEnd: InterviewAction = { type: 'ended', endedAt: new Date('2026-03-02T10:11:00Z') };
+
+    const { session } = reduceActions({}, [END, secondEnd]);
+
+    expect(session.endedAt).toEqual(new Date('2026-03-02T10:10:00Z'));
+  });
+
   it('counts an answer whose response has not arrived', () => {
     const turns = [buildTurn(0), buildTurn(1, { status: 'submitted' })];
 

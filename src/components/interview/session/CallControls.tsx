@@ -61,9 +61,7 @@ export function CallControls(): ReactElement {
           turnDetectionMode={turnDetection.mode}
           idleCaption={getIdleCaption(state)}
           isBusy={!hasOpenTurn && !state.failureCode}
-          onStart={() =>
-            dispatch({ type: hasOpenTurn ? 'recording_requested' : 'answer_continued' })
-          }
+          onStart={() => controller.call.requestRecording()}
           leadingControl={
             <IconButton
               icon="repeat"

@@ -20,6 +20,12 @@ export function CallOptions(): ReactElement {
     closeSheet();
   }
 
+  function skipQuestion(): void {
+    if (controller.hasUnsentAnswer()) return openSheet({ kind: 'skip' });
+    controller.dispatch({ type: 'question_skipped' });
+    closeSheet();
+  }
+
   return (
     <>
       <ListRow
@@ -44,7 +50,7 @@ export function CallOptions(): ReactElement {
         title="Skip this question"
         subtitle="It won't count as an answer"
         isDisabled={!hasOpenTurn}
-        onPress={() => openSheet({ kind: 'skip' })}
+        onPress={skipQuestion}
       />
       <AppText variant="overline" color={COLORS.textSecondary}>
         How your answers end

@@ -7,13 +7,13 @@ import { SPACING } from '@/constants/layout';
 import { getAudioActivity, getOpenTurn } from '@/domain/interview/interviewState';
 import { playHaptic } from '@/services/haptics';
 
-import { AnswerStage } from './AnswerStage';
+import { AnswerPanel } from './AnswerPanel';
 import { CallControls } from './CallControls';
-import { InterviewerStage } from './InterviewerStage';
+import { InterviewerPanel } from './InterviewerPanel';
 import { useJoinedInterview } from './SessionContext';
 import { SessionHeader } from './SessionHeader';
 
-const STAGE_PADDING = SPACING.md;
+const PANEL_PADDING = SPACING.md;
 
 /** The interview in voice mode. */
 export function CallScreen(): ReactElement {
@@ -21,7 +21,7 @@ export function CallScreen(): ReactElement {
   const { isPaused, phase } = state;
   const answerTurn = phase === 'speaking' ? undefined : getOpenTurn(state);
   const isRecording = getAudioActivity(state) === 'recording';
-  const [stageHeight, setStageHeight] = useState(0);
+  const [panelHeight, setPanelHeight] = useState(0);
 
   useEffect(() => {
     if (!isRecording) return undefined;
@@ -49,16 +49,16 @@ export function CallScreen(): ReactElement {
       }
     >
       <ScrollView
-        // Each stage starts at its top.
+        // Each panel starts at its top.
         key={answerTurn?.index}
         tabIndex={0}
-        onLayout={(event) => setStageHeight(event.nativeEvent.layout.height)}
-        contentContainerStyle={[LIST_CONTENT_STYLE, styles.stage]}
+        onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
+        contentContainerStyle={[LIST_CONTENT_STYLE, styles.panel]}
       >
         {answerTurn ? (
-          <AnswerStage turn={answerTurn} height={stageHeight - 2 * STAGE_PADDING} />
+          <AnswerPanel turn={answerTurn} height={panelHeight - 2 * PANEL_PADDING} />
         ) : (
-          <InterviewerStage />
+          <InterviewerPanel />
         )}
       </ScrollView>
       <CallControls />
@@ -67,5 +67,5 @@ export function CallScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stage: { paddingTop: STAGE_PADDING, paddingBottom: STAGE_PADDING },
+  panel: { paddingTop: PANEL_PADDING, paddingBottom: PANEL_PADDING },
 });

@@ -25,7 +25,10 @@ export function EndConfirmation(): ReactElement {
   return (
     <>
       <AppText color={COLORS.textSecondary}>
-        {describeEnding(state, isPremium(billingStatus))}
+        {describeEnding(state.session, {
+          isPremium: isPremium(billingStatus),
+          hasUnsentAnswer: controller.hasUnsentAnswer(),
+        })}
       </AppText>
       <Button
         label={hasReport ? 'End and get my report' : 'End without a report'}

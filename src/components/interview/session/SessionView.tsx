@@ -32,7 +32,7 @@ function JoinedSession({ interview }: { interview: LiveInterview }): ReactElemen
 
 export function SessionView({ session }: { session: InterviewSession }): ReactElement {
   const interview = useInterviewSession(session);
-  return interview.state.phase === 'lobby' ? (
+  return interview.state.phase === 'awaiting_join' ? (
     <JoinScreen {...interview} />
   ) : (
     <JoinedSession interview={interview} />

@@ -38,7 +38,8 @@ export function SetupHeader(): ReactElement {
 }
 
 export function SetupForm({ defaultValues }: { defaultValues: SetupFields }): ReactElement {
-  const { form, isStarting, hasUnusedAdvert, startInterview } = useInterviewSetup(defaultValues);
+  const { form, isStarting, hasUnsavedJobDescription, startInterview } =
+    useInterviewSetup(defaultValues);
   const { control, setValue } = form;
   const fields = { ...defaultValues, ...useWatch({ control }) };
   const isOnline = useIsOnline();
@@ -100,7 +101,7 @@ export function SetupForm({ defaultValues }: { defaultValues: SetupFields }): Re
       />
       <TailoringSheet form={form} isOpen={isTailoring} onClose={() => setIsTailoring(false)} />
       <LeaveGuard
-        isActive={hasUnusedAdvert}
+        isActive={hasUnsavedJobDescription}
         title="Discard the job advert?"
         message="It is only saved once you start the interview."
       />

@@ -38,11 +38,11 @@ export function TailoringSheet({ form, isOpen, onClose }: TailoringSheetProps): 
         label="Job advert (optional)"
         placeholder="Paste the advert here"
         multiline
-        style={styles.advertInput}
+        style={styles.jobDescriptionInput}
       />
       <Button label="Done" onPress={onClose} />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ advertInput: { height: 150 } });
+const styles = StyleSheet.create({ jobDescriptionInput: { height: 150 } });

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Chip, ChipButton } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
 import { INTERVIEWERS } from '@/domain/interview/interviewers';
-import { getClosing } from '@/domain/interview/interviewerScript';
+import { getClosing, getTurnReaction } from '@/domain/interview/interviewerScript';
 import {
   getAudioActivity,
   getOpenTurn,
@@ -26,12 +26,22 @@ function describeInterviewer(state: InterviewState, name: string): string {
   return state.phase === 'closing' ? name : `${name} is thinking…`;
 }
 
+/** The reaction stays in front of the next question, but not of a clarification or the closing. */
+function findReaction(state: InterviewState): string | null {
+  const { phase, session, speechTexts } = state;
+  const openTurn = getOpenTurn(state);
+  if (phase === 'closing' || (openTurn && speechTexts[0] !== openTurn.question)) return null;
+  const reactedTurn = session.turns.at(openTurn ? -2 : -1);
+  return reactedTurn ? getTurnReaction(reactedTurn) : null;
+}
+
 /** The call while it is the interviewer's turn. */
-export function InterviewerStage(): ReactElement {
+export function InterviewerPanel(): ReactElement {
   const { state, openSheet } = useJoinedInterview();
   const { session, phase, speechTexts } = state;
   const { name } = INTERVIEWERS[session.type];
   const text = phase === 'closing' ? getClosing(state) : (speechTexts[0] ?? '');
+  const reaction = findReaction(state);
   const isLongText = text.length > MAX_LARGE_TEXT_LENGTH;
 
   return (
@@ -49,8 +59,9 @@ export function InterviewerStage(): ReactElement {
           <Chip icon="return-down-forward" label="Follow-up" color={COLORS.brandText} />
         )}
       </Row>
-      {!!text && (
+      {!!(text || reaction) && (
         <AppText variant="question" isCentered style={isLongText && styles.longText}>
+          {reaction && <Text style={styles.reaction}>{reaction} </Text>}
           {text}
         </AppText>
       )}
@@ -66,5 +77,6 @@ export function InterviewerStage(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  reaction: { color: COLORS.textSecondary },
   longText: { fontSize: 18, lineHeight: 25 },
 });

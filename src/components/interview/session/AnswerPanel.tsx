@@ -14,10 +14,10 @@ import { useJoinedInterview } from './SessionContext';
 const BUBBLE_FRAME_HEIGHT = 66;
 const MIN_TRANSCRIPT_HEIGHT = 52;
 
-type AnswerStageProps = { turn: SessionTurn; height: number };
+type AnswerPanelProps = { turn: SessionTurn; height: number };
 
 /** The call while it is the candidate's turn. The transcript takes the height that is left. */
-export function AnswerStage({ turn, height }: AnswerStageProps): ReactElement {
+export function AnswerPanel({ turn, height }: AnswerPanelProps): ReactElement {
   const { state, controller } = useJoinedInterview();
   const [questionHeight, setQuestionHeight] = useState(0);
   const { name } = INTERVIEWERS[state.session.type];
