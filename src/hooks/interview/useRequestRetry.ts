@@ -1,11 +1,15 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { LiveInterview } from './useInterviewSession';
 import { useQuotaGate } from '../billing/useQuotaGate';
 
-/** Returns the retry of a failed request. A 402 opens the paywall, and a purchase retries. */
+/**
+ * Returns the retry of a failed request. The first 402 opens the paywall, and a purchase retries.
+ * A later 402 waits for a tap, so that closing the paywall can never reopen it.
+ */
 export function useRequestRetry({ state, controller }: LiveInterview): () => Promise<void> {
   const { openPaywall } = useQuotaGate('interviews');
+  const hasOpenedPaywallRef = useRef(false);
   const isQuotaExceeded = state.failureCode === 'quota_exceeded';
 
   async function retryRequest(): Promise<void> {
@@ -15,7 +19,9 @@ export function useRequestRetry({ state, controller }: LiveInterview): () => Pro
 
   const handleQuotaExceeded = useEffectEvent(retryRequest);
   useEffect(() => {
-    if (isQuotaExceeded) void handleQuotaExceeded();
+    if (!isQuotaExceeded || hasOpenedPaywallRef.current) return;
+    hasOpenedPaywallRef.current = true;
+    void handleQuotaExceeded();
   }, [isQuotaExceeded]);
 
   return retryRequest;

@@ -57,6 +57,7 @@ export class VoiceCall {
   applyState(state: InterviewState, previousState: InterviewState): void {
     this.discardUnusedRecording(state, previousState);
     this.updateAcknowledgement(state, previousState);
+    if (previousState.phase === 'awaiting_join') this.restoreRecording(state);
     if (!hasActivityChanged(state, previousState)) return;
 
     const activity = getAudioActivity(state);
@@ -92,6 +93,13 @@ export class VoiceCall {
     this.recorders.resetRecorders();
   }
 
+  /** Runs on joining, so that the words spoken before the app closed also reach a typed answer. */
+  private restoreRecording(state: InterviewState): void {
+    if (state.session.mode !== 'voice' || !getOpenTurn(state)) return;
+    const recorder = this.getCurrentRecorder();
+    recorder.restore().catch(() => recorder.discard());
+  }
+
   private updateAcknowledgement(state: InterviewState, previousState: InterviewState): void {
     const { voice } = this.dependencies;
     const turn = state.session.turns.at(-1);
@@ -117,7 +125,7 @@ export class VoiceCall {
     const { activityId } = this;
     const recorder = this.getCurrentRecorder();
     try {
-      // The app may have been killed during this answer.
+      // The file may hold the start of this answer, from before the app closed.
       if (recorder.store.getState().status === 'idle') await recorder.restore();
       if (activityId === this.activityId) await recorder.start();
     } catch {

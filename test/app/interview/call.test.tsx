@@ -165,6 +165,14 @@ it('warns that ending drops the words spoken before a repeat', async () => {
   expect(screen.getByText(/The answer you haven't finished won't be kept/)).toBeOnTheScreen();
 });
 
+it('warns 15 s before the longest answer ends', async () => {
+  const app = await startAnswer();
+
+  await speakPhrase(app, 165_000);
+
+  expect(screen.getByText(/^Nearly out of time/)).toBeOnTheScreen();
+});
+
 it('starts system design on tap-to-finish', async () => {
   await startAnswer({ type: 'system_design' });
 

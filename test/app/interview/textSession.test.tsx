@@ -179,6 +179,19 @@ describe('failures', () => {
     expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('We shipped it.');
   });
 
+  it('does not reopen the paywall when the retry gets another 402', async () => {
+    const app = await createInterviewApp();
+    await app.joinSession();
+    app.api.stubFailure(TURN_ROUTE, 'quota_exceeded');
+    await sendAnswer('We shipped it.');
+
+    await pressButton('Close');
+    await advanceTime();
+
+    expect(app.getPathname()).toBe(SESSION_PATH);
+    expect(screen.getByRole('button', { name: 'See Premium' })).toBeOnTheScreen();
+  });
+
   it('opens the paywall on a 402, and continues after a purchase', async () => {
     const app = await createInterviewApp();
     await app.joinSession();

@@ -179,6 +179,16 @@ describe('a restart', () => {
     expect(restartedCall.storedSession.turns[0].answerText).toBe('I led the launch. It went well.');
   });
 
+  it('during an answer turns its words into the draft when the candidate rejoins to type', async () => {
+    const call = await startCall();
+    await call.emitSpeech(4000);
+    const restartedCall = call.restartApp();
+
+    await restartedCall.dispatch({ type: 'joined', inputMode: 'text' });
+
+    expect(restartedCall.storedSession.turns[0].answerText).toBe('We shipped it.');
+  });
+
   it('during transcription transcribes the recording again', async () => {
     const call = await startCall();
     call.transcribeAudio.mockImplementation(createPendingPromise);

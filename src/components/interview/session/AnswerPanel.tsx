@@ -6,6 +6,7 @@ import { SpeakerQuestion } from '@/components/voice/SpeakerQuestion';
 import { LiveTranscript } from '@/components/voice/TranscriptBubble';
 import { INTERVIEWERS } from '@/domain/interview/interviewers';
 import type { SessionTurn } from '@/domain/interview/session';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 
 import { InterviewerBubble } from '../InterviewerBubble';
 import { useJoinedInterview } from './SessionContext';
@@ -13,6 +14,8 @@ import { useJoinedInterview } from './SessionContext';
 /** The transcript bubble's label and padding, and the gap above it. */
 const BUBBLE_FRAME_HEIGHT = 66;
 const MIN_TRANSCRIPT_HEIGHT = 52;
+/** A longer question takes smaller type and the full width, so that the transcript stays in view. */
+const MAX_LARGE_QUESTION_LENGTHS = { tallWindow: 200, shortWindow: 110 };
 
 type AnswerPanelProps = { turn: SessionTurn; height: number };
 
@@ -21,12 +24,18 @@ export function AnswerPanel({ turn, height }: AnswerPanelProps): ReactElement {
   const { state, controller } = useJoinedInterview();
   const [questionHeight, setQuestionHeight] = useState(0);
   const { name } = INTERVIEWERS[state.session.type];
+  const maxLargeLength =
+    MAX_LARGE_QUESTION_LENGTHS[useIsTallWindow() ? 'tallWindow' : 'shortWindow'];
   const clarification = turn.clarifications.at(-1);
 
   return (
     <>
       <Column onLayout={(event) => setQuestionHeight(event.nativeEvent.layout.height)}>
-        <SpeakerQuestion speakerName={name} question={turn.question} />
+        {turn.question.length > maxLargeLength ? (
+          <AppText variant="bodyStrong">{turn.question}</AppText>
+        ) : (
+          <SpeakerQuestion speakerName={name} question={turn.question} />
+        )}
         {clarification && (
           <InterviewerBubble name={name}>
             <AppText>{clarification.answer}</AppText>

@@ -12,6 +12,7 @@ import {
   getOpenTurn,
   type InterviewState,
 } from '@/domain/interview/interviewState';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 
 import { CallNoticeBanner } from './CallNoticeBanner';
 import { useJoinedInterview } from './SessionContext';
@@ -27,6 +28,7 @@ export function CallControls(): ReactElement {
   const { dispatch } = controller;
   const { phase, continuableTurnIndex } = state;
   const recorder = controller.call.getCurrentRecorder();
+  const waveformHeight = useIsTallWindow() ? 52 : 28;
   const hasOpenTurn = !!getOpenTurn(state);
 
   function selectTyping(): void {
@@ -37,7 +39,7 @@ export function CallControls(): ReactElement {
     <Column style={styles.controls}>
       <CallNoticeBanner />
       {getAudioActivity(state) === 'recording' && (
-        <RecordingMeter recorder={recorder} waveformHeight={44} />
+        <RecordingMeter recorder={recorder} waveformHeight={waveformHeight} />
       )}
       {continuableTurnIndex !== null && (
         <Button

@@ -11,6 +11,7 @@ import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { INTERVIEW_TYPE_LABELS } from '@/domain/interview/interviewers';
 import type { InterviewType } from '@/generated';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 
 import { INTERVIEW_TYPE_ICONS } from '../interviewTypeIcons';
 
@@ -24,6 +25,8 @@ const TYPE_DESCRIPTIONS: Record<InterviewType, string> = {
 };
 
 export function InterviewTypeGrid({ value, onChange }: InterviewTypeGridProps): ReactElement {
+  // On a small phone the icons would push the form's last row entirely out of view.
+  const hasIcons = useIsTallWindow();
   return (
     <Row role="radiogroup" aria-label="Interview type" gap="sm" align="stretch" isWrapping>
       {buildChoices(INTERVIEW_TYPE_LABELS).map(({ value: type, label }) => (
@@ -35,10 +38,12 @@ export function InterviewTypeGrid({ value, onChange }: InterviewTypeGridProps): 
           style={styles.option}
         >
           <Card variant={type === value ? 'selected' : 'plain'} style={styles.card}>
-            <Icon
-              name={INTERVIEW_TYPE_ICONS[type]}
-              color={type === value ? COLORS.brandText : COLORS.textSecondary}
-            />
+            {hasIcons && (
+              <Icon
+                name={INTERVIEW_TYPE_ICONS[type]}
+                color={type === value ? COLORS.brandText : COLORS.textSecondary}
+              />
+            )}
             <AppText variant="row">{label}</AppText>
             <AppText variant="secondary">{TYPE_DESCRIPTIONS[type]}</AppText>
           </Card>
