@@ -34,6 +34,17 @@ describe('Home', () => {
     expect(screen.getByText('Start your first practice')).toBeOnTheScreen();
   });
 
+  it('does not count an IELTS task that was only opened', async () => {
+    const app = await createTestApp();
+    await insertAttempts(app, [
+      { status: 'draft', materialId: 'essay', progressCount: 0, submittedAt: null },
+    ]);
+
+    await app.launch();
+
+    expect(screen.getByText('Start your first practice')).toBeOnTheScreen();
+  });
+
   it('shows the remaining quota on each tile', async () => {
     const app = await createTestApp();
     app.api.stubResponse('GET /account', buildAccount({ ieltsEvaluations: 1 }));

@@ -6,7 +6,7 @@ import type { Activity, ActivityArea, PracticeCounts } from '@/domain/progress/a
 
 import { cvAnalyses } from '../cv/analysis/schema';
 import type { Database } from '../database';
-import { ieltsAttempts } from '../ielts/schema';
+import { HAS_LEARNER_INPUT, ieltsAttempts } from '../ielts/schema';
 import { interviewReports } from '../interview/reportSchema';
 import { interviewSessions } from '../interview/sessionSchema';
 
@@ -48,7 +48,7 @@ export async function listActivities(
       dateMs: sql`coalesce(${ieltsAttempts.submittedAt}, ${ieltsAttempts.updatedAt})`.as('date_ms'),
     })
     .from(ieltsAttempts)
-    .where(includesArea('ielts'));
+    .where(and(includesArea('ielts'), HAS_LEARNER_INPUT));
 
   const analyses = database
     .select({

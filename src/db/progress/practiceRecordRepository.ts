@@ -6,7 +6,7 @@ import type { InterviewType } from '@/generated';
 
 import { cvAnalyses } from '../cv/analysis/schema';
 import type { Database } from '../database';
-import { ieltsAttempts } from '../ielts/schema';
+import { ieltsAttempts, SUMMARY_COLUMNS } from '../ielts/schema';
 import { interviewReports } from '../interview/reportSchema';
 import { interviewSessions } from '../interview/sessionSchema';
 
@@ -16,8 +16,6 @@ const RECENT_REPORT_COUNT = 10;
 const RECENT_ATTEMPT_COUNT_PER_MODULE = 60;
 
 const { report, ...SCORE_COLUMNS } = getTableColumns(interviewReports);
-const { feedback, promptText, responseText, progress, details, ...SUMMARY_COLUMNS } =
-  getTableColumns(ieltsAttempts);
 
 function listRecentReports(database: Database): Promise<ReportScores[]> {
   return database
