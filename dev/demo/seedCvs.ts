@@ -1,9 +1,9 @@
-import { randomUUID } from 'expo-crypto';
 
 import { insertCvVersion } from '@/db/cv/cvVersionRepository';
 import type { Database } from '@/db/database';
 import { createEmptyCvContent, getDefaultSectionOrder } from '@/domain/cv/cvVersion';
 import type { CvContent, CvTextItem } from '@/generated';
+import { randomUUID } from 'expo-crypto';
 
 const VERSIONS = [
   { name: 'General', templateId: 'classic' },

@@ -1,5 +1,3 @@
-import { subDays } from 'date-fns/subDays';
-import { randomUUID } from 'expo-crypto';
 
 import { LISTENING_SETS } from '@/content/ielts/listening';
 import { READING_SETS } from '@/content/ielts/reading';
@@ -16,6 +14,8 @@ import { TARGET_BAND_PREFERENCE } from '@/domain/ielts/estimates';
 import type { ListeningSet, Question, ReadingSet } from '@/domain/ielts/questionSet';
 import { buildWritingAttempt } from '@/domain/ielts/writing/writingAttempt';
 import type { IeltsEvaluation } from '@/generated';
+import { subDays } from 'date-fns/subDays';
+import { randomUUID } from 'expo-crypto';
 
 /** How many questions of each successive set are answered. The rest are left blank. */
 const SET_RESULTS: Record<ComprehensionModule, { daysAgo: number; answeredCount: number }[]> = {

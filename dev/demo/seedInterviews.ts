@@ -1,7 +1,3 @@
-import { addMinutes } from 'date-fns/addMinutes';
-import { subDays } from 'date-fns/subDays';
-import { eq } from 'drizzle-orm';
-import { randomUUID } from 'expo-crypto';
 
 import type { Database } from '@/db/database';
 import { saveReport } from '@/db/interview/reportRepository';
@@ -11,6 +7,10 @@ import { calculateMean } from '@/domain/calculateMean';
 import type { InterviewSession, SessionTurn } from '@/domain/interview/session';
 import { calculateDeliveryMetrics } from '@/domain/voice/deliveryMetrics';
 import type { InterviewReport, InterviewType } from '@/generated';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subDays } from 'date-fns/subDays';
+import { eq } from 'drizzle-orm';
+import { randomUUID } from 'expo-crypto';
 
 type Scores = [
   clarity: number,
