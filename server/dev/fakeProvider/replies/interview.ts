@@ -9,6 +9,7 @@ import type { QuestionInput, QuestionReply } from '../../../src/prompts/intervie
 import type { ReportInput, ReportReply } from '../../../src/prompts/interview/report.js';
 
 const MAX_QUOTE_WORD_COUNT = 12;
+const MAX_QUOTE_LENGTH = 200;
 const MAX_CLARIFYING_WORD_COUNT = 15;
 
 const OWNERSHIP_PATTERN = /\bI (?:led|decided|built|chose|designed|changed|cut|listed)\b[^.,;!?]*/i;
@@ -19,7 +20,8 @@ const FILLER_PATTERN = /,? \b(?:um|uh|you know)\b,?/gi;
 
 function buildQuote(text = ''): string {
   const [firstClause = ''] = text.split(CLAUSE_BOUNDARY_PATTERN);
-  return firstClause.split(/\s+/).slice(0, MAX_QUOTE_WORD_COUNT).join(' ');
+  const quote = firstClause.split(/\s+/).slice(0, MAX_QUOTE_WORD_COUNT).join(' ');
+  return Array.from(quote).slice(0, MAX_QUOTE_LENGTH).join('');
 }
 
 function buildQuestion(input: QuestionInput): QuestionReply {
@@ -102,7 +104,8 @@ function buildAnswerFeedback(input: AnswerFeedbackInput): AnswerFeedbackReply {
   const opening = sentences.slice(0, 3).join(' ').replaceAll(FILLER_PATTERN, '');
 
   return {
-    expectedPoints: input.expectedPoints.map((_label, index) => ({
+    expectedPoints: input.expectedPoints.map((label, index) => ({
+      label,
       quote: index < sentences.length ? buildQuote(sentences[index]) : null,
       isCovered: index < sentences.length,
     })),

@@ -14,6 +14,10 @@ function selectWording(setup: RoleAndLevel, juniorText: string, seniorText: stri
   return text.replaceAll('{role}', () => setup.role);
 }
 
+export function assessesFieldKnowledge(type: InterviewType): boolean {
+  return type === 'technical' || type === 'system_design';
+}
+
 export function getReferenceQuestion(competency: Competency, setup: RoleAndLevel): string {
   return selectWording(setup, competency.juniorQuestion, competency.seniorQuestion);
 }

@@ -12,15 +12,23 @@ export function splitSentences(text: string): string[] {
   return text.split(/(?<=[.!?])\s+/);
 }
 
+function removeSentences(text: string, pattern: RegExp): string {
+  return splitSentences(text)
+    .filter((sentence) => !pattern.test(sentence))
+    .join(' ');
+}
+
+/** Removes any remark on the voice when every answer was typed. */
+export function removeVoiceRemarks(text: string, hasSpokenAnswer: boolean): string {
+  return hasSpokenAnswer ? text : removeSentences(text, VOICE_PATTERN);
+}
+
 /**
- * Removes sentences that the transcript cannot support: praise for having no fillers, which a
- * transcriber may have dropped, and any remark on the voice when every answer was typed.
+ * Also removes praise for having no fillers, which a transcriber may have dropped. Not for advice:
+ * "say it without fillers" matches the same pattern.
  */
 export function removeUnsupportedClaims(text: string, hasSpokenAnswer: boolean): string {
-  return splitSentences(text)
-    .filter((sentence) => !NO_FILLERS_PATTERN.test(sentence))
-    .filter((sentence) => hasSpokenAnswer || !VOICE_PATTERN.test(sentence))
-    .join(' ');
+  return removeVoiceRemarks(removeSentences(text, NO_FILLERS_PATTERN), hasSpokenAnswer);
 }
 
 /** Replaces each sentence of `suggestedAnswer` that repeats one of `errorQuotes`. */

@@ -19,10 +19,10 @@ export const FOLLOW_UP_PROMPT: Prompt<FollowUpReply> = {
   replySchema,
   maxOutputTokens: 150,
   instructions: `You are interviewing a candidate, who has paused. Reply with:
-isAnswerComplete: false if answer stops mid-sentence, mid-list or before a promised point, or asks for time to think.
+isAnswerComplete: false if answer stops mid-sentence, mid-list, before a promised point or a story's outcome, or asks for time. Ignore punctuation.
 turnKind, one of allowedTurnKinds:
-- clarification: answer only asks you about the question. text answers it briefly, using designProblem if given, without giving away a model answer.
-- follow_up: answer has one vague claim, error or important gap worth probing. text is one question that picks up their own words.
-- none: answer is sufficient, or they do not know. text is "".
-text is spoken: at most 25 words, no praise or thanks.`,
+- clarification: answer only asks you to explain or repeat the question. text does so, using designProblem if given, with no hint.
+- follow_up: an error, vague claim or gap would change your verdict. text is one new, open question that picks up their own words.
+- none: answer is adequate, or they do not know. text is "".
+text is spoken: at most 25 words, no praise, correction or personal question.`,
 };

@@ -3,7 +3,10 @@ import { findRoleFamily } from '../../content/interview/index.js';
 import { replaceUnsupportedFacts } from '../../domain/evidence/replaceUnsupportedFacts.js';
 import { findAnswerQuote } from '../../domain/interview/answerQuotes.js';
 import { findDesignProblem } from '../../domain/interview/designProblems.js';
-import { getExpectedPoints } from '../../domain/interview/referenceMaterial.js';
+import {
+  assessesFieldKnowledge,
+  getExpectedPoints,
+} from '../../domain/interview/referenceMaterial.js';
 import { removeRepeatedErrors } from '../../domain/interview/unsupportedClaims.js';
 import {
   ANSWER_FEEDBACK_PROMPT,
@@ -26,7 +29,10 @@ function buildFeedbackInput(request: AnswerFeedbackRequest): AnswerFeedbackInput
   };
 }
 
-/** The job description and the questions are excluded: they name skills the candidate may lack. */
+/**
+ * The job description is not a source, because it names skills that the candidate may lack. Nor is
+ * a question about their past. The terms and figures of a technical question are its subject.
+ */
 function verifySuggestedAnswer(
   reply: AnswerFeedbackReply,
   input: AnswerFeedbackInput,
@@ -42,6 +48,7 @@ function verifySuggestedAnswer(
     input.role,
     input.company,
     input.designProblem?.statement,
+    assessesFieldKnowledge(input.interviewType) ? input.question : '',
     ...(input.clarifications ?? []).map(({ answer }) => answer),
     ...quotedErrors.map(({ correction }) => correction),
   ].join('\n');

@@ -34,6 +34,7 @@ export async function generateQuestion(
     })),
     competency: competency.name,
     referenceQuestion: getReferenceQuestion(competency, request),
+    strongAnswerCovers: competency.expectedPoints,
   };
   const { question } = await model.generateReply({ prompt: QUESTION_PROMPT, input, signal });
   const isRepeat = request.turns.some((turn) => turn.question === question);

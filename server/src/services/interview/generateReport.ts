@@ -4,7 +4,10 @@ import { findTranscriptQuote } from '../../domain/interview/answerQuotes.js';
 import { calculateOverallScore } from '../../domain/interview/calculateOverallScore.js';
 import { findDesignProblem } from '../../domain/interview/designProblems.js';
 import { isAnswered } from '../../domain/interview/turns.js';
-import { removeUnsupportedClaims } from '../../domain/interview/unsupportedClaims.js';
+import {
+  removeUnsupportedClaims,
+  removeVoiceRemarks,
+} from '../../domain/interview/unsupportedClaims.js';
 import {
   REPORT_PROMPT,
   type ReportInput,
@@ -17,6 +20,10 @@ import type { Observation, Report, ReportRequest } from '../../schemas/interview
 
 const MAX_LIST_LENGTH = 3;
 const FALLBACK_COMMENT = 'Based on the wording of your answers.';
+const FALLBACK_SUGGESTION = {
+  title: 'Retry an answer',
+  text: 'Open the answer that felt hardest, read its feedback and try it again.',
+};
 
 /** Undefined for a typed answer. Either mode can contain both spoken and typed answers. */
 function buildSpeechInput(request: ReportRequest, turn: InterviewTurn): SpeechInput | undefined {
@@ -52,22 +59,53 @@ function buildReportInput(request: ReportRequest): ReportInput {
   };
 }
 
+function verifyObservations(
+  observations: ReportReply['strengths'],
+  turns: InterviewTurn[],
+  filterText: (text: string) => string,
+): Observation[] {
+  return observations
+    .map(({ text, quote, turnIndex }) => ({
+      text: filterText(text),
+      quote: findTranscriptQuote(turns, quote, turnIndex),
+    }))
+    .filter(({ text }) => text !== '')
+    .slice(0, MAX_LIST_LENGTH);
+}
+
+function verifySuggestions(
+  suggestions: ReportReply['suggestions'],
+  input: ReportInput,
+  filterText: (text: string) => string,
+): Report['suggestions'] {
+  return suggestions
+    .map(({ title, text, turnIndex }) => ({
+      title,
+      text: filterText(text),
+      turnIndex: input.answers.find((answer) => answer.turnIndex === turnIndex)?.turnIndex,
+    }))
+    .filter(({ text }) => text !== '')
+    .slice(0, MAX_LIST_LENGTH);
+}
+
+function buildFallbackStrength(criteria: ReportReply['criteria']): Observation {
+  const [name] = Object.entries(criteria).reduce((best, entry) =>
+    entry[1].score > best[1].score ? entry : best,
+  );
+  return { text: `Your best score was for ${name}.` };
+}
+
 function buildReport(reply: ReportReply, input: ReportInput, turns: InterviewTurn[]): Report {
   const hasSpokenAnswer = input.answers.some(({ speech }) => speech);
-
+  const filterAssessment = (text: string): string => removeUnsupportedClaims(text, hasSpokenAnswer);
+  const filterAdvice = (text: string): string => removeVoiceRemarks(text, hasSpokenAnswer);
   const verifyCriterion = (name: keyof Report['criteria']): Report['criteria'][typeof name] => ({
     score: reply.criteria[name].score,
-    comment:
-      removeUnsupportedClaims(reply.criteria[name].comment, hasSpokenAnswer) || FALLBACK_COMMENT,
+    comment: filterAssessment(reply.criteria[name].comment) || FALLBACK_COMMENT,
   });
-  const verifyObservations = (observations: ReportReply['strengths']): Observation[] =>
-    observations
-      .slice(0, MAX_LIST_LENGTH)
-      .map(({ text, quote, turnIndex }) => ({
-        text: removeUnsupportedClaims(text, hasSpokenAnswer),
-        quote: findTranscriptQuote(turns, quote, turnIndex),
-      }))
-      .filter(({ text }) => text !== '');
+
+  const strengths = verifyObservations(reply.strengths, turns, filterAssessment);
+  const suggestions = verifySuggestions(reply.suggestions, input, filterAdvice);
 
   return {
     overall: calculateOverallScore(Object.values(reply.criteria).map(({ score }) => score)),
@@ -78,13 +116,9 @@ function buildReport(reply: ReportReply, input: ReportInput, turns: InterviewTur
       relevance: verifyCriterion('relevance'),
       delivery: verifyCriterion('delivery'),
     },
-    strengths: verifyObservations(reply.strengths),
-    improvements: verifyObservations(reply.improvements),
-    suggestions: reply.suggestions.slice(0, MAX_LIST_LENGTH).map((suggestion) => ({
-      ...suggestion,
-      turnIndex: input.answers.find(({ turnIndex }) => turnIndex === suggestion.turnIndex)
-        ?.turnIndex,
-    })),
+    strengths: strengths.length > 0 ? strengths : [buildFallbackStrength(reply.criteria)],
+    improvements: verifyObservations(reply.improvements, turns, filterAdvice),
+    suggestions: suggestions.length > 0 ? suggestions : [FALLBACK_SUGGESTION],
   };
 }
 

@@ -1,6 +1,7 @@
 import { LEVEL_EXPECTATIONS } from '../../content/interview/index.js';
 import type { DesignProblem, RoleFamily } from '../../domain/interview/catalog.js';
 import {
+  assessesFieldKnowledge,
   findReferencePoints,
   getProblemStatement,
 } from '../../domain/interview/referenceMaterial.js';
@@ -21,14 +22,13 @@ export function buildContextInput(
   family: RoleFamily,
   problem: DesignProblem | undefined,
 ): InterviewContextInput {
-  const assessesFieldKnowledge = setup.type === 'technical' || setup.type === 'system_design';
   return {
     interviewType: setup.type,
     role: setup.role,
     level: setup.level,
     levelExpectations: LEVEL_EXPECTATIONS[setup.level],
     field: family.name,
-    fieldRubric: assessesFieldKnowledge ? family.rubric : undefined,
+    fieldRubric: assessesFieldKnowledge(setup.type) ? family.rubric : undefined,
     careerStage: setup.stage,
     company: setup.company,
     jobDescription: setup.jobDescription,

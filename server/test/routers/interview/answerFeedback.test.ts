@@ -35,9 +35,9 @@ describe('POST /interview/answer-feedback', () => {
   it('marks the parts of STAR in a behavioural answer, with verified quotes', async () => {
     setFeedbackReply({
       expectedPoints: [
-        { isCovered: true, quote: 'the query plan' },
-        { isCovered: true, quote: 'words that were never said' },
-        { isCovered: false, quote: 'add an index' },
+        { label: 'Situation', isCovered: true, quote: 'the query plan' },
+        { label: 'Task', isCovered: true, quote: 'words that were never said' },
+        { label: 'Action', isCovered: false, quote: 'add an index' },
       ],
     });
 
@@ -73,6 +73,20 @@ describe('POST /interview/answer-feedback', () => {
     expect(response.body.suggestedAnswer).toBe(
       'I cut the time by [your figure] with [name or skill].',
     );
+  });
+
+  it.each([
+    ['technical', 'I would profile the SQL first.'],
+    ['behavioral', 'I would profile the [name or skill] first.'],
+  ])('rewrites a term from a %s question as "%s"', async (type, expectedAnswer) => {
+    setFeedbackReply({ suggestedAnswer: 'I would profile the SQL first.' });
+
+    const response = await requestFeedback({
+      type,
+      turn: buildTurn({ question: 'Tell me about slow SQL.' }),
+    });
+
+    expect(response.body.suggestedAnswer).toBe(expectedAnswer);
   });
 
   it('keeps a fact from the CV', async () => {

@@ -106,6 +106,36 @@ describe('POST /interview/report', () => {
     expect(response.body.strengths).toEqual([{ text: 'You measure first.' }]);
   });
 
+  it('keeps a criticism of fillers', async () => {
+    const text = 'You never finished a point without fillers.';
+    setReportReply({ improvements: [{ text, turnIndex: 0, quote: null }] });
+
+    const response = await requestReport({ mode: 'voice' });
+
+    expect(response.body.improvements).toEqual([{ text }]);
+  });
+
+  it('names the best criterion when every strength is removed', async () => {
+    setReportReply({
+      criteria: buildReplyCriteria([5, 6, 8, 7, 4]),
+      strengths: [{ text: 'You used no filler words.', turnIndex: 0, quote: null }],
+    });
+
+    const response = await requestReport();
+
+    expect(response.body.strengths).toEqual([{ text: 'Your best score was for structure.' }]);
+  });
+
+  it('replaces a suggestion about the voice in a typed interview', async () => {
+    setReportReply({
+      suggestions: [{ title: 'Slow down', text: 'Vary your pace.', turnIndex: 0 }],
+    });
+
+    const response = await requestReport();
+
+    expect(response.body.suggestions).toMatchObject([{ title: 'Retry an answer' }]);
+  });
+
   it('replaces a comment on the voice in a typed interview', async () => {
     setReportReply({ criteria: buildReplyCriteria(undefined, 'Your voice was steady.') });
 

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { ROLE_FAMILIES } from '../../../src/content/interview/index.js';
 import type { InterviewTurn } from '../../../src/schemas/interview.js';
 import {
   buildReportRequest,
@@ -91,6 +92,18 @@ describe('POST /interview/turn for a main question', () => {
     expect(provider.modelCalls[0].input).toMatchObject({ careerStage: 'student', ...tailoring });
   });
 
+  it('gives the model the points that the answer will be marked against', async () => {
+    const response = await requestTurn();
+
+    const competency = ROLE_FAMILIES.software.competencies.technical.find(
+      ({ id }) => id === response.body.competencyId,
+    );
+    expect(provider.modelCalls[0].input).toHaveProperty(
+      'strongAnswerCovers',
+      competency.expectedPoints,
+    );
+  });
+
   it('words the question differently for entry and lead level', async () => {
     const { sessionId } = buildTurnRequest();
 
@@ -172,6 +185,12 @@ describe('POST /interview/turn for a follow-up', () => {
       competencyId: 'sql',
       isAnswerComplete: true,
     });
+  });
+
+  it('follows up an answer in a script that has no spaces', async () => {
+    const response = await requestFollowUp({ answerText: 'I led '.padEnd(6000, '答') });
+
+    expect(response.body.turnKind).toBe('follow_up');
   });
 
   it('refuses a second follow-up that the model asks', async () => {
