@@ -6,15 +6,17 @@ type PhraseMatch = { familyId: RoleFamilyId; wordCount: number; startIndex: numb
 /** Separates the occupation from its qualifier, as in "Lecturer in Finance" or "PM, Data". */
 const SEGMENT_SEPARATOR = /[,(|:–—]|\s(?:-|at|in|of|for)\s/;
 
-/** Returns the words of each segment, without case, accents or the periods of initialisms. */
-function tokenizeTitle(title: string): string[][] {
+/** Removes case, accents and the periods of initialisms. */
+function normalizeTitle(title: string): string {
   return title
     .normalize('NFKD')
     .replace(/[\p{Mark}\p{Format}]/gu, '')
     .toLowerCase()
-    .replace(/\b([a-z])\./g, '$1')
-    .split(SEGMENT_SEPARATOR)
-    .map((segment) => segment.match(/[\p{Letter}\d+#]+/gu) ?? []);
+    .replace(/\b([a-z])\./g, '$1');
+}
+
+function splitWords(text: string): string[] {
+  return text.match(/[\p{Letter}\d+#]+/gu) ?? [];
 }
 
 function findPhraseIndex(titleWords: string[], phraseWords: string[]): number {
@@ -42,10 +44,11 @@ function findBestMatch(titleWords: string[], titlePhrases: TitlePhrases): Phrase
 }
 
 export function findRoleFamilyId(title: string): RoleFamilyId {
-  const segments = tokenizeTitle(title);
+  const normalizedTitle = normalizeTitle(title);
+  const segments = normalizedTitle.split(SEGMENT_SEPARATOR).map(splitWords);
   const matches = [
     ...segments.map((words) => findBestMatch(words, TITLE_PHRASES)),
-    findBestMatch(segments.flat(), FALLBACK_TITLE_PHRASES),
+    findBestMatch(splitWords(normalizedTitle), FALLBACK_TITLE_PHRASES),
   ];
   return matches.find((match) => match !== undefined)?.familyId ?? 'general';
 }

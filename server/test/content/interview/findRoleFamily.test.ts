@@ -17,6 +17,8 @@ const TITLE_CASES: [title: string, expectedFamilyId: RoleFamilyId][] = [
   ['QA Engineer', 'software'],
   ['Engineering Manager', 'software'],
   ['Head of IT', 'software'],
+  ['Head of Engineering', 'software'],
+  ['VP of Engineering', 'software'],
   ['Security Engineer', 'software'],
   ['Software Engineer, Marketing', 'software'],
   ['Engineer (Backend)', 'software'],
