@@ -63,8 +63,10 @@ export class AnswerRecorder {
 
   /** Loads the file that an earlier run left. With speech in it, the recorder becomes `paused`. */
   async restore(): Promise<boolean> {
+    const { buffer } = this;
     const samples = await this.dependencies.recordingStore.readSamples(this.options.recordingId);
-    if (!samples || this.status !== 'idle') return false;
+    const wasReset = buffer !== this.buffer;
+    if (!samples || wasReset || this.status !== 'idle') return false;
 
     const { segments } = this.segmenter.processSamples(this.buffer.appendSamples(samples));
     if (!this.segmenter.hasSpeech) {
@@ -145,7 +147,9 @@ export class AnswerRecorder {
   /** Resets the recorder and deletes the file, so that `start` begins the answer again. */
   discard(): void {
     this.reset();
-    this.watchWrite(this.dependencies.recordingStore.deleteRecording(this.options.recordingId));
+    this.reportWriteFailure(
+      this.dependencies.recordingStore.deleteRecording(this.options.recordingId),
+    );
   }
 
   private stopCapture(status: 'paused' | 'transcribing'): void {
@@ -157,7 +161,7 @@ export class AnswerRecorder {
   private handleSamples(inputSamples: Int16Array): void {
     const { recordingId } = this.options;
     const samples = this.buffer.appendSamples(inputSamples);
-    this.watchWrite(this.dependencies.recordingStore.appendSamples(recordingId, samples));
+    this.reportWriteFailure(this.dependencies.recordingStore.appendSamples(recordingId, samples));
 
     const { segments, containsSpeech, level } = this.segmenter.processSamples(samples);
     if (containsSpeech && this.isPauseReported) {
@@ -233,7 +237,7 @@ export class AnswerRecorder {
     return Math.floor(this.buffer.durationMs / 1000);
   }
 
-  private watchWrite(write: Promise<void>): void {
+  private reportWriteFailure(write: Promise<void>): void {
     write.catch(() => this.store.setState({ hasStorageError: true }));
   }
 }

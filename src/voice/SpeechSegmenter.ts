@@ -1,7 +1,15 @@
 import { LONG_PAUSE_SEC, type SpeechTiming } from '@/domain/voice/deliveryMetrics';
 import type { VoiceTimings } from '@/domain/voice/voiceTimings';
 
-import { type AudioFrame, FRAME_MS, VoiceActivityDetector } from './VoiceActivityDetector';
+import {
+  type AudioFrame,
+  FRAME_MS,
+  isSteadyNoise,
+  VoiceActivityDetector,
+} from './VoiceActivityDetector';
+
+/** Transcription servers refuse shorter audio, and one refused segment blocks the transcript. */
+const MIN_SEGMENT_MS = 120;
 
 export interface Segment {
   startMs: number;
@@ -136,10 +144,19 @@ export class SpeechSegmenter {
 
   private cutSegment(endMs: number): Segment[] {
     if (!this.openSegment) return [];
-    const segment = { startMs: this.openSegment.startMs, endMs };
+    const { startMs, speechStartMs } = this.openSegment;
     this.lastSegmentEndMs = endMs;
     this.openSegment =
       this.lastSpeechEndMs > endMs ? { startMs: endMs, speechStartMs: endMs } : null;
-    return [segment];
+
+    const speechDb = this.frameEnergiesDb.slice(
+      speechStartMs / FRAME_MS,
+      this.lastSpeechEndMs / FRAME_MS,
+    );
+    if (isSteadyNoise(speechDb)) {
+      if (this.firstSpeechStartMs === speechStartMs) this.firstSpeechStartMs = null;
+      return [];
+    }
+    return endMs - startMs < MIN_SEGMENT_MS ? [] : [{ startMs, endMs }];
   }
 }

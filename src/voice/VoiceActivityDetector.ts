@@ -1,10 +1,9 @@
+import { HighPassFilter } from '@/domain/voice/HighPassFilter';
 import { INT16_MAX, SAMPLES_PER_MS } from '@/domain/voice/pcm';
 
 export const FRAME_MS = 20;
 const FRAME_SAMPLE_COUNT = FRAME_MS * SAMPLES_PER_MS;
 
-/** A one-pole high-pass filter at about 200 Hz, which removes offset, hum and rumble. */
-const HIGH_PASS_COEFFICIENT = 0.925;
 /** Frames at this energy are digital silence. */
 const MIN_ENERGY_DB = -90;
 
@@ -21,6 +20,11 @@ const METER_RANGE_DB = 40;
 const ONSET_WINDOW_FRAME_COUNT = 6;
 const ONSET_LOUD_FRAME_COUNT = 4;
 
+/** Within a second of speech, the loudest frames exceed the lower quartile by far more than this. */
+const STEADY_RANGE_DB = 4;
+const STEADY_MIN_FRAME_COUNT = 1000 / FRAME_MS;
+const STEADY_LOW_PERCENTILE = 0.25;
+
 export interface AudioFrame {
   energyDb: number;
   isSpeech: boolean;
@@ -30,8 +34,7 @@ export interface AudioFrame {
 
 /** Classifies 20 ms frames against the recent noise floor, so the input gain does not matter. */
 export class VoiceActivityDetector {
-  private previousInput = 0;
-  private previousOutput = 0;
+  private readonly filter = new HighPassFilter();
   private sumOfSquares = 0;
   private frameSampleCount = 0;
 
@@ -44,20 +47,16 @@ export class VoiceActivityDetector {
   /** Returns the frames that `samples` completes. The remainder carries over to the next call. */
   processSamples(samples: Int16Array): AudioFrame[] {
     const frames: AudioFrame[] = [];
-    let { previousInput, previousOutput, sumOfSquares, frameSampleCount } = this;
     for (let index = 0; index < samples.length; index += 1) {
-      const input = samples[index] ?? 0;
-      previousOutput = HIGH_PASS_COEFFICIENT * (previousOutput + input - previousInput);
-      previousInput = input;
-      sumOfSquares += previousOutput * previousOutput;
-      frameSampleCount += 1;
-      if (frameSampleCount === FRAME_SAMPLE_COUNT) {
-        frames.push(this.classifyFrame(calculateEnergyDb(sumOfSquares)));
-        sumOfSquares = 0;
-        frameSampleCount = 0;
+      const sample = this.filter.filterSample(samples[index] ?? 0);
+      this.sumOfSquares += sample * sample;
+      this.frameSampleCount += 1;
+      if (this.frameSampleCount === FRAME_SAMPLE_COUNT) {
+        frames.push(this.classifyFrame(calculateEnergyDb(this.sumOfSquares)));
+        this.sumOfSquares = 0;
+        this.frameSampleCount = 0;
       }
     }
-    Object.assign(this, { previousInput, previousOutput, sumOfSquares, frameSampleCount });
     return frames;
   }
 
@@ -89,6 +88,15 @@ export class VoiceActivityDetector {
       getPercentile(sortedDb, PEAK_PERCENTILE) - SPEECH_RANGE_DB,
     );
   }
+}
+
+/** Noise that starts or fades in is classified as speech until the noise floor rises to it. */
+export function isSteadyNoise(frameEnergiesDb: number[]): boolean {
+  if (frameEnergiesDb.length < STEADY_MIN_FRAME_COUNT) return false;
+  const sortedDb = Float32Array.from(frameEnergiesDb).sort();
+  const rangeDb =
+    getPercentile(sortedDb, PEAK_PERCENTILE) - getPercentile(sortedDb, STEADY_LOW_PERCENTILE);
+  return rangeDb < STEADY_RANGE_DB;
 }
 
 function calculateEnergyDb(sumOfSquares: number): number {

@@ -158,6 +158,16 @@ describe('AnswerRecorder', () => {
     ]);
   });
 
+  it('restores nothing when it is discarded while the file loads', async () => {
+    const killedRun = await recordSpeech(6000);
+    const { recorder } = new RecorderHarness({}, killedRun.fileStore);
+
+    const isRestored = recorder.restore();
+    recorder.discard();
+
+    expect(await isRestored).toBe(false);
+  });
+
   it('restores nothing from a file of silence', async () => {
     const killedRun = await startRecording();
     await killedRun.emitSilence(3000);

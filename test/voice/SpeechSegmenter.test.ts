@@ -69,6 +69,9 @@ describe('SpeechSegmenter', () => {
     ['digital silence', [new Int16Array(160_000)]],
     ['loud steady noise', [createNoise(10_000, 4000)]],
     ['noise after leading zeros', [new Int16Array(8000), createNoise(10_000, 4000)]],
+    ['noise that fades in', [createNoise(200), createNoise(10_000, 900)]],
+    ['a fan that is switched on', [createNoise(3000), createNoise(10_000, 900)]],
+    ['noise with a dropout', [createNoise(3000), new Int16Array(12_000), createNoise(10_000)]],
     ['a click', [createNoise(3000), createNoise(40, 20_000), createNoise(3000)]],
   ])('finds no speech in %s', (_label, chunks) => {
     expect(segmentAudio(...chunks).segmenter.hasSpeech).toBe(false);
@@ -82,6 +85,28 @@ describe('SpeechSegmenter', () => {
     );
 
     expect(segmenter.hasOpenSegment).toBe(false);
+  });
+
+  it('keeps a short phrase inside noise that has just started', () => {
+    const { segments } = segmentAudio(
+      createNoise(3000),
+      createNoise(2000, 300),
+      createSpeech(800),
+      createNoise(6000, 300),
+    );
+
+    expect(segments).toHaveLength(1);
+  });
+
+  it('drops a remainder that is too short for a transcription server', () => {
+    const { segmenter } = segmentAudio(
+      createSpeech(9800),
+      createNoise(120, 6000),
+      new Int16Array(640),
+      createNoise(40, 6000),
+    );
+
+    expect(segmenter.closeSegment()).toEqual([]);
   });
 
   it('measures duration and pauses between the first word and the last', () => {

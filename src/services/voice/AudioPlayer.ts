@@ -1,6 +1,6 @@
 /**
  * `stopped`: by `stop`, another `play` or the microphone. `interrupted`: the app left the
- * foreground. `failed`: the source did not load, or playback stalled.
+ * foreground, or the system paused the audio. `failed`: the source did not load, or playback stalled.
  */
 export type PlaybackResult = 'ended' | 'stopped' | 'interrupted' | 'failed';
 

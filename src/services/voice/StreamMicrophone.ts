@@ -29,7 +29,9 @@ export class StreamMicrophone implements Microphone {
     return this.driver.getPermission();
   }
 
-  requestPermission(): Promise<MicrophonePermission> {
+  async requestPermission(): Promise<MicrophonePermission> {
+    // On Android a request can pause the activity even when it is granted, which interrupts audio.
+    if ((await this.driver.getPermission()) === 'granted') return 'granted';
     return this.driver.requestPermission();
   }
 

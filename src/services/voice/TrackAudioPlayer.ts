@@ -5,6 +5,7 @@ import type { AudioPlayer, PlaybackOptions, PlaybackResult } from './AudioPlayer
 
 const MAX_PRELOADED_TRACK_COUNT = 4;
 const STALL_TIMEOUT_MS = 8000;
+const PAUSE_TIMEOUT_MS = 3000;
 
 interface Playback {
   track: AudioTrack;
@@ -39,7 +40,7 @@ export class TrackAudioPlayer implements AudioPlayer {
     return new Promise((resolve) => {
       const playback: Playback = { track: this.takeTrack(uri), resolve };
       this.playback = playback;
-      this.restartStallTimer(playback);
+      this.restartStallTimer(playback, 'failed', STALL_TIMEOUT_MS);
       this.sessionQueue
         .enqueueTask(() => this.startPlayback(playback, options))
         .catch(() => this.endPlayback(playback, 'failed'));
@@ -68,19 +69,23 @@ export class TrackAudioPlayer implements AudioPlayer {
     playback.track.play(options.startPositionMs ?? 0, {
       onProgress: (progress) => {
         if (this.playback !== playback) return;
-        this.restartStallTimer(playback);
+        this.restartStallTimer(playback, 'failed', STALL_TIMEOUT_MS);
         if (!hasStarted) options.onStart?.();
         hasStarted = true;
         options.onProgress?.(progress);
+      },
+      onPause: () => {
+        // Android resumes by itself after a notification sound, so only a long pause interrupts.
+        if (hasStarted) this.restartStallTimer(playback, 'interrupted', PAUSE_TIMEOUT_MS);
       },
       onEnd: () => this.endPlayback(playback, 'ended'),
       onError: () => this.endPlayback(playback, 'failed'),
     });
   }
 
-  private restartStallTimer(playback: Playback): void {
+  private restartStallTimer(playback: Playback, result: PlaybackResult, timeoutMs: number): void {
     clearTimeout(playback.stallTimer);
-    playback.stallTimer = setTimeout(() => this.endPlayback(playback, 'failed'), STALL_TIMEOUT_MS);
+    playback.stallTimer = setTimeout(() => this.endPlayback(playback, result), timeoutMs);
   }
 
   private endPlayback(playback: Playback, result: PlaybackResult): void {

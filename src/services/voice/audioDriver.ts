@@ -10,6 +10,8 @@ export interface AudioInputDriver extends Pick<Microphone, 'getPermission' | 're
 
 export interface AudioTrackListener {
   onProgress: (progress: PlaybackProgress) => void;
+  /** The system paused the track: a phone call, another app's audio or unplugged headphones. */
+  onPause: () => void;
   onEnd: () => void;
   onError: () => void;
 }

@@ -63,6 +63,8 @@ class ExpoAudioTrack implements AudioTrack {
         positionMs: status.currentTime * 1000,
         durationMs: status.duration * 1000,
       });
+    } else if (status.timeControlStatus === 'paused') {
+      this.listener?.onPause();
     }
   }
 }

@@ -4,6 +4,7 @@ import { createPhoneVoiceServices } from '@/services/voice/voiceServices';
 import {
   audioCallLog,
   createAudioPlayer,
+  getRecordingPermissionsAsync,
   players,
   requestRecordingPermissionsAsync,
   resetMockExpoAudio,
@@ -14,6 +15,8 @@ import {
 jest.mock('expo-audio', () => jest.requireActual('@test/support/voice/mockExpoAudio'));
 
 const AUDIO_URL = 'https://api.example.test/question.wav';
+const PLAYING_STATUS = { playing: true, timeControlStatus: 'playing', currentTime: 1, duration: 9 };
+const PAUSED_STATUS = { ...PLAYING_STATUS, playing: false, timeControlStatus: 'paused' };
 
 const flushTasks = () => jest.advanceTimersByTimeAsync(0);
 
@@ -105,9 +108,18 @@ describe('the audio session', () => {
 
 describe('the phone microphone', () => {
   it('reports a refused permission', async () => {
+    getRecordingPermissionsAsync.mockResolvedValueOnce({ status: 'undetermined' });
     requestRecordingPermissionsAsync.mockResolvedValueOnce({ status: 'denied' });
 
     expect(await setUp().microphone.requestPermission()).toBe('denied');
+  });
+
+  it('does not request a permission that is already granted', async () => {
+    requestRecordingPermissionsAsync.mockClear();
+
+    await setUp().microphone.requestPermission();
+
+    expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
   });
 
   it('resamples by the sample rate of each buffer', async () => {
@@ -196,6 +208,30 @@ describe('the phone audio player', () => {
     await jest.advanceTimersByTimeAsync(8000);
 
     expect(await result).toBe('failed');
+  });
+
+  it('is interrupted when the system keeps it paused', async () => {
+    const result = setUp().audioPlayer.play(AUDIO_URL);
+    await flushTasks();
+    players[0]?.emitEvent(PLAYING_STATUS);
+
+    players[0]?.emitEvent(PAUSED_STATUS);
+    await jest.advanceTimersByTimeAsync(3000);
+
+    expect(await result).toBe('interrupted');
+  });
+
+  it('plays to the end when the system resumes it after a short pause', async () => {
+    const result = setUp().audioPlayer.play(AUDIO_URL);
+    await flushTasks();
+
+    for (const status of [PLAYING_STATUS, PAUSED_STATUS, PLAYING_STATUS]) {
+      players[0]?.emitEvent(status);
+    }
+    await jest.advanceTimersByTimeAsync(3000);
+    players[0]?.emitEvent({ didJustFinish: true });
+
+    expect(await result).toBe('ended');
   });
 
   it('is interrupted when the app enters the background', async () => {
