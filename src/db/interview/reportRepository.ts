@@ -2,7 +2,7 @@ import { and, desc, eq, isNotNull, lt, sql } from 'drizzle-orm';
 
 import type { FailureCode } from '@/domain/errors';
 import { calculateFillerRate } from '@/domain/interview/delivery';
-import type { InterviewOutcome, InterviewSummary } from '@/domain/interview/report';
+import type { InterviewOutcome } from '@/domain/interview/report';
 import type { InterviewSession } from '@/domain/interview/session';
 import type { InterviewReport, InterviewReportRequest } from '@/generated';
 
@@ -121,15 +121,4 @@ export async function findInterviewOutcome(
     failureCode: requestRow?.failureCode ?? null,
     previousOverall: await findPreviousOverall(database, session),
   };
-}
-
-/** Newest first. */
-export function listInterviewSummaries(database: Database): Promise<InterviewSummary[]> {
-  const { id, type, role, status, startedAt } = interviewSessions;
-  const { overall, sessionId } = interviewReports;
-  return database
-    .select({ id, type, role, status, startedAt, overall })
-    .from(interviewSessions)
-    .leftJoin(interviewReports, eq(sessionId, id))
-    .orderBy(desc(startedAt));
 }

@@ -36,12 +36,17 @@ export function getRetryDraft(retries: AnswerRetry[]): AnswerRetry {
   return draft ?? { ...EMPTY_ANSWER, retryNumber: retries.length + 1, feedback: null };
 }
 
+/** The main question that a follow-up belongs to. Undefined for a main question. */
+export function findMainTurn({ session, turn }: SessionAndTurn): SessionTurn | undefined {
+  return turn.isFollowUp ? session.turns[turn.index - 1] : undefined;
+}
+
 /** `answer` replaces the turn's own answer, for a retry. */
 export function buildFeedbackRequest(
   { session, turn }: SessionAndTurn,
   { answerText, metrics }: Answer = turn,
 ): AnswerFeedbackRequest {
-  const mainTurn = turn.isFollowUp ? session.turns[turn.index - 1] : undefined;
+  const mainTurn = findMainTurn({ session, turn });
   return {
     ...buildSetupFields(session),
     turn: buildRequestTurn({ ...turn, answerText, metrics }),

@@ -14,11 +14,6 @@ export type InterviewOutcome = {
   previousOverall: number | null;
 };
 
-export type InterviewSummary = Pick<
-  InterviewSession,
-  'id' | 'type' | 'role' | 'status' | 'startedAt'
-> & { overall: number | null };
-
 export type Criterion = keyof InterviewReport['criteria'];
 
 export const CRITERIA: Criterion[] = [

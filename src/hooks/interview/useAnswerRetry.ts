@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { router, useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { getErrorMessage } from '@/domain/errors';
 import {
@@ -46,6 +46,7 @@ export function useAnswerRetry(target: SessionAndTurn, retries: AnswerRetry[]): 
   );
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isMicrophoneRefused, setIsMicrophoneRefused] = useState(false);
+  const navigation = useNavigation();
   const { requestPermission } = useMicrophonePermission();
   const saveDraft = useSaveRetryDraft(turnKey);
   const submitRetry = useSubmitRetry(target);
@@ -70,12 +71,32 @@ export function useAnswerRetry(target: SessionAndTurn, retries: AnswerRetry[]): 
     router.replace(comparisonHref);
   }, [isScored, comparisonHref]);
 
+  // Words that were spoken just before a switch to typing are transcribed after it.
+  const handleNewWords = useEffectEvent((words: string) => {
+    if (isTyping && words) appendText(words);
+  });
+  useEffect(
+    () =>
+      recorder.store.subscribe((state, previousState) =>
+        handleNewWords(state.transcript.slice(previousState.transcript.length).trim()),
+      ),
+    [recorder],
+  );
+
   function updateDraft(answer: Answer): AnswerRetry {
     const nextDraft = { ...draft, ...answer };
     setDraft(nextDraft);
     setErrorMessage(undefined);
     saveDraft.mutate(nextDraft);
     return nextDraft;
+  }
+
+  function editText(answerText: string): void {
+    updateDraft({ ...EMPTY_ANSWER, answerText });
+  }
+
+  function appendText(text: string): void {
+    editText([draft.answerText, text].filter(Boolean).join(' '));
   }
 
   function submitDraft(submittedDraft: AnswerRetry): Promise<void> {
@@ -86,6 +107,7 @@ export function useAnswerRetry(target: SessionAndTurn, retries: AnswerRetry[]): 
   }
 
   function handleRecordingResult(result: AnswerResult): void {
+    if (isTyping) return;
     if (result.status === 'answered') {
       const { transcript: answerText, recordingId, metrics } = result.answer;
       void submitDraft(updateDraft({ answerText, recordingId, metrics }));
@@ -97,15 +119,29 @@ export function useAnswerRetry(target: SessionAndTurn, retries: AnswerRetry[]): 
   }
 
   function switchToTyping(): void {
-    const { transcript } = recorder.store.getState();
-    recorder.reset();
-    updateDraft({ ...EMPTY_ANSWER, answerText: draft.answerText || transcript });
+    recorder.pause();
+    appendText(recorder.store.getState().transcript);
     setIsTyping(true);
+  }
+
+  function switchToVoice(): void {
+    const { transcript, transcriptionStatus } = recorder.store.getState();
+    const isRecordingInDraft = transcript !== '' && transcriptionStatus === 'complete';
+    if (isRecordingInDraft) recorder.discard();
+    setIsTyping(false);
+  }
+
+  function discardRecording(): void {
+    recorder.discard();
+    // A draft without metrics was typed, and is kept.
+    if (draft.metrics) updateDraft(EMPTY_ANSWER);
   }
 
   async function startRecording(): Promise<void> {
     setErrorMessage(undefined);
     const isGranted = await requestPermission();
+    // A recording that started after the screen closed could never be stopped.
+    if (!navigation.isFocused()) return;
     setIsMicrophoneRefused(!isGranted);
     if (!isGranted) return switchToTyping();
     await recorder.start().catch(() => setErrorMessage(MICROPHONE_UNAVAILABLE_MESSAGE));
@@ -118,14 +154,11 @@ export function useAnswerRetry(target: SessionAndTurn, retries: AnswerRetry[]): 
     isSubmitting: submitRetry.isPending,
     isMicrophoneRefused,
     errorMessage,
-    editText: (answerText) => updateDraft({ ...EMPTY_ANSWER, answerText }),
+    editText,
     switchToTyping,
-    switchToVoice: () => setIsTyping(false),
+    switchToVoice,
     startRecording,
-    discardRecording() {
-      recorder.discard();
-      updateDraft(EMPTY_ANSWER);
-    },
+    discardRecording,
     submit: () => submitDraft({ ...draft, answerText: draft.answerText.trim() }),
   };
 }

@@ -4,17 +4,12 @@ import { fetchInterviewReport } from '@/api/interviewReport';
 import { type OpenAccount, useAccount } from '@/context/AccountContext';
 import {
   findInterviewOutcome,
-  listInterviewSummaries,
   saveReport,
   saveReportFailure,
   storeReportRequest,
 } from '@/db/interview/reportRepository';
 import { getFailureCode } from '@/domain/errors';
-import {
-  buildReportRequest,
-  type InterviewOutcome,
-  type InterviewSummary,
-} from '@/domain/interview/report';
+import { buildReportRequest, type InterviewOutcome } from '@/domain/interview/report';
 import type { InterviewSession } from '@/domain/interview/session';
 import type { InterviewReport } from '@/generated';
 
@@ -23,19 +18,9 @@ import { invalidateSession } from './sessions';
 
 // An outcome includes the previous interview's score, so it changes with other records too.
 const reportKeys = {
-  summaries: [...ACTIVITY_QUERY_KEY, 'interviews'],
   outcome: (sessionId: string) => [...ACTIVITY_QUERY_KEY, 'interviewOutcome', sessionId],
   evaluation: (sessionId: string) => ['interview', 'evaluation', sessionId],
 };
-
-export function useInterviewSummaries(): UseQueryResult<InterviewSummary[]> {
-  const { database } = useAccount();
-  return useQuery({
-    queryKey: reportKeys.summaries,
-    queryFn: () => listInterviewSummaries(database),
-    staleTime: 0,
-  });
-}
 
 /** The data is null for an unknown id. */
 export function useInterviewOutcome(sessionId: string): UseQueryResult<InterviewOutcome | null> {

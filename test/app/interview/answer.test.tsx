@@ -134,6 +134,25 @@ describe("an answer's page", () => {
     expect(await screen.findByText(/The oldest ones go first/)).toBeOnTheScreen();
   });
 
+  it('leads on to the next answer', async () => {
+    await launchWithReport(ANSWER_PATH);
+
+    await pressButton('Next answer, Question 2');
+
+    expect(await screen.findByText('Answer text 2.')).toBeOnTheScreen();
+  });
+
+  it('shows the main question above a follow-up', async () => {
+    const app = await createTestApp();
+    const turns = [buildTurn(0, { question: 'Why us?' }), buildTurn(1, { isFollowUp: true })];
+    await createCompletedSession(app.database, { turns });
+    app.api.stubResponse(FEEDBACK_ROUTE, buildAnswerFeedback());
+
+    await app.launch(`/interview/${SESSION_ID}/answers/1`);
+
+    expect(await screen.findByText('After “Why us?”')).toBeOnTheScreen();
+  });
+
   it('has no page for a skipped question', async () => {
     await launchWithReport(ANSWER_PATH, { status: 'skipped' });
 
@@ -151,6 +170,12 @@ describe('retrying a question', () => {
     expect(await screen.findByLabelText('Score: first try 6, retry 8')).toBeOnTheScreen();
     expect(screen.getByLabelText('Result: missing, then covered')).toBeOnTheScreen();
     expect(await app.database.select().from(interviewReports)).toMatchObject([{ overall: 76 }]);
+  });
+
+  it('shows what the last try missed', async () => {
+    await launchWithReport(RETRY_PATH);
+
+    expect(await screen.findByLabelText('Result: missing')).toBeOnTheScreen();
   });
 
   it("lists the retry on the answer's page", async () => {
@@ -233,6 +258,42 @@ describe('retrying a question', () => {
     await app.launch(RETRY_PATH);
 
     expect(await screen.findByText('Paused. Tap to carry on.')).toBeOnTheScreen();
+  });
+
+  it('moves the words spoken so far into the field on a switch to typing', async () => {
+    const app = await launchWithReport(RETRY_PATH, SPOKEN_TURN);
+    await recordSpeech(app, 6000);
+
+    await pressButton('Type instead');
+
+    expect(await screen.findByDisplayValue(RETRY_TEXT)).toBeOnTheScreen();
+  });
+
+  it('keeps typed text when a later recording is started again', async () => {
+    const app = await launchWithReport(RETRY_PATH);
+    await fillField('Your new answer', 'A typed start.');
+    await pressButton('Speak instead');
+    await recordSpeech(app, 2000);
+
+    await pressButton('Start again');
+    await pressButton('Type instead');
+
+    expect(screen.getByDisplayValue('A typed start.')).toBeOnTheScreen();
+  });
+
+  it('leaves the microphone off when the screen closes during the permission request', async () => {
+    const app = await launchWithReport(ANSWER_PATH, SPOKEN_TURN);
+    let resolvePermission;
+    app.services.microphone.requestPermission = () =>
+      new Promise((resolve) => (resolvePermission = resolve));
+    await pressButton('Retry this question');
+    await pressButton('Start answering');
+    await pressButton('Back');
+
+    resolvePermission('granted');
+    await advanceTime();
+
+    expect(app.services.microphone.isRecording).toBe(false);
   });
 
   it('rejects a spoken retry under five seconds', async () => {

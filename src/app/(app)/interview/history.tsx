@@ -6,16 +6,16 @@ import { Button } from '@/components/ui/Button';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useInterviewSummaries } from '@/queries/interview/reports';
+import { useActivityHistory } from '@/queries/progress/progress';
 
 export default function InterviewHistoryScreen(): ReactElement {
-  const summariesQuery = useInterviewSummaries();
-  const summaries = summariesQuery.data;
+  const historyQuery = useActivityHistory('interview');
+  const interviews = historyQuery.data?.filter((activity) => activity.area === 'interview');
 
   return (
     <Screen
       header={<ScreenHeader title="Your interviews" />}
-      isScrollable={!summaries}
+      isScrollable={!interviews}
       footer={
         <Button
           label="New interview"
@@ -24,10 +24,13 @@ export default function InterviewHistoryScreen(): ReactElement {
         />
       }
     >
-      {summaries ? (
-        <HistoryList summaries={summaries} />
+      {interviews ? (
+        <HistoryList
+          interviews={interviews}
+          onEndReached={() => historyQuery.fetchNextPage({ cancelRefetch: false })}
+        />
       ) : (
-        <QueryFallback query={summariesQuery} skeletonHeights={[62, 62, 62]} />
+        <QueryFallback query={historyQuery} skeletonHeights={[62, 62, 62]} />
       )}
     </Screen>
   );

@@ -8,8 +8,9 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { COLORS } from '@/constants/colors';
 import { getTurnKey, isScoredRetry } from '@/domain/interview/answerFeedback';
 import { formatAnswerScore, getTurnTitle, MAX_CRITERION_SCORE } from '@/domain/interview/report';
+import { isAnswered } from '@/domain/interview/session';
 import { getScoreColor } from '@/domain/scoreColor';
-import { getComparisonHref, getRetryHref } from '@/hooks/interview/answerRoutes';
+import { getAnswerHref, getComparisonHref, getRetryHref } from '@/hooks/interview/answerRoutes';
 import { useAnswerFeedback } from '@/queries/interview/answerFeedback';
 
 import { AnswerCard } from './AnswerCard';
@@ -27,6 +28,7 @@ export function AnswerReview({ target, retries }: AnswerScreenProps): ReactEleme
   const feedbackQuery = useAnswerFeedback(target);
   const feedback = feedbackQuery.data;
   const scoredRetries = retries.filter(isScoredRetry);
+  const nextTurn = session.turns.slice(turn.index + 1).find(isAnswered);
 
   return (
     <Screen
@@ -35,8 +37,13 @@ export function AnswerReview({ target, retries }: AnswerScreenProps): ReactEleme
         <RetryQuestionButton answer={turn} onPress={() => router.navigate(getRetryHref(turnKey))} />
       }
     >
-      <QuestionHeading question={turn.question} />
-      {feedback && <ExpectedPointChips expectedPoints={feedback.expectedPoints} />}
+      <QuestionHeading target={target} />
+      {feedback && (
+        <ExpectedPointChips
+          title="A strong answer covers"
+          expectedPoints={feedback.expectedPoints}
+        />
+      )}
       <AnswerCard answer={turn} feedback={feedback} />
       {feedback ? (
         <FeedbackCards feedback={feedback} />
@@ -59,6 +66,15 @@ export function AnswerReview({ target, retries }: AnswerScreenProps): ReactEleme
           onPress={() => router.navigate(getComparisonHref(turnKey, retryNumber))}
         />
       ))}
+      {nextTurn && (
+        <ListRow
+          icon="chatbubbles-outline"
+          iconColor={COLORS.interview}
+          title="Next answer"
+          subtitle={getTurnTitle(session.turns, nextTurn.index)}
+          onPress={() => router.replace(getAnswerHref({ ...turnKey, turnIndex: nextTurn.index }))}
+        />
+      )}
     </Screen>
   );
 }

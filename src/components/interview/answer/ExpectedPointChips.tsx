@@ -10,14 +10,17 @@ import type { AnswerFeedback } from '@/generated';
 
 import { getCoverageStyle } from './coverageStyle';
 
+type ExpectedPointChipsProps = Pick<AnswerFeedback, 'expectedPoints'> & { title: string };
+
 /** Narrower than Chip, so that the four parts of STAR fit one line on a small phone. */
 export function ExpectedPointChips({
+  title,
   expectedPoints,
-}: Pick<AnswerFeedback, 'expectedPoints'>): ReactElement {
+}: ExpectedPointChipsProps): ReactElement {
   return (
     <Column gap="sm">
       <AppText variant="overline" role="heading" color={COLORS.textSecondary}>
-        A strong answer covers
+        {title}
       </AppText>
       <Row gap="xs" isWrapping>
         {expectedPoints.map(({ label, isCovered }) => {

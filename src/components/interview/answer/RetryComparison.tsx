@@ -44,7 +44,7 @@ export function RetryComparison({ target, retry }: RetryComparisonProps): ReactE
         />
       }
     >
-      <QuestionHeading question={target.turn.question} />
+      <QuestionHeading target={target} />
       {firstFeedback ? (
         <ComparisonTable firstFeedback={firstFeedback} retryFeedback={retry.feedback} />
       ) : (

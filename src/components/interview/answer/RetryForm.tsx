@@ -17,6 +17,7 @@ import { getTurnTitle } from '@/domain/interview/report';
 import { useAnswerRetry } from '@/hooks/interview/useAnswerRetry';
 
 import type { AnswerScreenProps } from './AnswerLoader';
+import { PreviousFeedback } from './PreviousFeedback';
 import { RetryRecordingControls, RetrySubmitControls } from './RetryControls';
 import { ProblemCard } from '../session/ProblemCard';
 
@@ -65,6 +66,7 @@ export function RetryForm({ target, retries }: AnswerScreenProps): ReactElement 
           style={styles.input}
         />
       )}
+      <PreviousFeedback target={target} retries={retries} />
     </Screen>
   );
 }

@@ -4,12 +4,13 @@ import { FlatList } from 'react-native';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { MessageState } from '@/components/ui/MessageState';
 import { LIST_CONTENT_STYLE } from '@/components/ui/Screen';
-import type { InterviewSummary } from '@/domain/interview/report';
 import { useDeleteSession } from '@/queries/interview/sessions';
 
-import { HistoryRow } from './HistoryRow';
+import { HistoryRow, type InterviewActivity } from './HistoryRow';
 
-export function HistoryList({ summaries }: { summaries: InterviewSummary[] }): ReactElement {
+type HistoryListProps = { interviews: InterviewActivity[]; onEndReached(): void };
+
+export function HistoryList({ interviews, onEndReached }: HistoryListProps): ReactElement {
   const [deletionTargetId, setDeletionTargetId] = useState<string | null>(null);
   const deleteSession = useDeleteSession();
   const closeSheet = (): void => setDeletionTargetId(null);
@@ -17,11 +18,12 @@ export function HistoryList({ summaries }: { summaries: InterviewSummary[] }): R
   return (
     <>
       <FlatList
-        data={summaries}
-        keyExtractor={(summary) => summary.id}
+        data={interviews}
+        onEndReached={onEndReached}
+        keyExtractor={(interview) => interview.id}
         contentContainerStyle={LIST_CONTENT_STYLE}
         renderItem={({ item }) => (
-          <HistoryRow summary={item} onDelete={() => setDeletionTargetId(item.id)} />
+          <HistoryRow interview={item} onDelete={() => setDeletionTargetId(item.id)} />
         )}
         ListEmptyComponent={
           <MessageState

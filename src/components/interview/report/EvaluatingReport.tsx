@@ -1,15 +1,29 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
 import { Orb } from '@/components/ui/Orb';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { INTERVIEWERS } from '@/domain/interview/interviewers';
-import { describeSavedAnswers } from '@/domain/interview/report';
+import {
+  CRITERIA,
+  type Criterion,
+  CRITERION_LABELS,
+  describeSavedAnswers,
+} from '@/domain/interview/report';
 import { countAnswers, type InterviewSession } from '@/domain/interview/session';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+const CRITERION_DESCRIPTIONS: Record<Criterion, string> = {
+  clarity: 'Were you easy to follow?',
+  confidence: 'Did you own your decisions?',
+  structure: 'Did your points come in a clear order?',
+  relevance: 'Did you answer the question, correctly?',
+  delivery: 'Were your tone and length right?',
+};
 
 export function EvaluatingReport({ session }: { session: InterviewSession }): ReactElement {
   const { name } = INTERVIEWERS[session.type];
@@ -29,7 +43,15 @@ export function EvaluatingReport({ session }: { session: InterviewSession }): Re
           </AppText>
         </Column>
       </Row>
-      <Skeleton heights={[46, 360, 120]} />
+      <Card>
+        {CRITERIA.map((criterion) => (
+          <Column key={criterion} gap="xs">
+            <AppText variant="row">{CRITERION_LABELS[criterion]}</AppText>
+            <Skeleton heights={[8]} />
+            <AppText variant="secondary">{CRITERION_DESCRIPTIONS[criterion]}</AppText>
+          </Column>
+        ))}
+      </Card>
     </Screen>
   );
 }
