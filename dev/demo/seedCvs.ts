@@ -1,4 +1,3 @@
-
 import { insertCvVersion } from '@/db/cv/cvVersionRepository';
 import type { Database } from '@/db/database';
 import { createEmptyCvContent, getDefaultSectionOrder } from '@/domain/cv/cvVersion';

@@ -1,4 +1,3 @@
-
 import { LISTENING_SETS } from '@/content/ielts/listening';
 import { READING_SETS } from '@/content/ielts/reading';
 import { WRITING_MATERIALS } from '@/content/ielts/writing';

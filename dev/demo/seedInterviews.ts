@@ -1,4 +1,3 @@
-
 import type { Database } from '@/db/database';
 import { saveReport } from '@/db/interview/reportRepository';
 import { interviewReports } from '@/db/interview/reportSchema';
