@@ -1,5 +1,6 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
+const path = require('node:path');
 
 /** A directory may import from its own layer and from later layers only. */
 const LAYERS = [
@@ -27,7 +28,11 @@ module.exports = defineConfig([
   { ignores: ['server/', 'src/generated/', '**/dist/', '**/.expo/', 'test-results/'] },
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: {
+      'import/resolver': { typescript: true },
+      // dev/ is a workspace whose packages are installed here.
+      'import/external-module-folders': [path.join(__dirname, 'node_modules')],
+    },
     rules: {
       // TypeScript reports these faults, and the rules parse every imported package.
       'import/namespace': 'off',
@@ -59,5 +64,14 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  { files: ['src/**'], rules: { 'no-console': 'error' } },
+  {
+    files: ['src/**'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Import a subpath: the index bundles every function.' },
+      ],
+    },
+  },
 ]);
