@@ -10,7 +10,7 @@ const keywordsReplySchema = z.object({
 });
 export type CvKeywordsReply = z.infer<typeof keywordsReplySchema>;
 
-/** Never receives the CV, so one list serves every CV checked against the same target. */
+/** Never receives the CV, so the list holds nothing from it and serves later versions too. */
 export const CV_KEYWORDS_PROMPT: Prompt<CvKeywordsReply> = {
   name: 'cv_keywords',
   replySchema: keywordsReplySchema,

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { buildCommittedLeases } from '../../dev/quotaUsage.js';
 import { calculateHmac } from '../../src/domain/hashing.js';
+import { CvKeywordList } from '../../src/models/CvKeywordList.js';
 import { QuotaLease } from '../../src/models/QuotaLease.js';
 import { deleteExpiredRows } from '../../src/services/deleteExpiredRows.js';
 import { advanceClock, setClock } from '../support/clock.js';
@@ -19,6 +20,12 @@ async function createUserWithExpiringRows(options = {}) {
   const user = await createUser(options);
   const [lease] = buildCommittedLeases(user.id, 'interviews', 1);
   await QuotaLease.create({ ...lease, expiresAt: new Date('2020-01-01T00:01:00Z') });
+  await CvKeywordList.create({
+    targetHash: user.id,
+    userId: user.id,
+    keywords: [],
+    expiresAt: new Date('2020-01-31T00:00:00Z'),
+  });
   await requestSignInCode(server, user.email);
   await sendAuthenticatedPost(user, '/media/tts', { text: 'Hello.' });
   return user;
@@ -33,7 +40,7 @@ async function findTablesWithRowsOf(user) {
 }
 
 describe('deleteExpiredRows', () => {
-  it('deletes expired tokens, audio, leases, rate limits and codes', async () => {
+  it('deletes expired tokens, audio, leases, keyword lists, rate limits and codes', async () => {
     const user = await createUserWithExpiringRows();
     advanceClock({ days: 31 });
 
@@ -49,6 +56,7 @@ describe('deleteExpiredRows', () => {
 
     expect(await findTablesWithRowsOf(user)).toEqual([
       'auth_tokens',
+      'cv_keyword_lists',
       'generated_audio',
       'quota_leases',
       'users',

@@ -22,7 +22,7 @@ export function analyseCv(
       const parsedCv = await parsePdfInWorker(fileBytes, signal);
       const [expectedKeywords, weakStatements] = await Promise.all([
         request.expectedKeywords ??
-          getExpectedKeywords(context, { targetRole, jobDescription }, signal),
+          getExpectedKeywords(context, userId, { targetRole, jobDescription }, signal),
         suggestRewrites(context, parsedCv.weakStatements, targetRole, signal),
       ]);
 

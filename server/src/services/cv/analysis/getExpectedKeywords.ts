@@ -13,6 +13,8 @@ import {
 
 /** A job description that supports fewer keywords than this is too short to narrow the list. */
 const MIN_SUPPORTED_KEYWORD_COUNT = 5;
+/** Counted from the last use of the list. */
+const LIST_LIFETIME_MS = 30 * 24 * 60 * 60_000;
 
 function normalizeText(text: string): string {
   return text
@@ -43,17 +45,25 @@ function selectKeywords(replyKeywords: CvKeyword[], jobDescription: string): CvK
   ).slice(0, MAX_KEYWORD_COUNT);
 }
 
-/** A model's list varies between calls, so the first list for a target is stored and reused. */
+/**
+ * A model's list varies between calls, so the first list for a target is stored and reused. It is
+ * stored per user, so that one user's request never decides another's score.
+ */
 export async function getExpectedKeywords(
   context: AppContext,
+  userId: string,
   input: CvKeywordsInput,
   signal: AbortSignal,
 ): Promise<CvKeyword[]> {
-  const targetHash = calculateHmac(
-    context.config.APP_SECRET,
-    [input.targetRole, input.jobDescription].map((text) => normalizeText(text).toLowerCase()),
+  const targetTexts = [input.targetRole, input.jobDescription].map((text) =>
+    normalizeText(text).toLowerCase(),
   );
-  const storedList = await CvKeywordList.findByPk(targetHash);
+  const targetHash = calculateHmac(context.config.APP_SECRET, [userId, ...targetTexts]);
+  const expiresAt = new Date(Date.now() + LIST_LIFETIME_MS);
+  const [, [storedList]] = await CvKeywordList.update(
+    { expiresAt },
+    { where: { targetHash }, returning: true },
+  );
   if (storedList) return storedList.keywords;
 
   const reply = await context.languageModel.generateReply({
@@ -72,7 +82,7 @@ export async function getExpectedKeywords(
   // Of two concurrent first requests, both use the list that was stored first.
   const [list] = await CvKeywordList.findCreateFind({
     where: { targetHash },
-    defaults: { targetHash, keywords },
+    defaults: { targetHash, userId, keywords, expiresAt },
   });
   return list.keywords;
 }
