@@ -57,6 +57,31 @@ describe('parseCv: layout', () => {
     expect(content.experience.map((job) => job.title)).toEqual(['Staff Nurse', 'Cashier']);
   });
 
+  it('reads a heading that wraps', () => {
+    const { content } = parseCvBody(
+      `# Experience\n${JOB}\n# Professional\n# Development\nFirst Aid`,
+    );
+
+    expect(content.certifications).toMatchObject([{ name: 'First Aid' }]);
+  });
+
+  it.each(['Employment Details', 'Teaching Posts Held', 'Clinical Rotations'])(
+    'knows the heading %s',
+    (heading) => {
+      expect(parseCvBody(`# ${heading}\n${JOB}`).layout.headings).toEqual([
+        { kind: 'experience', heading },
+      ]);
+    },
+  );
+
+  it('removes the hyphen of a word that wraps before its suffix', () => {
+    const { content } = parseCvBody(
+      '# Summary\nA nurse trained in pain manage-\nment and decision-\nmaking.',
+    );
+
+    expect(content.summary).toBe('A nurse trained in pain management and decision-making.');
+  });
+
   it('finds jobs that have no heading', () => {
     expect(parseCvBody(JOB).content.experience).toMatchObject([{ company: 'Eastfield Hospital' }]);
   });
@@ -79,10 +104,21 @@ describe('parseCv: glyphs', () => {
     expect(content.contact).toMatchObject({ email: 'amara@example.com', phone: '07700 900123' });
   });
 
+  it('removes an icon that extracts as its name', () => {
+    const [name, website] = layOutText('# Amara Okafor\nexample.com', { left: 62 });
+    const icon = { ...website, text: 'HOUSE-CHIMNEY', left: 52, right: 62, fontId: 'icons' };
+
+    expect(listTexts(parseCv([[name, icon, website]]).content.contact.links)).toEqual([
+      'example.com',
+    ]);
+  });
+
   it.each([
     ['Veri\0ed o\0ine work\0ow e\0ciency', 'Verified offline workflow efficiency'],
     ['Veri\uFB01ed o\uFB04ine', 'Verified offline'],
     ['S\uF765\uF76E\uF769\uF76F\uF772 Nurse', 'Senior Nurse'],
+    ['M¨uller of Bo˘gazi¸ci', 'Müller of Boğaziçi'],
+    ['O´Neill', 'O´Neill'],
   ])('restores the letters of %j', (extractedText, expectedText) => {
     expect(parseCvBody(`# Summary\n${extractedText}`).content.summary).toBe(expectedText);
   });
@@ -104,6 +140,11 @@ describe('parseCv: jobs', () => {
     '*Staff Nurse, Eastfield Hospital, Leeds.\t2019 – 2021',
     'Clinical\n2019–2021 Staff Nurse, Eastfield Hospital, Leeds.',
     'Employer: Eastfield Hospital\nPosition: Staff Nurse\nDates: 2019 to 2021',
+    '*Staff Nurse\nEastfield Hospital [ 2019 – 2021 ]',
+    '*Eastfield Hospital ~ Leeds ~ 2019 – 2021\nStaff Nurse',
+    '*Staff Nurse\nEastfield Hospital-Boston, MA\n2019 to 2021',
+    '*Eastfield Hospital\tRipon\nA large hospital that serves the whole county.\n*Staff Nurse\t2019 – 2021',
+    '• Worked as a Staff Nurse with Eastfield Hospital from 2019 to 2021.',
   ])('reads the header %j', (header) => {
     expect(parseCvBody(`# Experience\n${header}`).content.experience).toMatchObject([
       { title: 'Staff Nurse', company: 'Eastfield Hospital', startDate: '2019', endDate: '2021' },
@@ -137,6 +178,8 @@ describe('parseCv: jobs', () => {
     ['Jan 15 - Sep 16', '2015-01', '2016-09'],
     ['since January 2016', '2016-01', 'present'],
     ['Summer 2021', '2021', '2021'],
+    ['Summers 2021, 2022', '2021', '2022'],
+    ['M A Y 2 0 1 7 — J U N E 2 0 2 0', '2017-05', '2020-06'],
   ])('reads the dates %j', (dates, startDate, endDate) => {
     const { content } = parseCvBody(`# Experience\n*Cashier, Fabrikam\t${dates}`);
 

@@ -2,7 +2,9 @@ import { findDateRange } from './fields/dates.js';
 import { namesSpokenLanguage } from './fields/readLists.js';
 import { splitEntries } from './fields/splitEntries.js';
 import { flattenGrid } from './layout/flattenGrid.js';
+import { flattenTable } from './layout/flattenTable.js';
 import { getAllCells, joinParagraphs, type Paragraph } from './layout/joinParagraphs.js';
+import { joinWrappedDates } from './layout/joinWrappedCells.js';
 import type { Section } from './layout/splitSections.js';
 import { startsWithLabel } from './layout/wrapping.js';
 import { findHeadingKind, type SectionKind } from './vocabulary/headings.js';
@@ -81,8 +83,10 @@ export function buildBlocks(sections: Section[]): Block[] {
   const blocks = sections
     .map((section) => {
       const needsDates = section.kind === 'experience' || section.kind === 'education';
+      const joinedLines = joinWrappedDates(section.lines);
+      const lines = needsDates ? flattenTable(joinedLines) : joinedLines;
       const paragraphs = joinParagraphs(
-        flattenGrid(section.lines, needsDates),
+        flattenGrid(lines, needsDates),
         section.kind === 'skills' || section.kind === 'languages',
       );
       return { ...section, kind: correctKind(section), paragraphs };

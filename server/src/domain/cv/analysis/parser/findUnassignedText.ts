@@ -1,9 +1,9 @@
 import type { Block } from './buildBlocks.js';
-import { findDateRange, isDateText, isOpenRange, removeDuration } from './fields/dates.js';
-import { FIELD_LABEL_PATTERN } from './fields/findHeaderLines.js';
+import { findDateRange, removeDuration } from './fields/dates.js';
 import { CONTACT_LABEL_PATTERN } from './fields/readContact.js';
 import { splitFields } from './fields/readEntryHeader.js';
 import { getAllCells } from './layout/joinParagraphs.js';
+import { FIELD_LABEL_PATTERN, isDescriptionLabel } from './vocabulary/labels.js';
 import { splitWords } from './vocabulary/wordSet.js';
 import type { CvContent } from '../../../../schemas/cvContent.js';
 
@@ -15,7 +15,7 @@ function listFieldTexts(value: unknown): string[] {
 }
 
 /** The words of some fields. Each occurrence accounts for one word of the source. */
-class WordLedger {
+class WordCounter {
   private readonly countByWord = new Map<string, number>();
   private readonly fieldTexts: Set<string>;
 
@@ -35,9 +35,9 @@ class WordLedger {
 
   /** Removes what a field holds in another form: dates, and the labels and words that join fields. */
   private removeNotation(text: string): string {
+    if (text.endsWith(':') && isDescriptionLabel(text)) return '';
     const range = findDateRange(text);
     const isRangeHeld = range && this.fieldTexts.has(range.startDate || range.endDate);
-    if (isRangeHeld && isOpenRange(text) && isDateText(text)) return '';
     return removeDuration(isRangeHeld ? text.replace(range.text, ' ') : text)
       .replace(FIELD_LABEL_PATTERN, '')
       .replace(CONTACT_LABEL_PATTERN, ' ')
@@ -57,10 +57,10 @@ class WordLedger {
 }
 
 /** Reports the smallest pieces of `text` that are missing: a label, some fields, or all of it. */
-function findMissingPieces(text: string, ledger: WordLedger): string[] {
-  if (ledger.consumeText(text)) return [];
+function findMissingPieces(text: string, counter: WordCounter): string[] {
+  if (counter.consumeText(text)) return [];
   const pieces = splitFields(text.replace(': ', '\t'));
-  const missingPieces = pieces.filter((piece) => !ledger.consumeText(piece));
+  const missingPieces = pieces.filter((piece) => !counter.consumeText(piece));
   return missingPieces.length === pieces.length ? [text] : missingPieces;
 }
 
@@ -69,16 +69,16 @@ function findMissingPieces(text: string, ledger: WordLedger): string[] {
  * reader has to report what it skipped.
  */
 export function findUnassignedText(blocks: Block[], content: CvContent): string[] {
-  const headerLedger = new WordLedger([content.contact, content.summary]);
-  const ledgers = {
-    contact: headerLedger,
-    summary: headerLedger,
-    experience: new WordLedger(content.experience),
-    education: new WordLedger(content.education),
-    skills: new WordLedger(content.skills),
-    projects: new WordLedger(content.projects),
-    certifications: new WordLedger(content.certifications),
-    languages: new WordLedger(content.languages),
+  const headerCounter = new WordCounter([content.contact, content.summary]);
+  const counterByKind = {
+    contact: headerCounter,
+    summary: headerCounter,
+    experience: new WordCounter(content.experience),
+    education: new WordCounter(content.education),
+    skills: new WordCounter(content.skills),
+    projects: new WordCounter(content.projects),
+    certifications: new WordCounter(content.certifications),
+    languages: new WordCounter(content.languages),
   };
 
   return blocks.flatMap(({ kind, heading, lines, paragraphs }) => {
@@ -93,6 +93,6 @@ export function findUnassignedText(blocks: Block[], content: CvContent): string[
     // Contact details are read line by line, and every other kind by paragraph.
     const cells =
       kind === 'contact' ? lines.flatMap((line) => line.cells) : paragraphs.flatMap(getAllCells);
-    return cells.flatMap((cell) => findMissingPieces(cell.text, ledgers[kind]));
+    return cells.flatMap((cell) => findMissingPieces(cell.text, counterByKind[kind]));
   });
 }

@@ -2,7 +2,7 @@ import { buildBlocks } from './buildBlocks.js';
 import { buildContent, buildTextItems, MAX_LONG_TEXT_LENGTH } from './buildContent.js';
 import { findUnassignedText } from './findUnassignedText.js';
 import { buildCells } from './layout/buildCells.js';
-import { countBrokenGlyphs, countIcons, isLetterSpaced } from './layout/glyphs.js';
+import { countBrokenGlyphs, countIcons, isIconName, isLetterSpaced } from './layout/glyphs.js';
 import { findPageFurniture } from './layout/pageFurniture.js';
 import { splitColumns } from './layout/splitColumns.js';
 import { type Section, splitSections } from './layout/splitSections.js';
@@ -44,7 +44,8 @@ function hasContent(content: CvContent, kind: CvSectionKind): boolean {
 
 /** Turns the positioned text of each page into CV content. It accepts any input and never throws. */
 export function parseCv(pages: TextRun[][]): ParsedCv {
-  const pageParts = pages.map(buildCells).map((cells, pageIndex) => {
+  const pageParts = pages.map((pageRuns, pageIndex) => {
+    const cells = buildCells(pageRuns.filter((run) => !isIconName(run)));
     const furniture = findPageFurniture(cells, pageIndex + 1, pages.length);
     const regions = splitColumns(
       cells.filter((cell) => !furniture.includes(cell)),
@@ -58,11 +59,14 @@ export function parseCv(pages: TextRun[][]): ParsedCv {
   const blocks = buildBlocks(sections);
   const content = buildContent(blocks, lines);
 
+  const runs = pages.flat();
+  const iconNames = runs.filter(isIconName).map((run) => run.text);
   const unassignedTexts = [
     ...findUnassignedText(blocks, content),
     ...pageParts.flatMap((page) => page.furnitureTexts),
+    ...iconNames,
   ];
-  const runTexts = pages.flat().map((run) => run.text);
+  const runTexts = runs.map((run) => run.text);
   const rawText = runTexts.join('\n');
   return {
     content,
@@ -78,7 +82,7 @@ export function parseCv(pages: TextRun[][]): ParsedCv {
       hasColumns: regions.some((region) => region.isColumn),
       hasLetterSpacing: runTexts.some(isLetterSpaced),
       brokenGlyphCount: countBrokenGlyphs(rawText),
-      iconCount: countIcons(rawText),
+      iconCount: countIcons(rawText) + iconNames.length,
       headings: sections.slice(1).map(({ kind, heading }) => ({ kind, heading })),
     },
   };

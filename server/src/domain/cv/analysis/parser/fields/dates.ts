@@ -7,7 +7,7 @@ const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split('
 
 const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t(?:ember)?)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\\b\\.?';
-const SEASON = '(?:spring|summer|autumn|fall|winter)';
+const SEASON = '(?:spring|summer|autumn|fall|winter)s?';
 const YEAR = '(?:19[5-9]\\d|20[0-4]\\d)';
 const MONTH_NUMBER = '(?:0?[1-9]|1[0-2])';
 const DATE = [
@@ -23,8 +23,10 @@ const SHORT_DATE = `(?:${MONTH_NUMBER}/|${MONTH} )\\d\\d`;
 const UNFILLED_DATE = `(?:${MONTH} |month )?(?:20XX|YYYY|year)`;
 const PRESENT = '(?:present|current(?:ly)?|now|today|ongoing|(?:till |to )?date)';
 const DASH = '[-–—−‐‑~→]{1,3}';
+/** "Summers 2021, 2022" is read as a range. */
+const SEASON_LIST_CONNECTOR = `(?<=${SEASON} ${YEAR})(?:, ${YEAR})*(?:,| &| and) `;
 /** Some fonts map their dash to no character, which leaves a space between the two dates. */
-const CONNECTOR = `(?: ?${DASH} ?| (?:to|until|till|through) |(?<=\\d) (?=${MONTH}|present))`;
+const CONNECTOR = `(?: ?${DASH} ?| (?:to|until|till|through) |(?<=\\d) (?=${MONTH}|present)|${SEASON_LIST_CONNECTOR})`;
 
 const DATE_RANGE_PATTERN = new RegExp(
   `(?<![\\p{L}\\p{N}$£€/.])(?:${[
@@ -36,11 +38,17 @@ const DATE_RANGE_PATTERN = new RegExp(
   ].join('|')})(?![\\p{L}\\p{N}%+])`,
   'iu',
 );
+/** Every date matches this, and it is far cheaper than `DATE_RANGE_PATTERN`. */
+const DATE_HINT_PATTERN = new RegExp(
+  `${YEAR}|(?:['’/]|${MONTH} )\\d\\d|(?:20XX|YYYY|year) ?${DASH}`,
+  'i',
+);
 const OPEN_RANGE_PATTERN = new RegExp(`(?<=\\d) ?(?:${DASH}|to)(?: ?${MONTH})?$`, 'i');
 const PRESENT_PATTERN = new RegExp(`^${PRESENT}$`, 'i');
 const YEAR_PATTERN = new RegExp(YEAR);
 const DURATION_PATTERN = /\(?\b\d+ (?:years?|yrs?|months?|mos?)(?:,? \d+ (?:months?|mos?))?\b\)?/i;
 
+const MAX_DATE_TEXT_LENGTH = 70;
 const LAST_SHORT_YEAR_OF_THIS_CENTURY = 49;
 
 function expandShortYear(digits: string): string {
@@ -61,7 +69,7 @@ function normalizeDate(text: string, fallbackYear = ''): string {
 
 /** Finds the first date or date range in `text`. */
 export function findDateRange(text: string): DateMatch | undefined {
-  const match = /\d\d|YYYY|year/i.test(text) ? DATE_RANGE_PATTERN.exec(text) : null;
+  const match = DATE_HINT_PATTERN.test(text) ? DATE_RANGE_PATTERN.exec(text) : null;
   if (!match?.groups) return undefined;
 
   const { start, end, shortStart, shortEnd, since, single } = match.groups;
@@ -79,14 +87,9 @@ export function isDurationText(text: string): boolean {
   return /^\d/.test(text) && removeDuration(text).trim() === '';
 }
 
-/** Whether `text` is the first line of a date range that wraps. */
-export function isOpenRange(text: string): boolean {
-  return OPEN_RANGE_PATTERN.test(text);
-}
-
 /** Whether `text` holds a date and no other words. */
 export function isDateText(text: string): boolean {
-  const match = findDateRange(text);
+  const match = text.length <= MAX_DATE_TEXT_LENGTH && findDateRange(text);
   if (!match) return false;
   const otherText = removeDuration(text.replace(OPEN_RANGE_PATTERN, '').replace(match.text, ''));
   return !/[\p{L}\p{N}]{3}/u.test(otherText);

@@ -2,6 +2,7 @@ import { findDateRange, isDateText } from './dates.js';
 import { isLink } from './links.js';
 import { getAllCells, type Paragraph } from '../layout/joinParagraphs.js';
 import { startsWithLabel } from '../layout/wrapping.js';
+import { FIELD_LABEL_PATTERN } from '../vocabulary/labels.js';
 import { hasJobTitleWord } from '../vocabulary/roles.js';
 
 const MAX_HEADER_LENGTH = 160;
@@ -11,16 +12,15 @@ const MIN_PROSE_WORD_COUNT = 4;
 const MIN_INDENT = 0.8;
 const MAX_BULLET_INDENT = 4;
 
-export const FIELD_LABEL_PATTERN =
-  /^(?:company|employer|organi[sz]ation|position|role|job title|title|designation|duration|dates?|period|location|degree|institution)(?: name)? ?(?::|$)/i;
-
 /** Tells a sentence from names, which are mostly capitalised. */
 export function isProse(text: string): boolean {
   const words = text.split(' ').filter((word) => /^\p{L}{3}/u.test(word) && !isLink(word));
   const lowerCaseCount = words.filter((word) =>
     /^(?!and$|the$|for$|present$)\p{Ll}/u.test(word),
   ).length;
-  const isSentence = /\p{Ll}{2}[.!;]$/u.test(text) && lowerCaseCount > 0;
+  const isSentence =
+    (/\p{Ll}{2}[.!;]$/u.test(text) && lowerCaseCount > 0) ||
+    (/[\d%]\.$/.test(text) && lowerCaseCount > 1);
   const isMostlyLowerCase =
     lowerCaseCount >= MIN_PROSE_WORD_COUNT && lowerCaseCount >= words.length / 2;
   return isSentence || isMostlyLowerCase || text.length > MAX_HEADER_LENGTH;

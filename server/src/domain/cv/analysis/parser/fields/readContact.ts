@@ -5,7 +5,8 @@ import { splitFields, trimPunctuation } from './readEntryHeader.js';
 import { findMaxBy, hasSameSize } from '../layout/geometry.js';
 import { removeMarker } from '../layout/glyphs.js';
 import type { Cell, Line } from '../layout/types.js';
-import { isLocation } from '../vocabulary/locations.js';
+import { startsWithLabel } from '../layout/wrapping.js';
+import { isAddress, isLocation, isTownName } from '../vocabulary/locations.js';
 import { scoreJobTitle } from '../vocabulary/roles.js';
 import { splitWords } from '../vocabulary/wordSet.js';
 
@@ -28,9 +29,14 @@ const MIN_UNPLACED_PHONE_DIGIT_COUNT = 10;
 const MAX_PHONE_DIGIT_COUNT = 15;
 const MAX_NAME_WORD_COUNT = 7;
 const MAX_HEADLINE_LENGTH = 120;
+const MAX_PROSE_HEADLINE_LENGTH = 80;
+/** A multiple of the font size. */
+const MAX_NAME_LINE_GAP = 1.8;
+/** The visible text of a hyperlink, which is neither a name nor a town. */
+const LINK_TEXT_PATTERN = /^\W*(?:linkedin|github|portfolio|website)$/i;
 
 export const CONTACT_LABEL_PATTERN =
-  /\b(?:(?:full )?name|e-?mail|phone|tel(?:ephone)?|mobile|cell|address|location|web(?:site)?|linkedin|github|portfolio) ?:/gi;
+  /\b(?:(?:full )?name|e-?mail(?: address| id)?|(?:phone|tel(?:ephone)?|mobile|cell|contact)(?: number| no\.?)?|address|location|web(?:site)?|linkedin|github|portfolio|[cehmpt]) ?:/gi;
 
 function findEmail(text: string): string | undefined {
   return text.includes('@') ? EMAIL_PATTERN.exec(text)?.[0] : undefined;
@@ -57,7 +63,7 @@ function readNameText(cell: Cell): string {
   const name = trimPunctuation(field.split(/ [-–—] /)[0] ?? '');
   const isName =
     /^\p{L}[\p{L}\p{M} .,'’()-]*$/u.test(name) && name.split(' ').length <= MAX_NAME_WORD_COUNT;
-  return isName && !isLink(name) ? name : '';
+  return isName && !isLink(name) && !LINK_TEXT_PATTERN.test(name) ? name : '';
 }
 
 /** Text that the email address spells out is likelier to be the name, and a job title less so. */
@@ -68,28 +74,39 @@ function weighName(text: string, email: string): number {
   return scoreJobTitle(text) > 1 ? 0.7 : 1;
 }
 
+function isSplitName(first: Cell, second: Cell): boolean {
+  return (
+    hasSameSize(first, second) &&
+    second.baseline - first.baseline < first.fontSize * MAX_NAME_LINE_GAP &&
+    [first, second].some((cell) => !cell.text.includes(' ')) &&
+    scoreJobTitle(second.text) <= 0 &&
+    !isLocation(second.text)
+  );
+}
+
 /** The name is the largest text. Set large, it often takes two lines or two cells. */
 function findNameCells(cells: Cell[], email: string): Cell[] {
   const candidates = cells.filter((cell) => cell.text.length > 1 && readNameText(cell));
-  const first = findMaxBy(
+  const best = findMaxBy(
     candidates,
     (cell) => Math.round(cell.fontSize) * weighName(readNameText(cell), email),
   );
-  if (!first) return [];
+  if (!best) return [];
 
-  const next = candidates[candidates.indexOf(first) + 1];
-  const isSecondPart =
-    next &&
-    hasSameSize(first, next) &&
-    next.baseline - first.baseline < first.fontSize * 1.8 &&
-    [first, next].some((cell) => !cell.text.includes(' ')) &&
-    scoreJobTitle(next.text) <= 0 &&
-    !isLocation(next.text);
-  return isSecondPart ? [first, next] : [first];
+  const bestIndex = candidates.indexOf(best);
+  const [previous, next] = [candidates[bestIndex - 1], candidates[bestIndex + 1]];
+  if (next && isSplitName(best, next)) return [best, next];
+  return previous && isSplitName(previous, best) ? [previous, best] : [best];
 }
 
 function hasContactDetail(text: string): boolean {
   return Boolean(findEmail(text) ?? findPhone(text)) || text.split(' ').some(isLink);
+}
+
+function isLocationOrAddress(text: string): boolean {
+  const names = text.split(', ');
+  const isDistrictOfCity = names.every(isTownName) && isLocation(names.at(-1) ?? '');
+  return isLocation(text) || isAddress(text) || isDistrictOfCity;
 }
 
 /** The headline follows the name, on the same line or the next. */
@@ -107,9 +124,17 @@ function findHeadline(lines: Line[], nameCells: Cell[]): string {
         text &&
         text.length <= MAX_HEADLINE_LENGTH &&
         !hasContactDetail(text) &&
-        !isLocation(text) &&
-        !(isProse(text) && text.length > 80),
+        !isLocationOrAddress(text) &&
+        !startsWithLabel(text) &&
+        !(isProse(text) && text.length > MAX_PROSE_HEADLINE_LENGTH),
     ) ?? ''
+  );
+}
+
+function removeContactDetails(text: string): string {
+  return [findEmail(text), findPhone(text)].reduce<string>(
+    (rest, detail) => (detail ? rest.replace(detail, '\t') : rest),
+    text.replace(/\((?:home|mobile|work)\)/gi, ''),
   );
 }
 
@@ -117,14 +142,20 @@ function findHeadline(lines: Line[], nameCells: Cell[]): string {
 function findLocation(lines: Line[], usedTexts: string[]): string {
   const getFreeFields = (line: Line): string[] =>
     line.cells
-      .flatMap(readFields)
-      .filter((field) => !hasContactDetail(field) && !usedTexts.includes(field));
+      .flatMap((cell) => readFields({ ...cell, text: removeContactDetails(cell.text) }))
+      .filter(
+        (field) =>
+          !hasContactDetail(field) &&
+          !startsWithLabel(field) &&
+          !LINK_TEXT_PATTERN.test(field) &&
+          !usedTexts.includes(field),
+      );
   const contactLines = lines.filter((line) => findEmail(line.text) ?? findPhone(line.text));
   return (
-    lines.flatMap(getFreeFields).find(isLocation) ??
+    lines.flatMap(getFreeFields).find(isLocationOrAddress) ??
     contactLines
       .flatMap(getFreeFields)
-      .find((field) => /^[^\p{Ll}].{2,}/u.test(field) && scoreJobTitle(field) === 0) ??
+      .find((field) => /^[\p{Lu}\p{Lo}\d].{2,}/u.test(field) && scoreJobTitle(field) === 0) ??
     ''
   );
 }

@@ -1,11 +1,9 @@
 import { type DateRange, findDateRange, isDateText, removeDuration } from './dates.js';
-import { FIELD_LABEL_PATTERN } from './findHeaderLines.js';
 import { isLink } from './links.js';
 import type { Entry } from './splitEntries.js';
 import { getAllCells, type Paragraph } from '../layout/joinParagraphs.js';
 import type { Cell } from '../layout/types.js';
-import { isLocation } from '../vocabulary/locations.js';
-import { isLegalSuffix, scoreJobTitle } from '../vocabulary/roles.js';
+import { FIELD_LABEL_PATTERN } from '../vocabulary/labels.js';
 
 /** A piece of header text, with the cell and the paragraph that it came from. */
 export type Part = { text: string; cell: Cell; paragraph?: Paragraph };
@@ -13,18 +11,14 @@ export type Part = { text: string; cell: Cell; paragraph?: Paragraph };
 /** `names` holds what is left after the dates, location and link: titles, employers and the like. */
 export type EntryHeader = DateRange & { names: Part[]; location: string; link?: Part };
 
-/** Positive for the first field of an entry (a job title), negative for the second (an employer). */
-export type NameScorer = (text: string) => number;
-
-const FIELD_SEPARATOR_PATTERN = /\s*[|•]\s*|\s+[·∙⋅◦▪]\s*|\t/;
+const FIELD_SEPARATOR_PATTERN = /\s*[|•]\s*|\s+[·∙⋅◦▪■●♦◆◇⋄❖]\s*| ~(?: |$)|\t/;
 const EMPLOYMENT_TYPE_PATTERN = /^(?:(?:full|part)[- ]time|contract|permanent|temporary)$/i;
-const CAMPUS_PATTERN = /^University (?:of \p{L}+,|at) [^,]+$/u;
 
 export function trimPunctuation(text: string): string {
   return text
     .replace(/\(\s*\)|\[\s*\]/g, '')
-    .replace(/^[\s,;:·/@–—-]+|[\s,;:·/(–—-]+$/g, '')
-    .replace(/^\)\s*/, '');
+    .replace(/^[\s,;:·/@–—-]+|[\s,;:·/([–—-]+$/g, '')
+    .replace(/^[)\]]\s*/, '');
 }
 
 export function splitFields(text: string): string[] {
@@ -52,73 +46,6 @@ function removeDates(text: string): string {
   if (isDateText(text)) return '';
   const dateText = findDateRange(text)?.text ?? /^\W*present$/i.exec(text)?.[0] ?? '';
   return removeDuration(text.replace(`(${dateText})`, '\t').replace(dateText, '\t'));
-}
-
-/** Returns every way to read `text` as two fields, the most explicit separator first. */
-function listSplits({ text, cell }: Part): [string, string][] {
-  const fontChangeIndex = text.startsWith(cell.firstFontText) ? cell.firstFontText.length : 0;
-  const splitAtMatches = (pattern: RegExp): [string, string][] =>
-    Array.from(text.matchAll(pattern), (match) => [
-      text.slice(0, match.index),
-      text.slice(match.index + match[0].length),
-    ]);
-
-  const splits: [string, string][] = [
-    ...splitAtMatches(/ (?:at|@) ?(?=\p{Lu})| @ /gu),
-    ...splitAtMatches(/ [-–—]+ |—/g),
-    [text.slice(0, fontChangeIndex), text.slice(fontChangeIndex)],
-    ...splitAtMatches(/[,:] | \/ /g),
-    ...splitAtMatches(/ \((?=[^()]+\)$)/g).map(([a, b]): [string, string] => [a, b.slice(0, -1)]),
-  ];
-  return splits
-    .map(([a, b]): [string, string] => [trimPunctuation(a), trimPunctuation(b)])
-    .filter(([a, b]) => a && b && !isLegalSuffix(b));
-}
-
-/** Moves a place to `location`: a whole name, or else the end of one, as in "Acme, Leeds". */
-export function separateLocation(header: EntryHeader): EntryHeader {
-  const placePart = header.names.findLast((part) => isLocation(part.text));
-  if (placePart) {
-    return {
-      ...header,
-      names: header.names.filter((part) => part !== placePart),
-      location: placePart.text,
-    };
-  }
-  for (const part of header.names) {
-    const split = listSplits(part).find(
-      ([name, place]) =>
-        isLocation(place) &&
-        !CAMPUS_PATTERN.test(part.text) &&
-        (header.names.length === 1 || scoreJobTitle(name) <= 0),
-    );
-    if (!split) continue;
-    const names = header.names.map((name) => (name === part ? { ...part, text: split[0] } : name));
-    return { ...header, names, location: split[1] };
-  }
-  return header;
-}
-
-/** Splits a name that holds both fields, as in "Nurse, Acme", unless another name is the second. */
-export function separateNames(names: Part[], scoreName: NameScorer): Part[] {
-  const [first, second] = names;
-  if (!first) return names;
-  const splits = listSplits(first);
-  const isPair = ([a, b]: [string, string]): boolean => scoreName(a) > 0 !== scoreName(b) > 0;
-  const split = splits.find(isPair) ?? splits[0];
-  if (!split) return names;
-
-  // The second name is then a town or a remark, and the first must clearly hold both fields.
-  if (second) {
-    const isBesideDate = findDateRange(second.cell.text)?.startDate && second.cell !== first.cell;
-    const startsWithEmployer = scoreName(split[0]) <= 0 && !first.text.startsWith(`${split[0]},`);
-    const isExplicit =
-      startsWithEmployer ||
-      / (?:at|@) /.test(first.text) ||
-      (isBesideDate && scoreName(split[1]) < 0);
-    if (!isPair(split) || !isExplicit || scoreName(second.text) !== 0) return names;
-  }
-  return [...split.map((text) => ({ ...first, text })), ...names.slice(1)];
 }
 
 /** Splits a cell into fields, without a label, enclosing brackets or a sentence's full stop. */

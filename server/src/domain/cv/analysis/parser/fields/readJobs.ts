@@ -1,6 +1,11 @@
+import { findDateRange } from './dates.js';
 import { type Position, readPositions } from './readPositions.js';
 import type { Paragraph } from '../layout/joinParagraphs.js';
+import { isTownName } from '../vocabulary/locations.js';
 import { scoreJobTitle } from '../vocabulary/roles.js';
+
+const JOB_SENTENCE_PATTERN =
+  /^(?:(?:currently|presently) )?work(?:ed|ing) (?:as|at|with|for|in) (?:an? )?(.{1,80}?) (?:as|at|with|for|in) (?:an? )?(.+)/i;
 
 /** Returns the entry's only name when that is not a job title: an employer or a subheading. */
 function getBannerText({ role, organisation }: Position): string {
@@ -20,6 +25,24 @@ function inheritEmployer(job: Position, employer: Position, isFirstRole: boolean
   };
 }
 
+/** An undated "Acme   Ikeja" above a role with no employer is an employer and an unlisted town. */
+function correctEmployerLine(position: Position, index: number, positions: Position[]): Position {
+  const { role, organisation, location, endDate } = position;
+  const next = positions[index + 1];
+  const isAboveLoneRole = Boolean(next?.endDate) && !next?.organisation;
+  if (!isAboveLoneRole || endDate || location || !role || scoreJobTitle(role) > 0) return position;
+  const [name, town] = position.isOrganisationFirst ? [organisation, role] : [role, organisation];
+  return isTownName(town)
+    ? { ...position, role: '', organisation: name, location: town }
+    : position;
+}
+
+function isEmployerOf(position: Position, next: Position): boolean {
+  const isNextLoneRole = next.role !== '' && next.organisation === '';
+  const isNextEmployer = !next.endDate && scoreJobTitle(next.role) <= 0;
+  return isNextLoneRole && !isNextEmployer && position.bullets.length <= 1;
+}
+
 /** Several roles can share an employer that is named above them. */
 function shareEmployers(positions: Position[]): Position[] {
   const jobs: Position[] = [];
@@ -31,7 +54,7 @@ function shareEmployers(positions: Position[]): Position[] {
     const bannerText = getBannerText(position);
     const isSubheading = bannerText !== '' && !position.endDate;
 
-    if (bannerText && next?.role && !next.organisation && position.bullets.length <= 1) {
+    if (bannerText && next && isEmployerOf(position, next)) {
       employer = { ...position, organisation: bannerText };
     } else if (isSubheading && position.bullets.length === 0 && next) {
       employer = undefined;
@@ -55,6 +78,21 @@ function completeDates(job: Position): Position {
   return job.startDate || job.endDate === 'present' ? job : { ...job, startDate: job.endDate };
 }
 
+/** Rewrites "Worked as a Nurse at Acme from 2019 to 2021" as a header line of three fields. */
+function convertJobSentence(paragraph: Paragraph): Paragraph {
+  const [, firstName, rest = ''] = JOB_SENTENCE_PATTERN.exec(paragraph.text) ?? [];
+  const range = firstName ? findDateRange(rest) : undefined;
+  if (!range?.startDate) return paragraph;
+  const text = [firstName, rest.slice(0, rest.indexOf(range.text)), range.text].join(' | ');
+  return {
+    ...paragraph,
+    text,
+    hasMarker: false,
+    cells: [{ ...paragraph, text, firstFontText: text }],
+  };
+}
+
 export function readJobs(paragraphs: Paragraph[]): Position[] {
-  return shareEmployers(readPositions(paragraphs, scoreJobTitle)).map(completeDates);
+  const positions = readPositions(paragraphs.map(convertJobSentence), scoreJobTitle);
+  return shareEmployers(positions.map(correctEmployerLine)).map(completeDates);
 }

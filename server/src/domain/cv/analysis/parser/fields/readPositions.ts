@@ -1,16 +1,11 @@
 import type { DateRange } from './dates.js';
-import {
-  type EntryHeader,
-  type NameScorer,
-  type Part,
-  readEntryHeader,
-  separateLocation,
-  separateNames,
-} from './readEntryHeader.js';
+import { type EntryHeader, type Part, readEntryHeader } from './readEntryHeader.js';
+import { type NameScorer, separateLocation, separateNames } from './separateNames.js';
 import { type Entry, splitEntries } from './splitEntries.js';
 import { findMaxBy, hasSameFont } from '../layout/geometry.js';
 import type { Paragraph } from '../layout/joinParagraphs.js';
-import { isLocation } from '../vocabulary/locations.js';
+import { isLocation, isTownName } from '../vocabulary/locations.js';
+import { hasOccupationSuffix, isLegalSuffix } from '../vocabulary/roles.js';
 
 /** A job or a qualification: `role` is the title or degree, `organisation` the employer or school. */
 export type Position = DateRange & {
@@ -22,6 +17,11 @@ export type Position = DateRange & {
 };
 
 const MAX_LOCATION_WORD_COUNT = 5;
+/** Many employers end like an occupation too, so a suffix counts for less than a known word. */
+const SUFFIX_VOTE_WEIGHT = 0.25;
+/** Two lower-case words in a row mark a short line of description that has no list marker. */
+const PHRASE_PATTERN = / \p{Ll}{3,} \p{Ll}{3,}/u;
+const TRAILING_NAME_PATTERN = /^(.+)(?:, | [-–—/] )(.+)$/;
 
 /** The description, preceded by each header line that gave no field. */
 export function readBullets(
@@ -55,7 +55,9 @@ function readPosition(
   scoreName: NameScorer,
   isRoleFirst: boolean,
 ): Position {
-  const candidates = header.names.slice(0, 3);
+  const candidates = header.names
+    .slice(0, 3)
+    .filter((name, index) => index < 2 || !PHRASE_PATTERN.test(name.text));
   const orderedCandidates = isRoleFirst ? candidates : [...candidates.slice(1, 2), ...candidates];
   const isLoneOrganisation = candidates.length === 1 && scoreName(candidates[0]?.text ?? '') < 0;
   const role = isLoneOrganisation
@@ -65,7 +67,7 @@ function readPosition(
     candidates.filter((part) => part !== role),
     (part) => Number(scoreName(part.text) < 0),
   );
-  const place = header.location
+  const unlistedLocation = header.location
     ? undefined
     : findUnlistedLocation(header.names, organisation, role);
 
@@ -73,10 +75,10 @@ function readPosition(
     role: role?.text ?? '',
     organisation: organisation?.text ?? '',
     isOrganisationFirst: organisation === candidates[0],
-    location: place?.text ?? header.location,
+    location: unlistedLocation?.text ?? header.location,
     startDate: header.startDate,
     endDate: header.endDate,
-    bullets: readBullets(entry, header, [role, organisation, place]),
+    bullets: readBullets(entry, header, [role, organisation, unlistedLocation]),
   };
 }
 
@@ -133,9 +135,34 @@ function mergeNamelessPositions(positions: Position[]): Position[] {
   return merged;
 }
 
-/** 1 when the header reads as a role and then an organisation, -1 for the reverse, 0 when unknown. */
+function separateTown(position: Position): Position {
+  const [, organisation, town = ''] = TRAILING_NAME_PATTERN.exec(position.organisation) ?? [];
+  return organisation && !position.location && isTownName(town) && !isLegalSuffix(town)
+    ? { ...position, organisation, location: town }
+    : position;
+}
+
+/** A town outside the vocabulary ends an organisation's name only if every entry is written so. */
+function separateUnlistedTowns(positions: Position[], paragraphs: Paragraph[]): Position[] {
+  const separatedPositions = positions.map(separateTown);
+  const sectionText = paragraphs.map(({ text }) => text.replace(/ [-–—/] /g, ', ')).join('\n');
+  const isConvention =
+    positions.length > 1 &&
+    separatedPositions.every(
+      ({ organisation, location }) =>
+        location && sectionText.includes(`${organisation}, ${location}`),
+    );
+  return isConvention ? separatedPositions : positions;
+}
+
+/** Positive when the header reads as a role and then an organisation, negative for the reverse. */
 function voteOnOrder({ names: [first, second] }: EntryHeader, scoreName: NameScorer): number {
-  return first && second ? Math.sign(scoreName(first.text) - scoreName(second.text)) : 0;
+  if (!first || !second) return 0;
+  const suffixVote =
+    Number(hasOccupationSuffix(first.text)) - Number(hasOccupationSuffix(second.text));
+  return (
+    Math.sign(scoreName(first.text) - scoreName(second.text)) || suffixVote * SUFFIX_VOTE_WEIGHT
+  );
 }
 
 /** Where the vocabulary cannot tell the two names apart, the section's other entries decide. */
@@ -145,7 +172,8 @@ export function readPositions(paragraphs: Paragraph[], scoreName: NameScorer): P
     (total, { header }) => total + voteOnOrder(header, scoreName),
     0,
   );
-  return mergeNamelessPositions(
-    entries.map(({ entry, header }) => readPosition(entry, header, scoreName, voteTotal >= 0)),
+  const positions = entries.map(({ entry, header }) =>
+    readPosition(entry, header, scoreName, voteTotal >= 0),
   );
+  return separateUnlistedTowns(mergeNamelessPositions(positions), paragraphs);
 }

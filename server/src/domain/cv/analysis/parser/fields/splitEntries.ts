@@ -1,6 +1,5 @@
-import { isDateText, isOpenRange } from './dates.js';
+import { isDateText } from './dates.js';
 import {
-  FIELD_LABEL_PATTERN,
   findHeaderLines,
   hasDate,
   hasDateRange,
@@ -8,9 +7,11 @@ import {
   isOneLineHeader,
 } from './findHeaderLines.js';
 import { isLink } from './links.js';
+import { isTableHeader } from '../layout/flattenTable.js';
 import { findBodyStyle, findMaxBy, hasSameFont } from '../layout/geometry.js';
 import { getAllCells, type Paragraph } from '../layout/joinParagraphs.js';
 import type { Cell } from '../layout/types.js';
+import { isDescriptionLabel, startsWithFieldLabel } from '../vocabulary/labels.js';
 
 /** One job, qualification or project: the lines that name it, then those that describe it. */
 export type Entry = { header: Paragraph[]; body: Paragraph[]; railCells: Cell[] };
@@ -44,10 +45,7 @@ function findDatedIndexes(paragraphs: Paragraph[], isHeader: boolean[]): number[
     const hasRailDate = paragraph.railCells.some((cell) => isDateText(cell.text));
     return hasRailDate && isHeader[index - 1] ? [index - 1] : [];
   });
-  // A range that wraps in a narrow rail puts its second half on the next line.
-  const isRangeOpen = (paragraph?: Paragraph): boolean =>
-    paragraph?.railCells.some((cell) => isOpenRange(cell.text)) ?? false;
-  return [...new Set(indexes)].filter((index) => !isRangeOpen(paragraphs[index - 1]));
+  return [...new Set(indexes)];
 }
 
 /** Each date belongs to one entry, which starts on the likeliest header line at or above it. */
@@ -62,7 +60,9 @@ function findDatedStarts(paragraphs: Paragraph[], isHeader: boolean[]): Map<numb
     const candidates = paragraphs.slice(firstIndex, datedIndex + 1);
     const maxGap = Math.max(...candidates.map((candidate) => candidate.gapBefore));
     // Two lines that each have a left and a right cell are a whole header.
-    const splitLines = candidates.slice(-2).filter((line) => getAllCells(line).length > 1);
+    const splitLines = candidates
+      .slice(-2)
+      .filter((line) => getAllCells(line).length > 1 && !startsWithFieldLabel(line.text));
     const wholeHeaderStart =
       candidates.slice(-1).find(isOneLineHeader) ??
       (splitLines.length === 2 ? splitLines[0] : undefined);
@@ -109,16 +109,14 @@ function findUndatedStarts(paragraphs: Paragraph[], isHeader: boolean[]): number
   });
 }
 
-function isTableHeader(paragraph: Paragraph): boolean {
-  return (
-    paragraph.cells.length > 1 &&
-    paragraph.cells.every((cell) => FIELD_LABEL_PATTERN.test(cell.text) && !cell.text.includes(':'))
-  );
+function isLabelLine(paragraph: Paragraph): boolean {
+  const isDescriptionLead = !paragraph.hasMarker && isDescriptionLabel(paragraph.text);
+  return isDescriptionLead || isTableHeader(getAllCells(paragraph));
 }
 
 /** Stage 5: divides the paragraphs of a section into entries. */
 export function splitEntries(sectionParagraphs: Paragraph[]): Entry[] {
-  const paragraphs = sectionParagraphs.filter((paragraph) => !isTableHeader(paragraph));
+  const paragraphs = sectionParagraphs.filter((paragraph) => !isLabelLine(paragraph));
   const isHeader = findHeaderLines(paragraphs);
   const datedIndexByStart = findDatedStarts(paragraphs, isHeader);
   const datedHeaders = [...datedIndexByStart].map(([firstIndex, datedIndex]) => {

@@ -1,10 +1,12 @@
 import { cleanCellText, cleanRunText, isMarker } from './glyphs.js';
 import type { Cell, TextRun } from './types.js';
+import { isDateText } from '../fields/dates.js';
 
 // Distances are multiples of the font size.
 const BASELINE_TOLERANCE = 0.5;
 const MIN_WORD_GAP = 0.13;
 const MIN_CELL_GAP = 1.05;
+const MIN_DATE_RAIL_GAP = 0.4;
 const MAX_MARKER_GAP = 3.5;
 const MAX_OVERPRINT_OFFSET = 0.15;
 
@@ -37,6 +39,16 @@ function isOverprint(previous: TextRun, next: TextRun): boolean {
   );
 }
 
+/** A date that fills its narrow column leaves a small gap before the title beside it. */
+function isDateBeforeTitle(group: TextRun[], previous: TextRun, next: TextRun): boolean {
+  return (
+    measureGap(previous, next) > MIN_DATE_RAIL_GAP &&
+    next.fontId !== previous.fontId &&
+    /^\p{Lu}/u.test(next.text) &&
+    isDateText(joinRuns(group))
+  );
+}
+
 function splitAtWideGaps(row: TextRun[]): TextRun[][] {
   const groups: TextRun[][] = [];
   for (const run of row) {
@@ -45,7 +57,8 @@ function splitAtWideGaps(row: TextRun[]): TextRun[][] {
     if (previous && isOverprint(previous, run)) continue;
     const isAfterMarker = group.length === 1 && previous && isMarker(previous.text);
     const maxGap = isAfterMarker ? MAX_MARKER_GAP : MIN_CELL_GAP;
-    if (previous && measureGap(previous, run) <= maxGap) group.push(run);
+    if (previous && measureGap(previous, run) <= maxGap && !isDateBeforeTitle(group, previous, run))
+      group.push(run);
     else groups.push([run]);
   }
   return groups;
@@ -69,7 +82,9 @@ function joinRuns(runs: TextRun[]): string {
     const previous = runs[index - 1];
     return previous && measureGap(previous, run) >= MIN_WORD_GAP ? [' ', run.text] : [run.text];
   });
-  return cleanCellText(restoreLogicalOrder(pieces).join(''));
+  const hasRightToLeftText =
+    runs.length > 1 && runs.some((run) => RIGHT_TO_LEFT_PATTERN.test(run.text));
+  return cleanCellText((hasRightToLeftText ? restoreLogicalOrder(pieces) : pieces).join(''));
 }
 
 function buildCell(runs: TextRun[]): Cell[] {
@@ -85,8 +100,10 @@ function buildCell(runs: TextRun[]): Cell[] {
   });
   return [
     {
-      ...styledRun,
       text,
+      baseline: styledRun.baseline,
+      fontSize: styledRun.fontSize,
+      fontId: styledRun.fontId,
       firstFontText: fontChangeIndex > 0 ? joinRuns(runs.slice(0, fontChangeIndex)) : text,
       left: runs[0]?.left ?? styledRun.left,
       right: runs.reduce((right, run) => Math.max(right, run.right), styledRun.right),

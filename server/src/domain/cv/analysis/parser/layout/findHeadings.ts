@@ -1,5 +1,5 @@
 import { findBodyStyle, findMaxBy, hasSameFont, hasSameSize } from './geometry.js';
-import type { Line, TextRun } from './types.js';
+import type { Line, TextRun, TextStyle } from './types.js';
 import { isDateText } from '../fields/dates.js';
 import {
   findHeadingKind,
@@ -8,7 +8,8 @@ import {
 } from '../vocabulary/headings.js';
 
 /** The first cell of a line. `kind` is set when its text is in the heading vocabulary. */
-type Candidate = TextRun & {
+type Candidate = TextStyle & {
+  text: string;
   line: Line;
   kind?: SectionKind;
   isLarge: boolean;
@@ -35,7 +36,9 @@ function listCandidates(lines: Line[]): Candidate[] {
   const bodySize = findBodyStyle(lines.flatMap((line) => line.cells))?.fontSize ?? 0;
   return lines.flatMap((line, index) =>
     line.cells.slice(0, 1).map((cell) => ({
-      ...cell,
+      text: cell.text,
+      fontSize: cell.fontSize,
+      fontId: cell.fontId,
       line,
       kind: findKnownKind(cell, lines[index + 1]?.cells[0]),
       isLarge: cell.fontSize >= bodySize * MIN_LARGE_SIZE_RATIO,

@@ -1,5 +1,5 @@
 import { getExtent, hasSameFont } from './geometry.js';
-import { buildLine } from './splitColumns.js';
+import { buildLine } from './lines.js';
 import type { Cell, Line } from './types.js';
 import { findDateRange, isDateText } from '../fields/dates.js';
 

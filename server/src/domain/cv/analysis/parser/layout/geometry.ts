@@ -1,4 +1,4 @@
-import type { Extent, TextRun } from './types.js';
+import type { Extent, TextRun, TextStyle } from './types.js';
 
 const FONT_SIZE_TOLERANCE_PT = 0.3;
 
@@ -16,11 +16,11 @@ export function getWidth(extent: Extent): number {
   return extent.right - extent.left;
 }
 
-export function hasSameSize(a: TextRun, b: TextRun): boolean {
+export function hasSameSize(a: TextStyle, b: TextStyle): boolean {
   return Math.abs(a.fontSize - b.fontSize) <= FONT_SIZE_TOLERANCE_PT;
 }
 
-export function hasSameFont(a: TextRun, b: TextRun): boolean {
+export function hasSameFont(a: TextStyle, b: TextStyle): boolean {
   return a.fontId === b.fontId && hasSameSize(a, b);
 }
 
@@ -36,10 +36,12 @@ export function findMaxBy<Item>(items: Item[], getScore: (item: Item) => number)
 
 /** Returns an item set in the font and size that most of the characters use. */
 export function findBodyStyle<Item extends TextRun>(items: Item[]): Item | undefined {
-  const getKey = (item: Item): string => `${item.fontId} ${item.fontSize.toFixed(1)}`;
-  const lengthByKey = new Map<string, number>();
+  const styleByKey = new Map<string, { item: Item; characterCount: number }>();
   for (const item of items) {
-    lengthByKey.set(getKey(item), (lengthByKey.get(getKey(item)) ?? 0) + item.text.length);
+    const key = `${item.fontId} ${Math.round(item.fontSize * 10)}`;
+    const style = styleByKey.get(key) ?? { item, characterCount: 0 };
+    style.characterCount += item.text.length;
+    styleByKey.set(key, style);
   }
-  return findMaxBy(items, (item) => lengthByKey.get(getKey(item)) ?? 0);
+  return findMaxBy([...styleByKey.values()], (style) => style.characterCount)?.item;
 }

@@ -1,3 +1,6 @@
+import { getWidth } from './geometry.js';
+import type { TextRun } from './types.js';
+
 const BULLET = '•';
 /** Fonts that draw this and the apostrophe with one glyph report both as this. */
 const MODIFIER_APOSTROPHE = '\u02BC';
@@ -13,8 +16,8 @@ const SYMBOL_BULLET_PATTERN = /^\s*[\uF06C\uF06E\uF076\uF0A7\uF0A8\uF0B7\uF0D8\u
 const ICON_PATTERN = /[\p{Co}☎☏✆✉⌂📞📱📧📩📍🏠🌐🔗📅💼🎓👤]\uFE0F?/gu;
 const UNMAPPED_GLYPH_PATTERN = /[\0\uFFFD]/g;
 const INVISIBLE_PATTERN = /[\u00AD\u200B\u200E\u200F\u2060\uFEFF\p{Cs}]|[^\P{Cc}\0\s]/gu;
-const MARKER_PATTERN = /^(?:[•●○◦▪▫■□‣⁃∙·►▸▶➢➤➔→✓✔❖◆◇★␣]\s*|[-–—*»>o+]\s+|\d{1,2}[.)]\s+)(?=\S)/u;
-const LONE_MARKER_PATTERN = /^(?:[•●○◦▪▫■□‣⁃∙·►▸▶➢➤➔→✓✔❖◆◇★␣\-–—*»>o+]|\d{1,2}[.)])$/u;
+const MARKER_PATTERN = /^(?:[•●○◦▪▫■□‣⁃∙·►▸▶➢➤➔→✓✔❖◆◇♦★␣]\s*|[-–—*»>o+]\s+|\d{1,2}[.)]\s+)(?=\S)/u;
+const LONE_MARKER_PATTERN = /^(?:[•●○◦▪▫■□‣⁃∙·►▸▶➢➤➔→✓✔❖◆◇♦★␣\-–—*»>o+]|\d{1,2}[.)])$/u;
 
 /** A font without a Unicode map yields NUL for a ligature. The letters around it tell which. */
 const LIGATURE_RULES: [RegExp, string][] = [
@@ -25,7 +28,27 @@ const LIGATURE_RULES: [RegExp, string][] = [
   [/(?<=\p{L})\0|\0(?=\p{L})/gu, 'fi'],
 ];
 
+/** TeX's default encoding draws an accent as a character of its own, before the letter. */
+const COMBINING_MARK_BY_ACCENT: Record<string, string> = {
+  '`': '\u0300',
+  '´': '\u0301',
+  ˆ: '\u0302',
+  '˜': '\u0303',
+  '˘': '\u0306',
+  '˙': '\u0307',
+  '¨': '\u0308',
+  '˚': '\u030A',
+  ˇ: '\u030C',
+  '¸': '\u0327',
+};
+/** People also type ´ and ` as apostrophes, so those count only before a lower-case vowel. */
+const DETACHED_ACCENT_PATTERN = /([ˆ˜˘˙¨˚ˇ¸]|(?<=\p{L})[`´](?=[aeiıou]))([A-Za-zı])/gu;
+
 const MIN_SPACED_LETTER_COUNT = 3;
+const MIN_SPACED_LETTER_SHARE = 0.6;
+// Widths are multiples of the font size.
+const MIN_ICON_WIDTH = 0.3;
+const MAX_ICON_WIDTH = 1.3;
 
 function countMatches(text: string, pattern: RegExp): number {
   return text.match(pattern)?.length ?? 0;
@@ -52,25 +75,46 @@ export function countIcons(text: string): number {
   return countMatches(mapVariantGlyphs(text), ICON_PATTERN);
 }
 
+/** Some icon fonts map a glyph to its name, which yields a long word as wide as one character. */
+export function isIconName(run: TextRun): boolean {
+  const width = getWidth(run) / run.fontSize;
+  return width >= MIN_ICON_WIDTH && width <= MAX_ICON_WIDTH && /^[A-Za-z-]{5,}$/.test(run.text);
+}
+
 /** Kerned pairs stay together in letter-spaced text, as in `E D U C AT I O N`. */
 export function isLetterSpaced(text: string): boolean {
+  if (/\S{5}|[,;|·•]/.test(text)) return false;
   const tokens = text.trim().split(' ');
   const letterCount = tokens.filter((token) => /^[A-Za-zÀ-ɏЀ-ӿ\d.]$/.test(token)).length;
   return (
-    letterCount >= MIN_SPACED_LETTER_COUNT &&
-    letterCount >= tokens.length * 0.6 &&
-    tokens.every((token) => token.length <= 4 && !/[,;|·•]/.test(token))
+    letterCount >= MIN_SPACED_LETTER_COUNT && letterCount >= tokens.length * MIN_SPACED_LETTER_SHARE
   );
 }
 
 function removeLetterSpacing(text: string): string {
-  return isLetterSpaced(text) ? text.replaceAll(' ', '') : text;
+  // The word breaks are lost, except the one between a month and its year.
+  return isLetterSpaced(text)
+    ? text.replaceAll(' ', '').replace(/(?<=\p{L}{3})(?=\d{4})/gu, ' ')
+    : text;
+}
+
+function isPrintableAscii(text: string): boolean {
+  return /^[ -~]*$/.test(text);
 }
 
 /** Keeps NUL, which `cleanCellText` resolves once the letters on both sides are known. */
 export function cleanRunText(text: string): string {
+  if (isPrintableAscii(text)) return removeLetterSpacing(text);
   return removeLetterSpacing(
     mapVariantGlyphs(text).replace(ICON_PATTERN, ' ').replace(INVISIBLE_PATTERN, ''),
+  );
+}
+
+function attachAccents(text: string): string {
+  return text.replace(
+    DETACHED_ACCENT_PATTERN,
+    (_match, accent: string, letter: string) =>
+      letter.replace('ı', 'i') + COMBINING_MARK_BY_ACCENT[accent],
   );
 }
 
@@ -78,7 +122,7 @@ export function cleanCellText(text: string): string {
   const restoredText = text.includes('\0')
     ? LIGATURE_RULES.reduce((result, [pattern, letters]) => result.replace(pattern, letters), text)
     : text;
-  const plainText = restoredText
+  const plainText = attachAccents(restoredText)
     .replace(UNMAPPED_GLYPH_PATTERN, '')
     .replace(/(?:[._] ?){5,}/g, ' ')
     .replace(/\s+/g, ' ')

@@ -17,6 +17,8 @@ export type Paragraph = TextRun & {
 
 /** A right rail starts beyond this share of the region's width. */
 const RIGHT_RAIL_START_SHARE = 0.7;
+const SUFFIX_PATTERN =
+  /^(?:(?:[aei]?ti|si)ons?|ments?|ings?|it(?:y|ies)|ness|[ae]nces?|ical(?:ly)?|ures?|ous|ly)\b/u;
 
 function isMetadata(text: string): boolean {
   return isDateText(text) || isDurationText(text) || isLocation(text) || /^present$/i.test(text);
@@ -38,12 +40,17 @@ function separateRails(lines: Line[]): Row[] {
     );
     const cells = line.cells.filter((cell) => !railCells.includes(cell));
     const text = cells.map((cell) => cell.text).join(' ');
-    return { ...line, ...cells[0], ...(cells[0] && getExtent(cells)), text, cells, railCells };
+    const { left, right } = cells.length > 0 ? getExtent(cells) : line;
+    const { baseline, fontSize, fontId } = cells[0] ?? line;
+    const { pageIndex, region } = line;
+    return { text, left, right, baseline, fontSize, fontId, cells, pageIndex, region, railCells };
   });
 }
 
-/** A trailing hyphen stays, since nothing tells a broken word from a compound one. */
+/** A trailing hyphen stays unless a suffix follows, since it may belong to a compound word. */
 function joinWrappedText(text: string, nextText: string): string {
+  if (/\p{Ll}-$/u.test(text.slice(-2)) && SUFFIX_PATTERN.test(nextText))
+    return text.slice(0, -1) + nextText;
   const isJoinedWithoutSpace = /\S[-/–—]$|[\p{Script=Han}，。、]$/u.test(text.slice(-2));
   return isJoinedWithoutSpace ? text + nextText : `${text} ${nextText}`;
 }
@@ -56,9 +63,14 @@ function buildParagraph([first, ...otherRows]: [Row, ...Row[]], previous?: Row):
     text: removeMarker(cell.text),
     firstFontText: removeMarker(cell.firstFontText),
   }));
+  const { left, right, baseline, fontSize, fontId } = first;
   return {
-    ...first,
     text,
+    left,
+    right,
+    baseline,
+    fontSize,
+    fontId,
     cells: wrappedTexts.length > 0 ? cells.slice(0, 1).map((cell) => ({ ...cell, text })) : cells,
     railCells: [first, ...otherRows].flatMap((row) => row.railCells),
     hasMarker: startsWithMarker(first.text),

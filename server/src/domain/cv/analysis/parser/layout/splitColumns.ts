@@ -1,8 +1,11 @@
 import { groupIntoRows } from './buildCells.js';
+import { isTableHeader } from './flattenTable.js';
 import { findMaxBy, getExtent, getWidth } from './geometry.js';
-import type { Cell, Extent, Line, Region } from './types.js';
+import { buildLine } from './lines.js';
+import type { Cell, Region } from './types.js';
 import { isDateText } from '../fields/dates.js';
 import { findHeadingKind } from '../vocabulary/headings.js';
+import { FIELD_LABEL_PATTERN } from '../vocabulary/labels.js';
 
 type ColumnSplit = { above: Cell[]; left: Cell[]; right: Cell[]; below: Cell[] };
 
@@ -10,13 +13,6 @@ const MAX_SPLIT_DEPTH = 3;
 const MAX_GUTTER_CANDIDATE_COUNT = 40;
 const MIN_UNHEADED_COLUMN_CELL_COUNT = 6;
 const ALIGNMENT_TOLERANCE_PT = 1;
-
-export function buildLine(cells: Cell[], pageIndex: number, region: Extent): Line[] {
-  const [first] = cells;
-  if (!first) return [];
-  const text = cells.map((cell) => cell.text).join(' ');
-  return [{ ...first, ...getExtent(cells), text, cells, pageIndex, region }];
-}
 
 /** A gutter ends where a heading starts, or where several cells start. */
 function findGutterCandidates(cells: Cell[], headings: Set<Cell>): number[] {
@@ -82,11 +78,23 @@ function trimBand(band: Cell[], gutterX: number, headings: Set<Cell>): Cell[] {
   return band.filter((cell) => cell.baseline >= firstHeading.baseline - firstHeading.fontSize);
 }
 
+/** The gaps between a table's columns look like gutters. */
+function dividesTable(band: Cell[], tableHeader: Cell[], gutterX: number): boolean {
+  const labels = tableHeader.filter(
+    (cell) => band.includes(cell) && FIELD_LABEL_PATTERN.test(cell.text),
+  );
+  return (
+    labels.some((cell) => cell.left < gutterX) && tableHeader.some((cell) => cell.left >= gutterX)
+  );
+}
+
 function findColumnSplit(cells: Cell[], allHeadings: Set<Cell>): ColumnSplit | undefined {
   const rows = groupIntoRows(cells);
   const headings = new Set(cells.filter((cell) => allHeadings.has(cell)));
+  const tableHeaders = rows.filter(isTableHeader);
   const candidates = findGutterCandidates(cells, headings).flatMap((gutterX) =>
     findUncrossedBands(rows, gutterX)
+      .filter((band) => !tableHeaders.some((header) => dividesTable(band, header, gutterX)))
       .map((band) => trimBand(band, gutterX, headings))
       .map((band) => ({
         band,

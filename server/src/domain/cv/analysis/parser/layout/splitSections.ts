@@ -1,6 +1,7 @@
 import { findHeadings } from './findHeadings.js';
 import { findMaxBy } from './geometry.js';
-import { buildLine } from './splitColumns.js';
+import { joinWrappedHeadings } from './joinWrappedCells.js';
+import { buildLine } from './lines.js';
 import type { Line, Region } from './types.js';
 import type { SectionKind } from '../vocabulary/headings.js';
 
@@ -8,7 +9,11 @@ import type { SectionKind } from '../vocabulary/headings.js';
 export type Section = { kind: SectionKind; heading: string; lines: Line[] };
 
 /** Stage 3: assigns every line to a section. A region continues the earlier region above it. */
-export function splitSections(regions: Region[]): Section[] {
+export function splitSections(pageRegions: Region[]): Section[] {
+  const regions = pageRegions.map((region) => ({
+    ...region,
+    lines: joinWrappedHeadings(region.lines),
+  }));
   const lines = regions.flatMap((region) => region.lines);
   const headings = findHeadings(lines);
   const largestLine = findMaxBy(

@@ -8,6 +8,8 @@ export type TextRun = {
   fontId: string;
 };
 
+export type TextStyle = Pick<TextRun, 'fontSize' | 'fontId'>;
+
 /** Runs on one baseline with no wide gap between them. `fontId` is that of the first run. */
 export type Cell = TextRun & {
   /** The words before the first change of font, or all of `text` when the font is constant. */

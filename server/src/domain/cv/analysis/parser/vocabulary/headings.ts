@@ -12,19 +12,19 @@ const HEADING_SOURCES: [SectionKind, string][] = [
   ],
   [
     'summary',
-    '(professional|career|personal|executive)?(summary|profile|objectives?|statement|overview)|(profile)summary|about(me|myself)?|summaryofqualifications|introduction|bio|profil|perfil',
+    '(professional|career|personal|executive)?(summary|profile|objectives?|statement|overview)|(profile)summary|about(me|myself)?|summaryof(qualifications|experience)|(qualifications|career)(summary|highlights)|introduction|bio|profil|perfil',
   ],
   [
     'experience',
-    '(work|working|professional|relevant|employment|career|industry|clinical|teaching|research|volunteer|voluntary|leadership|other|additional|internship)?experiences?|(work|employment|career|professional|job)(history|background|record)|employment|internships?|volunteer(ing|work)?|voluntarywork|(clinical|school|work)placements|positions(held)?|appointments|berufserfahrung|experiencia(laboral|profesional)?|expériences?(professionnelles?)?',
+    '(work|working|professional|relevant|employment|career|industry|clinical|teaching|research|volunteer|voluntary|leadership|other|additional|internship)?experiences?|(work|employment|career|professional|job|teaching|clinical)(history|background|record)|(employment|experience|work|internship)(details|summary)|(current|previous|past|present)(employment|roles?|positions?)|employment|internships?|volunteer(ing|work)?|voluntarywork|(clinical|school|work)(placements|rotations)|(teaching)?(positions|posts)(held)?|positionsofresponsibility|(academic|professional)?appointments|military(service)?|berufserfahrung|experiencia(laboral|profesional)?|expériences?(professionnelles?)?',
   ],
   [
     'education',
-    'education(al)?(background|history|qualifications?|details)?|academic(s|background|history|qualifications?|details)|qualifications|ausbildung|formation|educación',
+    'education(al)?(background|history|qualifications?|details)?|academic(s|background|history|qualifications?|details|record|profile|credentials)|(professional)?qualifications|ausbildung|formation|educación',
   ],
   [
     'skills',
-    '(technical|key|core|professional|soft|hard|computer|it|digital|personal|relevant|top|additional|other|clinical)?(skills?(set|summary)?|competenc(i?es|y)|proficiencies)|(areasof|technical)?expertise|technologies|techstack|programminglanguages|strengths|kenntnisse|compétences|habilidades',
+    '(technical|key|core|professional|soft|hard|computer|it|digital|personal|relevant|top|additional|other|clinical)?(skills?(set|summary)?|competenc(i?es|y)|proficienc(ies|y)|strengths|expertise|abilities|capabilities)|areasof(expertise|strength)|(computer|it|technical)(literacy|knowledge)|technologies|techstack|programminglanguages|kenntnisse|compétences|habilidades',
   ],
   [
     'projects',
@@ -50,9 +50,13 @@ const HEADING_PATTERNS = HEADING_SOURCES.map(
 
 const QUALIFIED_HEADING_PATTERNS: [SectionKind, RegExp][] = [
   ['projects', /\bprojects\b/i],
-  ['experience', /\b(?:experiences?|employment|placements)$/i],
-  ['skills', /\b(?:skills|competencies|tools)\b/i],
-  ['certifications', /\bcertifications$/i],
+  [
+    'experience',
+    /\b(?:experiences?|employment|placements|rotations)$|^(?:experience|employment)\b|^(?:work|career)$/i,
+  ],
+  ['skills', /\b(?:skills|competencies|tools|expertise)\b|^software$/i],
+  ['education', /\beducation$/i],
+  ['certifications', /\b(?:certifications|certificates|licen[sc]es)$/i],
   ['summary', /\bsummary$/i],
 ];
 

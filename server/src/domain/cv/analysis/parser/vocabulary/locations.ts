@@ -20,6 +20,10 @@ const PLACE_NAMES = createWordSet(`
 const REGION_CODE_PATTERN =
   /^(?:A[BKLRZ]|BC|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ABDEINOST]|N[CDEHJMSVY]|NSW|O[HKNR]|PA|QC|QLD|RI|S[CD]|T[NX]|UT|V[AT]|VIC|W[AIVY])(?: \d{4,5})?$/;
 
+/** A postcode of the UK, Canada, the US, Australia or India, or a house number and a street. */
+const ADDRESS_PATTERN =
+  /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b|\b[A-Z]\d[A-Z] \d[A-Z]\d\b|\b[A-Z]{2,3},? \d{4,5}$|\p{Ll} ?[-–]? \d{6}$|^\d+\w?,? .*\b(?:Road|Rd|Street|St|Avenue|Ave|Lane|Drive|Close|Way|Boulevard|Blvd)\b/u;
+
 const MAX_LOCATION_LENGTH = 50;
 const MAX_TOWN_WORD_COUNT = 3;
 
@@ -43,7 +47,11 @@ function isPlaceName(text: string): boolean {
   return PLACE_NAMES.has(name) || COUNTRY_NAMES.has(name);
 }
 
-function isTownName(text: string): boolean {
+export function isAddress(text: string): boolean {
+  return ADDRESS_PATTERN.test(text);
+}
+
+export function isTownName(text: string): boolean {
   return (
     /^\p{Lu}[\p{L} .'’-]*$/u.test(text) &&
     text.split(' ').length <= MAX_TOWN_WORD_COUNT &&

@@ -3,24 +3,28 @@ import { createWordSet, splitWords } from './wordSet.js';
 const JOB_TITLE_WORDS = createWordSet(`
   accountant actor actuary administrator adviser advisor advocate agent aide ambassador analyst
   animator apprentice architect artist assessor assistant associate attendant attorney auditor
-  author babysitter baker banker barista barrister bartender bookkeeper broker builder buyer captain
-  caregiver carer carpenter cashier ceo cfo chair chef chemist chief cio cleaner clerk clinician cmo
-  coach consultant contractor contributor controller coo cook coordinator copywriter counsel
+  author babysitter baker banker barber barista barrister bartender beautician bookkeeper bricklayer
+  broker builder busser butcher buyer cadet captain caregiver carer carpenter cashier ceo cfo chair
+  chairperson chaplain chef chemist chief cio cleaner clerk clinician cmo cna coach concierge
+  consultant contractor contributor controller coo cook coordinator copywriter cosmetologist counsel
   counsellor counselor courier creator cto curator dean dentist designer developer dietitian
-  director dispatcher doctor driver economist editor educator electrician employee engineer estimator
-  evangelist examiner executive expert facilitator fellow firefighter fitter foreman founder
-  freelancer fundraiser generalist guard guide hairdresser handler head headteacher helper host
-  hostess housekeeper hygienist illustrator inspector installer instructor intern internship
-  interpreter investigator journalist labourer laborer lawyer lead leader lecturer liaison librarian
-  lifeguard machinist maintainer manager marketer master mechanic member mentor merchandiser midwife
-  nanny nurse officer operative operator optometrist organiser organizer owner packer paralegal
-  paramedic partner pharmacist photographer physician physiotherapist pilot planner plumber porter
-  postdoc practitioner president principal producer professor programmer psychologist radiographer
-  receptionist recruiter registrar rep reporter representative researcher rn scientist sde secretary
-  server sister solicitor specialist sre steward strategist student stylist superintendent
-  supervisor surgeon surveyor swe teacher technician technologist teller tester therapist trader
-  trainee trainer translator treasurer tutor underwriter veterinarian volunteer vp waiter waitress
-  welder worker writer
+  director dishwasher dispatcher doctor doula driver economist editor educator electrician employee
+  engineer estimator evangelist examiner executive expert facilitator farmhand fellow firefighter
+  fitter florist foreman founder freelancer fundraiser gardener generalist groundskeeper guard guide
+  hairdresser handler handyman hca head headteacher helper host hostess housekeeper hygienist
+  illustrator inspector installer instructor intern internship interpreter investigator janitor
+  joiner journalist kitchenhand laborer labourer lawyer lead leader leadhand lecturer liaison
+  librarian lifeguard lpn machinist maintainer manager marketer master matron mechanic member mentor
+  merchandiser midwife musician nanny nqt nurse nutritionist officer operative operator optician
+  optometrist organiser organizer owner packer painter paralegal paramedic partner pharmacist
+  phlebotomist photographer physician physiotherapist picker pilot planner playworker plumber porter
+  postdoc practitioner preceptor president principal producer professor programmer psychologist
+  radiographer receptionist recruiter registrar rep reporter representative researcher rn roofer
+  salesman salesperson scientist sde secretary sergeant server sister soldier solicitor sonographer
+  specialist sre steward stocker storekeeper strategist student stylist superintendent supervisor
+  surgeon surveyor swe teacher technician technologist teller tester therapist trader trainee
+  trainer translator treasurer trustee tutor underwriter usher veterinarian volunteer vp waiter
+  waitress welder worker writer
 `);
 
 const SENIORITY_WORDS = createWordSet('senior junior sr jr deputy graduate staff acting freelance');
@@ -46,6 +50,11 @@ const QUALIFICATION_PATTERN =
 
 export function hasJobTitleWord(text: string): boolean {
   return splitWords(text).some((word) => JOB_TITLE_WORDS.has(word));
+}
+
+/** Weak evidence of a job title outside the vocabulary, as in "Key Holder" or "Archivist". */
+export function hasOccupationSuffix(text: string): boolean {
+  return /\p{L}{3}(?:er|or|ist|ian|man|woman)(?: \(.*\))?$/iu.test(text);
 }
 
 /** Positive for text that reads as a job title, negative for an employer, and 0 when unknown. */
