@@ -6,6 +6,9 @@ const MAX_PHRASE_TOKEN_COUNT = 6;
 /** "Go", "R" and "IT" are also ordinary words or letters, so their case must match. */
 const MAX_CASE_SENSITIVE_LENGTH = 2;
 const MIN_ACRONYM_LENGTH = 3;
+/** A middle initial, "Go-to-market" and "C-suite" name no programming language. */
+const NON_KEYWORD_PATTERN =
+  /(?<=^\p{L}+ )\p{Lu}\.(?= \p{Lu}\p{L}+$)|\bGo[- ](?:to|live)\b|\bC-(?:suite|level)\b/gmu;
 
 /** Abbreviations that cannot be derived from a term's initials, or that a keyword may use. */
 const ABBREVIATIONS = [
@@ -95,7 +98,7 @@ function listKeywordKeys({ term, synonyms }: CvKeyword): string[] {
 /** Indexes `text` and returns a function that tells whether it mentions a keyword. */
 export function createKeywordMatcher(text: string): (keyword: CvKeyword) => boolean {
   const phraseKeys = listPhraseKeys(text);
-  const tokens = new Set(tokenize(text));
+  const tokens = new Set(tokenize(text.replace(NON_KEYWORD_PATTERN, ' ')));
 
   return (keyword) => {
     const acronym = tokenize(keyword.term)

@@ -1,3 +1,5 @@
+import { removeLabel } from './parser/fields/readLists.js';
+import { startsWithLabel } from './parser/layout/wrapping.js';
 import type { CvWeakness, CvWeakStatement } from '../../../schemas/cvAnalysis.js';
 import type { CvContent, CvTextItem } from '../../../schemas/cvContent.js';
 import { findFigures } from '../../evidence/findFigures.js';
@@ -8,6 +10,7 @@ export type WeakStatement = Omit<CvWeakStatement, 'suggestion'> & { entryTitle: 
 
 export const MAX_STATEMENT_WORD_COUNT = 40;
 const MIN_STATEMENT_WORD_COUNT = 3;
+const MAX_LIST_ITEM_WORD_COUNT = 3;
 const MAX_WEAK_STATEMENT_COUNT = 8;
 
 const WEAK_OPENER_PATTERN =
@@ -16,13 +19,16 @@ const WEAK_OPENER_PATTERN =
 const VAGUE_CLAIM_PATTERN =
   /\b(?:various|numerous|etc|a (?:wide )?(?:variety|range|number) of|a lot of|hard[- ]?working|team player|self[- ]starter|go-getter|results[- ](?:driven|oriented)|detail[- ]oriented|outside the box|synerg(?:y|ies)|proven track record|(?:excellent|good|great|strong) (?:communication|interpersonal|people) skills|as (?:needed|required))\b/i;
 
-/** Outcomes in any field: growth and savings, but also grades, audits, safety and recognition. */
+/**
+ * Outcomes in any field: growth and savings, but also grades, audits, safety and recognition. To
+ * deliver care or lessons, or to promote good behaviour, is a duty and does not count.
+ */
 const RESULT_PATTERN =
-  /\b(?:increas|reduc|improv|rais|lower|sav|achiev|exceed|doubl|tripl|halv|boost|eliminat|prevent|resolv|secur|launch|deliver|enabl|shorten|accelerat|generat|decreas|earn|restor|recover|publish|adopt|promot|commend|award|recogni[sz]|pass)(?:e|ed|es|ing)\b|\b(?:cut(?:ting)?|grew|growing|won|winning|shipp(?:ed|ing)|result(?:ed|ing) in|le(?:d|ading) to|so that|rated|ranked|with (?:no|zero))\b|\d ?%/i;
+  /\b(?:increas|reduc|improv|rais|lower|sav|achiev|exceed|doubl|tripl|halv|boost|eliminat|prevent|resolv|secur|launch|enabl|shorten|accelerat|generat|decreas|earn|restor|recover|publish|adopt|commend|award|recogni[sz])(?:e|ed|es|ing)\b|\b(?:passed|promoted to|(?:on|ahead of) (?:time|schedule)|under budget|(?:selected|chosen|nominated|praised) (?:as|by|for|to)|placed (?:first|second|third)|from [£$€]?\d\S* to [£$€]?\d+(?<!(?:19|20)\d\d))\b|\b(?:cut(?:ting)?|grew|growing|won|winning|shipp(?:ed|ing)|result(?:ed|ing) in|le(?:d|ading) to|so that|rated|ranked|with (?:no|zero))\b|\d ?%/i;
 
 /** Numbers that name something, such as a year, a class, a pay band or a product, measure nothing. */
 const NUMBERED_NAME_PATTERN =
-  /\b(?:years?|grades?|band|level|key stage|ward|tier|version|windows|office|iso) \d+\b|\b(?:19|20)\d\d\b/gi;
+  /\b(?:years?|grades?|band|level|key stage|ward|tier|version|windows|office|iso) \d+(?: (?:and|to) \d+)?\b|\baged \d+(?: ?(?:to|[-–]) ?\d+)?|\b(?:19|20)\d\d\b/gi;
 
 export function countWords(text: string): number {
   return text.match(/\S+/g)?.length ?? 0;
@@ -44,6 +50,14 @@ export function statesFigure(text: string): boolean {
   return findFigures(text.replace(NUMBERED_NAME_PATTERN, '')).length > 0;
 }
 
+/** "Tools: Excel, SAP" lists names, whereas "Safety: cut falls on the ward" is a statement. */
+function isLabelledList(text: string): boolean {
+  if (!startsWithLabel(text)) return false;
+  return removeLabel(text)
+    .split(/[,;]/)
+    .every((item) => countWords(item) <= MAX_LIST_ITEM_WORD_COUNT);
+}
+
 /** The bullets of jobs and projects, so a student's projects count as a professional's jobs do. */
 export function listStatements(content: CvContent): Statement[] {
   return [...content.experience, ...content.projects]
@@ -53,9 +67,7 @@ export function listStatements(content: CvContent): Statement[] {
         entryTitle: 'title' in entry ? entry.title : entry.name,
       })),
     )
-    .filter(
-      ({ text }) => countWords(text) >= MIN_STATEMENT_WORD_COUNT && !/^[\w ]{1,20}:/.test(text),
-    );
+    .filter(({ text }) => countWords(text) >= MIN_STATEMENT_WORD_COUNT && !isLabelledList(text));
 }
 
 /** In order of importance. */

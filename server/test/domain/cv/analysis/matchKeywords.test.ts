@@ -26,6 +26,8 @@ describe('createKeywordMatcher', () => {
     ['C', 'C++ and C#'],
     ['Go', 'Ready to go'],
     ['R', 'Led R&D'],
+    ['R', 'Priya R. Rao'],
+    ['Go', 'Go-to-market plans'],
     ['.NET', 'Net revenue'],
     ['Marketing', 'Launched in three markets'],
     ['Project management', 'Ran the project, management reporting'],

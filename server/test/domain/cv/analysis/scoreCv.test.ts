@@ -63,7 +63,7 @@ describe('scoreCv', () => {
   it('does not count a year or a class name as a figure', () => {
     const scores = scoreBody(renderJob(['Taught Year 9 science from 2021.']));
 
-    expect(findCheck(scores, 'figures').finding).toBe('Points with a figure: 0 of 1.');
+    expect(findCheck(scores, 'figures').finding).toBe('Bullet points with a figure: 0 of 1.');
   });
 
   it('accepts projects in place of experience', () => {
@@ -114,5 +114,33 @@ describe('findWeakStatements', () => {
       { bulletId: 'job-1-bullet-3', weakness: 'weak_opener', original: 'Helped with reports.' },
       { bulletId: 'job-1-bullet-1', weakness: 'no_result', original: 'Ran the clinic.' },
     ]);
+  });
+});
+
+describe('scoreCv: statements', () => {
+  it.each([
+    ['Delivered care to patients on the ward.', false],
+    ['Promoted good behaviour in class.', false],
+    ['Took the waiting list from 90 to 40.', true],
+    ['Finished the ward move ahead of schedule.', true],
+    ['Safety: cut falls on the ward by half.', true],
+  ])('decides whether %j states a result', (text, isPassed) => {
+    expect(findCheck(scoreBody(renderJob([text])), 'results').isPassed).toBe(isPassed);
+  });
+
+  it('does not count an age range as a figure', () => {
+    const scores = scoreBody(renderJob(['Taught children aged 5 to 11.']));
+
+    expect(findCheck(scores, 'figures').isPassed).toBe(false);
+  });
+
+  it('names the overused opening word', () => {
+    const scores = scoreBody(
+      renderJob(['Managed the rota.', 'Managed the stock.', 'Managed the budget.']),
+    );
+
+    expect(findCheck(scores, 'varied_openers').finding).toBe(
+      'Bullet points that start with “managed”: 3 of 3.',
+    );
   });
 });

@@ -1,4 +1,10 @@
-import { type Check, type CheckInput, type CheckOutcome, rewardStatements } from './check.js';
+import {
+  type Check,
+  type CheckInput,
+  type CheckOutcome,
+  NO_STATEMENTS_OUTCOME,
+  rewardStatements,
+} from './check.js';
 import { statesFigure, statesResult } from '../statements.js';
 
 // Not every duty has a result or a figure, so these shares earn full credit.
@@ -9,11 +15,12 @@ function evaluateSpread({ content }: CheckInput): CheckOutcome {
   const entries = [...content.experience, ...content.projects].filter(
     (entry) => entry.bullets.length > 0,
   );
+  if (entries.length === 0) return NO_STATEMENTS_OUTCOME;
   const achievingCount = entries.filter((entry) =>
     entry.bullets.some(({ text }) => statesResult(text) || statesFigure(text)),
   ).length;
   return {
-    credit: achievingCount / Math.max(entries.length, 1),
+    credit: achievingCount / entries.length,
     finding: `Jobs and projects with a result or a figure: ${achievingCount} of ${entries.length}.`,
   };
 }
@@ -25,7 +32,12 @@ export const ACHIEVEMENT_CHECKS: Check[] = [
     fix: 'Say what changed because of your work: safer care, better grades, time saved, happier customers.',
     maxPoints: 45,
     evaluate: ({ statements }) =>
-      rewardStatements(statements, statesResult, 'Points that state a result', TARGET_RESULT_SHARE),
+      rewardStatements(
+        statements,
+        statesResult,
+        'Bullet points that state a result',
+        TARGET_RESULT_SHARE,
+      ),
   },
   {
     id: 'figures',
@@ -33,7 +45,12 @@ export const ACHIEVEMENT_CHECKS: Check[] = [
     fix: 'Add real numbers: how many people, how often, how much or how fast.',
     maxPoints: 35,
     evaluate: ({ statements }) =>
-      rewardStatements(statements, statesFigure, 'Points with a figure', TARGET_FIGURE_SHARE),
+      rewardStatements(
+        statements,
+        statesFigure,
+        'Bullet points with a figure',
+        TARGET_FIGURE_SHARE,
+      ),
   },
   {
     id: 'achievement_per_entry',

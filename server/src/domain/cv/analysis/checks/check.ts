@@ -37,7 +37,7 @@ export function buildBinaryOutcome(
   return isPassed ? { credit: 1, finding: passedFinding } : { credit: 0, finding: failedFinding };
 }
 
-const NO_STATEMENTS_OUTCOME: CheckOutcome = {
+export const NO_STATEMENTS_OUTCOME: CheckOutcome = {
   credit: 0,
   finding: 'We found no bullet points under a job or a project.',
 };

@@ -5,6 +5,7 @@ import {
   type CheckOutcome,
   formatCount,
   formatList,
+  NO_STATEMENTS_OUTCOME,
   penalizeStatements,
 } from './check.js';
 import type { CvSectionKind } from '../../../../schemas/cvContent.js';
@@ -52,9 +53,10 @@ function evaluateLength({ layout: { pageCount }, extractedText }: CheckInput): C
 
 function evaluateDates({ content }: CheckInput): CheckOutcome {
   const entries = [...content.experience, ...content.education];
+  if (entries.length === 0) return { credit: 0, finding: 'We found no jobs or qualifications.' };
   const datedCount = entries.filter((entry) => entry.startDate || entry.endDate).length;
   return {
-    credit: datedCount / Math.max(entries.length, 1),
+    credit: datedCount / entries.length,
     finding: `Jobs and qualifications with dates: ${datedCount} of ${entries.length}.`,
   };
 }
@@ -77,11 +79,12 @@ function evaluateBulletCounts({ content }: CheckInput): CheckOutcome {
     0,
     DESCRIBED_ENTRY_COUNT,
   );
+  if (entries.length === 0) return NO_STATEMENTS_OUTCOME;
   const describedCount = entries.filter(
     ({ bullets }) => bullets.length > 0 && bullets.length <= MAX_BULLET_COUNT,
   ).length;
   return {
-    credit: describedCount / Math.max(entries.length, 1),
+    credit: describedCount / entries.length,
     finding: `Recent jobs or projects with 1 to ${MAX_BULLET_COUNT} bullet points: ${describedCount} of ${entries.length}.`,
   };
 }
@@ -125,13 +128,13 @@ export const FORMATTING_CHECKS: Check[] = [
   {
     id: 'bullet_length',
     title: 'Short bullet points',
-    fix: 'Split long paragraphs into points of one or two lines.',
+    fix: 'Split long paragraphs into bullet points of one or two lines.',
     maxPoints: 15,
     evaluate: ({ statements }) =>
       penalizeStatements(
         statements,
         (text) => countWords(text) > MAX_STATEMENT_WORD_COUNT,
-        `Points over ${MAX_STATEMENT_WORD_COUNT} words`,
+        `Bullet points over ${MAX_STATEMENT_WORD_COUNT} words`,
       ),
   },
 ];

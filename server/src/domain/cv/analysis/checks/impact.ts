@@ -33,7 +33,10 @@ function evaluateRepetition({ statements }: CheckInput): CheckOutcome {
   const maxUseCount = Math.max(MAX_OPENER_USE_COUNT, statements.length * MAX_OPENER_SHARE);
   const isOverused = (text: string): boolean =>
     (countByOpener.get(getOpener(text)) ?? 0) > maxUseCount;
-  return penalizeStatements(statements, isOverused, 'Points that start with an overused word');
+  const quotedOpeners = statements.filter(isOverused).map((text) => `“${getOpener(text)}”`);
+  const description =
+    quotedOpeners.length > 0 ? formatList([...new Set(quotedOpeners)]) : 'an overused word';
+  return penalizeStatements(statements, isOverused, `Bullet points that start with ${description}`);
 }
 
 export const IMPACT_CHECKS: Check[] = [
@@ -43,7 +46,7 @@ export const IMPACT_CHECKS: Check[] = [
     fix: 'Replace “Responsible for” and “Helped” with what you did: led, taught, assessed, built.',
     maxPoints: 40,
     evaluate: ({ statements }) =>
-      penalizeStatements(statements, hasWeakOpener, 'Points with a weak opening'),
+      penalizeStatements(statements, hasWeakOpener, 'Bullet points with a weak opening'),
   },
   {
     id: 'specific_claims',
@@ -55,7 +58,7 @@ export const IMPACT_CHECKS: Check[] = [
   {
     id: 'varied_openers',
     title: 'Varied wording',
-    fix: 'Start your points with different verbs.',
+    fix: 'Start your bullet points with different verbs.',
     maxPoints: 20,
     evaluate: evaluateRepetition,
   },
@@ -68,7 +71,7 @@ export const IMPACT_CHECKS: Check[] = [
       penalizeStatements(
         statements,
         (text) => /^(?:I|My|We)\b(?!\/)/.test(text),
-        'Points that start with “I”, “My” or “We”',
+        'Bullet points that start with “I”, “My” or “We”',
       ),
   },
 ];
