@@ -63,6 +63,13 @@ test('CV analysis', async ({ app, page, server, captureScreen }) => {
   await app.pressButton('Check my CV');
   await expect(app.getText('since your last check')).toBeVisible();
   await captureScreen('cv-analysis-recheck');
+  await app.pressButton('Import into builder');
+  await expect(app.getButton('Use this')).toBeVisible();
+  await captureScreen('cv-analysis-imported');
+  await page.goBack();
+  await app.pressButton(/^Check your edits/);
+  await expect(app.getText('Checked exactly as it exports')).toBeVisible();
+  await captureScreen('cv-analysis-from-builder');
   await page.goto('/cv/analysis/history');
   await expect(app.getText('Grace Mensah CV.pdf')).toBeVisible();
   await captureScreen('cv-analysis-history');

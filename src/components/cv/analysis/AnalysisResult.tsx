@@ -9,6 +9,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { COLORS } from '@/constants/colors';
 import type { ScoredCvAnalysis } from '@/domain/cv/analysis/cvAnalysis';
 import { countFailedChecks, summarizeParsedCv } from '@/domain/cv/analysis/findings';
+import { useLinkedCvId } from '@/hooks/cv/analysis/useLinkedCvId';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { BuilderButton } from './BuilderButton';
@@ -19,6 +20,7 @@ import { ScoreSummary } from './ScoreSummary';
 export function AnalysisResult({ analysis }: { analysis: ScoredCvAnalysis }): ReactElement {
   const { id: analysisId, result } = analysis;
   const passedCount = result.checks.length - countFailedChecks(result);
+  const cvId = useLinkedCvId(analysis);
   useAnnouncement(`ATS score ${result.atsScore} out of 100`);
 
   return (
@@ -51,11 +53,22 @@ export function AnalysisResult({ analysis }: { analysis: ScoredCvAnalysis }): Re
           router.navigate({ pathname: '/cv/analysis/[analysisId]/checks', params: { analysisId } })
         }
       />
+      {!!cvId && (
+        <ListRow
+          icon="refresh"
+          iconColor={COLORS.cv}
+          title="Check your edits"
+          subtitle="Score the CV as it is in the builder"
+          onPress={() =>
+            router.navigate({ pathname: '/cv/analysis', params: { cvId, previousId: analysisId } })
+          }
+        />
+      )}
       <ListRow
-        icon="refresh"
+        icon="cloud-upload-outline"
         iconColor={COLORS.cv}
         title="Check a new version"
-        subtitle="See how your score changes"
+        subtitle="Upload it and see what changes"
         onPress={() =>
           router.navigate({ pathname: '/cv/analysis', params: { previousId: analysisId } })
         }

@@ -4,20 +4,18 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import type { ScoredCvAnalysis } from '@/domain/cv/analysis/cvAnalysis';
 import { useImportCv } from '@/hooks/cv/analysis/useImportCv';
-import { useCvVersions } from '@/queries/cv/cvVersions';
+import { useLinkedCvId } from '@/hooks/cv/analysis/useLinkedCvId';
 
 /** Imports the file once; afterwards, and for a CV that came from the builder, it opens that CV. */
 export function BuilderButton({ analysis }: { analysis: ScoredCvAnalysis }): ReactElement {
   const { importCv, isImporting } = useImportCv(analysis);
-  const linkedCv = useCvVersions().data?.find((cv) => cv.id === analysis.cvId);
+  const cvId = useLinkedCvId(analysis);
 
-  return linkedCv ? (
+  return cvId ? (
     <Button
       label="Open in builder"
       trailingIcon="arrow-forward"
-      onPress={() =>
-        router.dismissTo({ pathname: '/cv/builder/[cvId]', params: { cvId: linkedCv.id } })
-      }
+      onPress={() => router.dismissTo({ pathname: '/cv/builder/[cvId]', params: { cvId } })}
     />
   ) : (
     <Button

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Row } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
-import type { ScoredCvAnalysis } from '@/domain/cv/analysis/cvAnalysis';
+import { CATEGORY_LABELS, type ScoredCvAnalysis } from '@/domain/cv/analysis/cvAnalysis';
 import { type Fix, listFixes, MISSING_SECTION_TIPS } from '@/domain/cv/analysis/findings';
 import { formatCount } from '@/domain/formatting';
 import type { CvCheck } from '@/generated';
@@ -20,7 +20,7 @@ function CheckFixCard({ check, points }: { check: CvCheck; points: number }): Re
     <Card accessible>
       <Row justify="space-between" isWrapping gap="xs">
         <AppText variant="overline" color={COLORS.warning}>
-          {check.title}
+          {CATEGORY_LABELS[check.category]}
         </AppText>
         <AppText variant="label" color={COLORS.success}>
           +{formatCount(points, 'point')}

@@ -43,13 +43,11 @@ function ContactField({ label, value }: { label: string; value: string }): React
 
 function EntryItem({ entry }: { entry: CvEntry }): ReactElement {
   const { title, subtitle, location, url, dates, bullets } = toEntryView(entry);
-  const details = joinParts([
-    subtitle,
-    location,
-    url,
-    dates,
-    bullets.length > 0 ? formatCount(bullets.length, 'bullet point') : '',
-  ]);
+  const bulletCountText = bullets.length > 0 ? formatCount(bullets.length, 'bullet point') : '';
+  const details = joinParts(
+    [joinParts([subtitle, location, url]), joinParts([dates, bulletCountText])],
+    '\n',
+  );
   return (
     <Column gap="none" accessible>
       <AppText variant="bodyStrong" color={title ? COLORS.text : COLORS.warning}>

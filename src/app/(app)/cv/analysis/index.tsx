@@ -19,16 +19,20 @@ export default function NewCvAnalysisScreen(): ReactElement {
   const cvQuery = useCvVersion(cvId);
   const previousQuery = useCvAnalysis(previousId);
 
-  if (cvId ? !cvQuery.data : previousId && previousQuery.isPending) {
+  const isCvMissing = cvId !== '' && !cvQuery.data;
+  if (isCvMissing || (previousId && previousQuery.isPending)) {
     return (
       <Screen header={<ScreenHeader title="CV check" />}>
-        <QueryFallback query={cvId ? cvQuery : previousQuery} skeletonHeights={[44, 72, 80, 140]} />
+        <QueryFallback
+          query={isCvMissing ? cvQuery : previousQuery}
+          skeletonHeights={[44, 72, 80, 140]}
+        />
       </Screen>
     );
   }
 
-  const { targetRole, jobDescription } = cvQuery.data ??
-    previousQuery.data ?? { ...profile, jobDescription: '' };
+  const { targetRole, jobDescription } = previousQuery.data ??
+    cvQuery.data ?? { ...profile, jobDescription: '' };
   return (
     <AnalysisForm initialTarget={{ targetRole, jobDescription }} cv={cvQuery.data ?? undefined} />
   );

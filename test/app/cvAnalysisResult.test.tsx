@@ -1,0 +1,111 @@
+import { screen } from '@testing-library/react-native';
+
+import { listCvAnalysisSummaries } from '@/db/cv/analysis/analysisRepository';
+import { findCvVersion, insertCvVersion, listCvVersions } from '@/db/cv/cvVersionRepository';
+import {
+  buildCvAnalysisResult,
+  buildCvCheck,
+  insertScoredCvAnalysis,
+} from '@test/support/cv/analysis/factories';
+import { buildCvVersion } from '@test/support/cv/sampleCvs';
+import { createTestApp, pressButton, selectOption } from '@test/support/testApp';
+
+async function launchResult(result = buildCvAnalysisResult()) {
+  const app = await createTestApp();
+  await app.launch(`/cv/analysis/${await insertScoredCvAnalysis(app.database, { result })}`);
+  return app;
+}
+
+describe('a CV analysis result', () => {
+  it('lists the most valuable fix first', async () => {
+    const checks = [
+      buildCvCheck({ id: 'dates', title: 'Dates', points: 15, maxPoints: 20 }),
+      buildCvCheck(),
+    ];
+
+    await launchResult(buildCvAnalysisResult({ checks }));
+
+    const titles = await screen.findAllByText(/^(Dates|One column)$/);
+    expect(titles.map((title) => title.props.children)).toEqual(['One column', 'Dates']);
+  });
+
+  it('says so when nothing needs fixing', async () => {
+    await launchResult(
+      buildCvAnalysisResult({
+        checks: [],
+        weakStatements: [],
+        missingKeywords: [],
+        missingSections: [],
+      }),
+    );
+
+    expect(await screen.findByText(/Nothing to fix/)).toBeOnTheScreen();
+  });
+
+  it('shows each check with its points and fix', async () => {
+    await launchResult();
+
+    await pressButton(/^How we scored it/);
+
+    expect(
+      await screen.findByLabelText(
+        'One column: not passed, 0 of 25 points. The text runs in columns. Move the sidebar into the main text.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the text that an ATS reads', async () => {
+    await launchResult();
+    await pressButton('What an ATS reads, Name, contacts, 1 job, 0 qualifications');
+
+    await selectOption('Plain text');
+
+    expect(screen.getByText('Amara Okafor\nEXPERIENCE')).toBeOnTheScreen();
+  });
+
+  it('imports under a unique name, with the rewrites and the unassigned text', async () => {
+    const app = await launchResult();
+    await insertCvVersion(app.database, buildCvVersion({ name: 'Amara CV' }));
+
+    await pressButton('Import into builder');
+
+    const { id } = (await listCvVersions(app.database)).find((cv) => cv.name === 'Amara CV 2');
+    expect(await findCvVersion(app.database, id)).toMatchObject({
+      content: { experience: [{ company: 'Northwind' }] },
+      suggestions: [{ suggestedText: 'Owned the onboarding flow, improving [what changed].' }],
+      unassignedText: [{ text: 'Colleague of the year' }],
+    });
+  });
+
+  it("checks the imported version again with the analysis's role", async () => {
+    const app = await createTestApp();
+    const cv = buildCvVersion({ targetRole: 'Nurse' });
+    await insertCvVersion(app.database, cv);
+    await app.launch(`/cv/analysis/${await insertScoredCvAnalysis(app.database, { cvId: cv.id })}`);
+
+    await pressButton(/^Check your edits/);
+
+    expect(await screen.findByText('Checked exactly as it exports')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Product Manager')).toBeOnTheScreen();
+  });
+
+  it('is deleted after a confirmation', async () => {
+    const app = await launchResult();
+
+    await pressButton('Delete this check');
+    await pressButton('Delete');
+
+    expect(await listCvAnalysisSummaries(app.database)).toEqual([]);
+  });
+
+  it('is listed in the history', async () => {
+    const app = await createTestApp();
+    await insertScoredCvAnalysis(app.database);
+
+    await app.launch('/cv/analysis/history');
+
+    expect(
+      await screen.findByRole('button', { name: 'Amara CV.pdf, Product Manager · Today, 68' }),
+    ).toBeOnTheScreen();
+  });
+});
