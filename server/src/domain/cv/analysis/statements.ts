@@ -16,6 +16,10 @@ const MAX_WEAK_STATEMENT_COUNT = 8;
 const WEAK_OPENER_PATTERN =
   /^(?:I |was |I was )?(?:responsible for|responsibilities|duties|helped|helping|assisted|assisting|worked (?:on|with|in|as)|working (?:on|with)|involved in|participated in|took part in|tasked with|in charge of|dealt with|did|tried)\b/i;
 
+/** In care, teaching and service jobs, helping people is the work itself. */
+const HELPING_PEOPLE_PATTERN =
+  /^(?:I )?(?:help|assist)(?:ed|ing) (?:(?!with |in |to )\S+ ){0,2}(?:patients|residents|pupils|students|children|customers|clients|guests|families)\b/i;
+
 const VAGUE_CLAIM_PATTERN =
   /\b(?:various|numerous|etc|a (?:wide )?(?:variety|range|number) of|a lot of|hard[- ]?working|team player|self[- ]starter|go-getter|results[- ](?:driven|oriented)|detail[- ]oriented|outside the box|synerg(?:y|ies)|proven track record|(?:excellent|good|great|strong) (?:communication|interpersonal|people) skills|as (?:needed|required))\b/i;
 
@@ -35,7 +39,7 @@ export function countWords(text: string): number {
 }
 
 export function hasWeakOpener(text: string): boolean {
-  return WEAK_OPENER_PATTERN.test(text);
+  return WEAK_OPENER_PATTERN.test(text) && !HELPING_PEOPLE_PATTERN.test(text);
 }
 
 export function findVagueClaim(text: string): string | undefined {

@@ -64,6 +64,25 @@ describe('parseCv: entries in columns', () => {
     ]);
   });
 
+  it('keeps the bullets below a line that has a date on the left and a town on the right', () => {
+    const { content } = parseCvBody(
+      '# Experience\n*Staff Nurse\tEastfield\n2019 – 2021\tRipon\n• Ran the ward.',
+    );
+
+    expect(content.experience).toMatchObject([
+      { company: 'Eastfield', bullets: [{ text: 'Ran the ward.' }] },
+    ]);
+  });
+
+  it('does not take a date with a town just after it for a rail', () => {
+    const { experience } = parseColumns({
+      50: '*Nurse\nEastfield\n2019 – 2021\n• Cared for twelve patients a shift.\n*Carer\nWillow Court\n2017 – 2019',
+      130: '\n\nLeeds\n\n\n\nYork',
+    });
+
+    expect(experience.map((job) => job.company)).toEqual(['Eastfield', 'Willow Court']);
+  });
+
   it('keeps each labelled value whole and the label of the duties out of the bullets', () => {
     const { experience } = parseColumns({
       50: '*Employer:\n*Position:\n*Dates:\n*Duties:\n• Ran the ward.',

@@ -128,6 +128,18 @@ describe('scoreCv: statements', () => {
     expect(findCheck(scoreBody(renderJob([text])), 'results').isPassed).toBe(isPassed);
   });
 
+  it('accepts helping people as a strong opening', () => {
+    const scores = scoreBody(renderJob(['Assisted residents with bathing and meals.']));
+
+    expect(findCheck(scores, 'strong_openers').isPassed).toBe(true);
+  });
+
+  it("does not count a word processor's list markers as icons", () => {
+    const scores = scoreBody('# Skills\n\uF0B7 Triage\n\uF0B7 Safeguarding');
+
+    expect(findCheck(scores, 'plain_characters').isPassed).toBe(true);
+  });
+
   it('does not count an age range as a figure', () => {
     const scores = scoreBody(renderJob(['Taught children aged 5 to 11.']));
 

@@ -52,7 +52,7 @@ function evaluateGlyphs({ layout: { brokenGlyphCount, iconCount } }: CheckInput)
     finding:
       problems.length === 0
         ? 'Every character comes out as plain text.'
-        : `${formatList(problems)} came out as stray symbols.`,
+        : `${formatList(problems)} did not come out as plain text.`,
   };
 }
 

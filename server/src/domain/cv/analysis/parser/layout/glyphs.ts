@@ -12,7 +12,7 @@ const LATIN_LIGATURE_PATTERN = /[\uFB00-\uFB06]/g;
 const ADOBE_VARIANT_PATTERN = /[\uF730-\uF739\uF761-\uF77A]/g;
 const ADOBE_VARIANT_OFFSET = 0xf700;
 /** The Symbol and Wingdings code points that word processors use as list markers. */
-const SYMBOL_BULLET_PATTERN = /^\s*[\uF06C\uF06E\uF076\uF0A7\uF0A8\uF0B7\uF0D8\uF0FC]/;
+const SYMBOL_BULLET_PATTERN = /^\s*[\uF06C\uF06E\uF076\uF0A7\uF0A8\uF0B7\uF0D8\uF0FC]/gm;
 const ICON_PATTERN = /[\p{Co}☎☏✆✉⌂📞📱📧📩📍🏠🌐🔗📅💼🎓👤]\uFE0F?/gu;
 const UNMAPPED_GLYPH_PATTERN = /[\0\uFFFD]/g;
 const INVISIBLE_PATTERN = /[\u00AD\u200B\u200E\u200F\u2060\uFEFF\p{Cs}]|[^\P{Cc}\0\s]/gu;

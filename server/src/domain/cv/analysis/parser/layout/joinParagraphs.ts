@@ -24,12 +24,33 @@ function isMetadata(text: string): boolean {
   return isDateText(text) || isDurationText(text) || isLocation(text) || /^present$/i.test(text);
 }
 
+/**
+ * A left rail ends where the text beside its dates starts. There is none when that text is
+ * right-aligned, or when the rest of the section runs across that point instead of starting there.
+ */
+function findLeftRailEnd(lines: Line[]): number {
+  const cellsBesideDates = lines.flatMap(({ cells: [first, second], region }) =>
+    first && second && second.left < (region.left + region.right) / 2 && isDateText(first.text)
+      ? [second]
+      : [],
+  );
+  if (cellsBesideDates.length === 0) return -Infinity;
+
+  const railEnd = getExtent(cellsBesideDates).left;
+  const otherCells = lines
+    .flatMap((line) => line.cells)
+    .filter((cell) => !cellsBesideDates.includes(cell));
+  const startsInRail = (cell: Cell): boolean => cell.left < railEnd - cell.fontSize;
+  const crossingCount = otherCells.filter(
+    (cell) => startsInRail(cell) && cell.right > railEnd,
+  ).length;
+  const mainCount = otherCells.filter((cell) => !startsInRail(cell)).length;
+  return crossingCount > mainCount ? -Infinity : railEnd;
+}
+
 /** Separates the cells beside the main text, which would otherwise interrupt a wrapped sentence. */
 function separateRails(lines: Line[]): Row[] {
-  const cellsBesideDates = lines.flatMap(({ cells: [first, second] }) =>
-    first && second && isDateText(first.text) ? [second] : [],
-  );
-  const leftRailEnd = cellsBesideDates.length > 0 ? getExtent(cellsBesideDates).left : -Infinity;
+  const leftRailEnd = findLeftRailEnd(lines);
 
   return lines.map((line) => {
     const rightRailStart = line.region.left + getWidth(line.region) * RIGHT_RAIL_START_SHARE;
