@@ -62,7 +62,9 @@ test('the voice call', async ({ app, page, captureScreen }) => {
   await app.pressButton('Send answer');
   await expect(app.getText('Question 2 of 3')).toBeVisible();
   await app.pressButton('Speak instead');
+  await expect(app.getText(TRANSCRIPT)).toBeVisible();
   await skipQuestion(app);
+  await app.pressButton('Skip question');
   await expect(app.getText('Question 3 of 3')).toBeVisible();
   await captureScreen('call-question');
 

@@ -12,7 +12,6 @@ import { SPACING } from '@/constants/layout';
 import { INTERVIEWERS } from '@/domain/interview/interviewers';
 import { getGreeting } from '@/domain/interview/interviewerScript';
 import { getOpenTurn } from '@/domain/interview/interviewState';
-import { countAnswers } from '@/domain/interview/session';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { InterviewerBubble } from '../InterviewerBubble';
@@ -49,9 +48,7 @@ export function ChatScreen(): ReactElement {
               onPress={() => openSheet({ kind: 'skip' })}
             />
           </SessionHeader>
-          {!isKeyboardVisible && countAnswers(session.turns) === 0 && (
-            <TextFallbackBanner session={session} />
-          )}
+          {!isKeyboardVisible && <TextFallbackBanner session={session} />}
         </>
       }
       footer={<AnswerComposer />}

@@ -12,11 +12,12 @@ import {
   getOpenTurn,
   type InterviewState,
 } from '@/domain/interview/interviewState';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 
 import { InterviewerOrb } from './InterviewerOrb';
 import { useJoinedInterview } from './SessionContext';
 
-/** Longer speech takes smaller type and a smaller orb, so that it fits without scrolling. */
+/** Longer speech takes smaller type, and on a small phone a smaller orb, so that it fits. */
 const MAX_LARGE_TEXT_LENGTH = 150;
 
 function describeInterviewer(state: InterviewState, name: string): string {
@@ -28,9 +29,10 @@ function describeInterviewer(state: InterviewState, name: string): string {
 
 /** The reaction stays in front of the next question, but not of a clarification or the closing. */
 function findReaction(state: InterviewState): string | null {
-  const { phase, session, speechTexts } = state;
+  const { phase, session, speechTexts, failureCode } = state;
   const openTurn = getOpenTurn(state);
-  if (phase === 'closing' || (openTurn && speechTexts[0] !== openTurn.question)) return null;
+  if (failureCode || phase === 'closing') return null;
+  if (openTurn && speechTexts[0] !== openTurn.question) return null;
   const reactedTurn = session.turns.at(openTurn ? -2 : -1);
   return reactedTurn ? getTurnReaction(reactedTurn) : null;
 }
@@ -42,6 +44,7 @@ export function InterviewerPanel(): ReactElement {
   const { name } = INTERVIEWERS[session.type];
   const text = phase === 'closing' ? getClosing(state) : (speechTexts[0] ?? '');
   const reaction = findReaction(state);
+  const isTallWindow = useIsTallWindow();
   const isLongText = text.length > MAX_LARGE_TEXT_LENGTH;
 
   return (
@@ -49,7 +52,7 @@ export function InterviewerPanel(): ReactElement {
       <InterviewerOrb
         name={name}
         isPulsing={getAudioActivity(state) === 'playback'}
-        isCompact={isLongText || session.problem !== null}
+        isCompact={(isLongText && !isTallWindow) || session.problem !== null}
       />
       <Row gap="sm" justify="center" isWrapping>
         <AppText variant="label" color={COLORS.brandText}>
