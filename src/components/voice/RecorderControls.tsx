@@ -56,6 +56,11 @@ export function RecorderControls({
   const isCountingDown = useStore(recorder.store, (state) => state.countdownSec !== null);
   const caption = useStore(recorder.store, (state) => getCaption(state, turnDetectionMode));
 
+  function finishAnswer(): void {
+    // A tap in the first second was meant to start the answer: a double tap, or a late one.
+    if (recorder.store.getState().elapsedSec > 0) recorder.finish();
+  }
+
   return (
     <Column gap="sm">
       <Row gap="xxl" justify="center">
@@ -63,7 +68,7 @@ export function RecorderControls({
         <RecordButton
           isRecording={isRecording}
           isBusy={isBusy || isTranscribing}
-          onPress={() => (isRecording ? recorder.finish() : onStart())}
+          onPress={() => (isRecording ? finishAnswer() : onStart())}
         />
         {trailingControl}
       </Row>

@@ -18,7 +18,7 @@ const NOTICE_MESSAGES = {
   near_max_duration: 'Nearly out of time. Finish your point.',
   speech_missing: `${REJECTED_ANSWER_MESSAGES.no_speech}. Check that nothing covers the microphone.`,
   storage_error: "Your phone is out of space, so this recording can't be kept.",
-  noise: "It's too noisy to hear when you finish.",
+  noise: "It's too noisy for hands-free.",
 };
 
 type NoticeKind = keyof typeof NOTICE_MESSAGES;
@@ -43,7 +43,7 @@ export function RecorderNotice({
 
   const actions: Partial<Record<NoticeKind, { label: string; onPress(): void }>> = {
     transcription_failed: { label: 'Retry', onPress: () => recorder.retryTranscription() },
-    noise: { label: 'Tap to finish', onPress: () => onSelectManualMode?.() },
+    noise: { label: 'Switch to tap', onPress: () => onSelectManualMode?.() },
   };
   return <Banner tone="warning" message={NOTICE_MESSAGES[kind]} action={actions[kind]} />;
 }

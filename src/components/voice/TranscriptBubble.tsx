@@ -32,6 +32,7 @@ export function LiveTranscript({ recorder, maxHeight = 208 }: LiveTranscriptProp
     (state) => state.status === 'recording' || state.transcriptionStatus !== 'complete',
   );
   const scrollViewRef = useRef<ScrollView>(null);
+  const scrollToEnd = (): void => scrollViewRef.current?.scrollToEnd();
 
   return (
     <TranscriptBubble>
@@ -39,7 +40,8 @@ export function LiveTranscript({ recorder, maxHeight = 208 }: LiveTranscriptProp
         ref={scrollViewRef}
         tabIndex={0}
         nestedScrollEnabled
-        onContentSizeChange={() => scrollViewRef.current?.scrollToEnd()}
+        onContentSizeChange={scrollToEnd}
+        onLayout={scrollToEnd}
         style={{ maxHeight }}
       >
         <AppText variant="reading" color={transcript ? COLORS.text : COLORS.textSecondary}>

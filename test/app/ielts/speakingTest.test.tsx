@@ -126,7 +126,7 @@ describe('Part 1', () => {
     const app = await startListening();
 
     await app.emitSpeech(21_000);
-    await pressButton('Tap to finish');
+    await pressButton('Switch to tap');
 
     expect(await screen.findByText('Listening. Tap when you finish.')).toBeOnTheScreen();
   });

@@ -296,6 +296,15 @@ describe('retrying a question', () => {
     expect(app.services.microphone.isRecording).toBe(false);
   });
 
+  it('keeps recording after a double tap on the record button', async () => {
+    const app = await launchWithReport(RETRY_PATH, SPOKEN_TURN);
+    await recordSpeech(app, 200);
+
+    await pressButton('Finish answer');
+
+    expect(app.services.microphone.isRecording).toBe(true);
+  });
+
   it('rejects a spoken retry under five seconds', async () => {
     const app = await launchWithReport(RETRY_PATH, SPOKEN_TURN);
     await recordSpeech(app, 2000);

@@ -114,7 +114,7 @@ it('suggests tap-to-finish when no pause can be found', async () => {
   const app = await startAnswer();
   await emitDeviceEvent(() => app.services.microphone.emitSpeech(21_000));
 
-  await pressButton('Tap to finish');
+  await pressButton('Switch to tap');
 
   expect(screen.getByText('Listening. Tap when you finish.')).toBeOnTheScreen();
 });
