@@ -5,15 +5,11 @@ import { Card } from '@/components/ui/Card';
 import { Orb } from '@/components/ui/Orb';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { INTERVIEWERS } from '@/domain/interview/interviewers';
-import {
-  CRITERIA,
-  type Criterion,
-  CRITERION_LABELS,
-  describeSavedAnswers,
-} from '@/domain/interview/report';
+import { CRITERIA, type Criterion, describeSavedAnswers } from '@/domain/interview/report';
 import { countAnswers, type InterviewSession } from '@/domain/interview/session';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
@@ -43,12 +39,12 @@ export function EvaluatingReport({ session }: { session: InterviewSession }): Re
           </AppText>
         </Column>
       </Row>
+      <SectionHeader title={`What ${name} looks for`} />
       <Card>
         {CRITERIA.map((criterion) => (
-          <Column key={criterion} gap="xs">
-            <AppText variant="row">{CRITERION_LABELS[criterion]}</AppText>
+          <Column key={criterion} gap="sm">
+            <AppText>{CRITERION_DESCRIPTIONS[criterion]}</AppText>
             <Skeleton heights={[8]} />
-            <AppText variant="secondary">{CRITERION_DESCRIPTIONS[criterion]}</AppText>
           </Column>
         ))}
       </Card>
