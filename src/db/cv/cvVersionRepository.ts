@@ -57,16 +57,14 @@ export async function insertCvVersion(database: Database, cv: NewCvVersion): Pro
   const id = randomUUID();
   const name = getUniqueCvName(cv.name, takenNames);
   await database.batch([
-    database
-      .insert(cvVersions)
-      .values({
-        ...columns,
-        placeholders,
-        id,
-        name,
-        nameKey: getNameKey(name),
-        updatedAt: new Date(),
-      }),
+    database.insert(cvVersions).values({
+      ...columns,
+      placeholders,
+      id,
+      name,
+      nameKey: getNameKey(name),
+      updatedAt: new Date(),
+    }),
     database.insert(cvSections).values(toSectionRows(id, content)),
   ]);
   return id;
