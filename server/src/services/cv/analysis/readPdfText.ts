@@ -1,4 +1,4 @@
-import { getDocumentProxy } from 'unpdf';
+import { type getDocumentProxy, getResolvedPDFJS } from 'unpdf';
 
 import { ApiError } from '../../../domain/ApiError.js';
 import type { TextRun } from '../../../domain/cv/analysis/parser/layout/types.js';
@@ -29,8 +29,15 @@ async function readPage(document: PdfDocument, pageNumber: number): Promise<Text
 }
 
 async function readPages(fileBytes: Uint8Array): Promise<TextRun[][]> {
-  // At any higher verbosity PDF.js prints warnings that can quote the file.
-  const document = await getDocumentProxy(fileBytes, { verbosity: 0 });
+  // `getDocumentProxy` would search the disk for the optional pdfjs-dist package on every call.
+  const { getDocument } = await getResolvedPDFJS();
+  const document = await getDocument({
+    data: fileBytes,
+    isEvalSupported: false,
+    useSystemFonts: true,
+    // At any higher verbosity PDF.js prints warnings that can quote the file.
+    verbosity: 0,
+  }).promise;
   try {
     if (document.numPages > MAX_PAGE_COUNT) {
       throw new ApiError(

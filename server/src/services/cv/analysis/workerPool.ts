@@ -9,7 +9,8 @@ import type { CvScores, scoreCv } from '../../../domain/cv/analysis/scoreCv.js';
 type ParserLimits = { timeoutMs: number; maxMemoryGrowthBytes: number };
 
 const DEFAULT_LIMITS: ParserLimits = { timeoutMs: 10_000, maxMemoryGrowthBytes: 768 * 1024 * 1024 };
-const MAX_HEAP_MB = 256;
+/** Only a backstop behind `maxMemoryGrowthBytes`: under a lower limit V8 collects far more often. */
+const MAX_HEAP_MB = 2048;
 const POLL_INTERVAL_MS = 100;
 const IDLE_TIMEOUT_MS = 10 * 60_000;
 const MAX_QUEUE_LENGTH = 32;
