@@ -1,3 +1,4 @@
+import { correctSpelling } from './correctSpelling.js';
 import { FALLBACK_TITLE_PHRASES, TITLE_PHRASES, type TitlePhrases } from './titlePhrases.js';
 import type { RoleFamilyId } from '../../domain/interview/catalog.js';
 
@@ -16,7 +17,7 @@ function normalizeTitle(title: string): string {
 }
 
 function splitWords(text: string): string[] {
-  return text.match(/[\p{Letter}\d+#]+/gu) ?? [];
+  return (text.match(/[\p{Letter}\d+#]+/gu) ?? []).map(correctSpelling);
 }
 
 function findPhraseIndex(titleWords: string[], phraseWords: string[]): number {

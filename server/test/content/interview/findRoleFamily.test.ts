@@ -5,6 +5,11 @@ import type { RoleFamilyId } from '../../../src/domain/interview/catalog.js';
 
 const TITLE_CASES: [title: string, expectedFamilyId: RoleFamilyId][] = [
   ['Software Engineer', 'software'],
+  ['Sofware Engineer', 'software'],
+  ['Softwrae Enginer', 'software'],
+  ['Web Developper', 'software'],
+  ['Acountant', 'finance'],
+  ['Accountant Trainee', 'finance'],
   ['sr. SWE', 'software'],
   ['Sr.SWE II', 'software'],
   ['front-end dev', 'software'],
