@@ -10,6 +10,7 @@ export type Prompt<Reply> = {
   name: string;
   instructions: string;
   replySchema: z.ZodType<Reply>;
+  /** For the visible reply. The adapter adds an allowance for reasoning tokens. */
   maxOutputTokens: number;
 };
 

@@ -5,7 +5,7 @@ import { callProvider, createProviderClient, type ProviderSettings } from './pro
 import { ApiError } from '../domain/ApiError.js';
 import { type Prompt, UNTRUSTED_INPUT_NOTICE } from '../prompts/prompt.js';
 
-export type ModelRequest<Reply> = {
+type ModelRequest<Reply> = {
   prompt: Prompt<Reply>;
   /** Sent as one JSON message. User text never enters the system prompt. */
   input: object;
@@ -18,11 +18,26 @@ export type LanguageModel = {
   generateReply<Reply>(request: ModelRequest<Reply>): Promise<Reply>;
 };
 
+/** Providers count a reasoning model's hidden tokens towards `max_completion_tokens`. */
+const REASONING_TOKEN_ALLOWANCE = 4000;
+
 const choiceSchema = z.object({
   finish_reason: z.string().nullish(),
   message: z.object({ content: z.string().nullish(), refusal: z.string().nullish() }),
 });
 const completionSchema = z.object({ choices: z.tuple([choiceSchema], choiceSchema) });
+
+const jsonSchemaByReplySchema = new WeakMap<z.ZodType, Record<string, unknown>>();
+
+function getJsonSchema(replySchema: z.ZodType): Record<string, unknown> {
+  const jsonSchema = jsonSchemaByReplySchema.get(replySchema) ?? z.toJSONSchema(replySchema);
+  jsonSchemaByReplySchema.set(replySchema, jsonSchema);
+  return jsonSchema;
+}
+
+function getTokenLimit(prompt: Prompt<unknown>): number {
+  return prompt.maxOutputTokens + REASONING_TOKEN_ALLOWANCE;
+}
 
 function buildUserMessage(input: object, wavBase64?: string): ChatCompletionUserMessageParam {
   const text = JSON.stringify(input);
@@ -44,7 +59,7 @@ function parseReply<Reply>(completion: unknown, prompt: Prompt<Reply>): Reply {
   if (choice?.finish_reason === 'length') {
     throw new ApiError(
       'provider_invalid_response',
-      `The reply to prompt ${prompt.name} was truncated at ${prompt.maxOutputTokens} tokens`,
+      `The reply to prompt ${prompt.name} was truncated at ${getTokenLimit(prompt)} tokens`,
     );
   }
 
@@ -65,7 +80,7 @@ export function createLanguageModel(
 
   return {
     async generateReply({ prompt, input, wavBase64, signal }) {
-      const schema = z.toJSONSchema(prompt.replySchema);
+      const schema = getJsonSchema(prompt.replySchema);
       const completion = await callProvider(settings.timeoutMs, signal, (requestSignal) =>
         client.chat.completions.create(
           {
@@ -78,7 +93,7 @@ export function createLanguageModel(
               type: 'json_schema',
               json_schema: { name: prompt.name, strict: true, schema },
             },
-            max_completion_tokens: prompt.maxOutputTokens,
+            max_completion_tokens: getTokenLimit(prompt),
             temperature: settings.temperature,
             store: false,
           },

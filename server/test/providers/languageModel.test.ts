@@ -87,7 +87,7 @@ describe('the request', () => {
           }),
         },
       },
-      max_completion_tokens: 50,
+      max_completion_tokens: 4050,
       store: false,
     });
   });
