@@ -29,6 +29,7 @@ it('has a sample request for every route that calls a provider', () => {
 
 describe.each(SAMPLE_REQUESTS)('$path $variant', (sample) => {
   it.each([
+    ['hang', 504, 'provider_timeout'],
     ['stalled_body', 504, 'provider_timeout'],
     ['server_error', 502, 'provider_unavailable'],
     ['malformed', 502, 'provider_invalid_response'],
