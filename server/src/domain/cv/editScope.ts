@@ -8,15 +8,19 @@ export type EditTarget = {
   /** The entry that holds the target, such as "Barista · Contoso". */
   heading: string;
   /** The user's text that a change to this target may draw on. */
-  sourceText: string;
+  getSourceText(): string;
 };
 
-export type OrderTarget = { path: string; items: CvTextItem[] };
+type EditField = EditTarget & { text: string };
+
+type EditList = EditTarget & { items: CvTextItem[] };
+
+type OrderTarget = { path: string; items: CvTextItem[] };
 
 export type EditScope = {
   /** The CV without contact details. */
   cvText: string;
-  fields: (EditTarget & { text: string })[];
+  fields: EditField[];
   lists: EditTarget[];
   entrySections: EntrySection[];
   order: OrderTarget | null;
@@ -75,19 +79,22 @@ function formatSkills(content: CvContent): string {
 
 /** Omits the lines past MAX_CV_TEXT_LENGTH. */
 function formatCv(content: CvContent): string {
-  const text = [
+  let text = [
     `HEADLINE\n${content.contact.headline}`,
     `SUMMARY\n${content.summary}`,
     `SKILLS\n${formatSkills(content)}`,
-    ...ENTRY_SECTIONS.map((section) =>
-      [section.toUpperCase(), ...content[section].map(formatEntry)].join('\n'),
-    ),
   ].join('\n\n');
+  for (const section of ENTRY_SECTIONS) {
+    text += `\n\n${section.toUpperCase()}`;
+    for (const entry of content[section]) {
+      if (text.length <= MAX_CV_TEXT_LENGTH) text += `\n${formatEntry(entry)}`;
+    }
+  }
   if (text.length <= MAX_CV_TEXT_LENGTH) return text;
   return text.slice(0, text.lastIndexOf('\n', MAX_CV_TEXT_LENGTH));
 }
 
-function getLists(content: CvContent, cvText: string): (EditTarget & { items: CvTextItem[] })[] {
+function getLists(content: CvContent, cvText: string): EditList[] {
   const skillsText = formatSkills(content);
   const bulletLists = BULLET_SECTIONS.flatMap((section) =>
     content[section].map((entry) => ({
@@ -95,12 +102,29 @@ function getLists(content: CvContent, cvText: string): (EditTarget & { items: Cv
       path: `content/${section}/${entry.id}/bullets`,
       heading: formatHeading(entry),
       // A result from one job is no evidence for another.
-      sourceText: `${formatEntry(entry)}\n${skillsText}`,
+      getSourceText: () => `${formatEntry(entry)}\n${skillsText}`,
       items: entry.bullets,
     })),
   );
-  const skills = { path: 'content/skills', heading: '', sourceText: cvText, items: content.skills };
+  const skills = {
+    path: 'content/skills',
+    heading: '',
+    getSourceText: () => cvText,
+    items: content.skills,
+  };
   return [...bulletLists, { section: 'skills', ...skills }];
+}
+
+/** Stops after the list that reaches MAX_FIELD_COUNT. */
+function getItemFields(lists: EditList[]): EditField[] {
+  const fields: EditField[] = [];
+  for (const { section, path, heading, getSourceText, items } of lists) {
+    if (fields.length >= MAX_FIELD_COUNT) break;
+    for (const { id, text } of items.filter((item) => item.text.trim())) {
+      fields.push({ section, path: `${path}/${id}/text`, heading, getSourceText, text });
+    }
+  }
+  return fields;
 }
 
 function getOrderTarget({
@@ -120,8 +144,8 @@ export function buildEditScope(request: CvSuggestRequest): EditScope {
   const cvText = formatCv(content);
   const lists = getLists(content, cvText).filter((list) => sections.includes(list.section));
 
-  const introduction = { heading: '', sourceText: `${cvText}\n${targetRole}` };
-  const fields: EditScope['fields'] = [
+  const introduction = { heading: '', getSourceText: () => `${cvText}\n${targetRole}` };
+  const fields: EditField[] = [
     {
       ...introduction,
       section: 'contact',
@@ -129,17 +153,7 @@ export function buildEditScope(request: CvSuggestRequest): EditScope {
       text: content.contact.headline,
     },
     { ...introduction, section: 'summary', path: 'content/summary', text: content.summary },
-    ...lists.flatMap(({ section, path, heading, sourceText, items }) =>
-      items
-        .filter((item) => item.text.trim())
-        .map((item) => ({
-          section,
-          path: `${path}/${item.id}/text`,
-          heading,
-          sourceText,
-          text: item.text,
-        })),
-    ),
+    ...getItemFields(lists),
   ];
 
   return {

@@ -1,7 +1,7 @@
-import type { TextRange } from './findQuote.js';
+import { type TextRange, toTextMatch } from './textRange.js';
 
 /** Figures with the same `key` state the same quantity: "40k" and "forty thousand". */
-export type Figure = TextRange & { key: string };
+type Figure = TextRange & { key: string };
 
 const UNIT_WORDS = `zero one two three four five six seven eight nine ten eleven twelve thirteen
   fourteen fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
@@ -70,7 +70,7 @@ function getUnit({ currency, percent, factor }: Record<string, string | undefine
 }
 
 function toFigure(match: RegExpExecArray, key: string): Figure {
-  return { key, startIndex: match.index, endIndex: match.index + match[0].length };
+  return { key, ...toTextMatch(match) };
 }
 
 /** Finds the quantities in `text`, whether they are written in digits or in words. */

@@ -1,7 +1,5 @@
 import { COMMON_SUFFIX_PATTERN, COMMON_WORDS, SUFFIXED_NAMES } from './commonWords.js';
-import type { TextRange } from './findQuote.js';
-
-export type Token = TextRange & { text: string };
+import { findMatches, type TextMatch } from './textRange.js';
 
 // "Node.js", "AT&T" and "C++" are one token each. The "s" of a possessive is not a token.
 const TOKEN_PATTERN = /(?<!\p{L}['’]|[\p{L}\p{M}\p{N}])[\p{L}\p{M}\p{N}]+(?:[.&]\p{L}+)?[+#]*/gu;
@@ -20,30 +18,22 @@ function getStem(word: string): string {
 
 const COMMON_STEMS = new Set(COMMON_WORDS.map(getStem));
 
-function splitTokens(text: string): Token[] {
-  return Array.from(text.matchAll(TOKEN_PATTERN), (match) => ({
-    text: match[0],
-    startIndex: match.index,
-    endIndex: match.index + match[0].length,
-  }));
-}
-
 /** Stems each distinct word once, which matters for a long source text. */
 export function collectStems(text: string): Set<string> {
   return new Set(Array.from(new Set(text.match(TOKEN_PATTERN)), getStem));
 }
 
-function isSentenceStart(text: string, { startIndex }: Token): boolean {
+function isSentenceStart(text: string, { startIndex }: TextMatch): boolean {
   const windowStartIndex = Math.max(0, startIndex - SENTENCE_BOUNDARY_WINDOW_LENGTH);
   return SENTENCE_BOUNDARY_PATTERN.test(text.slice(windowStartIndex, startIndex));
 }
 
-export function isCommonWord(token: Token): boolean {
+export function isCommonWord(token: TextMatch): boolean {
   if (SUFFIXED_NAMES.includes(token.text)) return false;
   return COMMON_STEMS.has(getStem(token.text)) || COMMON_SUFFIX_PATTERN.test(token.text);
 }
 
-function isName(text: string, token: Token): boolean {
+function isName(text: string, token: TextMatch): boolean {
   if (token.text === 'I' || !/\p{L}/u.test(token.text)) return false;
   const hasNameSpelling = /.[\p{Lu}\p{N}+#]|\p{N}/u.test(token.text);
   if (hasNameSpelling) return true;
@@ -53,6 +43,6 @@ function isName(text: string, token: Token): boolean {
 }
 
 /** Finds proper nouns, acronyms and product names by their spelling. */
-export function findNames(text: string): Token[] {
-  return splitTokens(text).filter((token) => isName(text, token));
+export function findNames(text: string): TextMatch[] {
+  return findMatches(text, TOKEN_PATTERN).filter((token) => isName(text, token));
 }

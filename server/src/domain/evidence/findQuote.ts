@@ -1,38 +1,33 @@
-/** UTF-16 offsets; `endIndex` is exclusive. */
-export type TextRange = { startIndex: number; endIndex: number };
+import { findMatches, type TextRange } from './textRange.js';
 
-type Word = TextRange & { normalizedText: string };
+export type QuoteFinder = (quote: string) => TextRange[];
 
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+(?:['’][\p{L}\p{M}]+)*/gu;
 
-function splitWords(text: string): Word[] {
-  return Array.from(text.matchAll(WORD_PATTERN), (match) => ({
-    normalizedText: match[0].normalize('NFKC').toLowerCase().replaceAll('’', "'"),
-    startIndex: match.index,
-    endIndex: match.index + match[0].length,
-  }));
+function normalizeWord(word: string): string {
+  return word.normalize('NFKC').toLowerCase().replaceAll('’', "'");
 }
 
 /**
  * Indexes `text` and returns a function that finds every occurrence of a quote in it. Whole words
  * must match in order; case, spacing and punctuation are ignored, because models alter them.
  */
-export function createQuoteFinder(text: string): (quote: string) => TextRange[] {
-  const words = splitWords(text);
+export function createQuoteFinder(text: string): QuoteFinder {
+  const matches = findMatches(text, WORD_PATTERN);
+  const words = matches.map((match) => normalizeWord(match.text));
 
   return (quote) => {
-    const quoteWords = splitWords(quote);
-    return words.flatMap((firstWord, wordIndex) => {
-      const lastWord = words[wordIndex + quoteWords.length - 1];
-      const isMatch =
-        quoteWords.length > 0 &&
-        quoteWords.every(
-          (word, offset) => word.normalizedText === words[wordIndex + offset]?.normalizedText,
-        );
-      return isMatch && lastWord
-        ? [{ startIndex: firstWord.startIndex, endIndex: lastWord.endIndex }]
-        : [];
+    const quoteWords = (quote.match(WORD_PATTERN) ?? []).map(normalizeWord);
+    const ranges: TextRange[] = [];
+    if (quoteWords.length === 0) return ranges;
+
+    matches.forEach(({ startIndex }, wordIndex) => {
+      const lastMatch = matches[wordIndex + quoteWords.length - 1];
+      if (lastMatch && quoteWords.every((word, offset) => word === words[wordIndex + offset])) {
+        ranges.push({ startIndex, endIndex: lastMatch.endIndex });
+      }
     });
+    return ranges;
   };
 }
 

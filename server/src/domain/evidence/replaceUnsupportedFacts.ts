@@ -1,8 +1,9 @@
 import { findFigures } from './findFigures.js';
 import { collectStems, findNames } from './findNames.js';
-import { createQuoteFinder, type TextRange } from './findQuote.js';
+import { createQuoteFinder } from './findQuote.js';
+import { findMatches, overlapsAny, type TextRange } from './textRange.js';
 
-export type Evidence = {
+type Evidence = {
   /** Everything that the user wrote or said that the rewrite may draw on. */
   sourceText: string;
   /**
@@ -26,21 +27,7 @@ const PLACEHOLDER_PATTERN = /\[[^[\]]*\]/g;
 const QUALIFICATION_PATTERN =
   /\b(?:(?:bachelor|master)['’]?s(?: degree)?|(?<!\b(?:high|some|large|great) )degree|doctorate|diploma|certified|chartered|accredited|licen[sc]ed|award-winning)\b/gi;
 
-function findMatches(text: string, pattern: RegExp): (TextRange & { text: string })[] {
-  return Array.from(text.matchAll(pattern), (match) => ({
-    text: match[0],
-    startIndex: match.index,
-    endIndex: match.index + match[0].length,
-  }));
-}
-
-function isOverlapping(range: TextRange, otherRanges: TextRange[]): boolean {
-  return otherRanges.some(
-    (other) => range.startIndex < other.endIndex && other.startIndex < range.endIndex,
-  );
-}
-
-function withPlaceholder(ranges: TextRange[], placeholder: string): Replacement[] {
+function toReplacements(ranges: TextRange[], placeholder: string): Replacement[] {
   return ranges.map(({ startIndex, endIndex }) => ({ startIndex, endIndex, placeholder }));
 }
 
@@ -60,13 +47,13 @@ function findReplacements(
     .flatMap(createQuoteFinder(rewrite));
   // A figure is judged by its value, so "40k" stands when the user wrote "40,000".
   const names = [...findNames(rewrite).filter(isUnsupported), ...terms].filter(
-    (range) => !isOverlapping(range, figures),
+    (range) => !overlapsAny(range, figures),
   );
 
   return [
-    ...withPlaceholder(unsupportedFigures, FIGURE_PLACEHOLDER),
-    ...withPlaceholder(qualifications, QUALIFICATION_PLACEHOLDER),
-    ...withPlaceholder(names, NAME_PLACEHOLDER),
+    ...toReplacements(unsupportedFigures, FIGURE_PLACEHOLDER),
+    ...toReplacements(qualifications, QUALIFICATION_PLACEHOLDER),
+    ...toReplacements(names, NAME_PLACEHOLDER),
   ];
 }
 
@@ -97,7 +84,7 @@ export function createFactReplacer(sourceText: string): FactReplacer {
   return (rewrite, factTerms) => {
     const placeholders = findMatches(rewrite, PLACEHOLDER_PATTERN);
     const replacements = findReplacements(rewrite, source, factTerms).filter(
-      (replacement) => !isOverlapping(replacement, placeholders),
+      (replacement) => !overlapsAny(replacement, placeholders),
     );
     return mergeReplacements(rewrite, replacements).reduceRight(
       (text, { startIndex, endIndex, placeholder }) =>

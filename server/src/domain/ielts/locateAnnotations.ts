@@ -1,5 +1,6 @@
 import type { Annotation } from '../../schemas/ielts.js';
-import { createQuoteFinder, type TextRange } from '../evidence/findQuote.js';
+import { createQuoteFinder, type QuoteFinder } from '../evidence/findQuote.js';
+import { overlapsAny, type TextRange } from '../evidence/textRange.js';
 
 /** Models miscount characters, so an annotation arrives as a quote and the words around it. */
 export type QuotedAnnotation = Omit<Annotation, 'startIndex' | 'endIndex'> & { context: string };
@@ -7,9 +8,6 @@ export type QuotedAnnotation = Omit<Annotation, 'startIndex' | 'endIndex'> & { c
 const MAX_ANNOTATION_COUNT = 20;
 
 const FIRST_ALPHANUMERIC_PATTERN = /[\p{L}\p{N}]/u;
-
-const isOverlapping = (first: TextRange, second: TextRange): boolean =>
-  first.startIndex < second.endIndex && second.startIndex < first.endIndex;
 
 const isInside = (inner: TextRange, outer: TextRange): boolean =>
   outer.startIndex <= inner.startIndex && inner.endIndex <= outer.endIndex;
@@ -24,7 +22,7 @@ function findExactRange(text: string, quote: string, wordRange: TextRange): Text
 /** The occurrences that an annotation may mean: inside its context, and exact, where possible. */
 function listCandidateRanges(
   text: string,
-  findRanges: (quote: string) => TextRange[],
+  findRanges: QuoteFinder,
   { originalText, context }: QuotedAnnotation,
 ): TextRange[] {
   const allRanges = findRanges(originalText);
@@ -34,9 +32,7 @@ function listCandidateRanges(
     contextRanges.some((contextRange) => isInside(range, contextRange)),
   );
   // A model may end its context in the middle of the quote.
-  const overlappingRanges = allRanges.filter((range) =>
-    contextRanges.some((contextRange) => isOverlapping(range, contextRange)),
-  );
+  const overlappingRanges = allRanges.filter((range) => overlapsAny(range, contextRanges));
   const ranges = [innerRanges, overlappingRanges].find(({ length }) => length > 0) ?? allRanges;
   const exactRanges = ranges.flatMap((range) => findExactRange(text, originalText.trim(), range));
   return exactRanges.length > 0 ? exactRanges : ranges;
@@ -52,7 +48,7 @@ export function locateAnnotations(text: string, quoted: QuotedAnnotation[]): Ann
 
   for (const annotation of quoted.slice(0, MAX_ANNOTATION_COUNT)) {
     const freeRanges = listCandidateRanges(text, findRanges, annotation).filter(
-      (range) => !annotations.some((located) => isOverlapping(range, located)),
+      (range) => !overlapsAny(range, annotations),
     );
     // The model lists annotations in text order, which settles a repeat that the context does not.
     const previousEndIndex = annotations.at(-1)?.endIndex ?? 0;

@@ -1,25 +1,39 @@
 import { isAnswered } from './turns.js';
 import type { InterviewTurn } from '../../schemas/interview.js';
 import type { AnswerQuote, Observation } from '../../schemas/interviewReport.js';
-import { findQuote } from '../evidence/findQuote.js';
+import { createQuoteFinder, type QuoteFinder } from '../evidence/findQuote.js';
 
-/** Returns the candidate's own characters, never the model's copy of them. */
-export function findAnswerQuote(answerText: string, quote: string | null): AnswerQuote | undefined {
-  const range = quote === null ? null : findQuote(answerText, quote);
-  if (!range) return undefined;
-  return { text: answerText.slice(range.startIndex, range.endIndex), ...range };
-}
+type AnswerQuoteFinder = (quote: string | null) => AnswerQuote | undefined;
 
-/** Searches the cited turn first, then the others, because models miscount turns. */
-export function findTranscriptQuote(
-  turns: InterviewTurn[],
+export type TranscriptQuoteFinder = (
   quote: string | null,
   citedTurnIndex: number | null,
-): Observation['quote'] {
-  for (const turnIndex of new Set([citedTurnIndex ?? 0, ...turns.keys()])) {
-    const turn = turns[turnIndex];
-    const answerQuote = turn && isAnswered(turn) && findAnswerQuote(turn.answerText, quote);
-    if (answerQuote) return { ...answerQuote, turnIndex };
-  }
-  return undefined;
+) => Observation['quote'];
+
+/** The finder returns the candidate's own characters, never the model's copy of them. */
+export function createAnswerQuoteFinder(answerText: string): AnswerQuoteFinder {
+  // Indexed on first use, because a report quotes few of its answers.
+  let findRanges: QuoteFinder | undefined;
+
+  return (quote) => {
+    if (quote === null) return undefined;
+    findRanges ??= createQuoteFinder(answerText);
+    const [range] = findRanges(quote);
+    return range && { text: answerText.slice(range.startIndex, range.endIndex), ...range };
+  };
+}
+
+/** The finder searches the cited turn first, then the others, because models miscount turns. */
+export function createTranscriptQuoteFinder(turns: InterviewTurn[]): TranscriptQuoteFinder {
+  const finders = turns.map((turn) =>
+    createAnswerQuoteFinder(isAnswered(turn) ? turn.answerText : ''),
+  );
+
+  return (quote, citedTurnIndex) => {
+    for (const turnIndex of new Set([citedTurnIndex ?? 0, ...turns.keys()])) {
+      const answerQuote = finders[turnIndex]?.(quote);
+      if (answerQuote) return { ...answerQuote, turnIndex };
+    }
+    return undefined;
+  };
 }

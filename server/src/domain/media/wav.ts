@@ -1,6 +1,6 @@
 import { ApiError } from '../ApiError.js';
 
-export type WavAudio = {
+type WavAudio = {
   /** Interleaved little-endian 16-bit samples. */
   pcm: Buffer;
   durationSec: number;

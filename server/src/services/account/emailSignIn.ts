@@ -44,8 +44,10 @@ export async function verifyEmailSignIn(
   if (!(await consumeSignInCode(context, email, code))) {
     throw new ApiError('invalid_sign_in_code', 'code is wrong, expired or already used');
   }
-  await refundRateLimit(context, FAILURES_PER_CLIENT, [email, ipAddress]);
-  await refundRateLimit(context, FAILURES_PER_EMAIL, [email]);
+  await Promise.all([
+    refundRateLimit(context, FAILURES_PER_CLIENT, [email, ipAddress]),
+    refundRateLimit(context, FAILURES_PER_EMAIL, [email]),
+  ]);
 
   const [user] = await User.findCreateFind({ where: { email } });
   return { token: await issueAuthToken(user.id), user };

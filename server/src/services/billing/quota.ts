@@ -15,7 +15,7 @@ import type { QuotaKind, QuotaLimits } from '../../schemas/account.js';
 const LEASE_DURATION_MS = 90_000;
 const MAX_FREE_REPEAT_COUNT = 3;
 
-export type QuotaRequest = {
+type QuotaRequest = {
   userId: string;
   kind: QuotaKind;
   recordId: string;

@@ -34,8 +34,8 @@ function checkTargetText(
   { text, facts }: { text: string; facts: string[] },
   checkText: TextChecker,
 ): string {
-  if (target.section !== 'skills') return checkText(text, target.sourceText, facts);
-  const skill = checkText(text, target.sourceText, [text]);
+  if (target.section !== 'skills') return checkText(text, target.getSourceText(), facts);
+  const skill = checkText(text, target.getSourceText(), [text]);
   return skill.includes('[') ? '' : skill;
 }
 

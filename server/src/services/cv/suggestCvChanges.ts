@@ -5,7 +5,9 @@ import {
   CV_OPTIMISE_PROMPT,
   CV_SUGGEST_PROMPT,
   type CvEditInput,
+  type CvEditReply,
 } from '../../prompts/cvBuilder.js';
+import type { Prompt } from '../../prompts/prompt.js';
 import type { CvSuggestion, CvSuggestRequest } from '../../schemas/cvBuilder.js';
 
 function buildModelInput(request: CvSuggestRequest, scope: EditScope): CvEditInput {
@@ -27,34 +29,34 @@ function buildModelInput(request: CvSuggestRequest, scope: EditScope): CvEditInp
   };
 }
 
-export async function suggestCvContent(
+async function generateSuggestions(
+  context: AppContext,
+  prompt: Prompt<CvEditReply>,
+  request: CvSuggestRequest,
+  scope: EditScope,
+  signal: AbortSignal,
+): Promise<CvSuggestion[]> {
+  const input = buildModelInput(request, scope);
+  const reply = await context.languageModel.generateReply({ prompt, input, signal });
+  return buildSuggestions(request, scope, reply);
+}
+
+export function suggestCvContent(
   context: AppContext,
   request: CvSuggestRequest,
   signal: AbortSignal,
 ): Promise<CvSuggestion[]> {
   const stepScope = buildEditScope(request);
   const scope = request.answers?.length ? stepScope : { ...stepScope, entrySections: [] };
-  const input = buildModelInput(request, scope);
-  const reply = await context.languageModel.generateReply({
-    prompt: CV_SUGGEST_PROMPT,
-    input,
-    signal,
-  });
-  return buildSuggestions(request, scope, reply);
+  return generateSuggestions(context, CV_SUGGEST_PROMPT, request, scope, signal);
 }
 
 /** Rewrites and reorders only, so that a job description cannot put new claims in the CV. */
-export async function optimiseCvContent(
+export function optimiseCvContent(
   context: AppContext,
   request: CvSuggestRequest,
   signal: AbortSignal,
 ): Promise<CvSuggestion[]> {
   const scope = { ...buildEditScope(request), lists: [], entrySections: [] };
-  const input = buildModelInput(request, scope);
-  const reply = await context.languageModel.generateReply({
-    prompt: CV_OPTIMISE_PROMPT,
-    input,
-    signal,
-  });
-  return buildSuggestions(request, scope, reply);
+  return generateSuggestions(context, CV_OPTIMISE_PROMPT, request, scope, signal);
 }

@@ -1,7 +1,7 @@
 import { buildAnswerInput, buildContextInput } from './promptInput.js';
 import { findRoleFamily } from '../../content/interview/index.js';
 import { replaceUnsupportedFacts } from '../../domain/evidence/replaceUnsupportedFacts.js';
-import { findAnswerQuote } from '../../domain/interview/answerQuotes.js';
+import { createAnswerQuoteFinder } from '../../domain/interview/answerQuotes.js';
 import { findDesignProblem } from '../../domain/interview/designProblems.js';
 import {
   assessesFieldKnowledge,
@@ -67,9 +67,10 @@ export async function generateAnswerFeedback(
 ): Promise<AnswerFeedback> {
   const input = buildFeedbackInput(request);
   const reply = await model.generateReply({ prompt: ANSWER_FEEDBACK_PROMPT, input, signal });
+  const findQuote = createAnswerQuoteFinder(input.answer);
   const factualErrors = reply.factualErrors.map(({ correction, quote }) => ({
     correction,
-    quote: findAnswerQuote(input.answer, quote),
+    quote: findQuote(quote),
   }));
 
   return {
@@ -78,7 +79,7 @@ export async function generateAnswerFeedback(
     expectedPoints: input.expectedPoints.map((label, index) => {
       const point = reply.expectedPoints[index];
       return point?.isCovered
-        ? { label, isCovered: true, quote: findAnswerQuote(input.answer, point.quote) }
+        ? { label, isCovered: true, quote: findQuote(point.quote) }
         : { label, isCovered: false };
     }),
     factualErrors,

@@ -1,6 +1,9 @@
 import { buildAnswerInput, buildContextInput } from './promptInput.js';
 import { findRoleFamily } from '../../content/interview/index.js';
-import { findTranscriptQuote } from '../../domain/interview/answerQuotes.js';
+import {
+  createTranscriptQuoteFinder,
+  type TranscriptQuoteFinder,
+} from '../../domain/interview/answerQuotes.js';
 import { calculateOverallScore } from '../../domain/interview/calculateOverallScore.js';
 import { findDesignProblem } from '../../domain/interview/designProblems.js';
 import { isAnswered } from '../../domain/interview/turns.js';
@@ -61,13 +64,13 @@ function buildReportInput(request: ReportRequest): ReportInput {
 
 function verifyObservations(
   observations: ReportReply['strengths'],
-  turns: InterviewTurn[],
+  findQuote: TranscriptQuoteFinder,
   filterText: (text: string) => string,
 ): Observation[] {
   return observations
     .map(({ text, quote, turnIndex }) => ({
       text: filterText(text),
-      quote: findTranscriptQuote(turns, quote, turnIndex),
+      quote: findQuote(quote, turnIndex),
     }))
     .filter(({ text }) => text !== '')
     .slice(0, MAX_LIST_LENGTH);
@@ -104,7 +107,8 @@ function buildReport(reply: ReportReply, input: ReportInput, turns: InterviewTur
     comment: filterAssessment(reply.criteria[name].comment) || FALLBACK_COMMENT,
   });
 
-  const strengths = verifyObservations(reply.strengths, turns, filterAssessment);
+  const findQuote = createTranscriptQuoteFinder(turns);
+  const strengths = verifyObservations(reply.strengths, findQuote, filterAssessment);
   const suggestions = verifySuggestions(reply.suggestions, input, filterAdvice);
 
   return {
@@ -117,7 +121,7 @@ function buildReport(reply: ReportReply, input: ReportInput, turns: InterviewTur
       delivery: verifyCriterion('delivery'),
     },
     strengths: strengths.length > 0 ? strengths : [buildFallbackStrength(reply.criteria)],
-    improvements: verifyObservations(reply.improvements, turns, filterAdvice),
+    improvements: verifyObservations(reply.improvements, findQuote, filterAdvice),
     suggestions: suggestions.length > 0 ? suggestions : [FALLBACK_SUGGESTION],
   };
 }

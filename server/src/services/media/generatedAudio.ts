@@ -20,7 +20,7 @@ const SYNTHESIZED_CHARACTERS: RateLimit = {
   windowSec: HOUR_SEC,
 };
 
-export function getVoiceName(config: Config, voice: SpeechVoice = 'female_1'): string {
+function getVoiceName(config: Config, voice: SpeechVoice = 'female_1'): string {
   return {
     female_1: config.SPEECH_VOICE_FEMALE_1,
     female_2: config.SPEECH_VOICE_FEMALE_2,
