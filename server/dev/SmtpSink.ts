@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import type { Readable } from 'node:stream';
 import { SMTPServer, type SMTPServerSession } from 'smtp-server';
 
-export type ReceivedEmail = { recipient: string; subject: string; text: string; code?: string };
+type ReceivedEmail = { recipient: string; subject: string; text: string; code?: string };
 
 /** An SMTP server on loopback that delivers nothing and keeps each recipient's latest email. */
 export class SmtpSink extends EventEmitter<{ email: [ReceivedEmail] }> {

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-export type LoopbackServer = { url: string; close(): Promise<void> };
+type LoopbackServer = { url: string; close(): Promise<void> };
 
 /** Serves `listener` on a free loopback port. */
 export async function listenOnLoopback(listener: RequestListener): Promise<LoopbackServer> {

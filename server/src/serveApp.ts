@@ -8,7 +8,7 @@ import type { AppContext } from './context.js';
 import { findErrorCode } from './domain/findErrorCode.js';
 import { deleteExpiredRows } from './services/deleteExpiredRows.js';
 
-export type RunningServer = {
+type RunningServer = {
   port: number;
   /** Refuses new connections, lets running requests finish, then closes the database pool. */
   stop(): Promise<void>;

@@ -7,7 +7,7 @@ import type { ReplyBuilders } from './replies/replyBuilder.js';
 import { FIXED_SPEECH_ENGINE, type SpeechEngine } from './speechEngines.js';
 import { parseWav } from '../../src/domain/media/wav.js';
 
-export type RecordedModelCall = {
+type RecordedModelCall = {
   promptName: string;
   instructions: string;
   input: unknown;

@@ -11,13 +11,12 @@ const quotaCountsSchema = z.object({
   cvAnalyses: z.int(),
 });
 
-export const quotaLimitsSchema = quotaCountsSchema.meta({ id: 'QuotaLimits' });
+const quotaLimitsSchema = quotaCountsSchema.meta({ id: 'QuotaLimits' });
 export type QuotaLimits = z.infer<typeof quotaLimitsSchema>;
 
-export const quotaSchema = quotaCountsSchema
+const quotaSchema = quotaCountsSchema
   .extend({ period: z.string(), renewsAt: z.iso.datetime() })
   .meta({ id: 'Quota', description: 'Units used in the UTC calendar month `period` (YYYY-MM).' });
-export type Quota = z.infer<typeof quotaSchema>;
 
 export const entitlementSchema = z
   .object({

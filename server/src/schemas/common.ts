@@ -18,9 +18,8 @@ export const interviewTypeSchema = z
 export type InterviewType = z.infer<typeof interviewTypeSchema>;
 
 export const ieltsTrackSchema = z.enum(['academic', 'general']).meta({ id: 'IeltsTrack' });
-export type IeltsTrack = z.infer<typeof ieltsTrackSchema>;
 
-export const displayNameSchema = z.string().trim().min(1).max(50).meta({ id: 'DisplayName' });
+const displayNameSchema = z.string().trim().min(1).max(50).meta({ id: 'DisplayName' });
 
 export const targetRoleSchema = z.string().trim().min(2).max(80).meta({ id: 'TargetRole' });
 

@@ -38,7 +38,7 @@ const datedEntrySchema = z.object({
   bullets: z.array(cvTextItemSchema).max(100),
 });
 
-export const cvContactSchema = z
+const cvContactSchema = z
   .object({
     name: shortTextSchema,
     headline: shortTextSchema,
@@ -48,12 +48,10 @@ export const cvContactSchema = z
     links: z.array(cvTextItemSchema).max(20),
   })
   .meta({ id: 'CvContact' });
-export type CvContact = z.infer<typeof cvContactSchema>;
 
 export const cvExperienceSchema = datedEntrySchema
   .extend({ title: shortTextSchema, company: shortTextSchema, location: shortTextSchema })
   .meta({ id: 'CvExperience' });
-export type CvExperience = z.infer<typeof cvExperienceSchema>;
 
 export const cvEducationSchema = datedEntrySchema
   .extend({
@@ -62,22 +60,18 @@ export const cvEducationSchema = datedEntrySchema
     location: shortTextSchema,
   })
   .meta({ id: 'CvEducation' });
-export type CvEducation = z.infer<typeof cvEducationSchema>;
 
 export const cvProjectSchema = datedEntrySchema
   .extend({ name: shortTextSchema, url: shortTextSchema })
   .meta({ id: 'CvProject' });
-export type CvProject = z.infer<typeof cvProjectSchema>;
 
 export const cvCertificationSchema = z
   .object({ id: itemIdSchema, name: shortTextSchema, issuer: shortTextSchema, date: dateSchema })
   .meta({ id: 'CvCertification' });
-export type CvCertification = z.infer<typeof cvCertificationSchema>;
 
 export const cvLanguageSchema = z
   .object({ id: itemIdSchema, name: shortTextSchema, proficiency: shortTextSchema })
   .meta({ id: 'CvLanguage' });
-export type CvLanguage = z.infer<typeof cvLanguageSchema>;
 
 export const cvContentSchema = z
   .object({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const errorCodeSchema = z
+const errorCodeSchema = z
   .enum([
     'invalid_request',
     'payload_too_large',

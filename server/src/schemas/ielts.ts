@@ -28,7 +28,6 @@ const bandSchema = z.number().min(0).max(9);
 const criterionResultSchema = z
   .object({ name: z.string(), band: bandSchema, comment: z.string() })
   .meta({ id: 'IeltsCriterionResult' });
-export type CriterionResult = z.infer<typeof criterionResultSchema>;
 
 export const evaluationSchema = z
   .object({

@@ -1,5 +1,5 @@
 /** Builds a model reply from the JSON input of one prompt. */
-export type ReplyBuilder = (input: never) => object;
+type ReplyBuilder = (input: never) => object;
 
 /** Keyed by prompt name. */
 export type ReplyBuilders = Record<string, ReplyBuilder>;
