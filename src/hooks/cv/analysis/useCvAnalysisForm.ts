@@ -95,7 +95,7 @@ export function useCvAnalysisForm(initialTarget: CvTarget, cv?: CvVersion): CvAn
     );
   }
 
-  async function analyse(target: CvTarget): Promise<void> {
+  async function startAnalysis(target: CvTarget): Promise<void> {
     const source = await readSource();
     if (!source) return reportProblem(NO_FILE_PROBLEM);
     if (!(await ensureQuota())) return;
@@ -113,6 +113,6 @@ export function useCvAnalysisForm(initialTarget: CvTarget, cv?: CvVersion): CvAn
     fileProblem,
     isSubmitting: formState.isSubmitting,
     pickFile: () => pickFile().catch(reportFailure),
-    submit: () => handleSubmit(analyse, () => playHaptic('warning'))().catch(reportFailure),
+    submit: () => handleSubmit(startAnalysis, () => playHaptic('warning'))().catch(reportFailure),
   };
 }
