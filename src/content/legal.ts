@@ -31,7 +31,7 @@ export const PRIVACY_NOTICE: LegalDocument = {
       heading: 'What our server keeps',
       paragraphs: [
         'Your email address, your Google or Apple sign-in ID if you use one, your plan, and a count of the practice you have used. Your sign-in code goes through our email provider. To stop abuse, we count recent requests under a scrambled form of your email and internet addresses.',
-        "After a CV check, it keeps the keywords that the AI listed for that role and advert, so that the same CV gets the same score. The list holds nothing from your CV and isn't linked to you, so it stays if you delete your account.",
+        'After a CV check, it keeps the keywords that the AI listed for that role and advert, so that the same CV gets the same score. The list holds nothing from your CV. It is deleted 30 days after its last use, or with your account.',
         "The interviewer's and examiner's speech, which can include your name or refer to your answers, is kept for about an hour so that your phone can play it. We keep none of your recordings, transcripts, essays or CVs.",
       ],
     },
