@@ -14,7 +14,7 @@ const PLANS: Plan[] = [
   { id: 'premium_monthly', period: 'month', price: 9.99, currencyCode: 'USD' },
 ];
 
-/** A store that remembers its purchase until the app restarts. `billingOutcome` steers it. */
+/** A store that remembers its purchase until the app restarts. `billingOutcome` sets the result. */
 export class FakeBilling implements Billing {
   private entitlement = DEFAULT_BILLING_STATUS.entitlement;
 

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-export type DevSettings = {
+type DevSettings = {
   apiBaseUrl: string;
   /** `no_store` selects the production Billing. */
   billingOutcome: 'succeed' | 'cancel' | 'fail' | 'no_store';

@@ -7,7 +7,7 @@ import { zErrorResponse } from '@/generated/zod.gen';
 /** The server gives up on a provider after 45 s; the rest allows for a slow upload. */
 const DEFAULT_TIMEOUT_MS = 60_000;
 
-export type RequestConfig = Omit<AxiosRequestConfig, 'signal'> & { signal?: AbortSignal };
+type RequestConfig = Omit<AxiosRequestConfig, 'signal'> & { signal?: AbortSignal };
 
 /** Every method rejects with a RequestError. */
 export type ApiClient = {

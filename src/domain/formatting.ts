@@ -16,9 +16,14 @@ export function formatDuration(durationSec: number): string {
   return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
 }
 
+/** "answer" for a count of 1, and otherwise "answers". */
+export function pluralizeNoun(count: number, singular: string, plural = `${singular}s`): string {
+  return count === 1 ? singular : plural;
+}
+
 /** "1 answer", "3 answers" */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, singular: string, plural?: string): string {
+  return `${count.toLocaleString('en-GB')} ${pluralizeNoun(count, singular, plural)}`;
 }
 
 /** The first character of `name`, which may lie outside the Basic Multilingual Plane. */

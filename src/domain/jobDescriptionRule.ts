@@ -1,6 +1,6 @@
 import { zJobDescription } from '@/generated/zod.gen';
 
-import { buildTextRule } from './account/profile';
+import { buildTextRule } from './buildTextRule';
 
 export const jobDescriptionRule = buildTextRule(
   zJobDescription,

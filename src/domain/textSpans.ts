@@ -1,7 +1,7 @@
 /** UTF-16 offsets; `endIndex` is exclusive. */
 export type TextRange = { startIndex: number; endIndex: number };
 
-export type TextSpan<Range> = { text: string; range?: Range };
+type TextSpan<Range> = { text: string; range?: Range };
 
 /** Splits `text` at `ranges`. A range that overlaps an earlier one keeps only its remainder. */
 export function splitIntoSpans<Range extends TextRange>(

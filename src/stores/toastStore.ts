@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export type Toast = {
+type Toast = {
   message: string;
   tone?: 'success' | 'error' | 'info';
   action?: { label: string; onPress(): void };

@@ -1,3 +1,4 @@
+import { calculateSum } from '@/domain/statistics';
 import {
   convertToBytes,
   convertToSamples,
@@ -124,7 +125,7 @@ function getPath(recordingId: string): string {
 }
 
 function sumSizes(files: StoredFile[]): number {
-  return files.reduce((sum, file) => sum + file.sizeBytes, 0);
+  return calculateSum(files.map((file) => file.sizeBytes));
 }
 
 function calculateLevels(samples: Int16Array): number[] {

@@ -6,7 +6,7 @@ import { runWithTimeout } from './runWithTimeout';
 const MAX_CACHED_TEXT_COUNT = 16;
 
 /** Resolves to the URL of the audio for `text`. */
-export type SynthesizeSpeech = (text: string, signal: AbortSignal) => Promise<string>;
+type SynthesizeSpeech = (text: string, signal: AbortSignal) => Promise<string>;
 
 export interface SpeechPlayerDependencies {
   audioPlayer: AudioPlayer;

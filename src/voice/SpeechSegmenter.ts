@@ -16,7 +16,7 @@ export interface Segment {
   endMs: number;
 }
 
-export interface SegmenterOutput {
+interface SegmenterOutput {
   segments: Segment[];
   containsSpeech: boolean;
   level: number;

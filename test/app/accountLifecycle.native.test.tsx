@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { buildAccount, buildAuthSession } from '@test/support/account/factories';
+import { buildAccount, buildAuthSession, OTHER_USER_ID } from '@test/support/account/factories';
+import { signOut } from '@test/support/account/signOut';
 import { FakeApiFailure } from '@test/support/FakeApi';
+import { EVALUATE_ROUTE } from '@test/support/ielts/writingApp';
 import {
   buildEvaluation,
   buildWritingDraft,
@@ -15,9 +17,6 @@ import {
   pressButton,
   setOnline,
 } from '@test/support/testApp';
-
-const OTHER_USER_ID = '22222222-2222-4222-8222-222222222222';
-const EVALUATE_ROUTE = 'POST /ielts/evaluate';
 
 /** Makes connections behave as on a phone: a closed one rejects. Returns the open ones. */
 function trackConnections({ services: { databaseStorage } }) {
@@ -36,11 +35,6 @@ function trackConnections({ services: { databaseStorage } }) {
     };
   });
   return openConnections;
-}
-
-async function signOut() {
-  await pressButton(/^Sign out/);
-  await pressButton('Yes, sign out');
 }
 
 async function signInWithGoogle(app, userId?: string) {

@@ -18,7 +18,7 @@ describe('editing', () => {
     await pressButton('Add a job');
     await fillField('Job title', 'Barista');
 
-    await app.relaunch();
+    await app.launchBuilder();
 
     expect(await screen.findByLabelText('Edit Barista, Add a company')).toBeOnTheScreen();
   });
@@ -44,7 +44,7 @@ describe('editing', () => {
     const app = await launchBuilder('experience', EMPTY_CV);
     await pressButton('Add a job');
 
-    await app.relaunch();
+    await app.launchBuilder();
 
     expect(await screen.findByText(/^No jobs yet/)).toBeOnTheScreen();
   });
@@ -288,7 +288,7 @@ describe('export', () => {
     await goToStep('Preview');
 
     await pressButton('Export PDF');
-    await app.relaunch();
+    await app.launchBuilder();
 
     expect(app.services.printPdf.mock.calls[0][0]).toContain('Typed just now.');
     expect((await app.readCv()).content.summary).toBe('Typed just now.');

@@ -94,7 +94,7 @@ describe('reviewing a suggestion', () => {
     });
     await pressButton('Review 1 change');
     await pressButton('Use this');
-    await app.relaunch();
+    await app.launchBuilder();
 
     await pressButton('Export PDF');
 

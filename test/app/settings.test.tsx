@@ -5,11 +5,11 @@ import {
   buildAccount,
   buildAuthSession,
   CREDENTIALS,
+  OTHER_USER_ID,
   USER_ID,
 } from '@test/support/account/factories';
+import { signOut } from '@test/support/account/signOut';
 import { createTestApp, fillField, pressButton, setOnline } from '@test/support/testApp';
-
-const OTHER_USER_ID = '22222222-2222-4222-8222-222222222222';
 
 async function launchSettings() {
   const app = await createTestApp();
@@ -18,11 +18,6 @@ async function launchSettings() {
   await app.fileStore.writeBytes('recordings/answer.pcm', Uint8Array.of(1));
   await app.launch('/settings');
   return app;
-}
-
-async function signOut() {
-  await pressButton(/^Sign out/);
-  await pressButton('Yes, sign out');
 }
 
 async function confirmDeletion() {

@@ -1,3 +1,4 @@
+import { calculateSum } from '@/domain/statistics';
 import type { FileStore } from '@/services/files/FileStore';
 
 export class FakeFileStore implements FileStore {
@@ -29,7 +30,7 @@ export class FakeFileStore implements FileStore {
       .map(([path, { chunks, modifiedAtMs }]) => ({
         path,
         modifiedAtMs,
-        sizeBytes: chunks.reduce((sum, chunk) => sum + chunk.length, 0),
+        sizeBytes: calculateSum(chunks.map((chunk) => chunk.length)),
       }));
   }
 

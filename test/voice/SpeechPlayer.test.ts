@@ -3,7 +3,7 @@ import { createFakeVoiceServices } from '@test/support/voice/fakeVoiceServices';
 
 const AUDIO_URL = 'https://api.example.test/question.wav';
 
-function setUp(synthesisDelayMs = 500) {
+function createSpeechPlayer(synthesisDelayMs = 500) {
   const { audioPlayer, microphone } = createFakeVoiceServices();
   const synthesizeSpeech = jest.fn(
     (_text: string, _signal: AbortSignal) =>
@@ -18,7 +18,7 @@ afterEach(() => jest.useRealTimers());
 
 describe('SpeechPlayer', () => {
   it('resolves when the audio ends', async () => {
-    const { speechPlayer, audioPlayer } = setUp();
+    const { speechPlayer, audioPlayer } = createSpeechPlayer();
     const result = speechPlayer.speak('Why this role?');
     await jest.advanceTimersByTimeAsync(500);
 
@@ -28,7 +28,7 @@ describe('SpeechPlayer', () => {
   });
 
   it('plays prefetched text without a second request', async () => {
-    const { speechPlayer, audioPlayer, synthesizeSpeech } = setUp();
+    const { speechPlayer, audioPlayer, synthesizeSpeech } = createSpeechPlayer();
     speechPlayer.prefetch('Why this role?');
     await jest.advanceTimersByTimeAsync(500);
 
@@ -40,7 +40,7 @@ describe('SpeechPlayer', () => {
   });
 
   it('fails without playing when synthesis takes over 5 s', async () => {
-    const { speechPlayer, audioPlayer } = setUp(6000);
+    const { speechPlayer, audioPlayer } = createSpeechPlayer(6000);
 
     const result = speechPlayer.speak('Why this role?');
     await jest.runAllTimersAsync();
@@ -50,7 +50,7 @@ describe('SpeechPlayer', () => {
   });
 
   it('requests the audio again after a failed prefetch', async () => {
-    const { speechPlayer, audioPlayer, synthesizeSpeech } = setUp();
+    const { speechPlayer, audioPlayer, synthesizeSpeech } = createSpeechPlayer();
     synthesizeSpeech.mockRejectedValueOnce(new Error('502'));
     speechPlayer.prefetch('Why this role?');
     await jest.advanceTimersByTimeAsync(0);
@@ -62,7 +62,7 @@ describe('SpeechPlayer', () => {
   });
 
   it('does not play when a recording starts while the audio loads', async () => {
-    const { speechPlayer, audioPlayer, microphone } = setUp();
+    const { speechPlayer, audioPlayer, microphone } = createSpeechPlayer();
     const result = speechPlayer.speak('Why this role?');
 
     await microphone.start({ onSamples: jest.fn(), onInterruption: jest.fn() });
@@ -73,7 +73,7 @@ describe('SpeechPlayer', () => {
   });
 
   it('does not play when stopped while the audio loads', async () => {
-    const { speechPlayer, audioPlayer } = setUp();
+    const { speechPlayer, audioPlayer } = createSpeechPlayer();
     void speechPlayer.speak('Why this role?');
 
     speechPlayer.stop();
@@ -83,7 +83,7 @@ describe('SpeechPlayer', () => {
   });
 
   it('aborts a cancelled prefetch', () => {
-    const { speechPlayer, synthesizeSpeech } = setUp();
+    const { speechPlayer, synthesizeSpeech } = createSpeechPlayer();
     speechPlayer.prefetch('Why this role?');
 
     speechPlayer.cancelPrefetch('Why this role?');

@@ -6,6 +6,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column, Row } from '@/components/ui/Stack';
 import { StatTile } from '@/components/ui/StatTile';
 import type { PracticeOverview } from '@/db/progress/overviewRepository';
+import { pluralizeNoun } from '@/domain/formatting';
 import { findLatestModule } from '@/domain/progress/recommendation';
 import { TIME_RANGE_LABELS, type TimeRange } from '@/domain/progress/trend';
 import { useRecommendations } from '@/hooks/progress/useRecommendations';
@@ -26,13 +27,10 @@ export function ProgressContent({ overview }: { overview: PracticeOverview }): R
       <Row gap="sm">
         <StatTile
           value={String(counts.interview)}
-          label={counts.interview === 1 ? 'interview' : 'interviews'}
+          label={pluralizeNoun(counts.interview, 'interview')}
         />
-        <StatTile
-          value={String(counts.ielts)}
-          label={counts.ielts === 1 ? 'IELTS task' : 'IELTS tasks'}
-        />
-        <StatTile value={String(counts.cv)} label={counts.cv === 1 ? 'CV check' : 'CV checks'} />
+        <StatTile value={String(counts.ielts)} label={pluralizeNoun(counts.ielts, 'IELTS task')} />
+        <StatTile value={String(counts.cv)} label={pluralizeNoun(counts.cv, 'CV check')} />
       </Row>
       {counts.interview + counts.ielts > 0 && (
         <SegmentedControl

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getTint } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
@@ -16,15 +16,14 @@ type BannerProps = {
   tone?: Tone;
   icon?: IconName;
   action?: { label: string; onPress(): unknown };
-  style?: StyleProp<ViewStyle>;
 };
 
-export function Banner({ message, tone = 'info', icon, action, style }: BannerProps): ReactElement {
+export function Banner({ message, tone = 'info', icon, action }: BannerProps): ReactElement {
   useAnnouncement(message);
   const { color, icon: toneIcon } = TONES[tone];
 
   return (
-    <Row style={[styles.banner, { backgroundColor: getTint(color) }, style]}>
+    <Row style={[styles.banner, { backgroundColor: getTint(color) }]}>
       <Icon name={icon ?? toneIcon} color={color} />
       <AppText variant="label" style={styles.message}>
         {message}

@@ -8,7 +8,6 @@ type LeaveGuardProps = {
   isActive: boolean;
   title?: string;
   message?: string;
-  confirmLabel?: string;
 };
 
 /** While active, asks before the back button or the back gesture leaves the screen. */
@@ -16,7 +15,6 @@ export function LeaveGuard({
   isActive,
   title = 'Discard your changes?',
   message = "They haven't been saved.",
-  confirmLabel = 'Discard',
 }: LeaveGuardProps): ReactElement {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -32,7 +30,7 @@ export function LeaveGuard({
       isOpen={blockedAction !== null}
       title={title}
       message={message}
-      confirmLabel={confirmLabel}
+      confirmLabel="Discard"
       cancelLabel="Stay here"
       isDestructive
       onConfirm={leaveScreen}

@@ -10,23 +10,16 @@ type RecordButtonProps = {
   isRecording: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
-  isDisabled?: boolean;
   onPress(): unknown;
 };
 
 const BUTTON_SIZE = 80;
 
-export function RecordButton({
-  isRecording,
-  isBusy,
-  isDisabled,
-  onPress,
-}: RecordButtonProps): ReactElement {
+export function RecordButton({ isRecording, isBusy, onPress }: RecordButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={isRecording ? 'Finish answer' : 'Start answering'}
       aria-busy={isBusy}
-      isDisabled={isDisabled}
       onPress={() => (isBusy ? undefined : onPress())}
       style={[styles.button, isRecording && styles.recordingButton]}
     >

@@ -10,7 +10,7 @@ import { HAS_LEARNER_INPUT, ieltsAttempts } from '../ielts/schema';
 import { interviewReports } from '../interview/reportSchema';
 import { interviewSessions } from '../interview/sessionSchema';
 
-export type ActivityPage = { area?: ActivityArea; limit: number; offset: number };
+type ActivityPage = { area?: ActivityArea; limit: number; offset: number };
 
 export type ResumableInterview = Pick<InterviewSession, 'id' | 'type' | 'role'>;
 

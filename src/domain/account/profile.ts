@@ -9,13 +9,7 @@ import {
   zTargetRole,
 } from '@/generated/zod.gen';
 
-/** Trims the input, then applies the server's `schema` with one message for users. */
-export function buildTextRule(schema: z.ZodType, message: string): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .refine((text) => schema.safeParse(text).success, message);
-}
+import { buildTextRule } from '../buildTextRule';
 
 export const targetRoleRule = buildTextRule(
   zTargetRole,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { zEmailAddress } from '@/generated/zod.gen';
 
-import { buildTextRule } from './profile';
+import { buildTextRule } from '../buildTextRule';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const CODE_RESEND_INTERVAL_SEC = 30;

@@ -16,7 +16,7 @@ export function formatPrice(price: number, currencyCode: string): string {
   return price.toLocaleString(undefined, { style: 'currency', currency: currencyCode });
 }
 
-/** How much `plan` saves against the dearest of `plans` per month, as a whole percentage. */
+/** How much `plan` saves against the most expensive of `plans` per month, as a whole percentage. */
 export function calculateSavingPercentage(plan: Plan, plans: Plan[]): number {
   const highestMonthlyPrice = Math.max(...plans.map(getMonthlyPrice));
   return Math.round((1 - getMonthlyPrice(plan) / highestMonthlyPrice) * 100);

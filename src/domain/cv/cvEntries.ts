@@ -15,7 +15,7 @@ export type CvEntrySection = (typeof ENTRY_SECTIONS)[number];
 export type CvEntry = CvContent[CvEntrySection][number];
 
 /** The parts that every kind of entry is displayed and printed with. */
-export type CvEntryView = {
+type CvEntryView = {
   title: string;
   subtitle: string;
   location: string;

@@ -9,7 +9,7 @@ import type { CvVersion } from './cvVersion';
 export type CvPath = string;
 
 /** A list holds objects with ids, or strings that are their own ids. */
-export type CvListElement = string | { id: string };
+type CvListElement = string | { id: string };
 
 export function getElementId(element: CvListElement): string {
   return typeof element === 'string' ? element : element.id;

@@ -5,7 +5,7 @@ import { getEntryPath, getPathSection, getText, getValue } from './cvPath';
 import { formatEntryText } from './cvText';
 import { type CvBodySection, type CvVersion, SECTION_TITLES } from './cvVersion';
 
-export type SuggestionDescription = { location: string; beforeText: string; afterText: string };
+type SuggestionDescription = { location: string; beforeText: string; afterText: string };
 
 function getLocation(cv: CvVersion, { path }: CvSuggestion): string {
   const section = getPathSection(path);

@@ -1,4 +1,4 @@
-export type RewriteSegment = { kind: 'retained' | 'added' | 'placeholder'; text: string };
+type RewriteSegment = { kind: 'retained' | 'added' | 'placeholder'; text: string };
 
 const SEGMENT_PATTERN = /\[[^[\]]+\]|[\p{L}\p{M}\p{N}'’]+|[^[\p{L}\p{M}\p{N}]+|\[/gu;
 const WORD_PATTERN = /[\p{L}\p{N}]/u;

@@ -1,5 +1,5 @@
-import { calculateMean } from '@/domain/calculateMean';
 import type { Preference } from '@/domain/preference';
+import { calculateMean } from '@/domain/statistics';
 import type { IeltsTrack } from '@/generated';
 
 import {

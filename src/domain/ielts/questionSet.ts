@@ -67,7 +67,7 @@ export type ReadingSet = {
   questions: Question[];
 };
 
-export type ListeningSpeaker = {
+type ListeningSpeaker = {
   name: string;
   voice: 'female_1' | 'female_2' | 'male_1' | 'male_2';
 };

@@ -1,5 +1,6 @@
 import type { AnswerFeedback, AnswerFeedbackRequest } from '@/generated';
 
+import { EMPTY_ANSWER } from './sessionChanges';
 import type { TextRange } from '../textSpans';
 import { buildRequestTurn, buildSetupFields } from './requestFields';
 import type { InterviewSession, SessionTurn } from './session';
@@ -18,9 +19,7 @@ export type SessionAndTurn = { session: InterviewSession; turn: SessionTurn };
 
 export type HighlightKind = 'evidence' | 'error' | 'filler';
 
-export type AnswerHighlight = TextRange & { kind: HighlightKind };
-
-export const EMPTY_ANSWER: Answer = { answerText: '', recordingId: null, metrics: null };
+type AnswerHighlight = TextRange & { kind: HighlightKind };
 
 export function getTurnKey({ session, turn }: SessionAndTurn): TurnKey {
   return { sessionId: session.id, turnIndex: turn.index };

@@ -1,4 +1,4 @@
-import { calculateMean } from '../calculateMean';
+import { calculateMean } from '../statistics';
 import type { SessionTurn } from './session';
 import {
   combineDeliveryMetrics,
@@ -9,7 +9,7 @@ import {
 
 export type MeasuredAnswer = Pick<SessionTurn, 'metrics' | 'isFollowUp'>;
 
-export type DeliverySummary = {
+type DeliverySummary = {
   answerCount: number;
   metrics: DeliveryMetrics;
   meanDurationSec: number;

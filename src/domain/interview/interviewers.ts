@@ -1,6 +1,6 @@
 import type { InterviewType, SpeechVoice } from '@/generated';
 
-export type Interviewer = { name: string; title: string; voice: SpeechVoice; tip: string };
+type Interviewer = { name: string; title: string; voice: SpeechVoice; tip: string };
 
 export const INTERVIEW_TYPE_LABELS: Record<InterviewType, string> = {
   hr: 'HR',

@@ -17,7 +17,7 @@ export type SessionStatus = 'in_progress' | 'completed' | 'abandoned' | 'failed'
  * `submitted` and `too_short` wait for the interviewer's response; a spoken answer that is too short
  * may be a clarifying question. An ended session has only `answered` and `skipped` turns.
  */
-export type TurnStatus = 'open' | 'submitted' | 'too_short' | 'answered' | 'skipped';
+type TurnStatus = 'open' | 'submitted' | 'too_short' | 'answered' | 'skipped';
 
 export type SessionTurn = {
   index: number;

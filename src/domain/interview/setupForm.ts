@@ -8,10 +8,11 @@ import {
   zQuestionCount,
 } from '@/generated/zod.gen';
 
-import { buildTextRule, type ProfileFields, targetRoleRule } from '../account/profile';
+import { type ProfileFields, targetRoleRule } from '../account/profile';
+import { buildTextRule } from '../buildTextRule';
+import type { InterviewSession } from './session';
 import type { CvVersionSummary } from '../cv/cvVersion';
 import { jobDescriptionRule } from '../jobDescriptionRule';
-import type { InterviewSession } from './session';
 
 const MINUTES_PER_QUESTION = 2.4;
 const DEFAULT_QUESTION_COUNT = 5;

@@ -4,6 +4,7 @@ import type { ComprehensionModule } from '@/domain/ielts/comprehension/bands';
 import type { QuestionTypeCount } from '@/domain/ielts/comprehension/marking';
 import { QUESTION_TYPE_LABELS } from '@/domain/ielts/comprehension/questionLabels';
 import { calculateModuleEstimates } from '@/domain/ielts/estimates';
+import { calculateSum } from '@/domain/statistics';
 
 import type { PracticeGoals, PracticeRecords, Recommendation } from './recommendation';
 
@@ -50,8 +51,8 @@ function sumRecentCounts(
     return {
       module,
       type,
-      correctCount: typeCounts.reduce((sum, count) => sum + count.correctCount, 0),
-      incorrectCount: typeCounts.reduce((sum, count) => sum + count.incorrectCount, 0),
+      correctCount: calculateSum(typeCounts.map((count) => count.correctCount)),
+      incorrectCount: calculateSum(typeCounts.map((count) => count.incorrectCount)),
     };
   });
 }

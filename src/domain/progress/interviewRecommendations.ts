@@ -1,6 +1,6 @@
-import { calculateMean } from '@/domain/calculateMean';
 import { INTERVIEW_TYPE_LABELS } from '@/domain/interview/interviewers';
 import { CRITERIA, type Criterion, CRITERION_LABELS } from '@/domain/interview/report';
+import { calculateMean } from '@/domain/statistics';
 import { DELIVERY_RANGES } from '@/domain/voice/deliveryMetrics';
 import { zInterviewType } from '@/generated/zod.gen';
 

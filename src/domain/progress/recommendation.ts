@@ -25,7 +25,7 @@ export type PracticeRecords = {
 
 export type PracticeGoals = { ieltsTrack: IeltsTrack | 'none'; targetBand: number | null };
 
-export type RecommendedPractice =
+type RecommendedPractice =
   | { kind: 'route'; path: string }
   | { kind: 'question_set'; module: ComprehensionModule; questionType: QuestionType };
 

@@ -1,6 +1,6 @@
 import { subMonths } from 'date-fns/subMonths';
 
-import { calculateMean } from '@/domain/calculateMean';
+import { calculateMean } from '@/domain/statistics';
 
 export type ScorePoint = { id: string; dateMs: number; value: number };
 

@@ -1,4 +1,5 @@
 import { countWords } from '../countWords';
+import { calculateSum } from '../statistics';
 import { findFillers } from './fillers';
 
 export const LONG_PAUSE_SEC = 2;
@@ -16,7 +17,7 @@ export interface DeliveryMetrics extends SpeechTiming {
   fillerCount: number;
 }
 
-export interface MetricRange {
+interface MetricRange {
   min: number;
   max: number;
 }
@@ -31,7 +32,7 @@ export const DELIVERY_RANGES = {
 
 export type MetricRating = 'below' | 'within' | 'above' | 'unknown';
 
-export type DeliveryRatings = Record<keyof typeof DELIVERY_RANGES, MetricRating>;
+type DeliveryRatings = Record<keyof typeof DELIVERY_RANGES, MetricRating>;
 
 function calculateRatePerMinute(count: number, durationSec: number): number {
   return durationSec > 0 ? (count * 60) / durationSec : 0;
@@ -55,7 +56,7 @@ export function calculateDeliveryMetrics(
 
 export function combineDeliveryMetrics(answerMetrics: DeliveryMetrics[]): DeliveryMetrics {
   const sumField = (field: keyof DeliveryMetrics): number =>
-    answerMetrics.reduce((sum, metrics) => sum + metrics[field], 0);
+    calculateSum(answerMetrics.map((metrics) => metrics[field]));
   const durationSec = sumField('durationSec');
   const wordCount = sumField('wordCount');
   return {

@@ -1,4 +1,4 @@
-export interface FillerRange {
+interface FillerRange {
   startIndex: number;
   endIndex: number;
 }

@@ -1,3 +1,5 @@
+import { calculateSum } from '../statistics';
+
 export const SAMPLE_RATE_HZ = 16_000;
 export const SAMPLES_PER_MS = SAMPLE_RATE_HZ / 1000;
 export const INT16_MAX = 32_767;
@@ -22,7 +24,7 @@ export function convertToInt16(samples: Float32Array): Int16Array {
 }
 
 export function concatenateSamples(chunks: Int16Array[]): Int16Array {
-  const output = new Int16Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
+  const output = new Int16Array(calculateSum(chunks.map((chunk) => chunk.length)));
   let offset = 0;
   for (const chunk of chunks) {
     output.set(chunk, offset);

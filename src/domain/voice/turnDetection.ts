@@ -1,7 +1,7 @@
 import type { TurnDetectionMode } from './spokenAnswer';
 import type { VoiceTimings } from './voiceTimings';
 
-export interface TurnDetectionInput {
+interface TurnDetectionInput {
   mode: TurnDetectionMode;
   silenceMs: number;
   hasSpeech: boolean;

@@ -7,9 +7,9 @@ import { refreshBillingStatus } from '@/queries/billing/billingStatus';
 import { PurchaseCancelledError } from '@/services/billing/Billing';
 import { playHaptic } from '@/services/haptics';
 
-export type StoreAction = { kind: 'purchase'; planId: string } | { kind: 'restore' };
+type StoreAction = { kind: 'purchase'; planId: string } | { kind: 'restore' };
 
-export type StoreOutcome =
+type StoreOutcome =
   | 'activated'
   | 'awaiting_server'
   | 'cancelled'

@@ -5,12 +5,12 @@ import { getErrorMessage } from '@/domain/errors';
 import {
   type Answer,
   type AnswerRetry,
-  EMPTY_ANSWER,
   getRetryDraft,
   getTurnKey,
   isScoredRetry,
   type SessionAndTurn,
 } from '@/domain/interview/answerFeedback';
+import { EMPTY_ANSWER } from '@/domain/interview/sessionChanges';
 import { type AnswerResult, REJECTED_ANSWER_MESSAGES } from '@/domain/voice/spokenAnswer';
 import { useSaveRetryDraft, useSubmitRetry } from '@/queries/interview/answerFeedback';
 import { useMicrophonePermission } from '@/queries/voice/microphonePermission';

@@ -21,7 +21,7 @@ import { zInterviewCvText } from '@/generated/zod.gen';
 import { ACTIVITY_QUERY_KEY, invalidateActivity } from '../activity';
 import { getRecordingStore } from '../voice/recordings';
 
-export const getSessionKey = (sessionId: string | undefined): unknown[] => [
+const getSessionKey = (sessionId: string | undefined): unknown[] => [
   'interview',
   'session',
   sessionId,

@@ -4,6 +4,7 @@ import { listAttemptSummaries } from '@/db/ielts/attemptRepository';
 import type { IeltsAttempt } from '@/domain/ielts/attempt';
 import { buildAccount } from '@test/support/account/factories';
 import { buildAttempt } from '@test/support/ielts/attemptFactories';
+import { EVALUATE_ROUTE } from '@test/support/ielts/writingApp';
 import {
   buildEvaluation,
   buildScoredEssay,
@@ -18,7 +19,6 @@ import {
   setOnline,
 } from '@test/support/testApp';
 
-const EVALUATE_ROUTE = 'POST /ielts/evaluate';
 const ESSAY_LIST_PATH = '/ielts/writing?taskKind=task_2';
 
 const ALL_MODULE_ATTEMPTS = [

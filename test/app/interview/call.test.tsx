@@ -2,7 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { readPreference } from '@/db/account/preferenceRepository';
 import { TURN_DETECTION_PREFERENCE } from '@/domain/voice/voicePreferences';
-import { createInterviewApp, emitDeviceEvent } from '@test/support/interview/sessionApp';
+import {
+  createInterviewApp,
+  emitDeviceEvent,
+  TURN_ROUTE,
+} from '@test/support/interview/sessionApp';
 import { buildTurn } from '@test/support/interview/sessionFactories';
 import { advanceTime, fillField, pressButton, selectOption } from '@test/support/testApp';
 
@@ -121,7 +125,7 @@ it('suggests tap-to-finish when no pause can be found', async () => {
 
 it('shows that the interviewer is thinking while the response is pending', async () => {
   const app = await startAnswer();
-  app.api.stubPendingResponse('POST /interview/turn');
+  app.api.stubPendingResponse(TURN_ROUTE);
   await speakPhrase(app);
 
   await pressButton('Finish answer');

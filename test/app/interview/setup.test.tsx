@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { insertCvVersion } from '@/db/cv/cvVersionRepository';
 import { buildCvVersion, TYPICAL_CV_CONTENT } from '@test/support/cv/sampleCvs';
-import { createInterviewApp, SESSION_PATH } from '@test/support/interview/sessionApp';
+import { createInterviewApp, SESSION_PATH, TURN_ROUTE } from '@test/support/interview/sessionApp';
 import { buildTurn, createSession, SESSION_ID } from '@test/support/interview/sessionFactories';
 import {
   advanceTime,
@@ -12,8 +12,6 @@ import {
   selectOption,
   setOnline,
 } from '@test/support/testApp';
-
-const TURN_ROUTE = 'POST /interview/turn';
 
 it("starts five questions for the profile's role and level", async () => {
   const app = await createInterviewApp();

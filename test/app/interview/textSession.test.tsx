@@ -1,7 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAccount, PREMIUM_ENTITLEMENT } from '@test/support/account/factories';
-import { createInterviewApp, sendAnswer, SESSION_PATH } from '@test/support/interview/sessionApp';
+import {
+  createInterviewApp,
+  sendAnswer,
+  SESSION_PATH,
+  TURN_ROUTE,
+} from '@test/support/interview/sessionApp';
 import { buildTurn } from '@test/support/interview/sessionFactories';
 import {
   answerTurnRequest,
@@ -9,8 +14,6 @@ import {
   FOLLOW_UP_TEXT,
 } from '@test/support/interview/turnResponses';
 import { advanceTime, fillField, pressButton, setOnline } from '@test/support/testApp';
-
-const TURN_ROUTE = 'POST /interview/turn';
 
 describe('the conversation', () => {
   it('asks a follow-up under the same question number', async () => {

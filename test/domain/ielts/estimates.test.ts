@@ -1,9 +1,9 @@
-import { calculateMean } from '@/domain/calculateMean';
 import { countWords } from '@/domain/countWords';
 import { IELTS_MODULES } from '@/domain/ielts/attempt';
 import { formatNextBandGoal, roundBand } from '@/domain/ielts/bands';
 import { describeEstimate } from '@/domain/ielts/describeEstimate';
 import { calculateModuleEstimates, calculateOverallEstimate } from '@/domain/ielts/estimates';
+import { calculateMean } from '@/domain/statistics';
 import { buildAttempt } from '@test/support/ielts/attemptFactories';
 
 import sharedCases from '../../../server/test/support/ieltsSharedCases.json';

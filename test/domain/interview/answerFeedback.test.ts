@@ -1,8 +1,5 @@
-import {
-  buildFeedbackRequest,
-  EMPTY_ANSWER,
-  findAnswerHighlights,
-} from '@/domain/interview/answerFeedback';
+import { buildFeedbackRequest, findAnswerHighlights } from '@/domain/interview/answerFeedback';
+import { EMPTY_ANSWER } from '@/domain/interview/sessionChanges';
 import { splitIntoSpans } from '@/domain/textSpans';
 import { buildAnswerFeedback, buildMetrics } from '@test/support/interview/reportFactories';
 import { buildSession, buildTurn } from '@test/support/interview/sessionFactories';

@@ -20,7 +20,7 @@ const PAUSED_STATUS = { ...PLAYING_STATUS, playing: false, timeControlStatus: 'p
 
 const flushTasks = () => jest.advanceTimersByTimeAsync(0);
 
-function setUp() {
+function createServices() {
   const addAppStateListener = jest.spyOn(AppState, 'addEventListener');
   const services = createPhoneVoiceServices();
   const listener = { onSamples: jest.fn(), onInterruption: jest.fn() };
@@ -40,7 +40,7 @@ afterEach(() => jest.useRealTimers());
 
 describe('the audio session', () => {
   it('returns to playback mode before each playback', async () => {
-    const { audioPlayer, microphone, startMicrophone } = setUp();
+    const { audioPlayer, microphone, startMicrophone } = createServices();
 
     void audioPlayer.play(AUDIO_URL);
     await flushTasks();
@@ -61,7 +61,7 @@ describe('the audio session', () => {
   });
 
   it('uses a playback mode without category options, and keeps the session active', async () => {
-    void setUp().audioPlayer.play(AUDIO_URL);
+    void createServices().audioPlayer.play(AUDIO_URL);
     await flushTasks();
 
     expect(setAudioModeAsync).toHaveBeenLastCalledWith({
@@ -76,7 +76,7 @@ describe('the audio session', () => {
   });
 
   it('is left alone by a playback request during a recording', async () => {
-    const { audioPlayer, startMicrophone } = setUp();
+    const { audioPlayer, startMicrophone } = createServices();
     await startMicrophone();
 
     const result = await audioPlayer.play(AUDIO_URL);
@@ -86,7 +86,7 @@ describe('the audio session', () => {
   });
 
   it('never plays audio that was still being set up when a recording started', async () => {
-    const { audioPlayer, startMicrophone } = setUp();
+    const { audioPlayer, startMicrophone } = createServices();
 
     void audioPlayer.play(AUDIO_URL);
     await startMicrophone();
@@ -95,7 +95,7 @@ describe('the audio session', () => {
   });
 
   it('closes a stream that was stopped while starting, before the next playback', async () => {
-    const { audioPlayer, microphone, listener } = setUp();
+    const { audioPlayer, microphone, listener } = createServices();
 
     void microphone.start(listener);
     microphone.stop();
@@ -111,19 +111,19 @@ describe('the phone microphone', () => {
     getRecordingPermissionsAsync.mockResolvedValueOnce({ status: 'undetermined' });
     requestRecordingPermissionsAsync.mockResolvedValueOnce({ status: 'denied' });
 
-    expect(await setUp().microphone.requestPermission()).toBe('denied');
+    expect(await createServices().microphone.requestPermission()).toBe('denied');
   });
 
   it('does not request a permission that is already granted', async () => {
     requestRecordingPermissionsAsync.mockClear();
 
-    await setUp().microphone.requestPermission();
+    await createServices().microphone.requestPermission();
 
     expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
   });
 
   it('resamples by the sample rate of each buffer', async () => {
-    const { listener, startMicrophone } = setUp();
+    const { listener, startMicrophone } = createServices();
     await startMicrophone();
 
     streams[0]?.emitSamples(new Int16Array(4800).fill(1000), 48_000);
@@ -132,7 +132,7 @@ describe('the phone microphone', () => {
   });
 
   it('reports an interruption when buffers stop for over a second', async () => {
-    const { listener, startMicrophone } = setUp();
+    const { listener, startMicrophone } = createServices();
     await startMicrophone();
 
     await jest.advanceTimersByTimeAsync(5000);
@@ -142,7 +142,7 @@ describe('the phone microphone', () => {
   });
 
   it('reports no interruption while buffers arrive', async () => {
-    const { listener, startMicrophone } = setUp();
+    const { listener, startMicrophone } = createServices();
     await startMicrophone();
 
     await jest.advanceTimersByTimeAsync(900);
@@ -153,7 +153,7 @@ describe('the phone microphone', () => {
   });
 
   it('reports an interruption when the app enters the background', async () => {
-    const { listener, startMicrophone, enterBackground } = setUp();
+    const { listener, startMicrophone, enterBackground } = createServices();
     await startMicrophone();
 
     enterBackground();
@@ -164,7 +164,7 @@ describe('the phone microphone', () => {
 
 describe('the phone audio player', () => {
   it('ends and releases the native player when the audio finishes', async () => {
-    const result = setUp().audioPlayer.play(AUDIO_URL);
+    const result = createServices().audioPlayer.play(AUDIO_URL);
     await flushTasks();
 
     players[0]?.emitEvent({ didJustFinish: true });
@@ -175,7 +175,7 @@ describe('the phone audio player', () => {
 
   it('reports progress in milliseconds, but not while buffering', async () => {
     const onProgress = jest.fn();
-    void setUp().audioPlayer.play(AUDIO_URL, { onProgress });
+    void createServices().audioPlayer.play(AUDIO_URL, { onProgress });
     await flushTasks();
 
     players[0]?.emitEvent({ playing: true, isBuffering: true, currentTime: 0, duration: 0 });
@@ -185,7 +185,7 @@ describe('the phone audio player', () => {
   });
 
   it('seeks once the source has loaded, and then plays', async () => {
-    void setUp().audioPlayer.play(AUDIO_URL, { startPositionMs: 2500 });
+    void createServices().audioPlayer.play(AUDIO_URL, { startPositionMs: 2500 });
     await flushTasks();
 
     players[0]?.emitEvent({ isLoaded: true });
@@ -195,7 +195,7 @@ describe('the phone audio player', () => {
   });
 
   it('fails when a preloaded source did not load', async () => {
-    const { audioPlayer } = setUp();
+    const { audioPlayer } = createServices();
     audioPlayer.preload(AUDIO_URL);
     players[0]?.emitEvent({ error: 'Source error' });
 
@@ -203,7 +203,7 @@ describe('the phone audio player', () => {
   });
 
   it('fails when playback makes no progress for 8 s', async () => {
-    const result = setUp().audioPlayer.play(AUDIO_URL);
+    const result = createServices().audioPlayer.play(AUDIO_URL);
 
     await jest.advanceTimersByTimeAsync(8000);
 
@@ -211,7 +211,7 @@ describe('the phone audio player', () => {
   });
 
   it('is interrupted when the system keeps it paused', async () => {
-    const result = setUp().audioPlayer.play(AUDIO_URL);
+    const result = createServices().audioPlayer.play(AUDIO_URL);
     await flushTasks();
     players[0]?.emitEvent(PLAYING_STATUS);
 
@@ -222,7 +222,7 @@ describe('the phone audio player', () => {
   });
 
   it('plays to the end when the system resumes it after a short pause', async () => {
-    const result = setUp().audioPlayer.play(AUDIO_URL);
+    const result = createServices().audioPlayer.play(AUDIO_URL);
     await flushTasks();
 
     for (const status of [PLAYING_STATUS, PAUSED_STATUS, PLAYING_STATUS]) {
@@ -235,7 +235,7 @@ describe('the phone audio player', () => {
   });
 
   it('is interrupted when the app enters the background', async () => {
-    const { audioPlayer, enterBackground } = setUp();
+    const { audioPlayer, enterBackground } = createServices();
     const result = audioPlayer.play(AUDIO_URL);
 
     enterBackground();

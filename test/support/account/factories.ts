@@ -2,6 +2,7 @@ import type { ProfileFields } from '@/domain/account/profile';
 import type { Account, AuthSession, Entitlement, Quota } from '@/generated';
 
 export const USER_ID = '11111111-1111-4111-8111-111111111111';
+export const OTHER_USER_ID = '22222222-2222-4222-8222-222222222222';
 
 export const CREDENTIALS = { token: 'test-token', userId: USER_ID, email: 'amara@example.com' };
 

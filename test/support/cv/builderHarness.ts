@@ -18,10 +18,10 @@ export async function launchBuilder(
     app.database,
     buildCvVersion({ content: TYPICAL_CV_CONTENT, ...overrides }),
   );
-  const relaunch = () => app.launch(`/cv/builder/${cvId}?step=${step}`);
-  await relaunch();
+  const launchBuilder = () => app.launch(`/cv/builder/${cvId}?step=${step}`);
+  await launchBuilder();
   await screen.findByRole('button', { name: /^All steps/ });
-  return { ...app, cvId, relaunch, readCv: () => findCvVersion(app.database, cvId) };
+  return { ...app, cvId, launchBuilder, readCv: () => findCvVersion(app.database, cvId) };
 }
 
 export async function goToStep(title: string) {

@@ -7,12 +7,13 @@ import { advanceTime, createTestApp, fillField, pressButton } from '../testApp';
 import { createSession, SESSION_ID } from './sessionFactories';
 import { answerTurnRequest } from './turnResponses';
 
+export const TURN_ROUTE = 'POST /interview/turn';
 export const SESSION_PATH = `/interview/${SESSION_ID}`;
 
 /** An app whose server conducts interviews. Its reports stay pending. */
 export async function createInterviewApp(options?: Parameters<typeof createTestApp>[0]) {
   const app = await createTestApp(options);
-  app.api.stubResponse('POST /interview/turn', answerTurnRequest);
+  app.api.stubResponse(TURN_ROUTE, answerTurnRequest);
   app.api.stubResponse('POST /media/tts', { audioUrl: 'https://api.test/media/audio/1' });
   app.api.stubResponse('POST /media/speech', { text: 'We shipped it.' });
   app.api.stubPendingResponse('POST /interview/report');

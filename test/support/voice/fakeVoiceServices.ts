@@ -99,7 +99,7 @@ export class FakeAudioPlayer implements AudioPlayer {
   }
 }
 
-export interface FakeVoiceServices {
+interface FakeVoiceServices {
   microphone: FakeMicrophone;
   audioPlayer: FakeAudioPlayer;
 }

@@ -10,7 +10,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Sheet } from '@/components/ui/Sheet';
 import { COLORS } from '@/constants/colors';
-import { buildTextRule } from '@/domain/account/profile';
+import { buildTextRule } from '@/domain/buildTextRule';
 import { zCvAnswerText } from '@/generated/zod.gen';
 import type { CvAssistant } from '@/hooks/cv/useCvAssistant';
 import { useIsOnline } from '@/hooks/useIsOnline';

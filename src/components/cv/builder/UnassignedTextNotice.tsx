@@ -22,14 +22,14 @@ import { UndoBanner } from './UndoBanner';
 function AssignmentOptions({ item }: { item: CvTextItem }): ReactElement {
   const editor = useCvEditor();
 
-  function assign({ path, label }: AssignmentTarget): Promise<void> {
+  function assignItem({ path, label }: AssignmentTarget): Promise<void> {
     editor.editWithUndo(`Added to ${label}.`, [path, 'unassignedText'], (cv) =>
       assignText(cv, item, path),
     );
     return waitForDoubleTapInterval();
   }
 
-  function discard(): Promise<void> {
+  function discardItem(): Promise<void> {
     editor.editWithUndo('Text discarded.', ['unassignedText'], (cv) =>
       removeItem(cv, 'unassignedText', item.id),
     );
@@ -41,7 +41,7 @@ function AssignmentOptions({ item }: { item: CvTextItem }): ReactElement {
       <Card variant="selected">
         <AppText selectable>{item.text}</AppText>
       </Card>
-      <ListRow icon="trash-outline" title="Discard" isDestructive onPress={discard} />
+      <ListRow icon="trash-outline" title="Discard" isDestructive onPress={discardItem} />
       {listAssignmentTargets(editor.getCv().content).map((target) => (
         <ListRow
           key={target.path}
@@ -49,7 +49,7 @@ function AssignmentOptions({ item }: { item: CvTextItem }): ReactElement {
           iconColor={COLORS.cv}
           title={target.label}
           subtitle={target.description}
-          onPress={() => assign(target)}
+          onPress={() => assignItem(target)}
         />
       ))}
     </>

@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import type { ListeningSet } from '@/domain/ielts/questionSet';
+import { calculateSum } from '@/domain/statistics';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useScriptDownload } from '@/queries/ielts/listeningAudio';
@@ -51,11 +52,8 @@ function getPlayedFraction(
   lineFraction: number,
 ): number {
   const lengths = script.map((line) => line.text.length);
-  const sumLengths = (lineCount: number): number =>
-    lengths.slice(0, lineCount).reduce((sum, length) => sum + length, 0);
-  return (
-    (sumLengths(lineIndex) + (lengths[lineIndex] ?? 0) * lineFraction) / sumLengths(lengths.length)
-  );
+  const sumLengths = (lineCount: number): number => calculateSum(lengths.slice(0, lineCount));
+  return (sumLengths(lineIndex) + (lengths[lineIndex] ?? 0) * lineFraction) / calculateSum(lengths);
 }
 
 export function ScriptPlayerCard({

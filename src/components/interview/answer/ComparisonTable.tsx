@@ -7,10 +7,9 @@ import { IconBadge } from '@/components/ui/IconBadge';
 import { Column, Row } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
-import { formatAnswerScore, MAX_CRITERION_SCORE } from '@/domain/interview/report';
-import { getScoreColor } from '@/domain/scoreColor';
 import type { AnswerFeedback } from '@/generated';
 
+import { AnswerScore } from './AnswerScore';
 import { getCoverageStyle } from './coverageStyle';
 import { ScoreChangeChip } from '../report/ScoreChangeChip';
 
@@ -47,9 +46,7 @@ export function ComparisonTable({
         cells={columns.map(({ score }, index) => (
           <>
             <AppText variant="caption">{COLUMN_TITLES[index]}</AppText>
-            <AppText variant="number" color={getScoreColor(score, MAX_CRITERION_SCORE)}>
-              {formatAnswerScore(score)}
-            </AppText>
+            <AnswerScore score={score} />
           </>
         ))}
       />

@@ -6,10 +6,9 @@ import { Card } from '@/components/ui/Card';
 import { Quote } from '@/components/ui/Quote';
 import { Column, Row } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
-import { formatAnswerScore, MAX_CRITERION_SCORE } from '@/domain/interview/report';
-import { getScoreColor } from '@/domain/scoreColor';
 import type { AnswerFeedback } from '@/generated';
 
+import { AnswerScore } from './AnswerScore';
 import { CardHeading } from '../report/CardHeading';
 
 export function FeedbackCards({ feedback }: { feedback: AnswerFeedback }): ReactElement {
@@ -33,9 +32,7 @@ export function FeedbackCards({ feedback }: { feedback: AnswerFeedback }): React
           <Column isFlexible>
             <CardHeading title="Feedback" icon="chatbubble-ellipses" color={COLORS.interview} />
           </Column>
-          <AppText variant="number" color={getScoreColor(score, MAX_CRITERION_SCORE)}>
-            {formatAnswerScore(score)}
-          </AppText>
+          <AnswerScore score={score} />
         </Row>
         <AppText>{summary}</AppText>
       </Card>

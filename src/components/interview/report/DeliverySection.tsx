@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { StatTile } from '@/components/ui/StatTile';
 import { DeliveryTiles } from '@/components/voice/DeliveryTiles';
 import { COLORS } from '@/constants/colors';
-import { formatDuration } from '@/domain/formatting';
+import { formatDuration, pluralizeNoun } from '@/domain/formatting';
 import { type MeasuredAnswer, summarizeDelivery } from '@/domain/interview/delivery';
 import { DELIVERY_RANGES, LONG_PAUSE_SEC } from '@/domain/voice/deliveryMetrics';
 
@@ -32,7 +32,7 @@ export function DeliverySection({ answers }: { answers: MeasuredAnswer[] }): Rea
           />
           <StatTile
             value={String(metrics.longPauseCount)}
-            label={`${metrics.longPauseCount === 1 ? 'pause' : 'pauses'} over ${LONG_PAUSE_SEC} s`}
+            label={`${pluralizeNoun(metrics.longPauseCount, 'pause')} over ${LONG_PAUSE_SEC} s`}
           />
         </Row>
         <AppText variant="caption">

@@ -1,5 +1,6 @@
 import { type AttemptSummary, isScored } from '@/domain/ielts/attempt';
 import { BAND_STEP, MAX_BAND } from '@/domain/ielts/bands';
+import { calculateSum } from '@/domain/statistics';
 import type { IeltsTrack } from '@/generated';
 
 export type ComprehensionModule = 'reading' | 'listening';
@@ -63,6 +64,5 @@ export function calculateFourSetBand(
 ): number | null {
   const rawScores = getRecentFirstScores(attempts, module, track);
   if (rawScores.length < SETS_PER_TEST) return null;
-  const totalRawScore = rawScores.reduce((sum, rawScore) => sum + rawScore, 0);
-  return convertRawScoreToBand(totalRawScore, module, track);
+  return convertRawScoreToBand(calculateSum(rawScores), module, track);
 }

@@ -15,7 +15,7 @@ export type Answer = string[];
 /** Keyed by question index. */
 export type Answers = Record<number, Answer>;
 
-export type Verdict = 'correct' | 'incorrect' | 'over_word_limit' | 'unanswered';
+type Verdict = 'correct' | 'incorrect' | 'over_word_limit' | 'unanswered';
 
 /** One question number. A "choose two" question has two. */
 export type QuestionMark = QuestionExplanation & {

@@ -7,7 +7,7 @@ export interface CueCard {
   finalPoint: string;
 }
 
-export interface InterviewTopic {
+interface InterviewTopic {
   /** Completes "Let's talk about …". */
   subject: string;
   questions: [string, string, string];

@@ -1,9 +1,10 @@
+import { calculateSum } from '@/domain/statistics';
 import type { IeltsChart } from '@/generated';
 
 const MAX_AXIS_INTERVAL_COUNT = 6;
 const STEP_MULTIPLIERS = [1, 2, 5];
 
-export type Point = { x: number; y: number };
+type Point = { x: number; y: number };
 
 /** Round values from 0 up to the first one that covers every value of `chart`. */
 export function calculateAxisTicks({ series }: IeltsChart): number[] {
@@ -18,9 +19,8 @@ export function calculateAxisTicks({ series }: IeltsChart): number[] {
 export function calculatePieSlices(
   values: number[],
 ): { value: number; startTurn: number; endTurn: number }[] {
-  const sumValues = (count: number): number =>
-    values.slice(0, count).reduce((sum, value) => sum + value, 0);
-  const total = sumValues(values.length);
+  const sumValues = (count: number): number => calculateSum(values.slice(0, count));
+  const total = calculateSum(values);
   return values.map((value, index) => ({
     value,
     startTurn: sumValues(index) / total,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { buildTextRule } from '@/domain/account/profile';
+import { buildTextRule } from '@/domain/buildTextRule';
 import { formatCount } from '@/domain/formatting';
 import type { IeltsChart, IeltsEvaluation, IeltsTrack, WritingTaskKind } from '@/generated';
 import { zWritingPromptText, zWritingResponseText } from '@/generated/zod.gen';

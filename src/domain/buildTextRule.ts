@@ -1,0 +1,9 @@
+import { z } from 'zod';
+
+/** Trims the input, then applies the server's `schema` with one message for users. */
+export function buildTextRule(schema: z.ZodType, message: string): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .refine((text) => schema.safeParse(text).success, message);
+}

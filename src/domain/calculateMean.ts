@@ -1,4 +1,0 @@
-export function calculateMean(values: number[]): number {
-  if (values.length === 0) throw new RangeError('values must not be empty');
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
