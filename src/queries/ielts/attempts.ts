@@ -5,7 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 
 import { type OpenAccount, useAccount } from '@/context/AccountContext';
 import {
@@ -16,6 +16,7 @@ import {
   startAttempt,
   updateDraft,
 } from '@/db/ielts/attemptRepository';
+import { CoalescingWriter } from '@/domain/CoalescingWriter';
 import type {
   AttemptResult,
   AttemptSummary,
@@ -88,6 +89,17 @@ export function useSaveDraft<Progress>(
   attemptId: string,
 ): UseMutationResult<void, Error, DraftChanges<Progress>> {
   const { database, queryClient } = useAccount();
+  const writer = useMemo(
+    () =>
+      new CoalescingWriter<DraftChanges<Progress>>(
+        (changes) => updateDraft(database, attemptId, changes),
+        (earlierChanges, laterChanges) => ({ ...earlierChanges, ...laterChanges }),
+      ),
+    [database, attemptId],
+  );
+  // The next screen may start the evaluation, after which `updateDraft` has no effect.
+  useEffect(() => () => writer.flushPendingWrite(), [writer]);
+
   return useMutation({
     gcTime: 0,
     mutationFn: (changes) => {
@@ -96,7 +108,7 @@ export function useSaveDraft<Progress>(
         (attempt) => attempt && { ...attempt, ...changes },
       );
       void queryClient.invalidateQueries({ queryKey: attemptKeys.summaries, refetchType: 'none' });
-      return updateDraft(database, attemptId, changes);
+      return writer.writeValue(changes);
     },
   });
 }

@@ -5,6 +5,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { fetchAnswerFeedback } from '@/api/interviewReport';
 import { type OpenAccount, useAccount } from '@/context/AccountContext';
@@ -14,6 +15,7 @@ import {
   listAnswerRetries,
   saveAnswerRetry,
 } from '@/db/interview/answerRepository';
+import { CoalescingWriter } from '@/domain/CoalescingWriter';
 import { RequestError } from '@/domain/errors';
 import {
   type AnswerRetry,
@@ -71,9 +73,13 @@ async function storeRetry(
   );
 }
 
+/** Later values of `turnKey` are not read. */
 export function useSaveRetryDraft(turnKey: TurnKey): UseMutationResult<void, Error, AnswerRetry> {
   const account = useAccount();
-  return useMutation({ mutationFn: (draft) => storeRetry(account, turnKey, draft) });
+  const [writer] = useState(
+    () => new CoalescingWriter((draft: AnswerRetry) => storeRetry(account, turnKey, draft)),
+  );
+  return useMutation({ gcTime: 0, mutationFn: (draft) => writer.writeValue(draft) });
 }
 
 export function useSubmitRetry(

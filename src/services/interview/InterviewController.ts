@@ -63,6 +63,7 @@ export class InterviewController {
     this.phaseId += 1;
     this.requester.abortRequests();
     this.call.stop();
+    this.writer.flushPendingWrite();
   }
 
   readonly dispatch = (action: InterviewAction): void => {

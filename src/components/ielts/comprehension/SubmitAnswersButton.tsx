@@ -12,15 +12,15 @@ export function SubmitAnswersButton({ draft }: { draft: SetDraft }): ReactElemen
   const answeredCount = countAnsweredMarks(draft.answers);
   const unansweredCount = MARKS_PER_SET - answeredCount;
 
-  function handlePress(): void {
+  async function handlePress(): Promise<void> {
     Keyboard.dismiss();
     if (unansweredCount > 0) setIsConfirming(true);
-    else draft.submitAnswers();
+    else await draft.submitAnswers();
   }
 
-  function handleConfirm(): void {
+  async function handleConfirm(): Promise<void> {
     setIsConfirming(false);
-    draft.submitAnswers();
+    await draft.submitAnswers();
   }
 
   return (

@@ -1,5 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 
+import type { DraftChanges } from '@/domain/ielts/attempt';
 import type { ComprehensionModule } from '@/domain/ielts/comprehension/bands';
 import {
   type Answer,
@@ -20,15 +21,20 @@ export type SetDraft = {
   isSubmitting: boolean;
   setAnswer(questionIndex: number, answer: Answer): void;
   saveProgress(changes: Partial<SetProgress>): void;
-  submitAnswers(): void;
+  /** Never rejects. */
+  submitAnswers(): Promise<void>;
 };
+
+function buildDraftChanges(progress: SetProgress): DraftChanges<SetProgress> {
+  return { progress, progressCount: countAnsweredMarks(progress.answers) };
+}
 
 export function useSetDraft(
   attempt: SetAttempt,
   module: ComprehensionModule,
   questions: Question[],
 ): SetDraft {
-  const { mutate: saveDraft } = useSaveDraft<SetProgress>(attempt.id);
+  const { mutate: saveDraft, mutateAsync: saveDraftAsync } = useSaveDraft<SetProgress>(attempt.id);
   const scoreAttempt = useScoreAttempt(attempt.id);
   const [answers, setAnswers] = useState(attempt.progress.answers);
   // The timer and the player save between renders, and must not overwrite a newer answer.
@@ -39,14 +45,19 @@ export function useSetDraft(
       const progress = { ...progressRef.current, ...changes };
       progressRef.current = progress;
       setAnswers(progress.answers);
-      saveDraft({ progress, progressCount: countAnsweredMarks(progress.answers) });
+      saveDraft(buildDraftChanges(progress));
     },
     [saveDraft],
   );
 
-  function submitAnswers(): void {
-    // The review marks the stored answers, so an earlier failed write is repeated first.
-    saveProgress({});
+  async function submitAnswers(): Promise<void> {
+    try {
+      // The review marks the stored answers, and an earlier write may be pending or have failed.
+      await saveDraftAsync(buildDraftChanges(progressRef.current));
+    } catch {
+      // The mutation reports the failure as a toast, and the answers stay editable.
+      return;
+    }
     playHaptic('success');
     scoreAttempt.mutate(calculateSetResult(questions, answers, module, attempt.track));
   }
