@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import * as attemptRepository from '@/db/ielts/attemptRepository';
 import { buildAccount } from '@test/support/account/factories';
 import { openAttempt, submitShortAnswer } from '@test/support/ielts/writingApp';
 import { buildWritingDraft } from '@test/support/ielts/writingFactories';
@@ -46,6 +47,21 @@ describe('the editor', () => {
 
     expect(await screen.findByDisplayValue('My first sentence.')).toBeOnTheScreen();
     expect(screen.getByText('38:30')).toBeOnTheScreen();
+  });
+
+  it('stores the keystrokes made during a write in one further write', async () => {
+    await openAttempt();
+    const updateSpy = jest.spyOn(attemptRepository, 'updateDraft');
+
+    for (const text of ['M', 'My', 'My f', 'My first']) {
+      fireEvent.changeText(screen.getByLabelText('Your answer'), text);
+    }
+    await advanceTime();
+
+    expect(updateSpy.mock.calls.flatMap(([, , changes]) => changes.responseText ?? [])).toEqual([
+      'M',
+      'My first',
+    ]);
   });
 
   it('counts the time in which no timer fired, as in the background', async () => {
