@@ -32,6 +32,8 @@ export function PickerField<Value extends string>({
       prompt={frameProps.label}
       selectedValue={value}
       onValueChange={(selectedValue) => {
+        // Both native pickers also report a selection of the current item.
+        if (selectedValue === value) return;
         playHaptic('selection');
         onChange(selectedValue);
       }}

@@ -95,6 +95,21 @@ it('fills in the job description of a CV chosen in the tailoring sheet', async (
   expect(screen.getByLabelText('Job advert (optional)')).toHaveDisplayValue('Night shifts.');
 });
 
+it('keeps an edited job description when the picker reports the selected CV again', async () => {
+  const app = await createInterviewApp();
+  const cv = buildCvVersion({ jobDescription: 'Night shifts.' });
+  const cvId = await insertCvVersion(app.database, cv);
+  await app.launch(`/interview/setup?cvId=${cvId}`);
+  await pressButton(/^Tailor/);
+  await fillField('Job advert (optional)', 'Day shifts.');
+  await pressButton(/^Your CV/);
+
+  fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', cvId);
+  await advanceTime();
+
+  expect(screen.getByLabelText('Job advert (optional)')).toHaveDisplayValue('Day shifts.');
+});
+
 it('reopens the tailoring sheet when the job description is too long', async () => {
   const app = await createInterviewApp();
   await app.launch('/interview/setup');
