@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 /**
  * One kind of model call. `replySchema` must suit strict structured output on every
@@ -13,6 +13,15 @@ export type Prompt<Reply> = {
   /** For the visible reply. The adapter adds an allowance for reasoning tokens. */
   maxOutputTokens: number;
 };
+
+// Refinements validate the reply without adding length keywords to its JSON schema.
+export const requiredTextSchema = z
+  .string()
+  .trim()
+  .refine((text) => text !== '');
+
+export const COACHING_STYLE =
+  'Address the candidate as "you", in warm, direct, plain British English that a learner can read. Be specific to what they said. Use no markdown.';
 
 /** Appended to the instructions of every prompt. */
 export const UNTRUSTED_INPUT_NOTICE =

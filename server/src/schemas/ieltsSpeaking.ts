@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { ieltsTrackSchema, recordIdSchema } from './common.js';
+import { answerDeliverySchema } from './interview.js';
 
 export const MAX_SPEAKING_AUDIO_SEC = 60;
 export const MAX_EXAMINER_QUESTION_LENGTH = 500;
@@ -16,13 +17,7 @@ const speakingAnswerSchema = z
     question: questionSchema,
     answerText: z.string().max(6000).describe('Empty when the question was skipped.'),
     delivery: z
-      .object({
-        durationSec: z.number().min(0),
-        wordsPerMinute: z.number().min(0),
-        fillerCount: z.int().min(0),
-        longPauseCount: z.int().min(0),
-        longestPauseSec: z.number().min(0),
-      })
+      .object({ durationSec: z.number().min(0), ...answerDeliverySchema.shape })
       .optional(),
   })
   .meta({ id: 'SpeakingAnswer' });

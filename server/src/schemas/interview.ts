@@ -26,7 +26,7 @@ const clarificationSchema = z
   })
   .meta({ id: 'Clarification' });
 
-const answerDeliverySchema = z
+export const answerDeliverySchema = z
   .object({
     wordsPerMinute: z.number().min(0),
     fillerCount: z.int().min(0),

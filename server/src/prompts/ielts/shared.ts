@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { annotationCategorySchema } from '../../schemas/ielts.js';
-import { requiredTextSchema } from '../interview/shared.js';
+import { requiredTextSchema } from '../prompt.js';
 
 const bandSchema = z.literal(Array.from({ length: 19 }, (_value, index) => index / 2));
 

@@ -7,8 +7,7 @@ import {
   feedbackReplySchema,
 } from './shared.js';
 import { MAX_EXAMINER_QUESTION_LENGTH, type SpeakingAnswer } from '../../schemas/ieltsSpeaking.js';
-import { COACHING_STYLE, requiredTextSchema } from '../interview/shared.js';
-import type { Prompt } from '../prompt.js';
+import { COACHING_STYLE, type Prompt, requiredTextSchema } from '../prompt.js';
 
 export type SpeakingInput = {
   answers: (Omit<SpeakingAnswer, 'delivery'> & {

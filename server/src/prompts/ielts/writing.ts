@@ -7,8 +7,7 @@ import {
   feedbackReplySchema,
 } from './shared.js';
 import type { Chart } from '../../schemas/ieltsWriting.js';
-import { COACHING_STYLE } from '../interview/shared.js';
-import type { Prompt } from '../prompt.js';
+import { COACHING_STYLE, type Prompt } from '../prompt.js';
 
 export type WritingInput = {
   taskType: 'chart_report' | 'letter' | 'essay';

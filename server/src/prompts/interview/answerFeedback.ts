@@ -1,12 +1,10 @@
 import { z } from 'zod';
 
-import type { Prompt } from '../prompt.js';
+import { COACHING_STYLE, type Prompt, requiredTextSchema } from '../prompt.js';
 import {
   type AnswerInput,
-  COACHING_STYLE,
   type InterviewContextInput,
   QUOTE_RULE,
-  requiredTextSchema,
   SCORE_SCALE,
   scoreSchema,
 } from './shared.js';

@@ -22,12 +22,6 @@ export type AnswerInput = Pick<InterviewTurn, 'question' | 'isFollowUp' | 'clari
   strongAnswerCovers?: string[];
 };
 
-// Refinements validate the reply without adding length keywords to its JSON schema.
-export const requiredTextSchema = z
-  .string()
-  .trim()
-  .refine((text) => text !== '');
-
 /** The app sends this text back in later requests, so it must fit their limit. */
 export const interviewerTextSchema = z
   .string()
@@ -46,6 +40,3 @@ Use the whole scale. Length and polish earn nothing by themselves. An answer tha
 
 export const QUOTE_RULE =
   "A quote is 3 to 20 consecutive words copied exactly from the candidate's answer, with no ellipsis and no correction. Use null when no such words exist.";
-
-export const COACHING_STYLE =
-  'Address the candidate as "you", in warm, direct, plain British English that a learner can read. Be specific to what they said. Use no markdown.';
