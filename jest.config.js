@@ -14,7 +14,9 @@ const sharedProjectConfig = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  // The first screen test of a worker also transforms every route.
+  testTimeout: 180_000,
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {
