@@ -22,7 +22,11 @@ const styles = StyleSheet.create({
   label: {
     position: 'absolute',
     bottom: 0,
-    width: '100%',
+    left: '50%',
+    width: 60,
+    marginLeft: -30,
+    borderRadius: 7,
+    backgroundColor: COLORS.background,
     textAlign: 'center',
     fontFamily: FONTS.bodyMedium,
     fontSize: 11,

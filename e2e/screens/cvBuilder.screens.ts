@@ -22,6 +22,10 @@ test('CV list', async ({ app, captureScreen }) => {
   await app.pressButton('Create tailored copy');
   await captureScreen('cv-list-tailor');
 
+  await app.pressButton('Close');
+  await captureScreen('cv-list-discard');
+  await app.pressButton('Keep editing');
+
   await app.getField('Job advert').fill('We need a product manager who knows SQL.');
   await app.pressButton('Create tailored copy');
   await app.selectOption('Compact');

@@ -147,6 +147,30 @@ describe('the actions of a version', () => {
     expect((await app.readCv('General')).jobDescription).toBe('');
   });
 
+  it('keeps a pasted job description when the user cancels a dismissal', async () => {
+    await launchList(['General']);
+    await pressButton('Actions for General');
+    await pressButton(/^Tailor for a job/);
+    await fillField('Job advert', 'Must know SQL.');
+    await pressButton('Close');
+
+    await pressButton('Keep editing');
+
+    expect(screen.getByDisplayValue('Must know SQL.')).toBeOnTheScreen();
+  });
+
+  it('closes the sheet once the user discards the changes', async () => {
+    await launchList(['General']);
+    await pressButton('Actions for General');
+    await pressButton(/^Tailor for a job/);
+    await fillField('Job advert', 'Must know SQL.');
+    await pressButton('Close');
+
+    await pressButton('Discard');
+
+    expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+  });
+
   it('opens interview setup with the version selected', async () => {
     await launchList(['General']);
     await pressButton('Actions for General');

@@ -38,6 +38,7 @@ const VIEW_TITLES = {
 /** One sheet changes its content, because iOS cannot present a modal while it dismisses another. */
 export function CvActionsSheet({ cv, allNames, onClose }: CvActionsSheetProps): ReactElement {
   const [view, setView] = useState<SheetView>('menu');
+  const [isFormDirty, setIsFormDirty] = useState(false);
   const duplication = useDuplicateCvVersion(cv.id);
   const update = useUpdateCvDetails(cv.id);
   const deletion = useDeleteCvVersion();
@@ -61,7 +62,12 @@ export function CvActionsSheet({ cv, allNames, onClose }: CvActionsSheetProps): 
   }
 
   return (
-    <Sheet title={view === 'menu' ? name : VIEW_TITLES[view]} isOpen onClose={onClose}>
+    <Sheet
+      title={view === 'menu' ? name : VIEW_TITLES[view]}
+      isOpen
+      hasUnsavedChanges={isFormDirty}
+      onClose={onClose}
+    >
       {view === 'menu' && (
         <Column gap="sm">
           {isAtLimit && <Banner tone="warning" message={CV_LIMIT_MESSAGE} />}
@@ -111,6 +117,7 @@ export function CvActionsSheet({ cv, allNames, onClose }: CvActionsSheetProps): 
           takenNames={allNames}
           isJobDescriptionRequired
           submitLabel="Create tailored copy"
+          onDirtyChange={setIsFormDirty}
           onSubmit={tailorCv}
         />
       )}
@@ -120,6 +127,7 @@ export function CvActionsSheet({ cv, allNames, onClose }: CvActionsSheetProps): 
           initialDetails={{ name, targetRole, jobDescription }}
           takenNames={allNames.filter((otherName) => otherName !== name)}
           submitLabel="Save"
+          onDirtyChange={setIsFormDirty}
           onSubmit={(details) => update.mutateAsync(details).then(onClose)}
         />
       )}

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
@@ -18,6 +18,7 @@ type CvDetailsFormProps = {
   takenNames: string[];
   isJobDescriptionRequired?: boolean;
   submitLabel: string;
+  onDirtyChange(isDirty: boolean): void;
   onSubmit(details: CvDetails): Promise<void>;
 };
 
@@ -27,6 +28,7 @@ export function CvDetailsForm({
   takenNames,
   isJobDescriptionRequired,
   submitLabel,
+  onDirtyChange,
   onSubmit,
 }: CvDetailsFormProps): ReactElement {
   const schema = z.object({
@@ -41,6 +43,7 @@ export function CvDetailsForm({
     defaultValues: initialDetails,
   });
   const saveError = formState.errors.root?.message;
+  useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
 
   const submit = handleSubmit(
     (details) =>

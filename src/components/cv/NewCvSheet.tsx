@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Sheet } from '@/components/ui/Sheet';
 import { type CvDetails, getUniqueCvName } from '@/domain/cv/cvVersion';
@@ -13,6 +13,7 @@ type NewCvSheetProps = { isOpen: boolean; takenNames: string[]; onClose(): void 
 export function NewCvSheet({ isOpen, takenNames, onClose }: NewCvSheetProps): ReactElement {
   const { targetRole } = useProfile();
   const creation = useCreateCvVersion();
+  const [isFormDirty, setIsFormDirty] = useState(false);
 
   async function createCv(details: CvDetails): Promise<void> {
     const cvId = await creation.mutateAsync(details);
@@ -21,7 +22,7 @@ export function NewCvSheet({ isOpen, takenNames, onClose }: NewCvSheetProps): Re
   }
 
   return (
-    <Sheet title="New CV" isOpen={isOpen} onClose={onClose}>
+    <Sheet title="New CV" isOpen={isOpen} hasUnsavedChanges={isFormDirty} onClose={onClose}>
       <CvDetailsForm
         fields={['name', 'targetRole', 'jobDescription']}
         initialDetails={{
@@ -31,6 +32,7 @@ export function NewCvSheet({ isOpen, takenNames, onClose }: NewCvSheetProps): Re
         }}
         takenNames={takenNames}
         submitLabel="Start writing"
+        onDirtyChange={setIsFormDirty}
         onSubmit={createCv}
       />
     </Sheet>

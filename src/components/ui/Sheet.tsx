@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -8,15 +8,40 @@ import { COLORS } from '@/constants/colors';
 import { ANIMATION_DURATION_MS, RADII, SCREEN_GUTTER, SPACING } from '@/constants/layout';
 
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { IconButton } from './IconButton';
-import { Row } from './Stack';
+import { Column, Row } from './Stack';
 
-type SheetProps = { title: string; isOpen: boolean; onClose(): void; children: ReactNode };
+type SheetProps = {
+  title: string;
+  isOpen: boolean;
+  /** Makes the sheet ask before it is dismissed. */
+  hasUnsavedChanges?: boolean;
+  onClose(): void;
+  children: ReactNode;
+};
 
 /** A modal bottom sheet. Its content mounts on opening, scrolls, and stays above the keyboard. */
-export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactElement | null {
+export function Sheet({
+  title,
+  isOpen,
+  hasUnsavedChanges,
+  onClose,
+  children,
+}: SheetProps): ReactElement | null {
   const insets = useSafeAreaInsets();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   if (!isOpen) return null;
+
+  function requestClose(): void {
+    if (hasUnsavedChanges) setIsConfirmingDiscard(!isConfirmingDiscard);
+    else onClose();
+  }
+
+  function discardChanges(): void {
+    setIsConfirmingDiscard(false);
+    onClose();
+  }
 
   return (
     <Modal
@@ -24,31 +49,42 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={requestClose}
           style={[styles.dismissArea, { minHeight: insets.top + SPACING.xl }]}
         />
         <Animated.View
           entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={requestClose}
           style={styles.sheet}
         >
           <Row style={styles.header}>
             <AppText variant="section" role="heading" style={styles.title}>
-              {title}
+              {isConfirmingDiscard ? 'Discard your changes?' : title}
             </AppText>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+            <IconButton icon="close" label="Close" onPress={requestClose} />
           </Row>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
           >
-            {children}
+            {/* The content stays mounted, so that it keeps what was typed. */}
+            <Column style={isConfirmingDiscard && styles.hidden}>{children}</Column>
+            {isConfirmingDiscard && (
+              <>
+                <Button label="Discard" variant="danger" onPress={discardChanges} />
+                <Button
+                  label="Keep editing"
+                  variant="secondary"
+                  onPress={() => setIsConfirmingDiscard(false)}
+                />
+              </>
+            )}
           </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
@@ -58,6 +94,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: COLORS.backdrop },
+  hidden: { display: 'none' },
   dismissArea: { flex: 1 },
   sheet: {
     flexShrink: 1,
