@@ -6,6 +6,7 @@ export default defineConfig({
     globalSetup: 'test/support/globalSetup.ts',
     // Worker threads inherit this loader, so the CV parser's worker runs from its TypeScript source.
     execArgv: ['--import', 'tsx'],
+    maxWorkers: '100%',
     testTimeout: 30_000,
     hookTimeout: 30_000,
     expect: { poll: { timeout: 10_000 } },
