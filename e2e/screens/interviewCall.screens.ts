@@ -62,6 +62,8 @@ test('the voice call', async ({ app, page, captureScreen }) => {
   await app.pressButton('Send answer');
   await expect(app.getText('Question 2 of 3')).toBeVisible();
   await app.pressButton('Speak instead');
+  // The chat view shows the same text in an earlier answer until the call view replaces it.
+  await expect(app.getButton('Finish answer')).toBeVisible();
   await expect(app.getText(TRANSCRIPT)).toBeVisible();
   await skipQuestion(app);
   await app.pressButton('Skip question');
