@@ -2,9 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './dev/scripts/findChromium';
 import { API_URL, buildServerEnvironment, PREVIEW_URL } from './e2e/support/environment';
-
-const PHONE_VIEWPORT = { width: 390, height: 844 };
-const SMALL_PHONE_VIEWPORT = { width: 360, height: 640 };
+import { SCREEN_PROFILES } from './e2e/support/screenProfiles';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -18,7 +16,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: PREVIEW_URL,
-    viewport: PHONE_VIEWPORT,
+    viewport: SCREEN_PROFILES['390'].viewport,
     locale: 'en-GB',
     actionTimeout: 20_000,
     contextOptions: { reducedMotion: 'reduce' },
@@ -28,12 +26,11 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts', testIgnore: '**/speech/**' },
     { name: 'speech', testMatch: 'speech/*.spec.ts' },
-    { name: 'screens-390', testMatch: 'screens/*.screens.ts', use: { deviceScaleFactor: 2 } },
-    {
-      name: 'screens-360',
+    ...Object.entries(SCREEN_PROFILES).map(([screenProfileName, { viewport }]) => ({
+      name: `screens-${screenProfileName}`,
       testMatch: 'screens/*.screens.ts',
-      use: { viewport: SMALL_PHONE_VIEWPORT, deviceScaleFactor: 2 },
-    },
+      use: { viewport, deviceScaleFactor: 2, isMobile: true, screenProfileName },
+    })),
   ],
   webServer: [
     {

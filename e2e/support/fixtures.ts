@@ -4,13 +4,12 @@ import { test as base, expect } from '@playwright/test';
 import { AppDriver } from './AppDriver';
 import { DevServer } from './DevServer';
 import { API_URL } from './environment';
+import { buildTextSizeCss, SCREEN_PROFILES, type ScreenProfileName } from './screenProfiles';
 
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 
-/** The status and home bars of an iPhone 14 and of a small Android phone. */
-const INSETS_BY_WIDTH = { 390: { top: 47, bottom: 34 }, 360: { top: 24, bottom: 0 } };
-
 type Fixtures = {
+  screenProfileName: ScreenProfileName;
   server: DevServer;
   app: AppDriver;
   /** Saves a screenshot, and fails on a serious accessibility finding. */
@@ -18,6 +17,8 @@ type Fixtures = {
 };
 
 export const test = base.extend<Fixtures>({
+  screenProfileName: ['390', { option: true }],
+
   server: ({ request }, provideFixture) => provideFixture(new DevServer(request)),
 
   app: async ({ page, server }, provideFixture) => {
@@ -30,17 +31,22 @@ export const test = base.extend<Fixtures>({
     expect(pageErrors).toEqual([]);
   },
 
-  captureScreen: async ({ page }, provideFixture, { project }) => {
-    const { width } = project.use.viewport;
+  captureScreen: async ({ page, screenProfileName }, provideFixture) => {
+    const { insets, textSizePercent } = SCREEN_PROFILES[screenProfileName];
     const devTools = await page.context().newCDPSession(page);
-    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: INSETS_BY_WIDTH[width] });
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.addInitScript((css) => {
+      const styleSheet = new CSSStyleSheet();
+      styleSheet.replaceSync(css);
+      document.adoptedStyleSheets = [styleSheet];
+    }, buildTextSizeCss(textSizePercent));
 
     await provideFixture(async (name) => {
       const { violations } = await new AxeBuilder({ page })
         .options({ resultTypes: ['violations'] })
         .setLegacyMode()
         .analyze();
-      await page.screenshot({ path: `screenshots/${width}/${name}.png` });
+      await page.screenshot({ path: `screenshots/${screenProfileName}/${name}.png` });
 
       const seriousFindings = violations
         .filter((violation) => SERIOUS_IMPACTS.includes(violation.impact))
