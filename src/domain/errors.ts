@@ -2,9 +2,11 @@ import type { ErrorCode } from '@/generated';
 
 import { formatCount } from './formatting';
 
-export type FailureCode = ErrorCode | 'network' | 'timeout' | 'invalid_response' | 'cancelled';
+/** The server's codes, and those that the app assigns itself. */
+export type FailureCode =
+  ErrorCode | 'network' | 'timeout' | 'invalid_response' | 'cancelled' | 'recordings_missing';
 
-/** A failed API call. It holds no request or response body, so it is safe to report. */
+/** An API call that failed or could not be sent. It holds no body, so it is safe to report. */
 export class RequestError extends Error {
   override readonly name = 'RequestError';
 
@@ -21,6 +23,7 @@ const FAILURE_MESSAGES: Record<FailureCode, string> = {
   timeout: 'That took too long. Please try again.',
   cancelled: 'That was interrupted. Please try again.',
   invalid_response: "We got a reply that we couldn't read. Please try again.",
+  recordings_missing: "Pronunciation can't be marked without your recordings.",
   invalid_request: "Something in that couldn't be accepted. Check it and try again.",
   payload_too_large: 'That is too long to send. Shorten it and try again.',
   not_found: "We couldn't find that.",

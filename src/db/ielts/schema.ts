@@ -4,7 +4,7 @@ import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { FailureCode } from '@/domain/errors';
 import type { AttemptStatus, CriterionBand, IeltsModule } from '@/domain/ielts/attempt';
 import type { QuestionTypeCount } from '@/domain/ielts/comprehension/marking';
-import type { IeltsTrack } from '@/generated';
+import type { IeltsEvaluation, IeltsTrack } from '@/generated';
 
 export const ieltsAttempts = sqliteTable('ielts_attempts', {
   id: text().primaryKey(),
@@ -30,7 +30,7 @@ export const ieltsAttempts = sqliteTable('ielts_attempts', {
   promptText: text().notNull(),
   responseText: text().notNull().default(''),
   progress: text({ mode: 'json' }).notNull(),
-  details: text({ mode: 'json' }),
+  details: text({ mode: 'json' }).$type<IeltsEvaluation>(),
 });
 
 const { feedback, promptText, responseText, progress, details, ...summaryColumns } =

@@ -36,13 +36,14 @@ export type AttemptSummary = {
   submittedAt: Date | null;
 };
 
-/** Each module defines the JSON that resumes an attempt and the JSON that details its result. */
-export type IeltsAttempt<Progress = unknown, Details = unknown> = AttemptSummary & {
+/** Each module defines `Progress`, the JSON from which its drafts resume. */
+export type IeltsAttempt<Progress = unknown> = AttemptSummary & {
   feedback: string[];
   promptText: string;
   responseText: string;
   progress: Progress;
-  details: Details | null;
+  /** Null except in a scored writing or speaking attempt. */
+  details: IeltsEvaluation | null;
 };
 
 export type NewAttempt<Progress = unknown> = Pick<
@@ -54,11 +55,8 @@ export type DraftChanges<Progress = unknown> = Partial<
   Pick<IeltsAttempt<Progress>, 'progress' | 'progressCount' | 'responseText'>
 >;
 
-export type AttemptResult<Details = unknown> = { overallBand: number } & Partial<
-  Pick<
-    IeltsAttempt<unknown, Details>,
-    'rawScore' | 'criteria' | 'questionTypeCounts' | 'feedback' | 'details'
-  >
+export type AttemptResult = { overallBand: number } & Partial<
+  Pick<IeltsAttempt, 'rawScore' | 'criteria' | 'questionTypeCounts' | 'feedback' | 'details'>
 >;
 
 export type ScoredSummary = AttemptSummary & { overallBand: number; submittedAt: Date };
@@ -76,7 +74,7 @@ export function isScored<Attempt extends AttemptSummary>(
   return attempt.status === 'scored';
 }
 
-export function buildEvaluatedResult(evaluation: IeltsEvaluation): AttemptResult<IeltsEvaluation> {
+export function buildEvaluatedResult(evaluation: IeltsEvaluation): AttemptResult {
   return {
     overallBand: evaluation.overallBand,
     criteria: evaluation.criteria.map(({ name, band }) => ({ name, band })),

@@ -1,5 +1,6 @@
 import { useNavigation } from 'expo-router';
 
+import type { IeltsAttempt } from '@/domain/ielts/attempt';
 import { useQuotaGate } from '@/hooks/billing/useQuotaGate';
 import { type Evaluator, useEvaluateAttempt } from '@/queries/ielts/evaluation';
 import { playHaptic } from '@/services/haptics';
@@ -8,9 +9,9 @@ import { playHaptic } from '@/services/haptics';
  * Returns a function that evaluates the attempt, or retries it, and never rejects. After a 402 it
  * opens the paywall, and evaluates again if the learner comes back with a unit.
  */
-export function useEvaluation<Progress, Details>(
+export function useEvaluation<Attempt extends IeltsAttempt>(
   attemptId: string,
-  evaluator: Evaluator<Progress, Details>,
+  evaluator: Evaluator<Attempt>,
 ): () => Promise<void> {
   const { mutateAsync } = useEvaluateAttempt(evaluator);
   const { openPaywall } = useQuotaGate('ieltsEvaluations');

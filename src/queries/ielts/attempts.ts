@@ -24,9 +24,9 @@ import type {
   IeltsAttempt,
   NewAttempt,
 } from '@/domain/ielts/attempt';
-import { RecordingStore } from '@/voice/RecordingStore';
 
 import { invalidateActivity } from '../activity';
+import { getRecordingStore } from '../voice/recordings';
 
 const attemptKeys = {
   summaries: ['ielts', 'summaries'],
@@ -58,15 +58,14 @@ export function useAttemptSummaries(): UseQueryResult<AttemptSummary[]> {
   });
 }
 
-/** The caller names the JSON types that its module stores. The data is null for an unknown id. */
-export function useAttempt<Progress = unknown, Details = unknown>(
+/** The caller names the `Progress` that its module stores. The data is null for an unknown id. */
+export function useAttempt<Progress>(
   attemptId: string,
-): UseQueryResult<IeltsAttempt<Progress, Details> | null> {
+): UseQueryResult<IeltsAttempt<Progress> | null> {
   const { database } = useAccount();
   return useQuery({
     queryKey: attemptKeys.detail(attemptId),
-    queryFn: async () =>
-      (await findAttempt(database, attemptId)) as IeltsAttempt<Progress, Details> | null,
+    queryFn: async () => (await findAttempt(database, attemptId)) as IeltsAttempt<Progress> | null,
   });
 }
 
@@ -114,9 +113,7 @@ export function useSaveDraft<Progress>(
 }
 
 /** For the modules that are marked on the device. */
-export function useScoreAttempt<Details>(
-  attemptId: string,
-): UseMutationResult<void, Error, AttemptResult<Details>> {
+export function useScoreAttempt(attemptId: string): UseMutationResult<void, Error, AttemptResult> {
   const account = useAccount();
   return useMutation({
     mutationFn: (result) => saveAttemptResult(account.database, attemptId, result),
@@ -129,7 +126,7 @@ export function useDeleteAttempt(): UseMutationResult<void, Error, string> {
   const account = useAccount();
   return useMutation({
     mutationFn: async (attemptId) => {
-      await new RecordingStore(account.fileStore).deleteGroup(attemptId);
+      await getRecordingStore(account.fileStore).deleteGroup(attemptId);
       await deleteAttempt(account.database, attemptId);
     },
     onSuccess: (_result, attemptId) => invalidateAttempt(account, attemptId),

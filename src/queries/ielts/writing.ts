@@ -3,18 +3,17 @@ import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/re
 import { fetchIeltsEvaluation } from '@/api/ielts';
 import { type OpenAccount, useAccount } from '@/context/AccountContext';
 import { listQueuedWritingIds, returnAttemptToDraft } from '@/db/ielts/attemptRepository';
-import { buildEvaluatedResult } from '@/domain/ielts/attempt';
-import { getTaskKind, type WritingProgress } from '@/domain/ielts/writing/writingAttempt';
+import { getTaskKind, type WritingAttempt } from '@/domain/ielts/writing/writingAttempt';
 import type { IeltsEvaluation } from '@/generated';
 
 import { invalidateAttempt } from './attempts';
-import { evaluateAttempt, type EvaluationOutcome, type Evaluator } from './evaluation';
+import { evaluateAttempt, type EvaluationOutcome } from './evaluation';
 
-export const evaluateWriting: Evaluator<WritingProgress, IeltsEvaluation> = async (
-  api,
-  attempt,
-) => {
-  const evaluation = await fetchIeltsEvaluation(api, {
+export function evaluateWriting(
+  { api }: OpenAccount,
+  attempt: WritingAttempt,
+): Promise<IeltsEvaluation> {
+  return fetchIeltsEvaluation(api, {
     attemptId: attempt.id,
     module: 'writing',
     track: attempt.track,
@@ -23,8 +22,7 @@ export const evaluateWriting: Evaluator<WritingProgress, IeltsEvaluation> = asyn
     responseText: attempt.responseText,
     chart: attempt.progress.chart,
   });
-  return buildEvaluatedResult(evaluation);
-};
+}
 
 type DraftOptions = { isQueued: boolean };
 

@@ -111,6 +111,16 @@ describe('the speaking result', () => {
     expect(await screen.findByText('The recordings are gone')).toBeOnTheScreen();
     expect(app.api.getRequestBodies('POST /ielts/evaluate')).toEqual([]);
   });
+
+  it('offers a retry when the server replies not_found', async () => {
+    const app = await createFinishedApp();
+    app.api.stubFailure('POST /ielts/evaluate', 'not_found');
+
+    await app.openAttempt();
+
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeEnabled();
+    expect(screen.queryByText('The recordings are gone')).toBeNull();
+  });
 });
 
 describe('the voice settings', () => {

@@ -4,11 +4,9 @@ import { Button } from '@/components/ui/Button';
 import { MessageState } from '@/components/ui/MessageState';
 import { Screen } from '@/components/ui/Screen';
 import { COLORS } from '@/constants/colors';
+import { getFailureMessage } from '@/domain/errors';
 import type { SpeakingAttempt } from '@/domain/ielts/speaking/speakingAttempt';
-import {
-  MISSING_RECORDINGS_FAILURE_CODE,
-  useSpeakingEvaluation,
-} from '@/hooks/ielts/speaking/useSpeakingEvaluation';
+import { useSpeakingEvaluation } from '@/hooks/ielts/speaking/useSpeakingEvaluation';
 import { navigateBack } from '@/hooks/navigateBack';
 import { useDeleteAttempt } from '@/queries/ielts/attempts';
 
@@ -29,7 +27,7 @@ function MissingRecordingsState({ attemptId }: { attemptId: string }): ReactElem
       icon="volume-mute-outline"
       color={COLORS.warning}
       title="The recordings are gone"
-      message="They are no longer on this phone, and pronunciation can't be marked without them. Delete this test to take it again."
+      message={`${getFailureMessage('recordings_missing')} Delete this test to take it again.`}
     >
       <Button label="Delete this test" variant="danger" onPress={deleteTest} />
     </MessageState>
@@ -43,7 +41,7 @@ export function SpeakingEvaluationScreen({ attempt }: { attempt: SpeakingAttempt
 
   return (
     <Screen header={<AttemptHeader attempt={attempt} />}>
-      {attempt.failureCode === MISSING_RECORDINGS_FAILURE_CODE ? (
+      {attempt.failureCode === 'recordings_missing' ? (
         <MissingRecordingsState attemptId={attempt.id} />
       ) : (
         <EvaluationStatus attempt={attempt} onRetry={retryEvaluation} />

@@ -27,7 +27,3 @@ export const SPEAKING_TESTS: SpeakingTest[] = [
   SMALL_BUSINESS,
   INFLUENTIAL_STORY,
 ];
-
-export function findSpeakingTest(testId?: string | null): SpeakingTest | undefined {
-  return SPEAKING_TESTS.find((test) => test.id === testId);
-}

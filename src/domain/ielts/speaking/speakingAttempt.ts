@@ -1,4 +1,4 @@
-import type { IeltsEvaluation, IeltsTrack, SpeakingAnswer } from '@/generated';
+import type { IeltsTrack, SpeakingAnswer } from '@/generated';
 
 import type { DraftChanges, IeltsAttempt, NewAttempt } from '../attempt';
 import {
@@ -8,7 +8,7 @@ import {
 } from './speakingReducer';
 import { formatCueCard, type SpeakingPart, type SpeakingTest } from './speakingTest';
 
-export type SpeakingAttempt = IeltsAttempt<SpeakingProgress, IeltsEvaluation>;
+export type SpeakingAttempt = IeltsAttempt<SpeakingProgress>;
 
 /** The server joins the answers with this to give annotations their offsets. */
 const ANSWER_SEPARATOR = '\n\n';

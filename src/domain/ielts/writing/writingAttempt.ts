@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { buildTextRule } from '@/domain/buildTextRule';
 import { formatCount } from '@/domain/formatting';
-import type { IeltsChart, IeltsEvaluation, IeltsTrack, WritingTaskKind } from '@/generated';
+import type { IeltsChart, IeltsTrack, WritingTaskKind } from '@/generated';
 import { zWritingPromptText, zWritingResponseText } from '@/generated/zod.gen';
 
 import type { IeltsAttempt, NewAttempt } from '../attempt';
@@ -14,7 +14,7 @@ export type WritingProgress = {
   chart?: IeltsChart;
 };
 
-export type WritingAttempt = IeltsAttempt<WritingProgress, IeltsEvaluation>;
+export type WritingAttempt = IeltsAttempt<WritingProgress>;
 
 export const TASK_LABELS: Record<WritingTaskKind, string> = { task_1: 'Task 1', task_2: 'Task 2' };
 

@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
 
+import { AttemptLoader } from '@/components/ielts/AttemptLoader';
 import { ListeningDraft } from '@/components/ielts/comprehension/ListeningDraft';
 import { ListeningReview } from '@/components/ielts/comprehension/ListeningReview';
-import { SetAttemptLoader } from '@/components/ielts/comprehension/SetAttemptLoader';
 import { LISTENING_SETS } from '@/content/ielts/listening';
 import { isScored } from '@/domain/ielts/attempt';
+import type { SetAttempt } from '@/domain/ielts/comprehension/setAttempt';
+
+function renderAttempt(attempt: SetAttempt): ReactElement | null {
+  const set = LISTENING_SETS.find(({ id }) => id === attempt.materialId);
+  if (!set) return null;
+  if (isScored(attempt)) return <ListeningReview attempt={attempt} set={set} />;
+  return <ListeningDraft attempt={attempt} set={set} />;
+}
 
 export default function ListeningAttemptScreen(): ReactElement {
-  return (
-    <SetAttemptLoader title="Listening" sets={LISTENING_SETS}>
-      {(attempt, set) =>
-        isScored(attempt) ? (
-          <ListeningReview attempt={attempt} set={set} />
-        ) : (
-          <ListeningDraft attempt={attempt} set={set} />
-        )
-      }
-    </SetAttemptLoader>
-  );
+  return <AttemptLoader module="listening">{renderAttempt}</AttemptLoader>;
 }

@@ -1,27 +1,27 @@
 import type { ReactElement } from 'react';
 
+import { AttemptLoader } from '@/components/ielts/AttemptLoader';
 import { ReadingDraft } from '@/components/ielts/comprehension/ReadingDraft';
-import { SetAttemptLoader } from '@/components/ielts/comprehension/SetAttemptLoader';
 import { SetReview } from '@/components/ielts/comprehension/SetReview';
 import { READING_SETS } from '@/content/ielts/reading';
 import { isScored } from '@/domain/ielts/attempt';
+import type { SetAttempt } from '@/domain/ielts/comprehension/setAttempt';
 import { getPassageBlocks } from '@/domain/ielts/comprehension/sourceText';
 
-export default function ReadingAttemptScreen(): ReactElement {
+function renderAttempt(attempt: SetAttempt): ReactElement | null {
+  const set = READING_SETS.find(({ id }) => id === attempt.materialId);
+  if (!set) return null;
+  if (!isScored(attempt)) return <ReadingDraft attempt={attempt} set={set} />;
   return (
-    <SetAttemptLoader title="Reading" sets={READING_SETS}>
-      {(attempt, set) =>
-        isScored(attempt) ? (
-          <SetReview
-            attempt={attempt}
-            module="reading"
-            questions={set.questions}
-            blocks={getPassageBlocks(set)}
-          />
-        ) : (
-          <ReadingDraft attempt={attempt} set={set} />
-        )
-      }
-    </SetAttemptLoader>
+    <SetReview
+      attempt={attempt}
+      module="reading"
+      questions={set.questions}
+      blocks={getPassageBlocks(set)}
+    />
   );
+}
+
+export default function ReadingAttemptScreen(): ReactElement {
+  return <AttemptLoader module="reading">{renderAttempt}</AttemptLoader>;
 }

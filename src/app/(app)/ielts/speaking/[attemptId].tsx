@@ -1,36 +1,25 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { AttemptLoader } from '@/components/ielts/AttemptLoader';
 import { SpeakingEvaluationScreen } from '@/components/ielts/speaking/SpeakingEvaluationScreen';
 import { SpeakingResultScreen } from '@/components/ielts/speaking/SpeakingResultScreen';
 import { SpeakingTestScreen } from '@/components/ielts/speaking/SpeakingTestScreen';
-import { QueryFallback } from '@/components/ui/QueryFallback';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { findSpeakingTest } from '@/content/ielts/speaking';
-import type { SpeakingProgress } from '@/domain/ielts/speaking/speakingReducer';
+import { SPEAKING_TESTS } from '@/content/ielts/speaking';
+import type { SpeakingAttempt } from '@/domain/ielts/speaking/speakingAttempt';
 import { listSpeakingSteps } from '@/domain/ielts/speaking/speakingTest';
-import type { IeltsEvaluation } from '@/generated';
-import { useAttempt } from '@/queries/ielts/attempts';
 
-export default function SpeakingAttemptScreen(): ReactElement {
-  const { attemptId } = useLocalSearchParams<{ attemptId: string }>();
-  const query = useAttempt<SpeakingProgress, IeltsEvaluation>(attemptId);
-  const attempt = query.data;
-  const test = findSpeakingTest(attempt?.materialId);
-
-  if (!attempt || !test) {
-    return (
-      <Screen header={<ScreenHeader title="Speaking" />}>
-        <QueryFallback query={query} skeletonHeights={[220, 62, 62, 62]} />
-      </Screen>
-    );
-  }
+function renderAttempt(attempt: SpeakingAttempt): ReactElement | null {
   if (attempt.details) {
     return <SpeakingResultScreen attempt={attempt} evaluation={attempt.details} />;
   }
+  const test = SPEAKING_TESTS.find(({ id }) => id === attempt.materialId);
+  if (!test) return null;
   if (attempt.progress.turns.length < listSpeakingSteps(test).length) {
     return <SpeakingTestScreen attempt={attempt} test={test} />;
   }
   return <SpeakingEvaluationScreen attempt={attempt} />;
+}
+
+export default function SpeakingAttemptScreen(): ReactElement {
+  return <AttemptLoader module="speaking">{renderAttempt}</AttemptLoader>;
 }
