@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { launchBuilder } from '@test/support/cv/builderHarness';
-import { buildCvContent, buildJob } from '@test/support/cv/sampleCvs';
+import { buildCvContent, buildJob, buildTextItems } from '@test/support/cv/sampleCvs';
 import { advanceTime, fillField, pressButton, setOnline } from '@test/support/testApp';
 
 const SUGGEST_ROUTE = 'POST /cv/suggest';
@@ -223,6 +223,31 @@ describe('requesting suggestions', () => {
     await pressButton('Try again');
 
     expect(screen.getByText('Better words.')).toBeOnTheScreen();
+  });
+
+  it('names the limits when the server refuses the length of the CV', async () => {
+    const app = await launchBuilder('summary', { content: CONTENT });
+    app.api.stubFailure(SUGGEST_ROUTE, 'payload_too_large');
+
+    await pressButton('Suggest');
+
+    expect(screen.getByText(/up to 40,000 characters, with 500 points/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+  });
+
+  it.each([
+    [{ summary: 'x'.repeat(3001) }, /^Summary has a field of more than 3,000 characters/],
+    [
+      { skills: buildTextItems('skill', Array(301).fill('SQL')) },
+      /^Skills has a list of more than 300 items/,
+    ],
+  ])('names the section that is too long to send (case %#)', async (overrides, message) => {
+    const app = await launchBuilder('template', { content: buildCvContent(overrides) });
+
+    await pressButton('Suggest');
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(app.api.getRequestBodies(SUGGEST_ROUTE)).toEqual([]);
   });
 
   it('says when there is nothing to change', async () => {

@@ -48,6 +48,19 @@ function buildRequest(overrides = {}) {
   };
 }
 
+/** Each job has 100 bullets. */
+function buildLongCv({ jobCount, bulletLength }: { jobCount: number; bulletLength: number }) {
+  const bullets = Array.from({ length: 100 }, (_, index) => ({
+    id: `bullet-${index}`,
+    text: 'x'.repeat(bulletLength),
+  }));
+  const experience = Array.from({ length: jobCount }, (_, index) => ({
+    ...buildJob(`job-${index}`, ''),
+    bullets,
+  }));
+  return { content: { ...buildRequest().content, experience, skills: [] } };
+}
+
 async function getSuggestions(path: string, reply: object, requestOverrides = {}) {
   const buildReply = () => ({
     jobKeywords: [],
@@ -100,18 +113,27 @@ describe.each(['/cv/suggest', '/cv/optimise'])('POST %s', (path) => {
     );
   });
 
-  it('sends the model at most 300 fields and 40,000 characters of CV text', async () => {
-    const bullets = Array.from({ length: 100 }, (_, index) => ({
-      id: `b${index}`,
-      text: 'Wrote reports. '.repeat(10),
-    }));
-    const experience = ['a', 'b', 'c', 'd'].map((id) => ({ ...buildJob(id, ''), bullets }));
-
-    await getSuggestions(path, {}, { content: { ...buildRequest().content, experience } });
+  it('sends the model every bullet of a CV near both limits', async () => {
+    await getSuggestions(path, {}, buildLongCv({ jobCount: 5, bulletLength: 75 }));
 
     const { fields, cvText } = provider.modelCalls[0].input;
-    expect(fields).toHaveLength(300);
-    expect(cvText.length).toBeLessThanOrEqual(40_000);
+    expect(fields).toHaveLength(500);
+    expect(cvText.match(/^- x{75}$/gm)).toHaveLength(500);
+  });
+
+  it.each([
+    ['40000 characters', { jobCount: 1, bulletLength: 400 }],
+    ['500 bullets', { jobCount: 6, bulletLength: 10 }],
+  ])('refuses a CV of more than %s without calling the model', async (limitText, size) => {
+    const request = buildRequest(buildLongCv(size));
+
+    const response = await sendAuthenticatedPost(await createUser(), path, request);
+
+    expect(response.body.error).toEqual({
+      code: 'payload_too_large',
+      message: expect.stringContaining(limitText),
+    });
+    expect(provider.modelCalls).toEqual([]);
   });
 
   it('uses no quota unit', async () => {

@@ -3,11 +3,10 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { type CvAssistantAction, fetchCvSuggestions } from '@/api/cvBuilder';
 import { useAccount } from '@/context/AccountContext';
 import { useCvEditor } from '@/context/cv/CvEditorContext';
+import { assertContentWithinLimits } from '@/domain/cv/assistantLimits';
 import { createRedactor, removeContactDetails } from '@/domain/cv/cvText';
 import { addSuggestions, isSuggestionCurrent, restoreOriginalTexts } from '@/domain/cv/suggestions';
-import { RequestError } from '@/domain/errors';
 import type { CvAnswer, CvStep } from '@/generated';
-import { zCvContent } from '@/generated/zod.gen';
 import { useProfile } from '@/queries/account/profile';
 import { playHaptic } from '@/services/haptics';
 
@@ -31,7 +30,7 @@ export function useCvAssistant(step: CvStep): CvAssistant {
     const sentCv = editor.getCv();
     const { targetRole, jobDescription, sectionOrder } = sentCv;
     const content = removeContactDetails(sentCv.content);
-    if (!zCvContent.safeParse(content).success) throw new RequestError('payload_too_large');
+    assertContentWithinLimits(content);
 
     const redactText = createRedactor(sentCv.content.contact);
     const request = {

@@ -1,5 +1,6 @@
 import type { CvStep, CvSuggestRequest } from '../../schemas/cvBuilder.js';
 import type { CvContent, CvSectionKind, CvTextItem } from '../../schemas/cvContent.js';
+import { ApiError } from '../ApiError.js';
 
 /** A text field or a list that the model may change. */
 export type EditTarget = {
@@ -37,9 +38,10 @@ export type EntrySection = (typeof ENTRY_SECTIONS)[number];
 
 const BULLET_SECTIONS = ['experience', 'education', 'projects'] as const;
 
-// The content schema admits more text than a model can read. Both limits exceed a ten-page CV.
+// The content schema admits more text than a model can read. Both limits exceed a ten-page CV,
+// and the app's message for `payload_too_large` quotes them.
 const MAX_CV_TEXT_LENGTH = 40_000;
-const MAX_FIELD_COUNT = 300;
+const MAX_ITEM_COUNT = 500;
 
 const SECTIONS_BY_STEP: Record<CvStep, CvSectionKind[]> = {
   contact: ['contact'],
@@ -77,21 +79,19 @@ function formatSkills(content: CvContent): string {
   return content.skills.map((skill) => skill.text).join(', ');
 }
 
-/** Omits the lines past MAX_CV_TEXT_LENGTH. */
 function formatCv(content: CvContent): string {
-  let text = [
+  return [
     `HEADLINE\n${content.contact.headline}`,
     `SUMMARY\n${content.summary}`,
     `SKILLS\n${formatSkills(content)}`,
+    ...ENTRY_SECTIONS.map((section) =>
+      [section.toUpperCase(), ...content[section].map(formatEntry)].join('\n'),
+    ),
   ].join('\n\n');
-  for (const section of ENTRY_SECTIONS) {
-    text += `\n\n${section.toUpperCase()}`;
-    for (const entry of content[section]) {
-      if (text.length <= MAX_CV_TEXT_LENGTH) text += `\n${formatEntry(entry)}`;
-    }
-  }
-  if (text.length <= MAX_CV_TEXT_LENGTH) return text;
-  return text.slice(0, text.lastIndexOf('\n', MAX_CV_TEXT_LENGTH));
+}
+
+function hasText(item: CvTextItem): boolean {
+  return item.text.trim() !== '';
 }
 
 function getLists(content: CvContent, cvText: string): EditList[] {
@@ -103,28 +103,29 @@ function getLists(content: CvContent, cvText: string): EditList[] {
       heading: formatHeading(entry),
       // A result from one job is no evidence for another.
       getSourceText: () => `${formatEntry(entry)}\n${skillsText}`,
-      items: entry.bullets,
+      items: entry.bullets.filter(hasText),
     })),
   );
   const skills = {
     path: 'content/skills',
     heading: '',
     getSourceText: () => cvText,
-    items: content.skills,
+    items: content.skills.filter(hasText),
   };
   return [...bulletLists, { section: 'skills', ...skills }];
 }
 
-/** Stops after the list that reaches MAX_FIELD_COUNT. */
-function getItemFields(lists: EditList[]): EditField[] {
-  const fields: EditField[] = [];
-  for (const { section, path, heading, getSourceText, items } of lists) {
-    if (fields.length >= MAX_FIELD_COUNT) break;
-    for (const { id, text } of items.filter((item) => item.text.trim())) {
-      fields.push({ section, path: `${path}/${id}/text`, heading, getSourceText, text });
-    }
-  }
-  return fields;
+function getItemFields({ items, path, ...target }: EditList): EditField[] {
+  return items.map(({ id, text }) => ({ ...target, path: `${path}/${id}/text`, text }));
+}
+
+function assertWithinLimits(cvText: string, lists: EditList[]): void {
+  const itemCount = lists.reduce((sum, list) => sum + list.items.length, 0);
+  if (cvText.length <= MAX_CV_TEXT_LENGTH && itemCount <= MAX_ITEM_COUNT) return;
+  throw new ApiError(
+    'payload_too_large',
+    `content must have at most ${MAX_CV_TEXT_LENGTH} characters and ${MAX_ITEM_COUNT} bullets and skills, received ${cvText.length} and ${itemCount}`,
+  );
 }
 
 function getOrderTarget({
@@ -137,12 +138,14 @@ function getOrderTarget({
   return { path: 'sectionOrder', items: sectionOrder.map((kind) => ({ id: kind, text: kind })) };
 }
 
-/** Lists what a request's step allows the model to change. */
+/** Lists what a request's step allows the model to change. Throws for a CV past the limits. */
 export function buildEditScope(request: CvSuggestRequest): EditScope {
   const { content, step, targetRole } = request;
   const sections = SECTIONS_BY_STEP[step];
   const cvText = formatCv(content);
-  const lists = getLists(content, cvText).filter((list) => sections.includes(list.section));
+  const allLists = getLists(content, cvText);
+  assertWithinLimits(cvText, allLists);
+  const lists = allLists.filter((list) => sections.includes(list.section));
 
   const introduction = { heading: '', getSourceText: () => `${cvText}\n${targetRole}` };
   const fields: EditField[] = [
@@ -153,12 +156,12 @@ export function buildEditScope(request: CvSuggestRequest): EditScope {
       text: content.contact.headline,
     },
     { ...introduction, section: 'summary', path: 'content/summary', text: content.summary },
-    ...getItemFields(lists),
+    ...lists.flatMap(getItemFields),
   ];
 
   return {
     cvText,
-    fields: fields.filter((field) => sections.includes(field.section)).slice(0, MAX_FIELD_COUNT),
+    fields: fields.filter((field) => sections.includes(field.section)),
     lists,
     entrySections: ENTRY_SECTIONS.filter((section) => sections.includes(section)),
     order: getOrderTarget(request),

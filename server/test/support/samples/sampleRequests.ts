@@ -57,7 +57,7 @@ export function buildReportBody(size: SampleSize, sessionId: string): object {
 }
 
 function buildCvBuilderBody(size: SampleSize): object {
-  const [jobCount, bulletCount] = size === 'limit' ? [100, 20] : [3, 4];
+  const [jobCount, bulletCount] = size === 'limit' ? [25, 20] : [3, 4];
   const experience = Array.from({ length: jobCount }, () => ({
     id: randomUUID(),
     title: 'Engineer',
@@ -67,7 +67,7 @@ function buildCvBuilderBody(size: SampleSize): object {
     endDate: 'present',
     bullets: Array.from({ length: bulletCount }, (_, index) => ({
       id: randomUUID(),
-      text: buildSampleText(160, index),
+      text: buildSampleText(size === 'limit' ? 72 : 160, index),
     })),
   }));
   const contact = {

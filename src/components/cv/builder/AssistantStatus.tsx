@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
+import { findLimitMessage } from '@/domain/cv/assistantLimits';
 import { getErrorMessage } from '@/domain/errors';
 import { formatCount } from '@/domain/formatting';
 import type { CvAssistant } from '@/hooks/cv/useCvAssistant';
@@ -8,6 +9,9 @@ import type { CvAssistant } from '@/hooks/cv/useCvAssistant';
 /** Explains a request that failed, or that left less to review than the user expects. */
 export function AssistantStatus({ assistant }: { assistant: CvAssistant }): ReactElement | null {
   if (assistant.isError) {
+    const limitMessage = findLimitMessage(assistant.error);
+    if (limitMessage) return <Banner tone="warning" message={limitMessage} />;
+
     const action = { label: 'Try again', onPress: () => assistant.mutate(assistant.variables) };
     return (
       <Banner
