@@ -11,6 +11,7 @@ import {
   buildPickedPdf,
   insertScoredCvAnalysis,
 } from '@test/support/cv/analysis/factories';
+import { goToStep, launchBuilder } from '@test/support/cv/builderHarness';
 import { FAKE_PDF_BASE64 } from '@test/support/cv/fakeCvServices';
 import { buildCvVersion } from '@test/support/cv/sampleCvs';
 import { createTestApp, fillField, pressButton, setOnline } from '@test/support/testApp';
@@ -105,6 +106,40 @@ describe('starting a CV analysis', () => {
       { ...target, fileBase64: FAKE_PDF_BASE64 },
     ]);
     expect(await screen.findByRole('button', { name: 'Open in builder' })).toBeOnTheScreen();
+  });
+
+  it('prints the edits made since the builder opened', async () => {
+    const app = await launchBuilder('summary');
+    await fillField('Your summary', 'Typed just now.');
+    await goToStep('Preview');
+    await pressButton('Check this CV');
+
+    await pressButton('Check my CV');
+
+    expect(app.services.printPdf.mock.calls[0][0]).toContain('Typed just now.');
+  });
+
+  it('asks before discarding a pasted advert', async () => {
+    const app = await createAppWithFile();
+    await app.launch('/cv/analysis');
+    await fillField('Job advert (optional)', 'Uses Figma.');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard this job advert?')).toBeOnTheScreen();
+  });
+
+  it('leaves without asking once the advert is saved with a check', async () => {
+    const app = await createAppWithFile();
+    await app.launch('/cv/analysis');
+    await fillField('Job advert (optional)', 'Uses Figma.');
+    await pressButton('Choose a PDF');
+    await pressButton('Check my CV');
+    await pressButton('Back');
+
+    await pressButton('Back');
+
+    expect(app.getPathname()).toBe('/');
   });
 
   it('sends back the earlier keywords and shows the change for the same target', async () => {

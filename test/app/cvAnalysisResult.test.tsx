@@ -7,6 +7,7 @@ import {
   buildCvCheck,
   insertScoredCvAnalysis,
 } from '@test/support/cv/analysis/factories';
+import { launchBuilder } from '@test/support/cv/builderHarness';
 import { buildCvVersion } from '@test/support/cv/sampleCvs';
 import { createTestApp, pressButton, selectOption } from '@test/support/testApp';
 
@@ -75,9 +76,37 @@ describe('a CV analysis result', () => {
     const { id } = (await listCvVersions(app.database)).find((cv) => cv.name === 'Amara CV 2');
     expect(await findCvVersion(app.database, id)).toMatchObject({
       content: { experience: [{ company: 'Northwind' }] },
-      suggestions: [{ suggestedText: 'Owned the onboarding flow, improving [what changed].' }],
+      suggestions: [
+        {
+          path: 'content/experience/job/bullets/bullet-1/text',
+          suggestedText: 'Owned the onboarding flow, improving [what changed].',
+        },
+      ],
       unassignedText: [{ text: 'Colleague of the year' }],
     });
+  });
+
+  it('stays behind the builder that it opens', async () => {
+    const app = await createTestApp();
+    const cvId = await insertCvVersion(app.database, buildCvVersion());
+    await app.launch(`/cv/analysis/${await insertScoredCvAnalysis(app.database, { cvId })}`);
+    await pressButton('Open in builder');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: /^Check your edits/ })).toBeOnTheScreen();
+  });
+
+  it('returns to the open builder instead of opening a second one', async () => {
+    const app = await launchBuilder('preview');
+    app.api.stubResponse('POST /cv/analyse', buildCvAnalysisResult());
+    await pressButton('Check this CV');
+    await pressButton('Check my CV');
+
+    await pressButton('Open in builder');
+
+    expect(screen.getAllByLabelText(/^All steps/, { includeHiddenElements: true })).toHaveLength(1);
+    expect(screen.getByRole('button', { name: 'Export PDF' })).toBeOnTheScreen();
   });
 
   it("checks the imported version again with the analysis's role", async () => {

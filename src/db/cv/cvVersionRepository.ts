@@ -48,6 +48,12 @@ export async function findCvVersion(database: Database, cvId: string): Promise<C
   return { ...version, content: { ...createEmptyCvContent(), ...sections } };
 }
 
+export async function readCvVersion(database: Database, cvId: string): Promise<CvVersion> {
+  const cv = await findCvVersion(database, cvId);
+  if (!cv) throw new Error(`No CV version has id ${cvId}`);
+  return cv;
+}
+
 /** Numbers `cv.name` if it is taken, and returns the new id. Throws CvLimitError at the limit. */
 export async function insertCvVersion(database: Database, cv: NewCvVersion): Promise<string> {
   const takenNames = (await listCvVersions(database)).map((version) => version.name);

@@ -1,18 +1,10 @@
-import type { CvContent, CvStep, CvSuggestion } from '@/generated';
+import type { CvStep, CvSuggestion } from '@/generated';
 
-import { BULLET_SECTIONS } from './cvEntries';
 import { appendItems, getElementId, getList, getText, getValue, setValue } from './cvPath';
 import { getPathStep } from './cvSteps';
 import type { CvVersion } from './cvVersion';
 import { describeSuggestion } from './describeSuggestion';
 import { findAddedPlaceholders } from './placeholders';
-
-export type BulletRewrite = {
-  bulletId: string;
-  originalText: string;
-  suggestedText: string;
-  reason?: string;
-};
 
 /** False once the user has edited or deleted the text that `suggestion` was written for. */
 export function isSuggestionCurrent(cv: CvVersion, suggestion: CvSuggestion): boolean {
@@ -82,28 +74,4 @@ export function addSuggestions(cv: CvVersion, suggestions: CvSuggestion[]): CvVe
   const retained = cv.suggestions.filter((suggestion) => !paths.has(suggestion.path));
   const current = suggestions.filter((suggestion) => isSuggestionCurrent(cv, suggestion));
   return { ...cv, suggestions: [...current, ...retained] };
-}
-
-/** Turns the rewrites of a CV analysis into suggestions at their bullets. */
-export function toBulletSuggestions(content: CvContent, rewrites: BulletRewrite[]): CvSuggestion[] {
-  return BULLET_SECTIONS.flatMap((section) =>
-    content[section].flatMap((entry) =>
-      entry.bullets.flatMap((bullet): CvSuggestion[] => {
-        const rewrite = rewrites.find(({ bulletId }) => bulletId === bullet.id);
-        if (!rewrite) return [];
-        const { suggestedText, reason = 'From your CV check.' } = rewrite;
-        const path = `content/${section}/${entry.id}/bullets/${bullet.id}/text`;
-        return [
-          {
-            kind: 'rewrite',
-            id: bullet.id,
-            path,
-            originalText: bullet.text,
-            suggestedText,
-            reason,
-          },
-        ];
-      }),
-    ),
-  );
 }

@@ -12,6 +12,7 @@ import {
   findCvVersion,
   insertCvVersion,
   listCvVersions,
+  readCvVersion,
   updateCvDetails,
 } from '@/db/cv/cvVersionRepository';
 import {
@@ -24,7 +25,6 @@ import {
   getDefaultSectionOrder,
 } from '@/domain/cv/cvVersion';
 import { getRegionPaperSize } from '@/domain/cv/paper';
-import { type BulletRewrite, toBulletSuggestions } from '@/domain/cv/suggestions';
 import { getErrorMessage } from '@/domain/errors';
 import { showToast } from '@/stores/toastStore';
 
@@ -36,16 +36,23 @@ export const cvVersionKeys = {
 } as const;
 
 export type NewCv = Pick<CvVersion, 'name' | 'targetRole'> &
-  Partial<Pick<CvVersion, 'jobDescription' | 'content' | 'sectionOrder' | 'unassignedText'>> & {
-    rewrites?: BulletRewrite[];
-  };
+  Partial<Pick<CvVersion, 'jobDescription' | 'content' | 'suggestions' | 'unassignedText'>>;
 
 export function useCvVersions(): UseQueryResult<CvVersionSummary[]> {
   const { database } = useAccount();
   return useQuery({ queryKey: cvVersionKeys.list, queryFn: () => listCvVersions(database) });
 }
 
-/** For the builder, which saves straight to the database. So the result is not kept after use. */
+export function useCvVersionSummary(cvId: string): UseQueryResult<CvVersionSummary | null> {
+  const { database } = useAccount();
+  return useQuery({
+    queryKey: cvVersionKeys.list,
+    queryFn: () => listCvVersions(database),
+    select: (versions) => versions.find((cv) => cv.id === cvId) ?? null,
+  });
+}
+
+/** The builder's initial value. Edits bypass the cache, so no other screen may read this query. */
 export function useCvVersion(cvId: string): UseQueryResult<CvVersion | null> {
   const { database } = useAccount();
   return useQuery({
@@ -74,22 +81,19 @@ function useCvListMutation<Result, Input>(
 export function useCreateCvVersion(): UseMutationResult<string, Error, NewCv> {
   const { database, email } = useAccount();
   const { displayName, stage } = useProfile();
-  const defaultOrder = getDefaultSectionOrder(stage === 'student');
 
-  return useCvListMutation(({ rewrites = [], sectionOrder = [], ...cv }: NewCv) => {
-    const content = cv.content ?? createEmptyCvContent({ name: displayName, email: email ?? '' });
-    return insertCvVersion(database, {
-      name: cv.name,
-      targetRole: cv.targetRole,
-      jobDescription: cv.jobDescription ?? '',
+  return useCvListMutation((cv: NewCv) =>
+    insertCvVersion(database, {
+      jobDescription: '',
       templateId: 'modern',
       paperSize: getRegionPaperSize(getLocales()[0].regionCode),
-      sectionOrder: [...new Set([...sectionOrder, ...defaultOrder])],
-      content,
-      suggestions: toBulletSuggestions(content, rewrites),
-      unassignedText: cv.unassignedText ?? [],
-    });
-  });
+      sectionOrder: getDefaultSectionOrder(stage === 'student'),
+      content: createEmptyCvContent({ name: displayName, email: email ?? '' }),
+      suggestions: [],
+      unassignedText: [],
+      ...cv,
+    }),
+  );
 }
 
 /** Resolves to the id of the copy. */
@@ -97,11 +101,9 @@ export function useDuplicateCvVersion(
   sourceId: string,
 ): UseMutationResult<string, Error, Partial<CvDetails>> {
   const { database } = useAccount();
-  return useCvListMutation(async (details: Partial<CvDetails>) => {
-    const source = await findCvVersion(database, sourceId);
-    if (!source) throw new Error(`No CV version has id ${sourceId}`);
-    return insertCvVersion(database, { ...source, ...details });
-  });
+  return useCvListMutation(async (details: Partial<CvDetails>) =>
+    insertCvVersion(database, { ...(await readCvVersion(database, sourceId)), ...details }),
+  );
 }
 
 export function useUpdateCvDetails(cvId: string): UseMutationResult<void, Error, CvDetails> {

@@ -6,13 +6,14 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { COLORS } from '@/constants/colors';
 import { formatRemainingQuota, getRemainingQuota } from '@/domain/billing/quota';
 import type { CvTarget } from '@/domain/cv/analysis/cvAnalysis';
-import type { CvVersion } from '@/domain/cv/cvVersion';
+import type { CvVersionSummary } from '@/domain/cv/cvVersion';
 import { useCvAnalysisForm } from '@/hooks/cv/analysis/useCvAnalysisForm';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useBillingStatus } from '@/queries/billing/billingStatus';
@@ -23,14 +24,12 @@ import { RecentAnalyses } from './RecentAnalyses';
 type AnalysisFormProps = {
   initialTarget: CvTarget;
   /** The builder version to check in place of a file. */
-  cv?: CvVersion;
+  cv?: CvVersionSummary;
 };
 
 export function AnalysisForm({ initialTarget, cv }: AnalysisFormProps): ReactElement {
-  const { control, file, fileProblem, isSubmitting, pickFile, submit } = useCvAnalysisForm(
-    initialTarget,
-    cv,
-  );
+  const { control, file, fileProblem, hasUnsentJobDescription, isSubmitting, pickFile, submit } =
+    useCvAnalysisForm(initialTarget, cv);
   const isOnline = useIsOnline();
   const remainingQuota = getRemainingQuota(useBillingStatus(), 'cvAnalyses');
 
@@ -90,6 +89,11 @@ export function AnalysisForm({ initialTarget, cv }: AnalysisFormProps): ReactEle
         style={styles.jobDescription}
       />
       <RecentAnalyses />
+      <LeaveGuard
+        isActive={hasUnsentJobDescription}
+        title="Discard this job advert?"
+        message="It is only saved with a check."
+      />
     </Screen>
   );
 }

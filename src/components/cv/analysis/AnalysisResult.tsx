@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -9,10 +10,9 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { COLORS } from '@/constants/colors';
 import type { ScoredCvAnalysis } from '@/domain/cv/analysis/cvAnalysis';
 import { countFailedChecks, summarizeParsedCv } from '@/domain/cv/analysis/findings';
-import { useLinkedCvId } from '@/hooks/cv/analysis/useLinkedCvId';
+import { useLinkedCv } from '@/hooks/cv/analysis/useLinkedCv';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import { BuilderButton } from './BuilderButton';
 import { DeleteAnalysisButton } from './DeleteAnalysisButton';
 import { FixList } from './FixList';
 import { ScoreSummary } from './ScoreSummary';
@@ -20,7 +20,7 @@ import { ScoreSummary } from './ScoreSummary';
 export function AnalysisResult({ analysis }: { analysis: ScoredCvAnalysis }): ReactElement {
   const { id: analysisId, result } = analysis;
   const passedCount = result.checks.length - countFailedChecks(result);
-  const cvId = useLinkedCvId(analysis);
+  const { cvId, isImporting, openInBuilder } = useLinkedCv(analysis);
   useAnnouncement(`ATS score ${result.atsScore} out of 100`);
 
   return (
@@ -30,7 +30,14 @@ export function AnalysisResult({ analysis }: { analysis: ScoredCvAnalysis }): Re
           <DeleteAnalysisButton analysisId={analysisId} />
         </ScreenHeader>
       }
-      footer={<BuilderButton analysis={analysis} />}
+      footer={
+        <Button
+          label={cvId ? 'Open in builder' : 'Import into builder'}
+          trailingIcon="arrow-forward"
+          isLoading={isImporting}
+          onPress={openInBuilder}
+        />
+      }
     >
       <ScoreSummary analysis={analysis} />
       <FixList analysis={analysis} />

@@ -6,7 +6,7 @@ import { targetRoleRule } from '../../account/profile';
 import type { FailureCode } from '../../errors';
 import { jobDescriptionRule } from '../../jobDescriptionRule';
 
-export const MAX_CV_FILE_BYTES = 5 * 1024 * 1024;
+const MAX_CV_FILE_BYTES = 5 * 1024 * 1024;
 export const UNREADABLE_FILE_MESSAGE = "Couldn't read text from this file";
 
 export const CATEGORY_LABELS: Record<CvScoreCategory, string> = {
@@ -25,7 +25,7 @@ export const cvTargetSchema = z.object({
 export type CvTarget = z.infer<typeof cvTargetSchema>;
 
 export type CvAnalysisStatus = 'evaluating' | 'scored' | 'failed';
-export type CvScores = Record<CvScoreCategory | 'atsScore', number>;
+type CvScores = Record<CvScoreCategory | 'atsScore', number>;
 
 /** The latest earlier analysis for the same role and job description. */
 export type CvBaseline = { scores: CvScores; expectedKeywords: CvKeyword[] };

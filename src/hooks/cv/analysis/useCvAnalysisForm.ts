@@ -2,7 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
+import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
+import { readCvVersion } from '@/db/cv/cvVersionRepository';
 import {
   type CvTarget,
   cvTargetSchema,
@@ -10,7 +12,7 @@ import {
   type NewCvAnalysis,
   UNREADABLE_FILE_MESSAGE,
 } from '@/domain/cv/analysis/cvAnalysis';
-import type { CvVersion } from '@/domain/cv/cvVersion';
+import type { CvVersionSummary } from '@/domain/cv/cvVersion';
 import { getFailureMessage } from '@/domain/errors';
 import { useInsertCvAnalysis } from '@/queries/cv/analysis/analyses';
 import type { PickedPdf } from '@/services/cv/cvServices';
@@ -27,6 +29,7 @@ type CvAnalysisForm = {
   control: Control<CvTarget>;
   file: PickedPdf | null;
   fileProblem: FileProblem | null;
+  hasUnsentJobDescription: boolean;
   isSubmitting: boolean;
   pickFile(): Promise<void>;
   submit(): Promise<void>;
@@ -47,15 +50,16 @@ const PRINT_PROBLEM = {
   cause: 'It is still saved. Please try again.',
 };
 
-/** With `cv`, that builder version is printed and no file is picked. */
-export function useCvAnalysisForm(initialTarget: CvTarget, cv?: CvVersion): CvAnalysisForm {
+/** With `cv`, that builder version is printed as stored at submission, and no file is picked. */
+export function useCvAnalysisForm(initialTarget: CvTarget, cv?: CvVersionSummary): CvAnalysisForm {
   const services = useServices();
+  const { database } = useAccount();
   const { ensureQuota } = useQuotaGate('cvAnalyses');
   const insertAnalysis = useInsertCvAnalysis();
   const { evaluate } = useCvEvaluation();
   const [file, setFile] = useState<PickedPdf | null>(null);
   const [fileProblem, setFileProblem] = useState<FileProblem | null>(null);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(cvTargetSchema),
     defaultValues: initialTarget,
   });
@@ -81,7 +85,7 @@ export function useCvAnalysisForm(initialTarget: CvTarget, cv?: CvVersion): CvAn
 
   async function readSource(): Promise<Omit<NewCvAnalysis, keyof CvTarget> | null> {
     if (cv) {
-      const fileBase64 = await printCv(services, cv);
+      const fileBase64 = await printCv(services, await readCvVersion(database, cv.id));
       const fileSizeBytes = Math.round(fileBase64.length * BYTES_PER_BASE64_CHARACTER);
       return { cvId: cv.id, fileName: cv.name, fileSizeBytes, fileBase64 };
     }
@@ -102,6 +106,7 @@ export function useCvAnalysisForm(initialTarget: CvTarget, cv?: CvVersion): CvAn
     const analysisId = await insertAnalysis.mutateAsync({ ...source, ...target });
     evaluate(analysisId);
     openCvAnalysis(analysisId);
+    reset(target);
     setFile(null);
     setFileProblem(null);
   }
@@ -111,6 +116,7 @@ export function useCvAnalysisForm(initialTarget: CvTarget, cv?: CvVersion): CvAn
     control,
     file,
     fileProblem,
+    hasUnsentJobDescription: !!formState.dirtyFields.jobDescription,
     isSubmitting: formState.isSubmitting,
     pickFile: () => pickFile().catch(reportFailure),
     submit: () => handleSubmit(startAnalysis, () => playHaptic('warning'))().catch(reportFailure),

@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useProfile } from '@/queries/account/profile';
 import { useCvAnalysis } from '@/queries/cv/analysis/analyses';
-import { useCvVersion } from '@/queries/cv/cvVersions';
+import { useCvVersionSummary } from '@/queries/cv/cvVersions';
 
 /** `cvId` checks that builder version. `previousId` reuses an earlier analysis's role and advert. */
 export default function NewCvAnalysisScreen(): ReactElement {
@@ -16,7 +16,7 @@ export default function NewCvAnalysisScreen(): ReactElement {
     previousId?: string;
   }>();
   const profile = useProfile();
-  const cvQuery = useCvVersion(cvId);
+  const cvQuery = useCvVersionSummary(cvId);
   const previousQuery = useCvAnalysis(previousId);
 
   const isCvMissing = cvId !== '' && !cvQuery.data;
