@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { STACK_SCREEN_OPTIONS } from '@/constants/navigation';
 import { useWritingQueue } from '@/hooks/ielts/writing/useWritingQueue';
+import { useReportQueue } from '@/hooks/interview/useReportQueue';
 import { useProfileQuery } from '@/queries/account/profile';
 import { useBillingStatusRefresh } from '@/queries/billing/billingStatus';
 
@@ -11,6 +12,7 @@ export function AppNavigator(): ReactElement | null {
   const { data: profile, isPending } = useProfileQuery();
   useBillingStatusRefresh();
   useWritingQueue();
+  useReportQueue();
 
   if (isPending) return null;
   if (!profile) return <Redirect href="/onboarding" />;

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, lt, or, sql } from 'drizzle-orm';
 
 import type { FailureCode } from '@/domain/errors';
 import { calculateFillerRate } from '@/domain/interview/delivery';
@@ -70,12 +70,31 @@ export async function saveReportFailure(
   ]);
 }
 
-/** A session that has ended but is still in progress is waiting for its report. */
+/** A session with a stored request was being evaluated. One without stays in the queue. */
 export async function failEvaluatingInterviews(database: Database): Promise<void> {
+  const requestedIds = database
+    .select({ id: interviewReportRequests.sessionId })
+    .from(interviewReportRequests);
   await database
     .update(interviewSessions)
     .set({ status: 'failed' })
-    .where(and(eq(interviewSessions.status, 'in_progress'), isNotNull(interviewSessions.endedAt)));
+    .where(inArray(interviewSessions.id, requestedIds));
+}
+
+/** The ended sessions that have had no result, or whose last request the network failed. */
+export async function listQueuedSessionIds(database: Database): Promise<string[]> {
+  const { id, status, endedAt } = interviewSessions;
+  const rows = await database
+    .select({ id })
+    .from(interviewSessions)
+    .leftJoin(interviewReportRequests, eq(interviewReportRequests.sessionId, id))
+    .where(
+      or(
+        and(eq(status, 'in_progress'), isNotNull(endedAt)),
+        eq(interviewReportRequests.failureCode, 'network'),
+      ),
+    );
+  return rows.map((row) => row.id);
 }
 
 async function findPreviousOverall(

@@ -7,6 +7,7 @@ function startListening(state: InterviewState): InterviewState {
   const isContinuing = state.continuableTurnIndex === state.session.turns.at(-1)?.index;
   return enterPhase(state, 'listening', {
     isPaused: false,
+    hasReachedMaxDuration: false,
     continuableTurnIndex: isContinuing ? null : state.continuableTurnIndex,
   });
 }
@@ -79,7 +80,8 @@ export function reduceCall(state: InterviewState, action: CallAction): Interview
     case 'recording_ended':
       if (!openTurn) return state;
       return enterPhase(state, 'transcribing', {
-        continuableTurnIndex: action.canContinue ? openTurn.index : null,
+        hasReachedMaxDuration: action.hasReachedMaxDuration,
+        continuableTurnIndex: action.hasReachedMaxDuration ? null : openTurn.index,
       });
     case 'recording_transcribed':
       return phase === 'transcribing' ? submitRecording(state, action.result) : state;

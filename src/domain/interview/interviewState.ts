@@ -33,6 +33,8 @@ export type InterviewState = {
   notice: CallNotice | null;
   /** The last spoken answer, which can be continued until the next one has words. */
   continuableTurnIndex: number | null;
+  /** The maximum duration ended the last recording. Cleared when the next answer starts. */
+  hasReachedMaxDuration: boolean;
 };
 
 export type InterviewAction =
@@ -56,7 +58,7 @@ export type CallAction =
   | { type: 'recording_requested' }
   | { type: 'microphone_failed' }
   | { type: 'transcript_extended' }
-  | { type: 'recording_ended'; canContinue: boolean }
+  | { type: 'recording_ended'; hasReachedMaxDuration: boolean }
   | { type: 'recording_transcribed'; result: AnswerResult }
   | { type: 'answer_continued' }
   | { type: 'typing_selected'; transcript: string }
@@ -85,6 +87,7 @@ export function createInterviewState(
     failureCode: null,
     notice: null,
     continuableTurnIndex: null,
+    hasReachedMaxDuration: false,
   };
 }
 

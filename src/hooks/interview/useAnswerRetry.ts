@@ -1,5 +1,5 @@
-import { router, useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { router, useFocusEffect, useNavigation } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 
 import { getErrorMessage } from '@/domain/errors';
 import {
@@ -17,7 +17,7 @@ import { useMicrophonePermission } from '@/queries/voice/microphonePermission';
 import { playHaptic } from '@/services/haptics';
 import type { AnswerRecorder } from '@/voice/AnswerRecorder';
 
-import { getComparisonHref } from './answerRoutes';
+import { getComparisonHref } from './interviewRoutes';
 import { useAnswerRecorder } from '../voice/useAnswerRecorder';
 
 const MICROPHONE_UNAVAILABLE_MESSAGE = "We couldn't start the microphone. Try again, or type.";
@@ -61,6 +61,7 @@ export function useAnswerRetry(target: SessionAndTurn, retries: AnswerRetry[]): 
   useEffect(() => {
     if (step === 'recording') recorder.restore().catch(() => recorder.discard());
   }, [recorder, step]);
+  useFocusEffect(useCallback(() => () => recorder.pause(), [recorder]));
 
   // The feedback can come from a request that an earlier visit to this screen sent.
   const isScored = retries.filter(isScoredRetry).length >= draft.retryNumber;

@@ -1,5 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -36,6 +37,8 @@ export function useInterviewSession(session: InterviewSession): LiveInterview {
       controller.stop();
     };
   }, [controller]);
+  // The paywall or a toast's action can open another screen over the call.
+  useFocusEffect(useCallback(() => () => controller.dispatch({ type: 'paused' }), [controller]));
   useEffect(() => controller.setOnline(isOnline), [controller, isOnline]);
 
   return { state: useStore(controller.store), controller };

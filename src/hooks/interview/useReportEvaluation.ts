@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import { getFailureCode } from '@/domain/errors';
 import type { InterviewOutcome } from '@/domain/interview/report';
-import { useEvaluateInterview } from '@/queries/interview/reports';
+import { useEvaluateInterview, useIsEvaluating } from '@/queries/interview/reports';
 import { playHaptic } from '@/services/haptics';
 
 import { useQuotaGate } from '../billing/useQuotaGate';
@@ -20,27 +20,30 @@ export function useReportEvaluation({
 }: InterviewOutcome): ReportEvaluation {
   const isOnline = useIsOnline();
   const { ensureQuota, openPaywall } = useQuotaGate('interviews');
-  const { isRunning, hasStarted, start } = useEvaluateInterview(session);
-  const isDue = !report && session.status === 'in_progress' && !hasStarted;
+  const navigation = useNavigation();
+  const evaluateInterview = useEvaluateInterview();
+  const isEvaluating = useIsEvaluating(session.id);
+  // A failure that could not be stored leaves the status unchanged, and must still offer a retry.
+  const [hasFailed, setHasFailed] = useState(false);
+  const isDue = !report && session.status === 'in_progress' && !hasFailed;
 
-  function startEvaluation(): void {
-    start({
-      onSuccess: () => playHaptic('success'),
-      onError: async (error) => {
-        playHaptic('warning');
-        if (getFailureCode(error) === 'quota_exceeded' && (await openPaywall())) startEvaluation();
-      },
-    });
+  async function runEvaluation(): Promise<void> {
+    const result = await evaluateInterview(session.id);
+    if (result === 'skipped') return;
+    setHasFailed(result !== 'scored');
+    if (!navigation.isFocused()) return;
+    playHaptic(result === 'scored' ? 'success' : 'warning');
+    if (result === 'quota_exceeded' && (await openPaywall())) await runEvaluation();
   }
 
-  const startFirstEvaluation = useEffectEvent(startEvaluation);
+  const runFirstEvaluation = useEffectEvent(runEvaluation);
   useEffect(() => {
-    if (isDue && isOnline) startFirstEvaluation();
+    if (isDue && isOnline) void runFirstEvaluation();
   }, [isDue, isOnline]);
 
   function getStatus(): EvaluationStatus {
-    if (isRunning) return 'evaluating';
-    if (isDue) return isOnline ? 'evaluating' : 'offline';
+    if (isEvaluating || (isDue && isOnline)) return 'evaluating';
+    if (isDue || (failureCode === 'network' && !isOnline)) return 'offline';
     return failureCode === 'quota_exceeded' ? 'quota_exceeded' : 'failed';
   }
 
@@ -48,7 +51,7 @@ export function useReportEvaluation({
     status: getStatus(),
     async retry() {
       // Any other retry skips the check: if the server did finish, the repeat needs no unit.
-      if (failureCode !== 'quota_exceeded' || (await ensureQuota())) startEvaluation();
+      if (failureCode !== 'quota_exceeded' || (await ensureQuota())) await runEvaluation();
     },
   };
 }

@@ -1,16 +1,23 @@
-import { useIsMutating, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type MutationFilters,
+  useIsMutating,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { fetchInterviewReport } from '@/api/interviewReport';
 import { type OpenAccount, useAccount } from '@/context/AccountContext';
 import {
   findInterviewOutcome,
+  listQueuedSessionIds,
   saveReport,
   saveReportFailure,
   storeReportRequest,
 } from '@/db/interview/reportRepository';
-import { getFailureCode } from '@/domain/errors';
+import { type FailureCode, getFailureCode, RequestError } from '@/domain/errors';
 import { buildReportRequest, type InterviewOutcome } from '@/domain/interview/report';
-import type { InterviewSession } from '@/domain/interview/session';
 import type { InterviewReport } from '@/generated';
 
 import { ACTIVITY_QUERY_KEY } from '../activity';
@@ -19,7 +26,7 @@ import { invalidateSession } from './sessions';
 // An outcome includes the previous interview's score, so it changes with other records too.
 const reportKeys = {
   outcome: (sessionId: string) => [...ACTIVITY_QUERY_KEY, 'interviewOutcome', sessionId],
-  evaluation: (sessionId: string) => ['interview', 'evaluation', sessionId],
+  evaluation: ['interview', 'evaluation'],
 };
 
 /** The data is null for an unknown id. */
@@ -33,55 +40,77 @@ export function useInterviewOutcome(sessionId: string): UseQueryResult<Interview
   });
 }
 
-async function evaluateInterview(
+async function requestReport(
   { api, database }: OpenAccount,
-  session: InterviewSession,
+  sessionId: string,
 ): Promise<InterviewReport> {
+  const outcome = await findInterviewOutcome(database, sessionId);
+  if (!outcome) throw new RequestError('not_found');
+  if (outcome.report) return outcome.report;
+
   try {
-    const request = await storeReportRequest(database, buildReportRequest(session));
+    const request = await storeReportRequest(database, buildReportRequest(outcome.session));
     const report = await fetchInterviewReport(api, request);
-    await saveReport(database, session, report);
+    await saveReport(database, outcome.session, report);
     return report;
   } catch (error) {
-    await saveReportFailure(database, session.id, getFailureCode(error));
+    await saveReportFailure(database, sessionId, getFailureCode(error));
     throw error;
   }
 }
 
-type InterviewEvaluation = {
-  /** Also true for an evaluation that an earlier visit to the screen started. */
-  isRunning: boolean;
-  hasStarted: boolean;
-  /** The callbacks run only while the calling screen is open. */
-  start(callbacks: { onSuccess(): void; onError(error: Error): void }): void;
-};
+function buildEvaluationFilters(sessionId: string): MutationFilters {
+  return {
+    mutationKey: reportKeys.evaluation,
+    predicate: ({ state }) => state.variables === sessionId,
+  };
+}
 
-export function useEvaluateInterview(session: InterviewSession): InterviewEvaluation {
+/** Also true for an evaluation that the queue or an earlier visit to the screen started. */
+export function useIsEvaluating(sessionId: string): boolean {
+  return useIsMutating(buildEvaluationFilters(sessionId)) > 0;
+}
+
+/** `skipped`: the session is already being evaluated. */
+export type EvaluationResult = 'scored' | 'skipped' | FailureCode;
+
+/** The returned function never rejects. */
+export function useEvaluateInterview(): (sessionId: string) => Promise<EvaluationResult> {
   const account = useAccount();
-  const mutationKey = reportKeys.evaluation(session.id);
-  const outcomeKey = reportKeys.outcome(session.id);
-  const mutation = useMutation({
-    mutationKey,
-    mutationFn: () => evaluateInterview(account, session),
+  const { queryClient } = account;
+  const { mutateAsync } = useMutation({
+    mutationKey: reportKeys.evaluation,
+    mutationFn: (sessionId: string) => requestReport(account, sessionId),
     meta: { hasInlineError: true },
     // The reload below queues behind Home's queries, so the report is shown without waiting for it.
-    onSuccess: (report) =>
-      account.queryClient.setQueryData<InterviewOutcome>(
-        outcomeKey,
+    onSuccess: (report, sessionId) =>
+      queryClient.setQueryData<InterviewOutcome>(
+        reportKeys.outcome(sessionId),
         (outcome) => outcome && { ...outcome, report },
       ),
-    onSettled: async () => {
-      await invalidateSession(account, session.id);
-      await account.queryClient.invalidateQueries({ queryKey: outcomeKey });
+    onSettled: async (_report, _error, sessionId) => {
+      await invalidateSession(account, sessionId);
+      await queryClient.invalidateQueries({ queryKey: reportKeys.outcome(sessionId) });
     },
   });
 
-  return {
-    isRunning: useIsMutating({ mutationKey }) > 0,
-    hasStarted: !mutation.isIdle,
-    start(callbacks) {
-      if (account.queryClient.isMutating({ mutationKey }) > 0) return;
-      mutation.mutate(undefined, callbacks);
-    },
+  return async (sessionId) => {
+    if (queryClient.isMutating(buildEvaluationFilters(sessionId)) > 0) return 'skipped';
+    return mutateAsync(sessionId).then(() => 'scored', getFailureCode);
   };
+}
+
+export function useEvaluateQueuedInterviews(
+  onResult: (sessionId: string, result: EvaluationResult) => void,
+): UseMutationResult<unknown, Error, void> {
+  const { database } = useAccount();
+  const evaluateInterview = useEvaluateInterview();
+  return useMutation({
+    mutationFn: async () =>
+      Promise.all(
+        (await listQueuedSessionIds(database)).map(async (sessionId) =>
+          onResult(sessionId, await evaluateInterview(sessionId)),
+        ),
+      ),
+  });
 }

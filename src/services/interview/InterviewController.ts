@@ -17,7 +17,7 @@ import { TurnPrefetcher } from './TurnPrefetcher';
 import { TurnRequester, type TurnRequesterDependencies } from './TurnRequester';
 import { VoiceCall } from './VoiceCall';
 
-export type InterviewDependencies = AnswerRecorderDependencies &
+type InterviewDependencies = AnswerRecorderDependencies &
   SpeechPlayerDependencies &
   SessionWriterDependencies &
   TurnRequesterDependencies;
@@ -37,6 +37,7 @@ export class InterviewController {
   private readonly prefetcher: TurnPrefetcher;
   /** Changes with the phase, so that the result of an earlier phase's request is ignored. */
   private phaseId = 0;
+  private isStopped = false;
 
   constructor(dependencies: InterviewDependencies, initialState: InterviewState) {
     const voice = new InterviewerVoice(dependencies);
@@ -55,11 +56,13 @@ export class InterviewController {
 
   /** Starts the work of the initial phase. */
   start(): void {
+    this.isStopped = false;
     this.startPhase(this.store.getState());
   }
 
   /** Stops the audio and the requests. The stored session can be resumed. */
   stop(): void {
+    this.isStopped = true;
     this.phaseId += 1;
     this.requester.abortRequests();
     this.call.stop();
@@ -67,6 +70,8 @@ export class InterviewController {
   }
 
   readonly dispatch = (action: InterviewAction): void => {
+    // An action that awaited a permission or the paywall can arrive after the screen has closed.
+    if (this.isStopped) return;
     const previousState = this.store.getState();
     const state = reduceInterview(previousState, action);
     if (state === previousState) return;

@@ -49,8 +49,11 @@ export class InterviewerVoice {
     const playback = this.player.speak(this.scheduledAcknowledgement.text);
     this.cancelAcknowledgement();
     this.acknowledgementEnd = new Promise((resolve) => {
-      setTimeout(resolve, MAX_ACKNOWLEDGEMENT_DURATION_MS);
-      void playback.then(() => resolve());
+      const timer = setTimeout(resolve, MAX_ACKNOWLEDGEMENT_DURATION_MS);
+      void playback.then(() => {
+        clearTimeout(timer);
+        resolve();
+      });
     });
   }
 

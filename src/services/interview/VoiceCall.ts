@@ -13,7 +13,7 @@ import type { InterviewerVoice } from './InterviewerVoice';
 import { RecorderPool } from './RecorderPool';
 import type { TurnPrefetcher } from './TurnPrefetcher';
 
-export interface VoiceCallDependencies extends AnswerRecorderDependencies {
+interface VoiceCallDependencies extends AnswerRecorderDependencies {
   voice: InterviewerVoice;
   prefetcher: TurnPrefetcher;
   getState(): InterviewState;
@@ -83,6 +83,20 @@ export class VoiceCall {
     this.dependencies.prefetcher.cancelResponse();
     this.getCurrentRecorder().discard();
     this.dependencies.dispatch({ type: 'recording_requested' });
+  }
+
+  /** An empty draft means that the candidate deleted the spoken words, so they must not return. */
+  switchToVoice(): void {
+    const { getState, dispatch } = this.dependencies;
+    const recorder = this.getCurrentRecorder();
+    const isDraftEmpty = getOpenTurn(getState())?.answerText.trim() === '';
+    if (isDraftEmpty && recorder.store.getState().transcript) recorder.discard();
+    dispatch({ type: 'voice_selected' });
+  }
+
+  switchToTyping(): void {
+    const { transcript } = this.getCurrentRecorder().store.getState();
+    this.dependencies.dispatch({ type: 'typing_selected', transcript });
   }
 
   /** Stops all audio and its requests. Recordings are kept. */
@@ -175,7 +189,10 @@ export class VoiceCall {
         return prefetcher.cancelResponse();
       case 'turn_ended':
         this.turnEndedAtMs = Date.now();
-        return dispatch({ type: 'recording_ended', canContinue: event.reason !== 'max_duration' });
+        return dispatch({
+          type: 'recording_ended',
+          hasReachedMaxDuration: event.reason === 'max_duration',
+        });
       case 'finished':
         return dispatch({ type: 'recording_transcribed', result: event.result });
       case 'interrupted':

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { interviewReports } from '@/db/interview/reportSchema';
 import {
@@ -65,6 +66,17 @@ describe('retrying a question', () => {
   it('keeps an unsent answer across a restart', async () => {
     const app = await launchWithReport(RETRY_PATH);
     await fillField('Your new answer', RETRY_TEXT);
+
+    await app.launch(RETRY_PATH);
+
+    expect(await screen.findByDisplayValue(RETRY_TEXT)).toBeOnTheScreen();
+  });
+
+  it('keeps a sent answer across a restart before its feedback', async () => {
+    const app = await launchWithReport(RETRY_PATH);
+    await fillField('Your new answer', RETRY_TEXT);
+    app.api.stubPendingResponse(FEEDBACK_ROUTE);
+    await pressButton('Get feedback');
 
     await app.launch(RETRY_PATH);
 
@@ -150,6 +162,16 @@ describe('retrying a question', () => {
     await pressButton('Back');
 
     resolvePermission('granted');
+    await advanceTime();
+
+    expect(app.services.microphone.isRecording).toBe(false);
+  });
+
+  it('turns the microphone off when another screen opens over it', async () => {
+    const app = await launchWithReport(RETRY_PATH, SPOKEN_TURN);
+    await recordSpeech(app, 2000);
+
+    act(() => router.navigate('/interview/history'));
     await advanceTime();
 
     expect(app.services.microphone.isRecording).toBe(false);

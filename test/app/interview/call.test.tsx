@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { readPreference } from '@/db/account/preferenceRepository';
 import { TURN_DETECTION_PREFERENCE } from '@/domain/voice/voicePreferences';
@@ -95,6 +96,24 @@ it('does not return to voice over typed words', async () => {
   expect(app.services.microphone.isRecording).toBe(false);
 });
 
+it('does not bring back spoken words that were deleted from the draft', async () => {
+  await speakPhrase(await startAnswer());
+  await pressButton('Type instead');
+  await fillField('Your answer', '');
+
+  await pressButton('Speak instead');
+
+  expect(screen.getByText(/^Your words will appear here/)).toBeOnTheScreen();
+});
+
+it('turns the microphone off when another screen opens over the call', async () => {
+  const app = await startAnswer();
+
+  await emitDeviceEvent(() => router.navigate('/interview/history'));
+
+  expect(app.services.microphone.isRecording).toBe(false);
+});
+
 it('turns the microphone off while a sheet is open', async () => {
   const app = await startAnswer();
 
@@ -175,6 +194,14 @@ it('warns 15 s before the longest answer ends', async () => {
   await speakPhrase(app, 165_000);
 
   expect(screen.getByText(/^Nearly out of time/)).toBeOnTheScreen();
+});
+
+it('says that the time is up when the longest answer ends', async () => {
+  const app = await startAnswer();
+
+  await speakPhrase(app, 180_000);
+
+  expect(screen.getByText(/^Time's up/)).toBeOnTheScreen();
 });
 
 it('starts system design on tap-to-finish', async () => {

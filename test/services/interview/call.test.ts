@@ -1,4 +1,4 @@
-import { CallHarness, startCall } from '@test/support/interview/CallHarness';
+import { CallHarness, createPendingPromise, startCall } from '@test/support/interview/CallHarness';
 import { buildTurn, SESSION_ID } from '@test/support/interview/sessionFactories';
 import {
   answerTurnRequest,
@@ -147,7 +147,7 @@ describe('prefetching', () => {
 
   it('aborts the early follow-up when speech resumes', async () => {
     const call = await startCall();
-    call.fetchTurn.mockReturnValue(new Promise(() => undefined));
+    call.fetchTurn.mockImplementation(createPendingPromise);
     await call.speakPhrase('I led the launch.');
 
     await call.emitSpeech(1000);

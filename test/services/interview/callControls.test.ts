@@ -17,6 +17,16 @@ describe('the controls', () => {
     expect(call.microphone.isRecording).toBe(true);
   });
 
+  it('ignores a join that arrives after the screen has closed', async () => {
+    const call = new CallHarness();
+    call.controller.stop();
+
+    await call.joinCall();
+
+    expect(call.audioPlayer.playedUris).toEqual([]);
+    expect(call.microphone.isRecording).toBe(false);
+  });
+
   it('repeats the question and then continues the same answer', async () => {
     const call = await startCall();
     await call.speakPhrase('We tested it and');
@@ -70,7 +80,8 @@ describe('the controls', () => {
     call.transcribeAudio.mockResolvedValue('shipped');
     await call.emitSpeech(1000);
 
-    await call.dispatch({ type: 'typing_selected', transcript: 'We tested it and' });
+    call.controller.call.switchToTyping();
+    await jest.advanceTimersByTimeAsync(0);
 
     expect(call.storedSession.turns[0].answerText).toBe('We tested it and shipped');
     expect(call.microphone.isRecording).toBe(false);

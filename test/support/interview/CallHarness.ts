@@ -9,6 +9,8 @@ import { buildSession } from './sessionFactories';
 import { answerTurnRequest } from './turnResponses';
 import { createFakeVoiceServices } from '../voice/fakeVoiceServices';
 
+export const createPendingPromise = () => new Promise<never>(() => undefined);
+
 /** A voice interview without React. The URL of each speech is its text. Needs fake timers. */
 export class CallHarness {
   private readonly voiceServices = createFakeVoiceServices();

@@ -9,6 +9,8 @@ import { answerTurnRequest } from './turnResponses';
 
 export const TURN_ROUTE = 'POST /interview/turn';
 export const SESSION_PATH = `/interview/${SESSION_ID}`;
+export const REPORT_ROUTE = 'POST /interview/report';
+export const REPORT_PATH = `${SESSION_PATH}/report`;
 
 /** An app whose server conducts interviews. Its reports stay pending. */
 export async function createInterviewApp(options?: Parameters<typeof createTestApp>[0]) {
@@ -16,7 +18,7 @@ export async function createInterviewApp(options?: Parameters<typeof createTestA
   app.api.stubResponse(TURN_ROUTE, answerTurnRequest);
   app.api.stubResponse('POST /media/tts', { audioUrl: 'https://api.test/media/audio/1' });
   app.api.stubResponse('POST /media/speech', { text: 'We shipped it.' });
-  app.api.stubPendingResponse('POST /interview/report');
+  app.api.stubPendingResponse(REPORT_ROUTE);
 
   return {
     ...app,
@@ -25,6 +27,10 @@ export async function createInterviewApp(options?: Parameters<typeof createTestA
       await createSession(app.database, overrides);
       await app.launch(SESSION_PATH);
       await pressButton(/^(Join|Rejoin)$/);
+    },
+    async rejoinAfterRestart() {
+      await app.launch(SESSION_PATH);
+      await pressButton('Rejoin');
     },
   };
 }

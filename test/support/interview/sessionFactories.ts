@@ -4,6 +4,11 @@ import type { InterviewSession, SessionTurn } from '@/domain/interview/session';
 
 export const SESSION_ID = '22222222-2222-4222-8222-222222222222';
 
+export const EARLIER_SESSION = {
+  id: '33333333-3333-4333-8333-333333333333',
+  startedAt: new Date('2026-02-01T10:00:00Z'),
+};
+
 /** An answered, typed main question. */
 export function buildTurn(index: number, overrides: Partial<SessionTurn> = {}): SessionTurn {
   return {

@@ -10,7 +10,7 @@ import { getTurnKey, isScoredRetry } from '@/domain/interview/answerFeedback';
 import { formatAnswerScore, getTurnTitle, MAX_CRITERION_SCORE } from '@/domain/interview/report';
 import { isAnswered } from '@/domain/interview/session';
 import { getScoreColor } from '@/domain/scoreColor';
-import { getAnswerHref, getComparisonHref, getRetryHref } from '@/hooks/interview/answerRoutes';
+import { getAnswerHref, getComparisonHref, getRetryHref } from '@/hooks/interview/interviewRoutes';
 import { useAnswerFeedback } from '@/queries/interview/answerFeedback';
 
 import { AnswerCard } from './AnswerCard';

@@ -9,7 +9,7 @@ import {
   type ScoredRetry,
   type SessionAndTurn,
 } from '@/domain/interview/answerFeedback';
-import { getRetryHref } from '@/hooks/interview/answerRoutes';
+import { getRetryHref } from '@/hooks/interview/interviewRoutes';
 import { useAnswerFeedback } from '@/queries/interview/answerFeedback';
 
 import { AnswerCard } from './AnswerCard';

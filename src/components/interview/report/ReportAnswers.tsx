@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/layout';
 import { getTurnTitle } from '@/domain/interview/report';
 import type { InterviewSession } from '@/domain/interview/session';
-import { getAnswerHref } from '@/hooks/interview/answerRoutes';
+import { getAnswerHref } from '@/hooks/interview/interviewRoutes';
 
 import { ProblemCard } from '../session/ProblemCard';
 import { Transcript } from '../Transcript';

@@ -10,7 +10,7 @@ import { COLORS } from '@/constants/colors';
 import { getTurnTitle } from '@/domain/interview/report';
 import type { InterviewSession } from '@/domain/interview/session';
 import type { InterviewSuggestion } from '@/generated';
-import { getRetryHref } from '@/hooks/interview/answerRoutes';
+import { getRetryHref } from '@/hooks/interview/interviewRoutes';
 
 type SuggestionCardProps = { session: InterviewSession; suggestion: InterviewSuggestion };
 

@@ -50,7 +50,7 @@ export function UnscoredReport({
   const answerCount = countAnswers(session.turns);
   const message =
     status === 'offline'
-      ? `${describeSavedAnswers(answerCount)}. Open this report when you're back online, and we'll score them.`
+      ? `${describeSavedAnswers(answerCount)}. We'll score them as soon as you're back online with Aplomb open.`
       : describeReportFailure(failureCode ?? 'cancelled', answerCount, isPremium(billingStatus));
   useAnnouncement(title);
 

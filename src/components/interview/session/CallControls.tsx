@@ -31,10 +31,6 @@ export function CallControls(): ReactElement {
   const waveformHeight = useIsTallWindow() ? 52 : 28;
   const hasOpenTurn = !!getOpenTurn(state);
 
-  function selectTyping(): void {
-    dispatch({ type: 'typing_selected', transcript: recorder.store.getState().transcript });
-  }
-
   return (
     <Column style={styles.controls}>
       <CallNoticeBanner />
@@ -78,7 +74,7 @@ export function CallControls(): ReactElement {
               icon="chatbox-ellipses-outline"
               label="Type instead"
               size={SIDE_CONTROL_SIZE}
-              onPress={selectTyping}
+              onPress={() => controller.call.switchToTyping()}
             />
           }
         />

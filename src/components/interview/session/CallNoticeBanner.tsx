@@ -19,7 +19,7 @@ const NOTICE_MESSAGES: Record<CallNotice, string> = {
 /** The call's most urgent message. */
 export function CallNoticeBanner(): ReactElement {
   const { state, controller, sheet, turnDetection } = useJoinedInterview();
-  const { failureCode, isPaused, notice } = state;
+  const { failureCode, isPaused, notice, phase, hasReachedMaxDuration } = state;
 
   useEffect(() => {
     if (notice) playHaptic('warning');
@@ -36,6 +36,9 @@ export function CallNoticeBanner(): ReactElement {
     );
   }
   if (notice) return <Banner tone="warning" message={NOTICE_MESSAGES[notice]} />;
+  if (hasReachedMaxDuration && phase !== 'transcribing') {
+    return <Banner icon="time-outline" message="Time's up. We kept your answer so far." />;
+  }
   return (
     <RecorderNotice
       recorder={controller.call.getCurrentRecorder()}

@@ -18,7 +18,7 @@ export function SpeakInsteadButton(): ReactElement | null {
     const { transcript } = controller.call.getCurrentRecorder().store.getState();
     if (draft && draft !== transcript)
       showToast({ message: 'Send or clear what you typed first.' });
-    else if (await requestPermission()) controller.dispatch({ type: 'voice_selected' });
+    else if (await requestPermission()) controller.call.switchToVoice();
   }
 
   return <IconButton icon="mic-outline" label="Speak instead" onPress={selectVoice} />;

@@ -6,6 +6,7 @@ import { SessionView } from '@/components/interview/session/SessionView';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { getReportHref } from '@/hooks/interview/interviewRoutes';
 import { leaveInterview } from '@/hooks/interview/leaveInterview';
 import { useSession } from '@/queries/interview/sessions';
 
@@ -17,7 +18,7 @@ export default function InterviewSessionScreen(): ReactElement | null {
   const hasReport = !!session?.endedAt && session.status !== 'abandoned';
 
   useEffect(() => {
-    if (hasReport) leaveInterview(`/interview/${sessionId}/report`);
+    if (hasReport) leaveInterview(getReportHref(sessionId));
   }, [hasReport, sessionId]);
 
   if (!session) {

@@ -2,6 +2,10 @@ import type { Href } from 'expo-router';
 
 import type { TurnKey } from '@/domain/interview/answerFeedback';
 
+export function getReportHref(sessionId: string): Href {
+  return `/interview/${sessionId}/report`;
+}
+
 export function getAnswerHref({ sessionId, turnIndex }: TurnKey): Href {
   return `/interview/${sessionId}/answers/${turnIndex}`;
 }

@@ -1,0 +1,117 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { interviewSessions } from '@/db/interview/sessionSchema';
+import {
+  ANSWER_PATH,
+  FEEDBACK_ROUTE,
+  launchWithReport,
+  RETRY_TEXT,
+} from '@test/support/interview/answerApp';
+import { createEndedSession } from '@test/support/interview/reportFactories';
+import {
+  createInterviewApp,
+  emitDeviceEvent,
+  REPORT_PATH,
+  REPORT_ROUTE,
+  SESSION_PATH,
+} from '@test/support/interview/sessionApp';
+import { buildTurn, createSession } from '@test/support/interview/sessionFactories';
+import { advanceTime, fillField, pressButton } from '@test/support/testApp';
+
+/** Both presses arrive before the next render, which would disable or remove the button. */
+async function pressButtonTwice(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await advanceTime();
+  await advanceTime();
+}
+
+async function listTurnStatuses(app) {
+  return (await app.findStoredSession()).turns.map(({ status }) => status);
+}
+
+describe('a double tap', () => {
+  it('on Start interview creates one session', async () => {
+    const app = await createInterviewApp();
+    await app.launch('/interview/setup');
+
+    await pressButtonTwice('Start interview');
+
+    expect(await app.database.select().from(interviewSessions)).toHaveLength(1);
+  });
+
+  it('on Join asks one question', async () => {
+    const app = await createInterviewApp();
+    await createSession(app.database);
+    await app.launch(SESSION_PATH);
+
+    await pressButtonTwice('Join');
+
+    expect(await listTurnStatuses(app)).toEqual(['open']);
+  });
+
+  it('on Send answer sends one answer', async () => {
+    const app = await createInterviewApp();
+    await app.joinSession();
+    await fillField('Your answer', 'We shipped it.');
+
+    await pressButtonTwice('Send answer');
+
+    expect(await listTurnStatuses(app)).toEqual(['answered', 'open']);
+  });
+
+  it('on Finish answer ends one answer', async () => {
+    const app = await createInterviewApp();
+    await app.joinSession({ mode: 'voice' });
+    await pressButton('Start answering');
+    await emitDeviceEvent(() => app.services.microphone.emitSpeech(6000));
+
+    await pressButtonTwice('Finish answer');
+
+    expect(await listTurnStatuses(app)).toEqual(['answered', 'open']);
+  });
+
+  it('on Skip question skips one question', async () => {
+    const app = await createInterviewApp();
+    await app.joinSession();
+    await pressButton('Skip');
+
+    await pressButtonTwice('Skip question');
+
+    expect(await listTurnStatuses(app)).toEqual(['skipped', 'open']);
+  });
+
+  it('on End and get my report requests one report', async () => {
+    const app = await createInterviewApp();
+    await app.joinSession({ turns: [buildTurn(0), buildTurn(1)] });
+    await pressButton('End');
+
+    await pressButtonTwice('End and get my report');
+
+    await screen.findByText('Maya is scoring your answers');
+    expect(app.api.getRequestBodies(REPORT_ROUTE)).toHaveLength(1);
+  });
+
+  it('on Try again requests one report', async () => {
+    const app = await createInterviewApp();
+    await createEndedSession(app.database, { status: 'failed' });
+    await app.launch(REPORT_PATH);
+
+    await pressButtonTwice('Try again');
+
+    expect(app.api.getRequestBodies(REPORT_ROUTE)).toHaveLength(1);
+  });
+
+  it('on Get feedback sends one retry', async () => {
+    const app = await launchWithReport(`${ANSWER_PATH}/retry`);
+    await fillField('Your new answer', RETRY_TEXT);
+
+    await pressButtonTwice('Get feedback');
+
+    const answerTexts = app.api.getRequestBodies(FEEDBACK_ROUTE).map(({ turn }) => turn.answerText);
+    expect(answerTexts).toEqual(['Answer text 1.', RETRY_TEXT]);
+  });
+});
