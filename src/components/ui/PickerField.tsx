@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { type ReactElement, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
@@ -25,6 +25,11 @@ export function PickerField<Value extends string>({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isWheel = Platform.OS === 'ios';
   const selectedLabel = options.find((option) => option.value === value)?.label;
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
 
   const picker = (
     <Picker
@@ -56,7 +61,7 @@ export function PickerField<Value extends string>({
         <>
           <Touchable
             aria-label={`${frameProps.label}, ${selectedLabel}`}
-            onPress={() => setIsSheetOpen(true)}
+            onPress={openSheet}
             style={StyleSheet.absoluteFill}
           />
           <Sheet

@@ -1,15 +1,17 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Modal, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS } from '@/constants/colors';
-import { ANIMATION_DURATION_MS, RADII, SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { RADII, SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { useEntranceStyle } from '@/hooks/useEntranceStyle';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
+import { SheetScrollView } from './SheetScrollView';
 import { Column, Row } from './Stack';
 
 type SheetProps = {
@@ -21,26 +23,30 @@ type SheetProps = {
   children: ReactNode;
 };
 
-/** A modal bottom sheet. Its content mounts on opening, scrolls, and stays above the keyboard. */
-export function Sheet({
+/**
+ * A modal bottom sheet. Its content mounts on opening, scrolls, and stays above the keyboard.
+ *
+ * - iOS cannot present one sheet while a sibling is open or closing. Change the content instead.
+ * - Android ignores the keyboard request of a field with `autoFocus`.
+ * - A list that contains a sheet with a field needs `keyboardShouldPersistTaps="handled"`.
+ */
+export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
+  return isOpen ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({
   title,
-  isOpen,
   hasUnsavedChanges,
   onClose,
   children,
-}: SheetProps): ReactElement | null {
+}: Omit<SheetProps, 'isOpen'>): ReactElement {
   const insets = useSafeAreaInsets();
+  const entranceStyle = useEntranceStyle(SPACING.xxl);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  if (!isOpen) return null;
 
   function requestClose(): void {
     if (hasUnsavedChanges) setIsConfirmingDiscard(!isConfirmingDiscard);
     else onClose();
-  }
-
-  function discardChanges(): void {
-    setIsConfirmingDiscard(false);
-    onClose();
   }
 
   return (
@@ -58,26 +64,19 @@ export function Sheet({
           onPress={requestClose}
           style={[styles.dismissArea, { minHeight: insets.top + SPACING.xl }]}
         />
-        <Animated.View
-          entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
-          onAccessibilityEscape={requestClose}
-          style={styles.sheet}
-        >
+        <Animated.View onAccessibilityEscape={requestClose} style={[styles.sheet, entranceStyle]}>
           <Row style={styles.header}>
             <AppText variant="section" role="heading" style={styles.title}>
               {isConfirmingDiscard ? 'Discard your changes?' : title}
             </AppText>
             <IconButton icon="close" label="Close" onPress={requestClose} />
           </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
-          >
+          <SheetScrollView>
             {/* The content stays mounted, so that it keeps what was typed. */}
             <Column style={isConfirmingDiscard && styles.hidden}>{children}</Column>
             {isConfirmingDiscard && (
               <>
-                <Button label="Discard" variant="danger" onPress={discardChanges} />
+                <Button label="Discard" variant="danger" onPress={onClose} />
                 <Button
                   label="Keep editing"
                   variant="secondary"
@@ -85,7 +84,7 @@ export function Sheet({
                 />
               </>
             )}
-          </ScrollView>
+          </SheetScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -107,5 +106,4 @@ const styles = StyleSheet.create({
   },
   header: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.lg },
   title: { flex: 1 },
-  content: { gap: SPACING.md, paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.sm },
 });
