@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileStore, StoredFile } from './FileStore';
 
@@ -12,25 +12,30 @@ function listFilesRecursively(directory: Directory, directoryPath: string): Stor
   });
 }
 
+/** On iOS, appending with `File.write` crashes the app when the disk is full. A handle throws. */
+function writeFile(file: File, bytes: Uint8Array, mode: FileMode): void {
+  if (!file.exists) file.create({ intermediates: true });
+  const handle = file.open(mode);
+  try {
+    handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
+}
+
+function deleteEntry(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
 export function createPhoneFileStore(userId: string): FileStore {
   // Neither iOS nor Android includes the cache directory in backups.
   const rootDirectory = new Directory(Paths.cache, 'accounts', userId);
   const getFile = (path: string): File => new File(rootDirectory, path);
   const getDirectory = (path: string): Directory => new Directory(rootDirectory, path);
 
-  function writeFile(path: string, bytes: Uint8Array, append: boolean): void {
-    const file = getFile(path);
-    if (!file.exists) file.create({ intermediates: true });
-    file.write(bytes, { append });
-  }
-
-  function deleteEntry(entry: File | Directory): void {
-    if (entry.exists) entry.delete();
-  }
-
   return {
-    appendBytes: async (path, bytes) => writeFile(path, bytes, true),
-    writeBytes: async (path, bytes) => writeFile(path, bytes, false),
+    appendBytes: async (path, bytes) => writeFile(getFile(path), bytes, FileMode.Append),
+    writeBytes: async (path, bytes) => writeFile(getFile(path), bytes, FileMode.Truncate),
     readBytes: (path) => getFile(path).bytes(),
     hasFile: async (path) => getFile(path).exists,
     listFiles: async (path) => listFilesRecursively(getDirectory(path), path),
