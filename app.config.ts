@@ -30,15 +30,23 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/adaptive-icon.png',
       backgroundColor: BACKGROUND_COLOR,
     },
+    // Expo's template and libraries request these for features that the app does not use.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'android.permission.VIBRATE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   plugins: [
     'expo-router',
     'expo-apple-authentication',
+    // The app is in English, so a phone set to Arabic or Urdu must not mirror it.
+    ['expo-localization', { supportsRTL: false }],
     // The plugin's Android backup rules would exclude the database. Without them a backup holds
     // the encrypted token but not its key, and the module discards that entry after a restore.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

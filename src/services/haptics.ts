@@ -1,13 +1,36 @@
-import * as Haptics from 'expo-haptics';
+import {
+  AndroidHaptics,
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+  performAndroidHapticsAsync,
+  selectionAsync,
+} from 'expo-haptics';
+import { Platform } from 'react-native';
 
-const FEEDBACK_BY_KIND = {
-  selection: () => Haptics.selectionAsync(),
-  impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
-  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
-  warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
+type HapticKind = 'selection' | 'impact' | 'success' | 'warning';
+
+const IOS_FEEDBACK: Record<HapticKind, () => Promise<void>> = {
+  selection: () => selectionAsync(),
+  impact: () => impactAsync(ImpactFeedbackStyle.Medium),
+  success: () => notificationAsync(NotificationFeedbackType.Success),
+  warning: () => notificationAsync(NotificationFeedbackType.Warning),
 };
 
-export function playHaptic(kind: keyof typeof FEEDBACK_BY_KIND): void {
-  // A device without a vibration motor rejects the call, which must not fail the action.
-  FEEDBACK_BY_KIND[kind]().catch(() => undefined);
+/** The functions above would run Android's vibration motor for 40 ms or more. These are its taps. */
+const ANDROID_FEEDBACK: Record<HapticKind, AndroidHaptics> = {
+  selection: AndroidHaptics.Clock_Tick,
+  impact: AndroidHaptics.Virtual_Key,
+  success: AndroidHaptics.Confirm,
+  warning: AndroidHaptics.Reject,
+};
+
+export function playHaptic(kind: HapticKind): void {
+  const feedback =
+    Platform.OS === 'android'
+      ? performAndroidHapticsAsync(ANDROID_FEEDBACK[kind])
+      : IOS_FEEDBACK[kind]();
+  // Android 10 and older reject `Confirm` and `Reject`, which must not fail the action.
+  feedback.catch(() => undefined);
 }
