@@ -5,7 +5,7 @@ import type { CrashReporter } from './crashReports/CrashReporter';
 import type { CvServices } from './cv/cvServices';
 import type { DatabaseStorage } from './database/DatabaseStorage';
 import type { FileStore } from './files/FileStore';
-import type { VoiceServices } from './voice/voiceServices';
+import type { VoiceServices } from './voice/createVoiceServices';
 
 /** Everything that the app needs from its device and its deployment. The entry point supplies it. */
 export type Services = VoiceServices &

@@ -8,9 +8,9 @@ import { createPhoneCvServices } from './cv/cvServices';
 import { phoneDatabaseStorage } from './database/phoneDatabaseStorage';
 import { createPhoneFileStore } from './files/phoneFileStore';
 import type { Services } from './Services';
-import { createPhoneVoiceServices } from './voice/voiceServices';
+import { createPhoneVoiceServices } from './voice/phoneVoiceServices';
 
-export type PhoneSettings = {
+type PhoneSettings = {
   apiBaseUrl: string;
   googleClientIds?: { ios?: string; android?: string };
   crashReporter: CrashReporter;

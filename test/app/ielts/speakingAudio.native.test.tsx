@@ -1,4 +1,4 @@
-import { createPhoneVoiceServices } from '@/services/voice/voiceServices';
+import { createPhoneVoiceServices } from '@/services/voice/phoneVoiceServices';
 import { createSpeakingApp } from '@test/support/ielts/speakingApp';
 import { advanceTime, pressButton } from '@test/support/testApp';
 import { createSpeech } from '@test/support/voice/audioSignals';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AppState, BackHandler } from 'react-native';
 
-import { createPhoneVoiceServices } from '@/services/voice/voiceServices';
+import { createPhoneVoiceServices } from '@/services/voice/phoneVoiceServices';
 import { createInterviewApp, emitDeviceEvent } from '@test/support/interview/sessionApp';
 import { buildTurn } from '@test/support/interview/sessionFactories';
 import { advanceTime, pressButton } from '@test/support/testApp';

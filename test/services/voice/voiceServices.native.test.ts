@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { createPhoneVoiceServices } from '@/services/voice/voiceServices';
+import { createPhoneVoiceServices } from '@/services/voice/phoneVoiceServices';
 import {
   audioCallLog,
   createAudioPlayer,

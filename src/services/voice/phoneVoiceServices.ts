@@ -2,8 +2,6 @@ import { createVoiceServices, type VoiceServices } from './createVoiceServices';
 import { expoAudioInput } from './expoAudioInput';
 import { expoAudioOutput } from './expoAudioOutput';
 
-export type { VoiceServices };
-
 export function createPhoneVoiceServices(): VoiceServices {
   return createVoiceServices(expoAudioInput, expoAudioOutput);
 }
