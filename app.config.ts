@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withXcodeProject } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.aplomb.coach';
 const BACKGROUND_COLOR = '#000000';
@@ -66,4 +67,18 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/**
+ * Moves Hermes's debug information out of the iOS release bundle and into a source map,
+ * as Android's release build does by default.
+ */
+const withIosSourceMap: ConfigPlugin = (expoConfig) =>
+  withXcodeProject(expoConfig, (xcodeConfig) => {
+    xcodeConfig.modResults.addBuildProperty(
+      'SOURCEMAP_FILE',
+      '"$(PROJECT_DIR)/main.jsbundle.map"',
+      'Release',
+    );
+    return xcodeConfig;
+  });
+
+export default withIosSourceMap(config);
