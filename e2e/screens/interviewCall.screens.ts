@@ -1,6 +1,12 @@
 import { expect } from '../support/fixtures';
-import { setUpInterview, startInterview } from '../support/interviewSession';
+import {
+  holdTurnRequests,
+  setUpInterview,
+  startInterview,
+  stubTranscript,
+} from '../support/interviewSession';
 import { createSyntheticSpeechTest } from '../support/microphone';
+import { injectSpeech, installInjectedMicrophone } from '../support/voice/injectedMicrophone';
 
 const test = createSyntheticSpeechTest([2500, 3500, 9000, 9000, 9000]);
 
@@ -19,9 +25,7 @@ async function holdSpeech(page) {
 }
 
 test('the voice call', async ({ app, page, captureScreen }) => {
-  await page.route('**/media/speech', (route) =>
-    route.fulfill({ json: { text: TRANSCRIPT }, headers: { 'Access-Control-Allow-Origin': '*' } }),
-  );
+  await stubTranscript(page, TRANSCRIPT);
   await app.signUp();
   await setUpInterview(app, { mode: 'Voice' });
   await expect(app.getButton('Join')).toBeVisible();
@@ -59,6 +63,8 @@ test('the voice call', async ({ app, page, captureScreen }) => {
   await captureScreen('call-too-short');
 
   await app.pressButton('Type instead');
+  await captureScreen('call-typing');
+
   await app.pressButton('Send answer');
   await expect(app.getText('Question 2 of 3')).toBeVisible();
   await app.pressButton('Speak instead');
@@ -73,6 +79,42 @@ test('the voice call', async ({ app, page, captureScreen }) => {
   await skipQuestion(app);
   await expect(app.getButton('Get my report')).toBeVisible();
   await captureScreen('call-closing');
+});
+
+test('the limits of a call', async ({ app, page, server, captureScreen }) => {
+  await installInjectedMicrophone(page);
+  await stubTranscript(page, TRANSCRIPT);
+  const { token } = await app.signUp();
+  await startInterview(app, { mode: 'Voice', questionCount: 10 });
+  await injectSpeech(page, 21_000);
+  await expect(app.getText("It's too noisy")).toBeVisible();
+  await captureScreen('call-noise');
+
+  const releaseTurnRequests = await holdTurnRequests(page);
+  await app.pressButton('Finish answer');
+  await expect(app.getText('Maya is thinking')).toBeVisible();
+  await captureScreen('call-thinking');
+
+  await app.pressButton("I wasn't finished");
+  await injectSpeech(page, 146_000);
+  await expect(app.getText('Nearly out of time')).toBeVisible();
+  await captureScreen('call-near-limit');
+
+  releaseTurnRequests();
+  await holdSpeech(page);
+  await injectSpeech(page, 15_000);
+  await expect(app.getText("Time's up")).toBeVisible();
+  await expect(app.getText('Maya is speaking')).toBeVisible();
+  await captureScreen('call-time-up');
+
+  await app.pressButton('Start answering');
+  await server.setUsedQuota(token, 'interviews', 3);
+  await injectSpeech(page, 6000);
+  await app.pressButton('Finish answer');
+  await expect(page).toHaveURL(/paywall/);
+  await app.pressButton('Close');
+  await expect(app.getButton('See Premium')).toBeVisible();
+  await captureScreen('call-quota-exceeded');
 });
 
 test('failures in a system design call', async ({ app, page, captureScreen }) => {

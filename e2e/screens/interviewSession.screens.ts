@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import {
+  holdTurnRequests,
   sendAnswer,
   setUpInterview,
   startInterview,
@@ -9,9 +10,10 @@ import {
 test('setup and the text session', async ({ app, page, captureScreen }) => {
   await app.signUp();
   await app.pressButton('New interview');
-  await app.selectOption(/^Text$/);
+  await expect(app.getButton('Start interview')).toBeVisible();
   await captureScreen('session-setup');
 
+  await app.selectOption(/^Text$/);
   await app.pressButton(/^Tailor it to a job/);
   await app.getField('Company (optional)').fill('Northwind');
   await app
@@ -40,7 +42,13 @@ test('setup and the text session', async ({ app, page, captureScreen }) => {
   await captureScreen('session-text-failed');
 
   await page.unroute('**/interview/turn');
+  const releaseTurnRequests = await holdTurnRequests(page);
   await app.pressButton('Retry');
+  await expect(app.getText('Thinking…')).toBeVisible();
+  await captureScreen('session-text-thinking');
+
+  releaseTurnRequests();
+  await expect(app.getText('Question 2 of 5')).toBeVisible();
   await app.pressButton('End');
   await captureScreen('session-end');
 

@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { AppDriver } from './AppDriver';
 
@@ -10,6 +10,20 @@ export const TYPED_ANSWERS = [
   'Two teams wanted the same engineers. We agreed on one measure, revenue at risk, and ranked both backlogs against it.',
   'Sign-ups fell after a redesign. Ten customer calls showed that the price was hidden, so it went back on the first page.',
 ];
+
+export async function stubTranscript(page: Page, text: string) {
+  await page.route('**/media/speech', (route) =>
+    route.fulfill({ json: { text }, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+}
+
+/** Holds `/interview/turn` requests until the returned function is called. */
+export async function holdTurnRequests(page: Page) {
+  let releaseRequests: () => void;
+  const release = new Promise<void>((resolve) => (releaseRequests = resolve));
+  await page.route('**/interview/turn', (route) => release.then(() => route.continue()));
+  return releaseRequests;
+}
 
 /** Starts on a tab and ends on the join screen. */
 export async function setUpInterview(

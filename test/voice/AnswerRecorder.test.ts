@@ -145,10 +145,10 @@ describe('AnswerRecorder', () => {
   });
 
   it('recovers the transcript and metrics from the file after a restart', async () => {
-    const killedRun = await recordSpeech(4000);
-    await killedRun.emitSilence(3000);
-    await killedRun.emitSpeech(4000);
-    const harness = new RecorderHarness({}, killedRun.fileStore);
+    const previousRun = await recordSpeech(4000);
+    await previousRun.emitSilence(3000);
+    await previousRun.emitSpeech(4000);
+    const harness = new RecorderHarness({}, previousRun.fileStore);
 
     await harness.recorder.restore();
     await harness.finishTurn();
@@ -159,8 +159,8 @@ describe('AnswerRecorder', () => {
   });
 
   it('restores nothing when it is discarded while the file loads', async () => {
-    const killedRun = await recordSpeech(6000);
-    const { recorder } = new RecorderHarness({}, killedRun.fileStore);
+    const previousRun = await recordSpeech(6000);
+    const { recorder } = new RecorderHarness({}, previousRun.fileStore);
 
     const isRestored = recorder.restore();
     recorder.discard();
@@ -169,10 +169,10 @@ describe('AnswerRecorder', () => {
   });
 
   it('restores nothing from a file of silence', async () => {
-    const killedRun = await startRecording();
-    await killedRun.emitSilence(3000);
+    const previousRun = await startRecording();
+    await previousRun.emitSilence(3000);
 
-    const isRestored = await new RecorderHarness({}, killedRun.fileStore).recorder.restore();
+    const isRestored = await new RecorderHarness({}, previousRun.fileStore).recorder.restore();
 
     expect(isRestored).toBe(false);
   });

@@ -24,7 +24,7 @@ type RecorderControlsProps = {
 export const SIDE_CONTROL_SIZE = 52;
 
 const LISTENING_CAPTIONS: Record<TurnDetectionMode, string> = {
-  automatic: 'Listening. Pause when you finish, or tap.',
+  automatic: 'Listening. Stop talking to finish.',
   manual: 'Listening. Tap when you finish.',
 };
 

@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
 import { formatDuration } from '@/domain/formatting';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import type { AnswerRecorder } from '@/voice/AnswerRecorder';
 
 import { Waveform } from './Waveform';
@@ -14,17 +15,15 @@ import { Waveform } from './Waveform';
 type RecordingMeterProps = { recorder: AnswerRecorder; waveformHeight?: number };
 
 /** The live microphone level and the answer's timer. */
-export function RecordingMeter({
-  recorder,
-  waveformHeight = 52,
-}: RecordingMeterProps): ReactElement {
+export function RecordingMeter({ recorder, waveformHeight }: RecordingMeterProps): ReactElement {
   const { levels, elapsedSec, status, isNearMaxDuration } = useStore(recorder.store);
+  const defaultHeight = useIsTallWindow() ? 52 : 28;
   const elapsedText = formatDuration(elapsedSec);
   const maxText = formatDuration(recorder.timings.maxAnswerMs / 1000);
 
   return (
     <Column gap="sm" style={styles.meter}>
-      <Waveform levels={levels} height={waveformHeight} />
+      <Waveform levels={levels} height={waveformHeight ?? defaultHeight} />
       <Row
         accessible
         role="timer"

@@ -1,6 +1,10 @@
 import { formatCount } from '../formatting';
-import { countAnswers, type InterviewSession, MIN_REPORT_ANSWER_COUNT } from './session';
-import { hasEnoughAnswers } from './sessionChanges';
+import {
+  countAnswers,
+  hasEnoughAnswers,
+  type InterviewSession,
+  MIN_REPORT_ANSWER_COUNT,
+} from './session';
 
 type EndingOptions = { isPremium: boolean; hasUnsentAnswer: boolean };
 

@@ -64,6 +64,10 @@ export function countAnswers(turns: SessionTurn[]): number {
   return turns.filter(isAnswered).length;
 }
 
+export function hasEnoughAnswers({ turns }: InterviewSession): boolean {
+  return countAnswers(turns) >= MIN_REPORT_ANSWER_COUNT;
+}
+
 export function countMainQuestions(turns: SessionTurn[]): number {
   return turns.filter((turn) => !turn.isFollowUp).length;
 }

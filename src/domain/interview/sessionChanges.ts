@@ -1,8 +1,8 @@
 import {
   countAnswers,
+  hasEnoughAnswers,
   type InterviewSession,
   isAnswered,
-  MIN_REPORT_ANSWER_COUNT,
   type SessionTurn,
 } from './session';
 import { calculateDeliveryMetrics } from '../voice/deliveryMetrics';
@@ -51,10 +51,6 @@ export function correctAnswer(
   if (!timing) return session;
   const metrics = calculateDeliveryMetrics(answerText, timing);
   return updateTurn(session, { answerText, metrics }, turnIndex);
-}
-
-export function hasEnoughAnswers({ turns }: InterviewSession): boolean {
-  return countAnswers(turns) >= MIN_REPORT_ANSWER_COUNT;
 }
 
 /** With enough answers, the status stays `in_progress` until the report succeeds or fails. */

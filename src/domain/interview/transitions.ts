@@ -2,14 +2,8 @@ import type { InterviewTurnResponse } from '@/generated';
 
 import { getClosing, getQuestionSpeech, getRejoinSpeech } from './interviewerScript';
 import type { InterviewPhase, InterviewState } from './interviewState';
-import { hasRemainingQuestions } from './session';
-import {
-  appendTurn,
-  EMPTY_ANSWER,
-  hasEnoughAnswers,
-  reopenTurn,
-  updateTurn,
-} from './sessionChanges';
+import { hasEnoughAnswers, hasRemainingQuestions } from './session';
+import { appendTurn, EMPTY_ANSWER, reopenTurn, updateTurn } from './sessionChanges';
 
 /** Clears what belongs to the previous phase, then applies `changes`. */
 export function enterPhase(

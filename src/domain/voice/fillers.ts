@@ -1,7 +1,4 @@
-interface FillerRange {
-  startIndex: number;
-  endIndex: number;
-}
+import type { TextRange } from '../textSpans';
 
 /** Case-sensitive, so that abbreviations such as "ER" are not fillers. */
 const HESITATION_PATTERN =
@@ -11,8 +8,8 @@ const HESITATION_PATTERN =
 const PHRASE_PATTERN =
   /(?<=^|[,.?!] )(?:like|you know|I mean|sort of|kind of|basically)(?=,)|(?<=, )you know(?=[.?!])/gi;
 
-/** Returns the fillers of `transcript` in order, as UTF-16 offsets with an exclusive end. */
-export function findFillers(transcript: string): FillerRange[] {
+/** Returns the fillers of `transcript` in order. */
+export function findFillers(transcript: string): TextRange[] {
   return [...transcript.matchAll(HESITATION_PATTERN), ...transcript.matchAll(PHRASE_PATTERN)]
     .map((match) => ({ startIndex: match.index, endIndex: match.index + match[0].length }))
     .sort((first, second) => first.startIndex - second.startIndex);

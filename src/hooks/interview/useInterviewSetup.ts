@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { type SetupFields, setupFormSchema } from '@/domain/interview/setupForm';
@@ -21,6 +21,8 @@ export function useInterviewSetup(defaultValues: SetupFields): InterviewSetup {
   const { ensureQuota } = useQuotaGate('interviews');
   const { requestPermission } = useMicrophonePermission();
   const createSession = useCreateSession();
+  // "Not now" on the join screen deletes the session, and with it the stored job description.
+  const isSessionOpen = !useIsFocused() && createSession.isSuccess;
   const form = useForm<SetupFields>({
     resolver: zodResolver(setupFormSchema),
     mode: 'onChange',
@@ -40,8 +42,7 @@ export function useInterviewSetup(defaultValues: SetupFields): InterviewSetup {
   return {
     form,
     isStarting: form.formState.isSubmitting || createSession.isPending,
-    hasUnsavedJobDescription:
-      !!form.formState.dirtyFields.jobDescription && !createSession.isSuccess,
+    hasUnsavedJobDescription: !!form.formState.dirtyFields.jobDescription && !isSessionOpen,
     startInterview,
   };
 }

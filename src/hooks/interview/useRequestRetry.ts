@@ -14,6 +14,8 @@ export function useRequestRetry({ state, controller }: LiveInterview): () => Pro
 
   async function retryRequest(): Promise<void> {
     if (isQuotaExceeded && !(await openPaywall())) return;
+    // The call paused when the paywall covered it.
+    controller.dispatch({ type: 'resumed' });
     controller.dispatch({ type: 'request_retried' });
   }
 

@@ -9,6 +9,7 @@ import {
   TURN_ROUTE,
 } from '@test/support/interview/sessionApp';
 import { buildTurn } from '@test/support/interview/sessionFactories';
+import { answerTurnRequest } from '@test/support/interview/turnResponses';
 import { advanceTime, fillField, pressButton, selectOption } from '@test/support/testApp';
 
 /** Resolves while the candidate is recording an answer. */
@@ -202,6 +203,18 @@ it('says that the time is up when the longest answer ends', async () => {
   await speakPhrase(app, 180_000);
 
   expect(screen.getByText(/^Time's up/)).toBeOnTheScreen();
+});
+
+it('speaks the next question when the paywall closes with a unit available', async () => {
+  const app = await startAnswer();
+  app.api.stubFailure(TURN_ROUTE, 'quota_exceeded');
+  await speakPhrase(app);
+  await pressButton('Finish answer');
+  app.api.stubResponse(TURN_ROUTE, answerTurnRequest);
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Maya is speaking')).toBeOnTheScreen();
 });
 
 it('starts system design on tap-to-finish', async () => {

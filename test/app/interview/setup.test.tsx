@@ -13,6 +13,13 @@ import {
   setOnline,
 } from '@test/support/testApp';
 
+async function startWithJobDescription() {
+  await pressButton(/^Tailor it to a job/);
+  await fillField('Job advert (optional)', 'Night shifts.');
+  await pressButton('Done');
+  await pressButton('Start interview');
+}
+
 it("starts five questions for the profile's role and level", async () => {
   const app = await createInterviewApp();
   await app.launch('/interview/setup');
@@ -120,6 +127,29 @@ it('reopens the tailoring sheet when the job description is too long', async () 
   await pressButton('Start interview');
 
   expect(screen.getByText(/^Use up to 12,000 characters/)).toBeOnTheScreen();
+});
+
+it('asks before dropping the job description of an interview that was not joined', async () => {
+  const app = await createInterviewApp();
+  await app.launch('/interview/setup');
+  await startWithJobDescription();
+  await pressButton('Not now');
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Discard the job advert?')).toBeOnTheScreen();
+});
+
+it('does not ask about the job description when its interview is left', async () => {
+  const app = await createInterviewApp();
+  await app.launch('/interview/setup');
+  await startWithJobDescription();
+  await pressButton('Join');
+
+  await pressButton('End');
+  await pressButton('Save and finish later');
+
+  expect(app.getPathname()).toBe('/');
 });
 
 it('is disabled offline', async () => {

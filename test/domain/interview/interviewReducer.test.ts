@@ -2,6 +2,7 @@ import { reduceInterview } from '@/domain/interview/interviewReducer';
 import { createInterviewState, type InterviewAction } from '@/domain/interview/interviewState';
 import { buildRequestTurn } from '@/domain/interview/requestFields';
 import type { InterviewSession } from '@/domain/interview/session';
+import { buildMetrics } from '@test/support/interview/reportFactories';
 import { buildSession, buildTurn } from '@test/support/interview/sessionFactories';
 import { buildTurnResponse } from '@test/support/interview/turnResponses';
 
@@ -9,14 +10,6 @@ const END: InterviewAction = { type: 'ended', endedAt: new Date('2026-03-02T10:1
 const FOLLOW_UP: InterviewAction = {
   type: 'response_received',
   response: buildTurnResponse({ turnKind: 'follow_up', text: 'Why?' }),
-};
-const METRICS = {
-  durationSec: 6,
-  wordCount: 3,
-  wordsPerMinute: 30,
-  fillerCount: 0,
-  longPauseCount: 0,
-  longestPauseSec: 0.5,
 };
 
 function reduceActions(overrides: Partial<InterviewSession>, actions: InterviewAction[] = []) {
@@ -66,9 +59,10 @@ it('leaves a draft out of requests', () => {
 });
 
 it('recounts the words and fillers of a corrected answer', () => {
-  const { session } = reduceActions({ turns: [buildTurn(0, { metrics: METRICS })] }, [
-    { type: 'answer_corrected', turnIndex: 0, text: 'Um, we shipped it early.' },
-  ]);
+  const { session } = reduceActions(
+    { turns: [buildTurn(0, { metrics: buildMetrics({ durationSec: 6 }) })] },
+    [{ type: 'answer_corrected', turnIndex: 0, text: 'Um, we shipped it early.' }],
+  );
 
   expect(session.turns[0].metrics).toMatchObject({
     wordCount: 5,

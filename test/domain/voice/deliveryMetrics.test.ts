@@ -1,21 +1,9 @@
 import {
   calculateDeliveryMetrics,
   combineDeliveryMetrics,
-  type DeliveryMetrics,
   rateDelivery,
 } from '@/domain/voice/deliveryMetrics';
-
-function buildMetrics(overrides: Partial<DeliveryMetrics> = {}): DeliveryMetrics {
-  return {
-    durationSec: 60,
-    longPauseCount: 1,
-    longestPauseSec: 2,
-    wordCount: 140,
-    wordsPerMinute: 140,
-    fillerCount: 2,
-    ...overrides,
-  };
-}
+import { buildMetrics } from '@test/support/interview/reportFactories';
 
 describe('calculateDeliveryMetrics', () => {
   it('derives the word and filler figures from the transcript', () => {

@@ -19,7 +19,7 @@ export function ReportSummary({ session, report }: ReportSummaryProps): ReactEle
       <CriteriaCard criteria={report.criteria} />
       {session.mode === 'text' && (
         <AppText variant="secondary" isCentered>
-          You typed your answers, so they were judged on wording alone.
+          Typed answers are judged on wording alone.
         </AppText>
       )}
       <DeliverySection answers={session.turns} />

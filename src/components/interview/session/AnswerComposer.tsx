@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { getAnswerLengthError, isValidAnswer } from '@/domain/interview/answerText';
 import { getOpenTurn } from '@/domain/interview/interviewState';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { useJoinedInterview } from './SessionContext';
+import { SpeakInsteadButton } from './SpeakInsteadButton';
 
 export function AnswerComposer(): ReactElement {
   const { state, controller } = useJoinedInterview();
@@ -30,15 +31,17 @@ export function AnswerComposer(): ReactElement {
         containerStyle={styles.field}
         style={styles.input}
       />
-      <IconButton
-        icon="arrow-up"
-        label="Send answer"
-        variant="primary"
-        size={52}
-        isDisabled={!isOnline || !isValidAnswer(draft)}
-        onPress={() => controller.dispatch({ type: 'draft_submitted' })}
-        style={styles.sendButton}
-      />
+      <Column gap="xs" align="center" justify="center" style={styles.buttons}>
+        <IconButton
+          icon="arrow-up"
+          label="Send answer"
+          variant="primary"
+          size={52}
+          isDisabled={!isOnline || !isValidAnswer(draft)}
+          onPress={() => controller.dispatch({ type: 'draft_submitted' })}
+        />
+        {state.session.mode === 'voice' && <SpeakInsteadButton />}
+      </Column>
     </Row>
   );
 }
@@ -46,5 +49,6 @@ export function AnswerComposer(): ReactElement {
 const styles = StyleSheet.create({
   field: { flex: 1 },
   input: { minHeight: 60, maxHeight: 130 },
-  sendButton: { marginTop: 19 },
+  // The height of the empty field, without its hint or error.
+  buttons: { minHeight: 90 },
 });

@@ -12,7 +12,7 @@ import { InterviewerBubble } from '../InterviewerBubble';
 import { useJoinedInterview } from './SessionContext';
 
 /** The transcript bubble's label and padding, and the gap above it. */
-const BUBBLE_FRAME_HEIGHT = 66;
+const BUBBLE_FRAME_HEIGHT = 70;
 const MIN_TRANSCRIPT_HEIGHT = 52;
 /** A longer question takes smaller type and the full width, so that the transcript stays in view. */
 const MAX_LARGE_QUESTION_LENGTHS = { tallWindow: 200, shortWindow: 110 };

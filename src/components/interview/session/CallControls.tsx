@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { RecorderControls, SIDE_CONTROL_SIZE } from '@/components/voice/RecorderControls';
 import { RecordingMeter } from '@/components/voice/RecordingMeter';
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
@@ -12,7 +12,6 @@ import {
   getOpenTurn,
   type InterviewState,
 } from '@/domain/interview/interviewState';
-import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 
 import { CallNoticeBanner } from './CallNoticeBanner';
 import { useJoinedInterview } from './SessionContext';
@@ -24,19 +23,16 @@ function getIdleCaption(state: InterviewState): string {
 }
 
 export function CallControls(): ReactElement {
-  const { state, controller, turnDetection } = useJoinedInterview();
+  const { state, controller, turnDetection, openSheet } = useJoinedInterview();
   const { dispatch } = controller;
-  const { phase, continuableTurnIndex } = state;
+  const { phase, isPaused, continuableTurnIndex } = state;
   const recorder = controller.call.getCurrentRecorder();
-  const waveformHeight = useIsTallWindow() ? 52 : 28;
   const hasOpenTurn = !!getOpenTurn(state);
 
   return (
     <Column style={styles.controls}>
       <CallNoticeBanner />
-      {getAudioActivity(state) === 'recording' && (
-        <RecordingMeter recorder={recorder} waveformHeight={waveformHeight} />
-      )}
+      {getAudioActivity(state) === 'recording' && <RecordingMeter recorder={recorder} />}
       {continuableTurnIndex !== null && (
         <Button
           label="I wasn't finished"
@@ -61,21 +57,39 @@ export function CallControls(): ReactElement {
           isBusy={!hasOpenTurn && !state.failureCode}
           onStart={() => controller.call.requestRecording()}
           leadingControl={
-            <IconButton
-              icon="repeat"
-              label="Repeat the question"
-              size={SIDE_CONTROL_SIZE}
-              isDisabled={!hasOpenTurn || phase === 'transcribing'}
-              onPress={() => dispatch({ type: 'question_repeated' })}
-            />
+            <Row gap="none" justify="space-between" isFlexible>
+              <IconButton
+                icon={isPaused ? 'play' : 'pause'}
+                label={isPaused ? 'Resume call' : 'Pause call'}
+                variant="plain"
+                onPress={() => dispatch({ type: isPaused ? 'resumed' : 'paused' })}
+                style={styles.firstControl}
+              />
+              <IconButton
+                icon="repeat"
+                label="Repeat the question"
+                size={SIDE_CONTROL_SIZE}
+                isDisabled={!hasOpenTurn || phase === 'transcribing'}
+                onPress={() => dispatch({ type: 'question_repeated' })}
+              />
+            </Row>
           }
           trailingControl={
-            <IconButton
-              icon="chatbox-ellipses-outline"
-              label="Type instead"
-              size={SIDE_CONTROL_SIZE}
-              onPress={() => controller.call.switchToTyping()}
-            />
+            <Row gap="none" justify="space-between" isFlexible>
+              <IconButton
+                icon="chatbox-ellipses-outline"
+                label="Type instead"
+                size={SIDE_CONTROL_SIZE}
+                onPress={() => controller.call.switchToTyping()}
+              />
+              <IconButton
+                icon="ellipsis-horizontal"
+                label="Call options"
+                variant="plain"
+                onPress={() => openSheet({ kind: 'options' })}
+                style={styles.lastControl}
+              />
+            </Row>
           }
         />
       )}
@@ -84,6 +98,9 @@ export function CallControls(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.lg },
+  controls: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  // These have no background, so their icons line up with the gutter and their targets overlap it.
+  firstControl: { marginLeft: -SPACING.md },
+  lastControl: { marginRight: -SPACING.md },
   continueButton: { alignSelf: 'center' },
 });

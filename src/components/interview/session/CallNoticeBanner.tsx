@@ -10,9 +10,9 @@ import { RequestFailureBanner } from './RequestFailureBanner';
 import { useJoinedInterview } from './SessionContext';
 
 const NOTICE_MESSAGES: Record<CallNotice, string> = {
-  too_short: `${REJECTED_ANSWER_MESSAGES.too_short}. Tap the microphone and say a little more.`,
+  too_short: `${REJECTED_ANSWER_MESSAGES.too_short}. Tap to say a little more.`,
   no_speech: `${REJECTED_ANSWER_MESSAGES.no_speech}. Tap the microphone to try again.`,
-  speech_failed: "The interviewer's voice isn't available, so this is shown as text.",
+  speech_failed: "The interviewer's voice isn't available just now.",
   microphone_failed: "We couldn't start the microphone. Try again, or type instead.",
 };
 

@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
 import { LIST_CONTENT_STYLE, Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/layout';
 import { getAudioActivity, getOpenTurn } from '@/domain/interview/interviewState';
@@ -13,15 +12,15 @@ import { InterviewerPanel } from './InterviewerPanel';
 import { useJoinedInterview } from './SessionContext';
 import { SessionHeader } from './SessionHeader';
 
-const PANEL_PADDING = SPACING.md;
+const PANEL_PADDING = SPACING.sm;
 
 /** The interview in voice mode. */
 export function CallScreen(): ReactElement {
-  const { state, controller, openSheet } = useJoinedInterview();
-  const { isPaused, phase } = state;
-  const answerTurn = phase === 'speaking' ? undefined : getOpenTurn(state);
+  const { state } = useJoinedInterview();
+  const answerTurn = state.phase === 'speaking' ? undefined : getOpenTurn(state);
   const isRecording = getAudioActivity(state) === 'recording';
   const [panelHeight, setPanelHeight] = useState(0);
+  const contentHeight = panelHeight - 2 * PANEL_PADDING;
 
   useEffect(() => {
     if (!isRecording) return undefined;
@@ -30,24 +29,7 @@ export function CallScreen(): ReactElement {
   }, [isRecording]);
 
   return (
-    <Screen
-      isScrollable={false}
-      glowCenterY={answerTurn ? 0.72 : 0.32}
-      header={
-        <SessionHeader>
-          <IconButton
-            icon={isPaused ? 'play' : 'pause'}
-            label={isPaused ? 'Resume call' : 'Pause call'}
-            onPress={() => controller.dispatch({ type: isPaused ? 'resumed' : 'paused' })}
-          />
-          <IconButton
-            icon="ellipsis-horizontal"
-            label="Call options"
-            onPress={() => openSheet({ kind: 'options' })}
-          />
-        </SessionHeader>
-      }
-    >
+    <Screen isScrollable={false} glowCenterY={answerTurn ? 0.72 : 0.32} header={<SessionHeader />}>
       <ScrollView
         // Each panel starts at its top.
         key={answerTurn?.index}
@@ -56,9 +38,9 @@ export function CallScreen(): ReactElement {
         contentContainerStyle={[LIST_CONTENT_STYLE, styles.panel]}
       >
         {answerTurn ? (
-          <AnswerPanel turn={answerTurn} height={panelHeight - 2 * PANEL_PADDING} />
+          <AnswerPanel turn={answerTurn} height={contentHeight} />
         ) : (
-          <InterviewerPanel />
+          <InterviewerPanel height={contentHeight} />
         )}
       </ScrollView>
       <CallControls />

@@ -1,6 +1,5 @@
 import { type ReactElement, useRef } from 'react';
 import { ActivityIndicator, ScrollView } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/ui/AppText';
 import { ChipButton } from '@/components/ui/Chip';
@@ -20,7 +19,6 @@ import { RequestFailureBanner } from './RequestFailureBanner';
 import { useJoinedInterview } from './SessionContext';
 import { SessionHeader } from './SessionHeader';
 import { SessionTranscript } from './SessionTranscript';
-import { SpeakInsteadButton } from './SpeakInsteadButton';
 import { TextFallbackBanner } from './TextFallbackBanner';
 
 /** The interview in text mode. */
@@ -29,7 +27,6 @@ export function ChatScreen(): ReactElement {
   const { session, phase, failureCode } = state;
   const { name } = INTERVIEWERS[session.type];
   const openTurn = getOpenTurn(state);
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollToEnd = (): void => scrollViewRef.current?.scrollToEnd({ animated: false });
   useAnnouncement(openTurn?.clarifications.at(-1)?.answer ?? openTurn?.question);
@@ -38,18 +35,14 @@ export function ChatScreen(): ReactElement {
     <Screen
       isScrollable={false}
       header={
-        <>
-          <SessionHeader>
-            {session.mode === 'voice' && <SpeakInsteadButton />}
-            <IconButton
-              icon="play-skip-forward-outline"
-              label="Skip"
-              isDisabled={!openTurn}
-              onPress={() => openSheet({ kind: 'skip' })}
-            />
-          </SessionHeader>
-          {!isKeyboardVisible && <TextFallbackBanner session={session} />}
-        </>
+        <SessionHeader>
+          <IconButton
+            icon="play-skip-forward-outline"
+            label="Skip"
+            isDisabled={!openTurn}
+            onPress={() => openSheet({ kind: 'skip' })}
+          />
+        </SessionHeader>
       }
       footer={<AnswerComposer />}
     >
@@ -67,6 +60,7 @@ export function ChatScreen(): ReactElement {
             {session.problem && `\n\n${session.problem.statement}`}
           </AppText>
         </InterviewerBubble>
+        <TextFallbackBanner session={session} />
         {session.turns.length > 0 && <SessionTranscript />}
         {!openTurn && !failureCode && (
           <InterviewerBubble name={name}>

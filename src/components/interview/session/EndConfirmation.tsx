@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { COLORS } from '@/constants/colors';
 import { isPremium } from '@/domain/billing/quota';
 import { describeEnding } from '@/domain/interview/describeEnding';
-import { hasEnoughAnswers } from '@/domain/interview/sessionChanges';
+import { hasEnoughAnswers } from '@/domain/interview/session';
 import { leaveInterview } from '@/hooks/interview/leaveInterview';
 import { useBillingStatus } from '@/queries/billing/billingStatus';
 

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Chip, ChipButton } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
+import { SPACING } from '@/constants/layout';
 import { INTERVIEWERS } from '@/domain/interview/interviewers';
 import { getClosing, getTurnReaction } from '@/domain/interview/interviewerScript';
 import {
@@ -12,12 +13,11 @@ import {
   getOpenTurn,
   type InterviewState,
 } from '@/domain/interview/interviewState';
-import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 
 import { InterviewerOrb } from './InterviewerOrb';
 import { useJoinedInterview } from './SessionContext';
 
-/** Longer speech takes smaller type, and on a small phone a smaller orb, so that it fits. */
+/** Longer speech takes smaller type, so that it fits. */
 const MAX_LARGE_TEXT_LENGTH = 150;
 
 function describeInterviewer(state: InterviewState, name: string): string {
@@ -37,49 +37,60 @@ function findReaction(state: InterviewState): string | null {
   return reactedTurn ? getTurnReaction(reactedTurn) : null;
 }
 
-/** The call while it is the interviewer's turn. */
-export function InterviewerPanel(): ReactElement {
+/** The call while it is the interviewer's turn. The orb takes the height that is left. */
+export function InterviewerPanel({ height }: { height: number }): ReactElement {
   const { state, openSheet } = useJoinedInterview();
   const { session, phase, speechTexts } = state;
   const { name } = INTERVIEWERS[session.type];
   const text = phase === 'closing' ? getClosing(state) : (speechTexts[0] ?? '');
   const reaction = findReaction(state);
-  const isTallWindow = useIsTallWindow();
+  const [textHeight, setTextHeight] = useState(0);
   const isLongText = text.length > MAX_LARGE_TEXT_LENGTH;
 
   return (
-    <Column align="center">
+    <Column gap="none" align="center" style={styles.panel}>
+      <View style={styles.spacer} />
       <InterviewerOrb
         name={name}
         isPulsing={getAudioActivity(state) === 'playback'}
-        isCompact={(isLongText && !isTallWindow) || session.problem !== null}
+        maxHeight={height > 0 ? height - textHeight : undefined}
       />
-      <Row gap="sm" justify="center" isWrapping>
-        <AppText variant="label" color={COLORS.brandText}>
-          {describeInterviewer(state, name)}
-        </AppText>
-        {getOpenTurn(state)?.isFollowUp && (
-          <Chip icon="return-down-forward" label="Follow-up" color={COLORS.brandText} />
+      <Column
+        align="center"
+        onLayout={(event) => setTextHeight(event.nativeEvent.layout.height)}
+        style={styles.text}
+      >
+        <Row gap="sm" justify="center" isWrapping>
+          <AppText variant="label" color={COLORS.brandText}>
+            {describeInterviewer(state, name)}
+          </AppText>
+          {getOpenTurn(state)?.isFollowUp && (
+            <Chip icon="return-down-forward" label="Follow-up" color={COLORS.brandText} />
+          )}
+        </Row>
+        {!!(text || reaction) && (
+          <AppText variant="question" isCentered style={isLongText && styles.longText}>
+            {reaction && <Text style={styles.reaction}>{reaction} </Text>}
+            {text}
+          </AppText>
         )}
-      </Row>
-      {!!(text || reaction) && (
-        <AppText variant="question" isCentered style={isLongText && styles.longText}>
-          {reaction && <Text style={styles.reaction}>{reaction} </Text>}
-          {text}
-        </AppText>
-      )}
-      {session.turns.length > 0 && (
-        <ChipButton
-          icon="chatbubbles-outline"
-          label={phase === 'closing' ? 'Check the transcript' : 'Transcript'}
-          onPress={() => openSheet({ kind: 'transcript' })}
-        />
-      )}
+        {session.turns.length > 0 && (
+          <ChipButton
+            icon="chatbubbles-outline"
+            label={phase === 'closing' ? 'Check the transcript' : 'Transcript'}
+            onPress={() => openSheet({ kind: 'transcript' })}
+          />
+        )}
+      </Column>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  panel: { flexGrow: 1 },
+  // Centring would move the orb with each change of text.
+  spacer: { flexGrow: 1, maxHeight: 48 },
+  text: { alignSelf: 'stretch', paddingTop: SPACING.md },
   reaction: { color: COLORS.textSecondary },
   longText: { fontSize: 18, lineHeight: 25 },
 });

@@ -10,13 +10,14 @@ import { Touchable } from '@/components/ui/Touchable';
 import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import type { DesignProblem } from '@/generated';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 
 import { INTERVIEW_TYPE_ICONS } from '../interviewTypeIcons';
 
 export function ProblemCard({ problem }: { problem: DesignProblem }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  // The keyboard leaves room for the title only.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isPreviewVisible = useIsTallWindow() && !isKeyboardVisible;
   return (
     <Touchable
       aria-label={`The problem: ${problem.title}. ${problem.statement}`}
@@ -35,7 +36,7 @@ export function ProblemCard({ problem }: { problem: DesignProblem }): ReactEleme
             color={COLORS.textSecondary}
           />
         </Row>
-        {(isExpanded || !isKeyboardVisible) && (
+        {(isExpanded || isPreviewVisible) && (
           <AppText variant="secondary" numberOfLines={isExpanded ? undefined : 2}>
             {problem.statement}
           </AppText>
@@ -46,6 +47,6 @@ export function ProblemCard({ problem }: { problem: DesignProblem }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, marginTop: SPACING.xs, paddingVertical: 10 },
+  card: { gap: 2, marginTop: SPACING.xs, paddingVertical: SPACING.md },
   title: { flex: 1 },
 });

@@ -9,8 +9,8 @@ import { useNow } from '@/hooks/useNow';
 import { ProblemCard } from './ProblemCard';
 import { useJoinedInterview } from './SessionContext';
 
-/** `children` are the controls before the End button. */
-export function SessionHeader({ children }: { children: ReactNode }): ReactElement {
+/** `children` is one control before the End button. A second would wrap the title in large text. */
+export function SessionHeader({ children }: { children?: ReactNode }): ReactElement {
   const { state, joinedAtMs, openSheet } = useJoinedInterview();
   const { type, turns, questionCount, problem } = state.session;
   const elapsedSec = (useNow() - joinedAtMs) / 1000;
