@@ -17,8 +17,10 @@ export type Competency = {
   /** Unique in the catalogue. The app stores it, so it never changes. */
   id: string;
   name: string;
-  /** 1 suits an opening question; 3 is the hardest. */
+  /** 1 suits an early question; 3 is the hardest. */
   difficulty: 1 | 2 | 3;
+  /** Makes sense only as the first question. Its difficulty must be 1. */
+  isOpening?: true;
   /** For entry and mid level. `{role}` stands for the candidate's target role. */
   juniorQuestion: string;
   /** For senior and lead level. */

@@ -23,9 +23,14 @@ function getRecency(competencies: Competency[], recentIds: string[] = []): numbe
   return index === -1 ? 0 : recentIds.length - index;
 }
 
+function compareOpeningFirst(first: Competency, second: Competency): number {
+  return Number(second.isOpening ?? false) - Number(first.isOpening ?? false);
+}
+
 /** Least recently asked first. Ties interleave the difficulties, so every interview has a range. */
 function rankCompetencies(competencies: Competency[], request: PlanRequest): Competency[] {
-  const entries = shuffleWithSeed(competencies, request.sessionId).map((competency) => ({
+  const shuffled = shuffleWithSeed(competencies, request.sessionId).sort(compareOpeningFirst);
+  const entries = shuffled.map((competency) => ({
     competency,
     difficulty: competency.difficulty,
     recency: getRecency([competency], request.recentCompetencyIds),
@@ -53,7 +58,9 @@ function selectCompetency(
   const identifiedCount = competencies.length - unasked.length;
   const remainingPlan = unasked
     .slice(0, request.questionCount - identifiedCount)
-    .sort((first, second) => first.difficulty - second.difficulty);
+    .sort(
+      (first, second) => compareOpeningFirst(first, second) || first.difficulty - second.difficulty,
+    );
 
   // A turn sent without its competencyId is assumed to have followed the plan.
   return remainingPlan[askedIds.length - identifiedCount];

@@ -69,6 +69,18 @@ describe('planNextQuestion', () => {
     expect(difficulties).toEqual(difficulties.toSorted());
   });
 
+  it('opens a first HR interview with the introduction', () => {
+    expect(getIds(planInterview({ type: 'hr' }))[0]).toBe('shared.hr.introduction');
+  });
+
+  it('never asks for the introduction later in an interview', () => {
+    const interviews = planSuccessiveInterviews(10, { type: 'hr', questionCount: 10 });
+
+    const laterIds = interviews.flatMap((questions) => getIds(questions).slice(1));
+
+    expect(laterIds).not.toContain('shared.hr.introduction');
+  });
+
   it('spans every difficulty in a first interview of three questions', () => {
     const questions = planInterview({ questionCount: 3 });
 

@@ -5,6 +5,7 @@ export const SHARED_HR_COMPETENCIES: Competency[] = [
     id: 'shared.hr.introduction',
     name: 'Introduction',
     difficulty: 1,
+    isOpening: true,
     juniorQuestion: 'Tell me a little about yourself and what has brought you to this point.',
     seniorQuestion: 'Take me through your career so far, and the decisions that shaped it.',
     expectedPoints: [
