@@ -10,19 +10,34 @@ const replySchema = z.object({
 });
 export type FollowUpReply = z.infer<typeof replySchema>;
 
-export type FollowUpInput = Pick<InterviewContextInput, 'role' | 'level' | 'designProblem'> &
-  Omit<AnswerInput, 'isFollowUp'> & { allowedTurnKinds: FollowUpReply['turnKind'][] };
+type TurnKind = FollowUpReply['turnKind'];
 
-/** Runs at each pause in a spoken answer, so every token adds cost and latency. */
-export const FOLLOW_UP_PROMPT: Prompt<FollowUpReply> = {
-  name: 'interview_follow_up',
-  replySchema,
-  maxOutputTokens: 150,
-  instructions: `You are interviewing a candidate, who has paused. Reply with:
-isAnswerComplete: false if answer stops mid-sentence, mid-list, before a promised point or a story's outcome, or asks for time. Ignore punctuation.
-turnKind, one of allowedTurnKinds:
-- clarification: answer only asks you to explain or repeat the question. text does so, using designProblem if given, with no hint.
-- follow_up: an error, vague claim or gap would change your verdict. text is one new, open question that picks up their own words.
-- none: answer is adequate, or they do not know. text is "".
-text is spoken: at most 25 words, no praise, correction or personal question.`,
+export type FollowUpInput = Pick<
+  InterviewContextInput,
+  'interviewType' | 'role' | 'level' | 'designProblem'
+> &
+  Omit<AnswerInput, 'isFollowUp'> & { allowedTurnKinds: TurnKind[] };
+
+const TURN_KIND_RULES: Record<TurnKind, string> = {
+  clarification:
+    'answer only asks you to repeat or explain the question, or asks for a fact about its situation. text gives just that. Take facts from designProblem; for any other, ask them to assume one.',
+  follow_up:
+    'an error, a vague claim or a gap in strongAnswerCovers would change your verdict at this level. text is one new, open question on the worst one that suits interviewType and picks up their own words.',
+  none: 'answer is adequate, or they do not know. text is "".',
 };
+
+/** Runs at each pause in a spoken answer, so it carries only the rules that can apply. */
+export function buildFollowUpPrompt(allowedTurnKinds: TurnKind[]): Prompt<FollowUpReply> {
+  const rules = allowedTurnKinds.map((turnKind) => `- ${turnKind}: ${TURN_KIND_RULES[turnKind]}`);
+
+  return {
+    name: 'interview_follow_up',
+    replySchema,
+    maxOutputTokens: 150,
+    instructions: `You are interviewing a candidate, who has paused. Reply with:
+isAnswerComplete: false if answer stops mid-sentence, mid-list, before a promised point or a story's outcome, or asks for time. Ignore punctuation.
+turnKind, one of:
+${rules.join('\n')}
+text is spoken: at most 25 words, with no praise, hint or correction, and nothing about private life.`,
+  };
+}

@@ -3,7 +3,7 @@ import { findRoleFamily } from '../../content/interview/index.js';
 import { selectDesignProblem } from '../../domain/interview/planNextQuestion.js';
 import { findReferencePoints } from '../../domain/interview/referenceMaterial.js';
 import { isAnswered, truncateMiddle } from '../../domain/interview/turns.js';
-import { FOLLOW_UP_PROMPT, type FollowUpInput } from '../../prompts/interview/followUp.js';
+import { buildFollowUpPrompt, type FollowUpInput } from '../../prompts/interview/followUp.js';
 import type { LanguageModel } from '../../providers/languageModel.js';
 import {
   type InterviewTurn,
@@ -28,11 +28,13 @@ function buildFollowUpInput(request: TurnRequest, turn: InterviewTurn): FollowUp
     turn.answerText.length <= MAX_CLARIFYING_QUESTION_LENGTH;
   const needsProblem = canClarify && request.type === 'system_design';
 
-  const allowedTurnKinds: FollowUpInput['allowedTurnKinds'] = ['none'];
+  const allowedTurnKinds: FollowUpInput['allowedTurnKinds'] = [];
   if (canClarify) allowedTurnKinds.push('clarification');
   if (!turn.isFollowUp) allowedTurnKinds.push('follow_up');
+  allowedTurnKinds.push('none');
 
   return {
+    interviewType: request.type,
     role: request.role,
     level: request.level,
     question: turn.question,
@@ -66,7 +68,7 @@ export async function generateFollowUp(
 
   const input = buildFollowUpInput(request, turn);
   const { turnKind, text, isAnswerComplete } = await model.generateReply({
-    prompt: FOLLOW_UP_PROMPT,
+    prompt: buildFollowUpPrompt(input.allowedTurnKinds),
     input,
     signal,
   });

@@ -187,6 +187,25 @@ describe('POST /interview/turn for a follow-up', () => {
     });
   });
 
+  it('gives the model the interview type, role and level', async () => {
+    await requestFollowUp({}, { type: 'hr', role: 'Staff Nurse', level: 'lead' });
+
+    expect(provider.modelCalls[0].input).toMatchObject({
+      interviewType: 'hr',
+      role: 'Staff Nurse',
+      level: 'lead',
+    });
+  });
+
+  it.each([
+    [false, ['clarification', 'follow_up', 'none']],
+    [true, ['clarification', 'none']],
+  ])('when isFollowUp is %s offers the model %j', async (isFollowUp, expectedTurnKinds) => {
+    await requestFollowUp({ isFollowUp });
+
+    expect(provider.modelCalls[0].instructions.match(/(?<=^- )\w+/gm)).toEqual(expectedTurnKinds);
+  });
+
   it('follows up an answer in a script that has no spaces', async () => {
     const response = await requestFollowUp({ answerText: 'I led '.padEnd(6000, '答') });
 
