@@ -7,6 +7,7 @@ export const providerFaultSchema = z.object({
     'delay',
     'hang',
     'stalled_body',
+    'disconnect',
     'rate_limit',
     'server_error',
     'malformed',
@@ -49,6 +50,9 @@ export async function applyFault(fault: ProviderFault, response: Response): Prom
       return true;
     case 'stalled_body':
       response.type('json').write('{"choices":');
+      return true;
+    case 'disconnect':
+      response.destroy();
       return true;
     case 'rate_limit':
       response.status(429).json({ error: { message: 'Rate limit reached' } });

@@ -19,6 +19,9 @@ export function createProviderClient(settings: ProviderSettings): OpenAI {
     project: null,
     maxRetries: 0,
     logLevel: 'off',
+    // A redirect could send user data to an unchecked address. With both options, fetch also keeps
+    // no second copy of each request body.
+    fetchOptions: { redirect: 'error', window: null },
   });
 }
 
@@ -36,11 +39,18 @@ export async function callProvider<Result>(
   clientSignal: AbortSignal,
   sendRequest: (signal: AbortSignal) => Promise<Result>,
 ): Promise<Result> {
-  const timeoutSignal = AbortSignal.timeout(timeoutMs);
+  // Node retains an AbortSignal.timeout or AbortSignal.any signal that has a listener until it
+  // aborts, long after the call has ended.
+  const controller = new AbortController();
+  const abort = (): void => controller.abort();
+  const timer = setTimeout(abort, timeoutMs);
+  clientSignal.addEventListener('abort', abort);
+  if (clientSignal.aborted) abort();
+
   try {
-    return await sendRequest(AbortSignal.any([clientSignal, timeoutSignal]));
+    return await sendRequest(controller.signal);
   } catch (error) {
-    if (timeoutSignal.aborted) {
+    if (controller.signal.aborted && !clientSignal.aborted) {
       throw new ApiError('provider_timeout', `The provider did not reply within ${timeoutMs} ms`);
     }
     if (error instanceof SyntaxError) {
@@ -48,5 +58,8 @@ export async function callProvider<Result>(
     }
     const cause = describeFailure(error);
     throw new ApiError('provider_unavailable', `The provider request failed (${cause})`);
+  } finally {
+    clearTimeout(timer);
+    clientSignal.removeEventListener('abort', abort);
   }
 }

@@ -6,7 +6,7 @@ export type SpeechSynthesizer = {
   synthesizeSpeech(text: string, voiceName: string, signal: AbortSignal): Promise<Buffer>;
 };
 
-const TEXT_MEDIA_TYPE_PATTERN = /^text\/|json/;
+const TEXT_MEDIA_TYPE_PATTERN = /^text\/|json/i;
 
 export function createSpeechSynthesizer(
   settings: ProviderSettings & { format: AudioFormat },
@@ -25,13 +25,14 @@ export function createSpeechSynthesizer(
           },
           { signal: requestSignal },
         );
-        return response.blob();
+        const mediaType = response.headers.get('Content-Type') ?? '';
+        return { mediaType, content: Buffer.from(await response.arrayBuffer()) };
       });
 
-      if (audio.size === 0 || TEXT_MEDIA_TYPE_PATTERN.test(audio.type)) {
+      if (audio.content.length === 0 || TEXT_MEDIA_TYPE_PATTERN.test(audio.mediaType)) {
         throw new ApiError('provider_invalid_response', 'The speech response is not audio');
       }
-      return Buffer.from(await audio.arrayBuffer());
+      return audio.content;
     },
   };
 }

@@ -1,4 +1,5 @@
-import { toFile } from 'openai';
+import { Readable } from 'node:stream';
+import { toStreamingFile } from 'openai';
 
 import { callProvider, createProviderClient, type ProviderSettings } from './providerClient.js';
 import { ApiError } from '../domain/ApiError.js';
@@ -13,7 +14,8 @@ export function createTranscriber(settings: ProviderSettings): Transcriber {
 
   return {
     async transcribeWav(wav, signal) {
-      const file = await toFile(wav, 'speech.wav', { type: 'audio/wav' });
+      // A File would copy the audio several times on its way to the socket.
+      const file = toStreamingFile(Readable.from(wav), 'speech.wav', { type: 'audio/wav' });
       const response = await callProvider(settings.timeoutMs, signal, (requestSignal) =>
         client.audio.transcriptions.create(
           {

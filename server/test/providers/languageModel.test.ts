@@ -119,6 +119,26 @@ describe('the request', () => {
     expect(requests).toHaveLength(1);
   });
 
+  it('does not follow a redirect', async () => {
+    const { requests, generateReply } = await startModel((response) =>
+      response.redirect(307, '/elsewhere'),
+    );
+
+    await expect(generateReply()).rejects.toMatchObject({ code: 'provider_unavailable' });
+
+    expect(requests).toHaveLength(1);
+  });
+
+  it('is not sent when the caller has already aborted', async () => {
+    const { requests, generateReply } = await startModel();
+
+    await expect(generateReply({ signal: AbortSignal.abort() })).rejects.toMatchObject({
+      code: 'provider_unavailable',
+    });
+
+    expect(requests).toEqual([]);
+  });
+
   it('is closed when the caller aborts', async () => {
     const { requests, generateReply } = await startModel(replyWithFault('hang'));
     const controller = new AbortController();
@@ -148,7 +168,7 @@ describe('the reply', () => {
   it.each([
     ['status 429', replyWithFault('rate_limit'), 'provider_unavailable'],
     ['status 500', replyWithFault('server_error'), 'provider_unavailable'],
-    ['a dropped connection', (response) => response.destroy(), 'provider_unavailable'],
+    ['a dropped connection', replyWithFault('disconnect'), 'provider_unavailable'],
     ['a refusal', replyWithFault('refusal'), 'provider_refused'],
     ['a truncated reply', replyWithFault('truncated'), 'provider_invalid_response'],
     ['a malformed body', replyWithFault('malformed'), 'provider_invalid_response'],
