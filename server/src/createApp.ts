@@ -2,6 +2,7 @@ import express, { type Express, type Router } from 'express';
 import helmet from 'helmet';
 
 import type { AppContext } from './context.js';
+import { disableCaching } from './middleware/disableCaching.js';
 import { createErrorHandler, rejectUnknownRoute } from './middleware/errorHandler.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
 import { createRouter } from './routers/createRouter.js';
@@ -14,7 +15,7 @@ export function createApp(context: AppContext, additionalRouter?: Router): Expre
   app.set('etag', false);
 
   app.use(createRequestLogger(context.logger));
-  app.use(helmet());
+  app.use(helmet(), disableCaching);
   if (additionalRouter) app.use(additionalRouter);
   app.use(createRouter(ROUTES, context));
   app.use(rejectUnknownRoute);

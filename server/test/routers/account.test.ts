@@ -43,6 +43,12 @@ describe('GET /account', () => {
     });
   });
 
+  it('forbids caching', async () => {
+    const response = await sendAuthenticatedGet(await createUser(), '/account');
+
+    expect(response.headers['cache-control']).toBe('no-store');
+  });
+
   it('returns an inactive entitlement for a free user', async () => {
     const response = await sendAuthenticatedGet(await createUser(), '/account');
 
