@@ -1,4 +1,4 @@
-import type { Environment } from '../src/config.js';
+import { type Environment, selectSetVariables } from '../src/config.js';
 
 /** Setting a service's main variable selects the real service for every variable with its prefix. */
 const SERVICES = [
@@ -22,10 +22,10 @@ export function buildDevEnvironment(
   environment: Environment,
   standInEnvironment: Environment,
 ): Environment {
-  const realServices = SERVICES.filter(({ mainVariable }) => environment[mainVariable]);
+  const setVariables = selectSetVariables(environment);
+  const realServices = SERVICES.filter(({ mainVariable }) => setVariables[mainVariable]);
   const standInVariables = Object.entries(standInEnvironment).filter(
     ([name]) => !realServices.some(({ prefix }) => name.startsWith(prefix)),
   );
-  const setVariables = Object.entries(environment).filter(([, value]) => value);
-  return { ...DEV_DEFAULTS, ...Object.fromEntries([...standInVariables, ...setVariables]) };
+  return { ...DEV_DEFAULTS, ...Object.fromEntries(standInVariables), ...setVariables };
 }

@@ -4,14 +4,14 @@ import { buildDevEnvironment } from './devEnvironment.js';
 import { selectSpeechEngine } from './fakeProvider/speechEngines.js';
 import { startStandIns } from './standIns.js';
 import { migrateDatabase } from '../migrations/index.js';
-import { ConfigError, parseConfig } from '../src/config.js';
+import { ConfigError, parseConfig, selectSetVariables } from '../src/config.js';
 import { createContext } from '../src/context.js';
 import { createLogger } from '../src/logger.js';
 import { runEntryPoint } from '../src/runEntryPoint.js';
 import { serveApp } from '../src/serveApp.js';
 
 await runEntryPoint(async () => {
-  if (!process.env.DATABASE_URL) {
+  if (!selectSetVariables(process.env).DATABASE_URL) {
     throw new ConfigError(
       'Set DATABASE_URL in the environment or in server/.env, such as postgres://USER:PASSWORD@localhost:5432/aplomb',
     );

@@ -7,7 +7,7 @@ import type { Prompt } from '../src/prompts/prompt.js';
 
 type ProviderCheck = { name: string; variablePrefix: string; run(): Promise<unknown> };
 
-export type CheckResult = { name: string; problem: string | null };
+type ProviderCheckResult = { name: string; problem: string | null };
 
 const CHECK_PROMPT: Prompt<{ status: 'ok' }> = {
   name: 'provider_check',
@@ -51,7 +51,11 @@ function buildChecks(context: AppContext): ProviderCheck[] {
   ];
 }
 
-async function runCheck({ name, variablePrefix, run }: ProviderCheck): Promise<CheckResult> {
+async function runCheck({
+  name,
+  variablePrefix,
+  run,
+}: ProviderCheck): Promise<ProviderCheckResult> {
   try {
     await run();
     return { name, problem: null };
@@ -62,6 +66,6 @@ async function runCheck({ name, variablePrefix, run }: ProviderCheck): Promise<C
 }
 
 /** Calls each configured service once, through the production adapters. */
-export function checkProviders(context: AppContext): Promise<CheckResult[]> {
+export function checkProviders(context: AppContext): Promise<ProviderCheckResult[]> {
   return Promise.all(buildChecks(context).map(runCheck));
 }

@@ -4,6 +4,8 @@ import { z } from 'zod';
 import { audioFormatSchema } from './schemas/media.js';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
+const ENDPOINT_PATH_PATTERN = /\/(chat\/completions|audio\/(transcriptions|speech))\/?$/;
+const BYTE_ORDER_MARK = '\uFEFF';
 
 const requiredTextSchema = z.string({ error: 'is missing' });
 
@@ -11,12 +13,37 @@ export function isLoopbackUrl(url: URL): boolean {
   return LOOPBACK_HOSTNAMES.includes(url.hostname);
 }
 
-const providerUrlSchema = requiredTextSchema.pipe(z.url({ abort: true })).refine((value) => {
-  const url = new URL(value);
-  return url.protocol === 'https:' || (url.protocol === 'http:' && isLoopbackUrl(url));
+const httpsUrlSchema = requiredTextSchema.refine((value) => {
+  const url = URL.parse(value);
+  return url?.protocol === 'https:' || (url?.protocol === 'http:' && isLoopbackUrl(url));
 }, 'must be an https address, or http on loopback');
 
-const countSchema = z.coerce.number().int().min(0);
+const providerUrlSchema = httpsUrlSchema.refine(
+  (value) => !ENDPOINT_PATH_PATTERN.test(value),
+  'must end before the path of the endpoint, as https://api.example.com/v1 does',
+);
+
+/** An unencoded character in a password makes the URL invalid, or moves its `@` out of the host. */
+function hasEncodedCredentials(value: string): boolean {
+  try {
+    const url = new URL(value);
+    decodeURIComponent(`${url.username}:${url.password}`);
+    return !`${url.pathname}${url.hash}`.includes('@');
+  } catch {
+    return false;
+  }
+}
+
+function createConnectionUrlSchema(schemePattern: RegExp, schemeError: string): z.ZodString {
+  return requiredTextSchema
+    .regex(schemePattern, { error: schemeError, abort: true })
+    .refine(
+      hasEncodedCredentials,
+      'is not a valid address. Percent-encode any # / ? or % in the user and password',
+    );
+}
+
+const countSchema = z.coerce.number('must be a number').int().min(0);
 
 const listSchema = z.string().transform((value) => value.match(/[^\s,]+/g) ?? []);
 
@@ -39,23 +66,23 @@ const APPLE_VARIABLES = [
 
 const variablesSchema = z.object({
   PORT: countSchema.max(65_535).default(4000),
-  DATABASE_URL: requiredTextSchema.pipe(
-    z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }),
-  ),
+  DATABASE_URL: createConnectionUrlSchema(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
   DATABASE_POOL_SIZE: countSchema.min(1).default(10),
+  DATABASE_TIMEOUT_MS: countSchema.min(1).max(10_000).default(10_000),
   APP_SECRET: requiredTextSchema.min(32, 'must have at least 32 characters'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   TRUSTED_PROXY_COUNT: countSchema.default(0),
 
-  SMTP_URL: requiredTextSchema.pipe(
-    z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),
+  SMTP_URL: createConnectionUrlSchema(/^smtps?:\/\//, 'must be an smtp:// or smtps:// address'),
+  SMTP_FROM: requiredTextSchema.includes(
+    '@',
+    'must contain an address, as in Aplomb <sign-in@example.com>',
   ),
-  SMTP_FROM: requiredTextSchema,
   SIGN_IN_HOURLY_LIMIT_PER_IP: countSchema.min(1).default(1000),
 
   GOOGLE_CLIENT_IDS: listSchema.optional(),
-  GOOGLE_KEY_SET_URL: providerUrlSchema.default('https://www.googleapis.com/oauth2/v3/certs'),
-  APPLE_BASE_URL: providerUrlSchema.default('https://appleid.apple.com'),
+  GOOGLE_KEY_SET_URL: httpsUrlSchema.default('https://www.googleapis.com/oauth2/v3/certs'),
+  APPLE_BASE_URL: httpsUrlSchema.default('https://appleid.apple.com'),
   APPLE_CLIENT_ID: z.string().optional(),
   APPLE_TEAM_ID: z.string().optional(),
   APPLE_KEY_ID: z.string().optional(),
@@ -69,7 +96,7 @@ const variablesSchema = z.object({
   MODEL_BASE_URL: providerUrlSchema,
   MODEL_API_KEY: requiredTextSchema,
   MODEL_NAME: requiredTextSchema,
-  MODEL_TEMPERATURE: z.coerce.number().min(0).max(2).optional(),
+  MODEL_TEMPERATURE: z.coerce.number('must be a number, such as 0.2').min(0).max(2).optional(),
   AUDIO_MODEL_BASE_URL: providerUrlSchema,
   AUDIO_MODEL_API_KEY: requiredTextSchema,
   AUDIO_MODEL_NAME: requiredTextSchema,
@@ -103,10 +130,19 @@ export class ConfigError extends Error {
   override readonly name = 'ConfigError';
 }
 
-/** Treats an empty variable as unset. Throws a ConfigError that names every invalid variable. */
+/** Trims each value, and treats an empty one as unset. */
+export function selectSetVariables(environment: Environment): Environment {
+  // Node's --env-file reads the mark as part of a name, which loses the file's first variable.
+  if (Object.keys(environment).some((name) => name.startsWith(BYTE_ORDER_MARK))) {
+    throw new ConfigError('.env starts with a byte order mark. Save it as UTF-8 without BOM.');
+  }
+  const entries = Object.entries(environment).map(([name, value]) => [name, value?.trim()]);
+  return Object.fromEntries(entries.filter(([, value]) => value));
+}
+
+/** Throws a ConfigError that names every invalid variable. */
 function parseEnvironment<Values>(schema: z.ZodType<Values>, environment: Environment): Values {
-  const setVariables = Object.entries(environment).filter(([, value]) => value);
-  const result = schema.safeParse(Object.fromEntries(setVariables));
+  const result = schema.safeParse(selectSetVariables(environment));
   if (result.success) return result.data;
 
   const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
@@ -130,7 +166,9 @@ const modelVariablesSchema = variablesSchema.pick({
   PROVIDER_TIMEOUT_MS: true,
 });
 
+export type ModelConfig = z.infer<typeof modelVariablesSchema>;
+
 /** For commands that need only the language model. */
-export function parseModelConfig(environment: Environment): z.infer<typeof modelVariablesSchema> {
+export function parseModelConfig(environment: Environment): ModelConfig {
   return parseEnvironment(modelVariablesSchema, environment);
 }

@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import type { Sequelize } from 'sequelize';
 
-import type { Config } from './config.js';
+import type { Config, ModelConfig } from './config.js';
 import { createSequelize } from './models/createSequelize.js';
 import { type AppleClient, createAppleClient } from './providers/appleClient.js';
 import { createIdTokenVerifier, type IdTokenVerifier } from './providers/idTokenVerifier.js';
@@ -24,21 +24,28 @@ export type AppContext = {
   speechSynthesizer: SpeechSynthesizer;
 };
 
+export function createTextModel(config: ModelConfig): LanguageModel {
+  return createLanguageModel({
+    baseUrl: config.MODEL_BASE_URL,
+    apiKey: config.MODEL_API_KEY,
+    modelName: config.MODEL_NAME,
+    temperature: config.MODEL_TEMPERATURE,
+    timeoutMs: config.PROVIDER_TIMEOUT_MS,
+  });
+}
+
 export function createContext(config: Config, logger: Logger): AppContext {
   return {
     config,
     logger,
-    sequelize: createSequelize(config.DATABASE_URL, config.DATABASE_POOL_SIZE),
+    sequelize: createSequelize(config.DATABASE_URL, {
+      poolSize: config.DATABASE_POOL_SIZE,
+      timeoutMs: config.DATABASE_TIMEOUT_MS,
+    }),
     mailer: createMailer(config.SMTP_URL, config.SMTP_FROM),
     idTokenVerifier: createIdTokenVerifier(config),
     appleClient: createAppleClient(config),
-    languageModel: createLanguageModel({
-      baseUrl: config.MODEL_BASE_URL,
-      apiKey: config.MODEL_API_KEY,
-      modelName: config.MODEL_NAME,
-      temperature: config.MODEL_TEMPERATURE,
-      timeoutMs: config.PROVIDER_TIMEOUT_MS,
-    }),
+    languageModel: createTextModel(config),
     audioLanguageModel: createLanguageModel({
       baseUrl: config.AUDIO_MODEL_BASE_URL,
       apiKey: config.AUDIO_MODEL_API_KEY,

@@ -1,9 +1,10 @@
 import { ConnectionError } from 'sequelize';
 
 import { ConfigError } from './config.js';
+import { ApiError } from './domain/ApiError.js';
 
-function describeStartupError(error: unknown): unknown {
-  if (error instanceof ConfigError) return error.message;
+function describeFatalError(error: unknown): unknown {
+  if (error instanceof ConfigError || error instanceof ApiError) return error.message;
   if (error instanceof ConnectionError) {
     return `Cannot connect to PostgreSQL (${error.message || error.name}). Start it, or correct DATABASE_URL.`;
   }
@@ -15,7 +16,7 @@ export async function runEntryPoint(main: () => Promise<void>): Promise<void> {
   try {
     await main();
   } catch (error) {
-    console.error(describeStartupError(error));
+    console.error(describeFatalError(error));
     process.exit(1);
   }
 }

@@ -22,8 +22,28 @@ describe('parseConfig', () => {
     );
   });
 
-  it('treats an empty variable as unset', () => {
-    expect(parseWith({ PORT: '' }).PORT).toBe(4000);
+  it.each(['', ' \t'])('treats the value %j as unset', (value) => {
+    expect(parseWith({ PORT: value }).PORT).toBe(4000);
+  });
+
+  it('trims a value', () => {
+    expect(parseWith({ MODEL_API_KEY: ' key-1 \r' }).MODEL_API_KEY).toBe('key-1');
+  });
+
+  it('names a byte order mark as the cause of a lost variable', () => {
+    expect(() => parseWith({ '\uFEFFPORT': '5000' })).toThrow('Save it as UTF-8 without BOM');
+  });
+
+  it.each(['pass#word', '12/word', '100%'])('refuses the unencoded password %s', (password) => {
+    expect(() => parseWith({ SMTP_URL: `smtps://ada:${password}@smtp.example.com` })).toThrow(
+      'Percent-encode',
+    );
+  });
+
+  it('accepts an encoded password', () => {
+    const SMTP_URL = 'smtps://ada%40example.com:p%23%2F%25@smtp.example.com:465';
+
+    expect(parseWith({ SMTP_URL }).SMTP_URL).toBe(SMTP_URL);
   });
 
   it.each([
@@ -38,6 +58,10 @@ describe('parseConfig', () => {
       'http://localhost.example.com',
       'must be an https address, or http on loopback',
     ],
+    ['MODEL_BASE_URL', 'api.example.com/v1', 'must be an https address'],
+    ['MODEL_BASE_URL', 'https://api.example.com/v1/chat/completions', 'must end before the path'],
+    ['SMTP_FROM', 'Aplomb', 'must contain an address'],
+    ['PORT', 'http', 'must be a number'],
     ['DATABASE_URL', 'mysql://localhost/aplomb', 'must be a postgres:// address'],
     ['SMTP_URL', 'smtp.example.com', 'must be an smtp:// or smtps:// address'],
     ['APPLE_PRIVATE_KEY', 'not a key', 'must be a private key in PEM format'],

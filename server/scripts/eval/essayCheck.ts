@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
 import { z } from 'zod';
 
 import type { CheckResult } from './checkResult.js';
 import { calculateRankCorrelation } from './statistics.js';
+import { ConfigError } from '../../src/config.js';
+import { findErrorCode } from '../../src/domain/findErrorCode.js';
 import type { LanguageModel } from '../../src/providers/languageModel.js';
 import { generateWritingEvaluation } from '../../src/services/ielts/generateWritingEvaluation.js';
 
@@ -21,13 +25,22 @@ export function parseEssays(jsonLines: string): Essay[] {
     try {
       return essaySchema.parse(JSON.parse(line.trim()));
     } catch {
-      throw new Error(`Essay line ${index + 1} must be JSON with topic, text and scores.overall`);
+      throw new ConfigError(
+        `Essay line ${index + 1} must be JSON with topic, text and scores.overall`,
+      );
     }
   });
   if (essays.length < 2) {
-    throw new RangeError(`The essay file must hold at least 2 essays, received ${essays.length}`);
+    throw new ConfigError(`The essay file must hold at least 2 essays, received ${essays.length}`);
   }
   return essays;
+}
+
+export async function readEssays(path: string): Promise<Essay[]> {
+  const jsonLines = await readFile(path, 'utf8').catch((error: unknown) => {
+    throw new ConfigError(`Cannot read the essay file ${resolve(path)} (${findErrorCode(error)})`);
+  });
+  return parseEssays(jsonLines);
 }
 
 export async function checkEssays(model: LanguageModel, essays: Essay[]): Promise<CheckResult> {

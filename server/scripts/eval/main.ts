@@ -1,13 +1,12 @@
-import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
 import { type CheckResult, formatCheckResult } from './checkResult.js';
-import { checkEssays, parseEssays } from './essayCheck.js';
+import { checkEssays, readEssays } from './essayCheck.js';
 import { INTERVIEW_CASES } from './interviewCases.js';
 import { checkInterviewCase } from './interviewChecks.js';
 import { measureInterviewCase } from './interviewMeasurements.js';
 import { parseModelConfig } from '../../src/config.js';
-import { createLanguageModel } from '../../src/providers/languageModel.js';
+import { createTextModel } from '../../src/context.js';
 import { runEntryPoint } from '../../src/runEntryPoint.js';
 
 function printResults(heading: string, results: CheckResult[]): void {
@@ -17,15 +16,8 @@ function printResults(heading: string, results: CheckResult[]): void {
 
 await runEntryPoint(async () => {
   const essayPath = parseArgs({ options: { essays: { type: 'string' } } }).values.essays;
-  const essays = essayPath ? parseEssays(await readFile(essayPath, 'utf8')) : undefined;
-  const config = parseModelConfig(process.env);
-  const model = createLanguageModel({
-    baseUrl: config.MODEL_BASE_URL,
-    apiKey: config.MODEL_API_KEY,
-    modelName: config.MODEL_NAME,
-    temperature: config.MODEL_TEMPERATURE,
-    timeoutMs: config.PROVIDER_TIMEOUT_MS,
-  });
+  const essays = essayPath ? await readEssays(essayPath) : undefined;
+  const model = createTextModel(parseModelConfig(process.env));
 
   for (const interviewCase of INTERVIEW_CASES) {
     const measurements = await measureInterviewCase(model, interviewCase);

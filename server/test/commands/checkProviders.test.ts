@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { checkProviders } from '../../scripts/providerChecks.js';
 import { startTestServer } from '../support/testServer.js';
@@ -8,10 +8,6 @@ const { context, provider, smtpSink } = await startTestServer();
 async function findProblems() {
   return (await checkProviders(context)).filter((result) => result.problem);
 }
-
-beforeEach(() => {
-  provider.replyBuilders.provider_check = () => ({ status: 'ok' });
-});
 
 describe('checkProviders', () => {
   it('finds no problem when every service works', async () => {

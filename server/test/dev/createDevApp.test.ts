@@ -20,7 +20,7 @@ describe('the dev routes', () => {
     expect((await api.post('/auth/email/verify').send({ email, code })).status).toBe(200);
   });
 
-  it("clear an address's wait between codes", async () => {
+  it("clear an address's resend interval", async () => {
     const email = buildEmailAddress();
     await api.post('/auth/email/start').send({ email });
 

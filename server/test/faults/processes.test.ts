@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
-import { describe, expect, it, onTestFinished, afterAll } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 
 import { startServerProcess } from '../../dev/serverProcess.js';
 import { getTestDatabaseUrl } from '../support/databaseUrl.js';

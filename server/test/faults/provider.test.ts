@@ -1,25 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildCommittedLeases } from '../../dev/quotaUsage.js';
-import { QuotaLease } from '../../src/models/QuotaLease.js';
 import { ROUTES } from '../../src/routers/index.js';
 import { SAMPLE_REQUESTS } from '../support/samples/sampleRequests.js';
 import { sendSample } from '../support/samples/sendSample.js';
 import { startTestServer } from '../support/testServer.js';
-import { createUser } from '../support/users.js';
+import { createUserWithReport } from '../support/users.js';
 
 const { api, provider, sendAuthenticatedGet } = await startTestServer({
   PROVIDER_TIMEOUT_MS: '1500',
 });
-
-/** Answer feedback needs a record that already has a report. */
-async function createUserWithReport() {
-  const user = await createUser();
-  const [{ recordId }] = await QuotaLease.bulkCreate(
-    buildCommittedLeases(user.id, 'interviews', 1),
-  );
-  return { user, recordId };
-}
 
 it('has a sample request for every route that calls a provider', () => {
   const providerPaths = ROUTES.filter((route) => route.rateLimits).map((route) => route.path);
@@ -31,6 +20,7 @@ describe.each(SAMPLE_REQUESTS)('$path $variant', (sample) => {
   it.each([
     ['hang', 504, 'provider_timeout'],
     ['stalled_body', 504, 'provider_timeout'],
+    ['disconnect', 502, 'provider_unavailable'],
     ['server_error', 502, 'provider_unavailable'],
     ['malformed', 502, 'provider_invalid_response'],
   ])('on %s returns %i and uses no unit', async (kind, expectedStatus, expectedCode) => {

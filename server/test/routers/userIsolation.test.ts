@@ -1,11 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildCommittedLeases } from '../../dev/quotaUsage.js';
-import { QuotaLease } from '../../src/models/QuotaLease.js';
 import { SAMPLE_REQUESTS } from '../support/samples/sampleRequests.js';
 import { sendSample } from '../support/samples/sendSample.js';
 import { startTestServer } from '../support/testServer.js';
-import { createUser } from '../support/users.js';
+import { createUser, createUserWithReport } from '../support/users.js';
 
 const { api, sendAuthenticatedGet, sendAuthenticatedPost } = await startTestServer();
 
@@ -30,13 +28,9 @@ const EXPECTED_STATUS_BY_PATH = {
   '/cv/optimise': 200,
 };
 
-/** The owner has a report on `recordId`, which answer feedback needs. */
 async function createOwner() {
-  const owner = await createUser({ isPremium: true });
-  const [{ recordId }] = await QuotaLease.bulkCreate(
-    buildCommittedLeases(owner.id, 'interviews', 1),
-  );
-  return { owner, recordId };
+  const { user, recordId } = await createUserWithReport({ isPremium: true });
+  return { owner: user, recordId };
 }
 
 async function fetchAccount(user) {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { checkEssays, parseEssays } from '../../scripts/eval/essayCheck.js';
+import { checkEssays, parseEssays, readEssays } from '../../scripts/eval/essayCheck.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { context } = await startTestServer();
@@ -19,6 +19,12 @@ describe('parseEssays', () => {
 
   it('names the line that has no score', () => {
     expect(() => parseEssays(`${FIRST_LINE}\n{"topic":"Cars","text":"A"}`)).toThrow('line 2');
+  });
+});
+
+describe('readEssays', () => {
+  it('names a file that does not exist', async () => {
+    await expect(readEssays('missing.jsonl')).rejects.toThrow('missing.jsonl (ENOENT)');
   });
 });
 

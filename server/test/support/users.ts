@@ -21,3 +21,10 @@ export async function createUser({
   if (isPremium) await UserEntitlement.create({ userId: id, productId: 'test', expiresAt: null });
   return { id, email, token: await issueAuthToken(id) };
 }
+
+/** The user has used one interview unit, on `recordId`. Answer feedback needs such a record. */
+export async function createUserWithReport({ isPremium = false } = {}) {
+  const user = await createUser({ usedInterviewCount: 1, isPremium });
+  const { recordId } = await QuotaLease.findOne({ where: { userId: user.id } });
+  return { user, recordId };
+}

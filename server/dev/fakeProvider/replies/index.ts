@@ -9,4 +9,5 @@ export const DEFAULT_REPLY_BUILDERS: ReplyBuilders = {
   ...IELTS_REPLY_BUILDERS,
   ...CV_BUILDER_REPLY_BUILDERS,
   ...CV_ANALYSIS_REPLY_BUILDERS,
+  provider_check: () => ({ status: 'ok' }),
 };

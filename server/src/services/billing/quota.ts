@@ -8,10 +8,11 @@ import { ApiError } from '../../domain/ApiError.js';
 import { getQuotaPeriod } from '../../domain/billing/quotaPeriod.js';
 import { calculateHmac } from '../../domain/hashing.js';
 import { QuotaLease } from '../../models/QuotaLease.js';
+import { retryDuringOutage } from '../../models/retryDuringOutage.js';
 import { User } from '../../models/User.js';
 import type { QuotaKind, QuotaLimits } from '../../schemas/account.js';
 
-/** Outlasts the slowest evaluation: 10 s of PDF parsing and a 45 s provider call. */
+/** Outlasts the slowest evaluation: 10 s of PDF parsing, a 45 s provider call and the commit. */
 const LEASE_DURATION_MS = 90_000;
 const MAX_FREE_REPEAT_COUNT = 3;
 
@@ -92,22 +93,28 @@ function reserveLease(context: AppContext, request: QuotaRequest): Promise<Quota
   });
 }
 
-/** Reserves a unit, runs `evaluate` outside the transaction, and keeps the unit only on success. */
+/**
+ * Reserves a unit, runs `evaluate` outside the transaction, and keeps the unit only on success. A
+ * short database outage at the end neither discards the result nor leaves the unit reserved.
+ */
 export async function runWithQuotaUnit<Result>(
   context: AppContext,
   request: QuotaRequest,
   evaluate: () => Promise<Result>,
 ): Promise<Result> {
-  const lease = await reserveLease(context, request);
+  const where = { id: (await reserveLease(context, request)).id };
+  const timeoutMs = context.config.DATABASE_TIMEOUT_MS;
+
+  let result: Result;
   try {
-    const result = await evaluate();
-    await lease.update({ expiresAt: null });
-    return result;
+    result = await evaluate();
   } catch (error) {
     // A lease that cannot be released expires by itself, and must not hide the first error.
-    await lease.destroy().catch(() => undefined);
+    await retryDuringOutage(timeoutMs, () => QuotaLease.destroy({ where })).catch(() => undefined);
     throw error;
   }
+  await retryDuringOutage(timeoutMs, () => QuotaLease.update({ expiresAt: null }, { where }));
+  return result;
 }
 
 /** Whether an evaluation of `recordId` has succeeded for this user. */
