@@ -1,12 +1,18 @@
 import { create } from 'zustand';
 
-type Toast = {
+export type Toast = {
   message: string;
   tone?: 'success' | 'error' | 'info';
   action?: { label: string; onPress(): void };
 };
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+type ToastState = {
+  toast: Toast | null;
+  /** The mounted hosts, oldest first. */
+  hostIds: string[];
+};
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, hostIds: [] }));
 
 export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });
@@ -14,4 +20,11 @@ export function showToast(toast: Toast): void {
 
 export function hideToast(): void {
   useToastStore.setState({ toast: null });
+}
+
+/** Returns the function that unregisters `hostId`. */
+export function registerToastHost(hostId: string): () => void {
+  useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+  return () =>
+    useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
 }

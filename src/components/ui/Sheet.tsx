@@ -13,6 +13,7 @@ import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { SheetScrollView } from './SheetScrollView';
 import { Column, Row } from './Stack';
+import { ToastHost } from './ToastHost';
 
 type SheetProps = {
   title: string;
@@ -87,6 +88,7 @@ function OpenSheet({
           </SheetScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
+      <ToastHost />
     </Modal>
   );
 }

@@ -1,11 +1,12 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useId } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS } from '@/constants/colors';
-import { ANIMATION_DURATION_MS, RADII, SCREEN_GUTTER } from '@/constants/layout';
-import { hideToast, useToastStore } from '@/stores/toastStore';
+import { RADII, SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { useEntranceStyle } from '@/hooks/useEntranceStyle';
+import { hideToast, registerToastHost, type Toast, useToastStore } from '@/stores/toastStore';
 
 import { Banner } from './Banner';
 
@@ -14,18 +15,24 @@ const TOAST_DURATION_MS = 5000;
 /** Keeps the toast below the header, so that it never covers the back button. */
 const HEADER_CLEARANCE = 60;
 
+/** A Modal covers the root view, so each has its own host, and the newest host shows the toast. */
 export function ToastHost(): ReactElement | null {
-  const toast = useToastStore((state) => state.toast);
+  const hostId = useId();
+  const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
+  useEffect(() => registerToastHost(hostId), [hostId]);
+
+  return toast && <ToastBanner toast={toast} />;
+}
+
+function ToastBanner({ toast }: { toast: Toast }): ReactElement {
+  const { message, tone, action } = toast;
   const insets = useSafeAreaInsets();
+  const entranceStyle = useEntranceStyle(-SPACING.xxl);
 
   useEffect(() => {
-    if (!toast) return undefined;
     const timeoutId = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [toast]);
-
-  if (!toast) return null;
-  const { message, tone, action } = toast;
 
   function handleActionPress(): void {
     hideToast();
@@ -34,9 +41,9 @@ export function ToastHost(): ReactElement | null {
 
   return (
     <Animated.View
-      entering={FadeInUp.duration(ANIMATION_DURATION_MS)}
       style={[
         styles.toast,
+        entranceStyle,
         { top: insets.top + HEADER_CLEARANCE, pointerEvents: action ? 'auto' : 'none' },
       ]}
     >

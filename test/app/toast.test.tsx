@@ -1,0 +1,26 @@
+import { act, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+
+import { showToast } from '@/stores/toastStore';
+import { createTestApp, pressButton } from '@test/support/testApp';
+
+async function showToastOverSheet(message) {
+  const app = await createTestApp();
+  await app.launch('/settings');
+  await pressButton(/^Delete account/);
+  act(() => showToast({ message }));
+}
+
+it('shows a toast inside the open sheet', async () => {
+  await showToastOverSheet('Not saved');
+
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Not saved')).toBeOnTheScreen();
+});
+
+it('keeps showing a toast after its sheet closes', async () => {
+  await showToastOverSheet('Not saved');
+
+  await pressButton('Keep my account');
+
+  expect(screen.getByText('Not saved')).toBeOnTheScreen();
+});
