@@ -8,7 +8,10 @@ import { TARGET_BAND_PREFERENCE } from '@/domain/ielts/estimates';
 import { buildAccount } from '@test/support/account/factories';
 import { insertScoredCvAnalysis } from '@test/support/cv/analysis/factories';
 import { buildAttempt } from '@test/support/ielts/attemptFactories';
-import { createCompletedSession } from '@test/support/interview/reportFactories';
+import {
+  createCompletedSession,
+  createEndedSession,
+} from '@test/support/interview/reportFactories';
 import { buildTurn, createSession, SESSION_ID } from '@test/support/interview/sessionFactories';
 import { createTestApp, pressButton, selectOption } from '@test/support/testApp';
 
@@ -107,6 +110,17 @@ describe('Home', () => {
     await pressButton('Resume interview');
 
     expect(app.getPathname()).toBe(`/interview/${SESSION_ID}`);
+  });
+
+  it('opens the report of an interview that is waiting to be scored', async () => {
+    const app = await createTestApp();
+    await createEndedSession(app.database);
+    app.api.stubPendingResponse('POST /interview/report');
+    await app.launch();
+
+    await pressButton(/^Behavioural interview, Being scored/);
+
+    expect(app.getPathname()).toBe(`/interview/${SESSION_ID}/report`);
   });
 });
 

@@ -14,6 +14,11 @@ type ActivityPage = { area?: ActivityArea; limit: number; offset: number };
 
 export type ResumableInterview = Pick<InterviewSession, 'id' | 'type' | 'role'>;
 
+/** A session that has ended stays `in_progress` until its report is made. */
+const INTERVIEW_STATUS = sql`CASE
+  WHEN ${interviewSessions.status} = 'in_progress' AND ${interviewSessions.endedAt} IS NOT NULL
+  THEN 'evaluating' ELSE ${interviewSessions.status} END`;
+
 /** Newest first. Each branch of the union selects the same columns in the same order. */
 export async function listActivities(
   database: Database,
@@ -28,7 +33,7 @@ export async function listActivities(
       kind: sql`${interviewSessions.type}`,
       taskKind: sql`NULL`,
       subject: interviewSessions.role,
-      status: sql`${interviewSessions.status}`,
+      status: INTERVIEW_STATUS,
       score: sql`${interviewReports.overall}`,
       dateMs: sql`${interviewSessions.startedAt}`.as('date_ms'),
     })

@@ -65,9 +65,9 @@ export function getActivityScore({
 export function getActivityPath(activity: Activity): string {
   switch (activity.area) {
     case 'interview':
-      return activity.status === 'completed' || activity.status === 'failed'
-        ? `/interview/${activity.id}/report`
-        : `/interview/${activity.id}`;
+      return activity.status === 'in_progress' || activity.status === 'abandoned'
+        ? `/interview/${activity.id}`
+        : `/interview/${activity.id}/report`;
     case 'ielts':
       return getAttemptPath({ module: activity.kind, id: activity.id });
     case 'cv':
