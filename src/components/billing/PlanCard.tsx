@@ -63,7 +63,7 @@ export function PlanCard(): ReactElement {
           />
         );
       })}
-      <Row>
+      <Row isWrapping>
         <Button
           label="Restore"
           accessibilityLabel="Restore purchases"
@@ -88,4 +88,4 @@ export function PlanCard(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Headline } from '@/components/ui/Headline';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Logo } from '@/components/ui/Logo';
 import { Column, Row } from '@/components/ui/Stack';
+import { SPACING } from '@/constants/layout';
 import { formatRenewalDate, QUOTA_UNIT_NAMES } from '@/domain/billing/quota';
 import { formatCount } from '@/domain/formatting';
 import type { QuotaKind } from '@/generated';
@@ -26,7 +28,7 @@ export function PremiumBenefits({ exhaustedKind }: { exhaustedKind?: QuotaKind }
     <Column align="center">
       {isTall && <Logo size={56} />}
       <Headline text="Keep the *momentum*" description={description} isCentered />
-      <Column gap={isTall ? 'sm' : 'xs'}>
+      <Column gap={isTall ? 'sm' : 'xs'} style={isTall && styles.spaciousList}>
         {PRACTICE_AREAS.map(({ kind, icon, color }) => (
           <Row key={kind}>
             <IconBadge icon={icon} color={color} size={isTall ? 42 : 28} />
@@ -37,3 +39,5 @@ export function PremiumBenefits({ exhaustedKind }: { exhaustedKind?: QuotaKind }
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ spaciousList: { marginVertical: SPACING.sm } });

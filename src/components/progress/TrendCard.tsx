@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Chip, ChipButton } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/Chip';
 import type { ChoiceProps } from '@/components/ui/choice';
+import { OptionList } from '@/components/ui/OptionList';
 import { Sheet } from '@/components/ui/Sheet';
 import { Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
@@ -37,21 +38,12 @@ export function TrendCard<Value extends string>({
           onPress={() => setIsMenuOpen(true)}
           style={styles.menuButton}
         >
-          <Chip label={selectedLabel} icon="chevron-down" />
+          <Chip label={selectedLabel} trailingIcon="chevron-down" />
         </Touchable>
       </Row>
       {children}
       <Sheet title={label} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)}>
-        <Row role="radiogroup" aria-label={label} gap="sm" isWrapping>
-          {options.map((option) => (
-            <ChipButton
-              key={option.value}
-              label={option.label}
-              isSelected={option.value === value}
-              onPress={() => selectValue(option.value)}
-            />
-          ))}
-        </Row>
+        <OptionList label={label} options={options} value={value} onChange={selectValue} />
       </Sheet>
     </Card>
   );

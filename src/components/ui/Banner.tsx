@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getTint } from '@/constants/colors';
-import { RADII, SPACING } from '@/constants/layout';
+import { MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
@@ -25,22 +25,25 @@ export function Banner({ message, tone = 'info', icon, action }: BannerProps): R
   return (
     <Row style={[styles.banner, { backgroundColor: getTint(color) }]}>
       <Icon name={icon ?? toneIcon} color={color} />
-      <AppText variant="label" style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
-          <AppText variant="buttonSmall" color={color}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      <Row gap="none" justify="flex-end" isWrapping isFlexible>
+        <AppText variant="label" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
+            <AppText variant="buttonSmall" color={color}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: SPACING.lg, borderRadius: RADII.card },
-  message: { flex: 1, paddingVertical: 13 },
-  action: { alignSelf: 'stretch', justifyContent: 'center', paddingLeft: SPACING.xs },
+  // An action that would leave the message less than `flexBasis` wraps below it.
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: 13 },
+  action: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingLeft: SPACING.lg },
 });

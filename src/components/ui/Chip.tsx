@@ -12,17 +12,19 @@ import { Touchable } from './Touchable';
 type ChipProps = {
   label: string;
   icon?: IconName;
+  trailingIcon?: IconName;
   /** A six-digit hex colour for the text, whose tint becomes the background. */
   color?: string;
 };
 
-export function Chip({ label, icon, color }: ChipProps): ReactElement {
+export function Chip({ label, icon, trailingIcon, color }: ChipProps): ReactElement {
   return (
     <View style={[styles.chip, !!color && { backgroundColor: getTint(color) }]}>
       {icon && <Icon name={icon} size={15} color={color} />}
       <AppText variant="label" color={color} style={styles.label}>
         {label}
       </AppText>
+      {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}
     </View>
   );
 }

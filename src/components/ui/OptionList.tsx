@@ -20,7 +20,7 @@ export function OptionList<Value extends string>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value, DescribedChoice<Value>>): ReactElement {
+}: ChoiceProps<Value, Choice<Value> & Partial<DescribedChoice<Value>>>): ReactElement {
   return (
     <Column role="radiogroup" aria-label={label}>
       {options.map((option) => {
@@ -28,16 +28,20 @@ export function OptionList<Value extends string>({
         return (
           <RadioOption
             key={option.value}
-            aria-label={`${option.label}, ${option.description}`}
+            aria-label={[option.label, option.description].filter(Boolean).join(', ')}
             isSelected={isSelected}
             onSelect={() => onChange(option.value)}
           >
             <Card variant={isSelected ? 'selected' : 'plain'}>
               <Row>
-                <IconBadge icon={option.icon} color={isSelected ? COLORS.brandText : undefined} />
+                {option.icon && (
+                  <IconBadge icon={option.icon} color={isSelected ? COLORS.brandText : undefined} />
+                )}
                 <Column gap="none" isFlexible>
                   <AppText variant="row">{option.label}</AppText>
-                  <AppText variant="secondary">{option.description}</AppText>
+                  {!!option.description && (
+                    <AppText variant="secondary">{option.description}</AppText>
+                  )}
                 </Column>
                 {isSelected && <Icon name="checkmark-circle" size={24} color={COLORS.brandText} />}
               </Row>

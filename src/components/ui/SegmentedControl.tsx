@@ -49,7 +49,8 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.surface,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 38,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
