@@ -24,6 +24,15 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
     .map(toSourcePath),
 }));
 
+/** TypeScript, Jest and Chromium accept these, but the phone's runtime lacks them. */
+const unsupportedProperties = [
+  { property: 'toSorted' },
+  { property: 'throwIfAborted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+].map((restriction) => ({ ...restriction, message: 'It is undefined on a phone.' }));
+
 module.exports = defineConfig([
   { ignores: ['server/', 'src/generated/', '**/dist/', '**/.expo/', 'test-results/'] },
   expoConfig,
@@ -68,6 +77,7 @@ module.exports = defineConfig([
     files: ['src/**'],
     rules: {
       'no-console': 'error',
+      'no-restricted-properties': ['error', ...unsupportedProperties],
       'no-restricted-imports': [
         'error',
         { name: 'date-fns', message: 'Import a subpath: the index bundles every function.' },
