@@ -5,11 +5,17 @@ export type HtmlPreviewProps = {
   html: string;
   /** The layout width of `html`. The page is scaled from it to the width of the view. */
   pageWidthPx: number;
+  /** The view is wider than its parent, which scrolls it sideways. */
+  isZoomed: boolean;
   accessibilityLabel: string;
 };
 
 /** The viewport tag in `html` scales the page, and the web view supplies pinch zoom. */
-export function WebViewHtmlPreview({ html, accessibilityLabel }: HtmlPreviewProps): ReactElement {
+export function WebViewHtmlPreview({
+  html,
+  isZoomed,
+  accessibilityLabel,
+}: HtmlPreviewProps): ReactElement {
   return (
     <WebView
       source={{ html }}
@@ -20,7 +26,8 @@ export function WebViewHtmlPreview({ html, accessibilityLabel }: HtmlPreviewProp
       onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
       allowsLinkPreview={false}
       textZoom={100}
-      nestedScrollEnabled
+      // On Android this takes every drag from the parent scroll views, the sideways ones too.
+      nestedScrollEnabled={!isZoomed}
     />
   );
 }

@@ -51,6 +51,7 @@ export function PagePreview(): ReactElement {
         <HtmlPreview
           html={html}
           pageWidthPx={getPageWidthPx(cv.paperSize)}
+          isZoomed={isZoomed}
           accessibilityLabel="Your CV"
         />
       </ScrollView>
