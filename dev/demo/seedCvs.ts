@@ -4,6 +4,8 @@ import { createEmptyCvContent, getDefaultSectionOrder } from '@/domain/cv/cvVers
 import type { CvContent, CvTextItem } from '@/generated';
 import { randomUUID } from 'expo-crypto';
 
+import { seedCvAnalysis } from './seedCvAnalysis';
+
 const VERSIONS = [
   { name: 'General', templateId: 'classic' },
   { name: 'Fintech application', templateId: 'modern' },
@@ -80,4 +82,5 @@ export async function seedCvs(database: Database): Promise<void> {
       unassignedText: [],
     });
   }
+  await seedCvAnalysis(database, buildContent());
 }

@@ -3,9 +3,8 @@ import { READING_SETS } from '@/content/ielts/reading';
 import { WRITING_MATERIALS } from '@/content/ielts/writing';
 import { writePreference } from '@/db/account/preferenceRepository';
 import type { Database } from '@/db/database';
-import { ieltsAttempts } from '@/db/ielts/schema';
 import { countWords } from '@/domain/countWords';
-import type { AttemptResult, DraftChanges, NewAttempt } from '@/domain/ielts/attempt';
+import { buildEvaluatedResult } from '@/domain/ielts/attempt';
 import type { ComprehensionModule } from '@/domain/ielts/comprehension/bands';
 import { buildSetAttempt, calculateSetResult } from '@/domain/ielts/comprehension/setAttempt';
 import { expandAnswerKey } from '@/domain/ielts/comprehension/textAnswer';
@@ -13,8 +12,9 @@ import { TARGET_BAND_PREFERENCE } from '@/domain/ielts/estimates';
 import type { ListeningSet, Question, ReadingSet } from '@/domain/ielts/questionSet';
 import { buildWritingAttempt } from '@/domain/ielts/writing/writingAttempt';
 import type { IeltsEvaluation } from '@/generated';
-import { subDays } from 'date-fns/subDays';
-import { randomUUID } from 'expo-crypto';
+
+import { insertScoredAttempt } from './insertScoredAttempt';
+import { seedSpeakingAttempt } from './seedSpeakingAttempt';
 
 /** How many questions of each successive set are answered. The rest are left blank. */
 const SET_RESULTS: Record<ComprehensionModule, { daysAgo: number; answeredCount: number }[]> = {
@@ -78,22 +78,6 @@ function getCorrectAnswer(question: Question): string[] {
   return question.answerKey.flatMap(expandAnswerKey).slice(0, 1);
 }
 
-async function insertScoredAttempt(
-  database: Database,
-  attempt: NewAttempt & AttemptResult & DraftChanges,
-  daysAgo: number,
-): Promise<void> {
-  const date = subDays(new Date(), daysAgo);
-  await database.insert(ieltsAttempts).values({
-    ...attempt,
-    id: randomUUID(),
-    status: 'scored',
-    isRetake: false,
-    createdAt: date,
-    submittedAt: date,
-  });
-}
-
 async function seedSets(
   database: Database,
   module: ComprehensionModule,
@@ -120,13 +104,9 @@ async function seedEssay(database: Database): Promise<void> {
   const material = WRITING_MATERIALS.academic.task_2.find(({ id }) => id === 'essay-remote-work');
   if (!material) throw new Error('The writing material essay-remote-work is missing');
 
-  const details = buildEssayEvaluation();
   const attempt = {
     ...buildWritingAttempt('academic', 'task_2', material),
-    overallBand: details.overallBand,
-    criteria: details.criteria,
-    feedback: details.feedback,
-    details,
+    ...buildEvaluatedResult(buildEssayEvaluation()),
     responseText: ESSAY,
     progressCount: countWords(ESSAY),
   };
@@ -142,4 +122,5 @@ export async function seedIeltsAttempts(database: Database): Promise<void> {
   );
   await seedSets(database, 'listening', LISTENING_SETS);
   await seedEssay(database);
+  await seedSpeakingAttempt(database);
 }

@@ -16,10 +16,10 @@ test('IELTS speaking', async ({ app, page, captureScreen }) => {
   // The examiner speaks for as long as the request for her audio is pending.
   await page.route('**/media/tts', () => undefined);
   const speaking = new SpeakingDriver(app);
-  // The demo history has a band in the other three modules, so this test completes the hub.
+  // The demo history has a band in every module, which the hub's screenshot needs.
   await app.signInAsDemoUser();
   await speaking.openList();
-  await expect(app.getText('0 of 12 done')).toBeVisible();
+  await expect(app.getText('1 of 12 done')).toBeVisible();
   await captureScreen('speaking-1-list');
 
   await speaking.openFirstTest();

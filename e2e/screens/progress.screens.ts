@@ -30,7 +30,7 @@ test('Home and Progress with three months of history', async ({ app, captureScre
   await app.getText('1 result').scrollIntoViewIfNeeded();
   await captureScreen('progress-one-result');
 
-  await app.getText('See how your CV scores').scrollIntoViewIfNeeded();
+  await app.getText('Finish fixing your CV').scrollIntoViewIfNeeded();
   await captureScreen('progress-recommendations');
 
   await app.pressButton('History');
