@@ -6,6 +6,8 @@ const sharedProjectConfig = {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@assets/(.*)$': '<rootDir>/assets/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
+    // The entry that Metro bundles. Jest reads `main`, which was built with the old JSX transform.
+    '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
   },
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@bugsnag|standard-navigation))',
