@@ -1,9 +1,13 @@
 import type { CvTextItem } from '@/generated';
 
 // Word's bullets are private-use characters, or an "o" before a tab.
-const LIST_MARKER_PATTERN = /^\s*(?:[•●○▪■◦‣►➢✓✔·\uF000-\uF0FF]|o\t|(?:[*–—-]|\d{1,2}[.)])\s)/;
+const LIST_MARKER_PATTERN = /^\s*(?:[•●○▪■◦‣►➢➤❖◆✓✔·\uF000-\uF0FF]|o\t|(?:[*–—-]|\d{1,2}[.)])\s)/;
 // A separator inside parentheses, as in "Excel (pivot tables, macros)", does not end a skill.
-const SKILL_SEPARATOR_PATTERN = /[,;·•|，、،](?![^()]*\))/g;
+const SKILL_SEPARATOR_PATTERN = /[,;·•|，、،\t](?![^()]*\))/g;
+// What remains of a sentence such as "SQL, Python, and Figma."
+const SKILL_PUNCTUATION_PATTERN = /^(?:and|&) |[.。]$/g;
+// Word copies a manual line break as a vertical tab, and Pages as a line separator.
+const LINE_BREAK_PATTERN = /[\r\n\v\u2028\u2029]+/;
 const SENTENCE_END_PATTERN = /[.!?:]$/;
 const MIN_WRAPPED_LINE_LENGTH = 50;
 
@@ -11,7 +15,7 @@ type Line = { text: string; hasMarker: boolean };
 
 function splitLines(text: string): Line[] {
   return text
-    .split(/[\r\n]+/)
+    .split(LINE_BREAK_PATTERN)
     .map((line) => ({
       text: line.replace(LIST_MARKER_PATTERN, '').trim(),
       hasMarker: LIST_MARKER_PATTERN.test(line),
@@ -42,7 +46,11 @@ export function splitParagraphs(text: string): string[] {
  * and a final line break after a single bullet starts an empty one.
  */
 export function parseBulletInput(text: string): string[] {
-  if (!text.includes('\n')) return [text.replace(/^\s*•\s*/, '')];
+  if (!LINE_BREAK_PATTERN.test(text)) {
+    return [
+      LIST_MARKER_PATTERN.test(text) ? text.replace(LIST_MARKER_PATTERN, '').trimStart() : text,
+    ];
+  }
   const [firstBullet = '', ...otherBullets] = splitParagraphs(text);
   const isReturnPressed = firstBullet !== '' && otherBullets.length === 0 && text.endsWith('\n');
   return isReturnPressed ? [firstBullet, ''] : [firstBullet, ...otherBullets];
@@ -51,7 +59,10 @@ export function parseBulletInput(text: string): string[] {
 /** Splits a typed or pasted list of skills, omitting those already in `existingSkills`. */
 export function parseSkills(text: string, existingSkills: CvTextItem[]): string[] {
   const knownKeys = new Set(existingSkills.map((skill) => skill.text.trim().toLowerCase()));
-  const skills = splitLines(text.replace(SKILL_SEPARATOR_PATTERN, '\n')).map((line) => line.text);
+  const skills = splitLines(text)
+    .flatMap((line) => line.text.split(SKILL_SEPARATOR_PATTERN))
+    .map((skill) => skill.trim().replace(SKILL_PUNCTUATION_PATTERN, ''))
+    .filter(Boolean);
   return skills.filter((skill) => {
     const isNew = !knownKeys.has(skill.toLowerCase());
     knownKeys.add(skill.toLowerCase());

@@ -9,6 +9,8 @@ describe('splitParagraphs', () => {
     '1. Triaged patients\n2) Trained students',
     '➢ Triaged patients\n\n  - Trained students\n',
     'Triaged patients\nTrained students',
+    'Triaged patients\vTrained students',
+    'Triaged patients\u2028Trained students',
   ])('finds both items of %j', (text) => {
     expect(splitParagraphs(text)).toEqual(['Triaged patients', 'Trained students']);
   });
@@ -44,6 +46,8 @@ describe('parseBulletInput', () => {
   it.each([
     ['keeps a trailing space during typing', 'Led a ', ['Led a ']],
     ['removes a pasted bullet character', '• Led a team', ['Led a team']],
+    ["removes Word's marker from a single line", '\uF0B7\tLed a team', ['Led a team']],
+    ['removes a typed hyphen marker', '- Led a team', ['Led a team']],
     ['starts a new bullet on the return key', 'Led a team\n', ['Led a team', '']],
     ['ignores the return key in an empty bullet', '\n', ['']],
     ['adds no empty bullet after a pasted list', '- Led\n- Wrote\n', ['Led', 'Wrote']],
@@ -57,6 +61,8 @@ describe('parseSkills', () => {
     ['SQL, Python; Figma', ['SQL', 'Python', 'Figma']],
     ['• SQL\r\n- Python\n', ['SQL', 'Python']],
     ['Sheets (pivots, macros), CI/CD', ['Sheets (pivots, macros)', 'CI/CD']],
+    ['o\tSQL\tPython', ['SQL', 'Python']],
+    ['.NET, Node.js, and Figma.', ['.NET', 'Node.js', 'Figma']],
     ['excel, SQL, sql', ['SQL']],
   ])('parses %j', (text, expectedSkills) => {
     expect(parseSkills(text, buildTextItems('skill', ['Excel']))).toEqual(expectedSkills);
