@@ -33,12 +33,22 @@ describe('renderCvHtml', () => {
     expect(renderHtml({ content: buildCvContent({ projects }) })).not.toContain('href="javascript');
   });
 
-  it('replaces pasted ligatures and removes invisible characters', () => {
-    const html = renderHtml({
-      content: buildCvContent({ summary: 'Veri\uFB01ed work\u00ADflow\u0000' }),
-    });
+  it.each([
+    ['Veri\uFB01ed', 'Verified'],
+    ['work\u00ADflow\u0000', 'workflow'],
+    ['\u202A07700 900123\u202C', '07700 900123'],
+    ['e\u2011commerce', 'e-commerce'],
+  ])('prints the pasted text %j as plain characters', (summary, expectedText) => {
+    expect(renderHtml({ content: buildCvContent({ summary }) })).toContain(`>${expectedText}<`);
+  });
 
-    expect(html).toContain('>Verified workflow<');
+  it.each([
+    ['example.com/in/amara?utm_source=share&utm_medium=ios_app', 'example.com/in/amara'],
+    ['example.com/citations?user=amara', 'example.com/citations?user=amara'],
+  ])('prints the link %j without tracking parameters', (url, expectedText) => {
+    const projects = [{ ...TYPICAL_CV_CONTENT.projects[0]!, url }];
+
+    expect(renderHtml({ content: buildCvContent({ projects }) })).toContain(`>${expectedText}<`);
   });
 
   it('prints a pasted list as separate bullets', () => {

@@ -1,6 +1,10 @@
+const NON_BREAKING_HYPHEN = '\u2011';
 const LIGATURE_PATTERN = /[\uFB00-\uFB06]/g;
-// Control characters other than white space, the soft hyphen, the zero-width space and the BOM.
-const INVISIBLE_PATTERN = /[^\P{Cc}\s]|[\u00AD\u200B\uFEFF]/gu;
+// Control characters other than white space, the soft hyphen, the zero-width space, the BOM, and
+// the direction marks that surround a phone number copied from a contact card.
+const INVISIBLE_PATTERN = /[^\P{Cc}\s]|[\u00AD\u200B\uFEFF\u202A-\u202E\u2066-\u2069]/gu;
+// An app's Share button appends these to a profile's address.
+const TRACKING_QUERY_PATTERN = /\?(?:utm_\w+=[^&#]*(?:&|$))+$/;
 const WEB_ADDRESS_PATTERN =
   /^(https?:\/\/)?[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)+(?::\d+)?(?:[/?#]\S*)?$/iu;
 
@@ -10,6 +14,7 @@ export function escapeHtml(text: string): string {
     .normalize('NFC')
     .replace(LIGATURE_PATTERN, (ligature) => ligature.normalize('NFKC'))
     .replace(INVISIBLE_PATTERN, '')
+    .replaceAll(NON_BREAKING_HYPHEN, '-')
     .trim()
     .replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
@@ -26,9 +31,9 @@ export function renderLink(text: string, href: string): string {
 
 /** Only a web address becomes a link. Any other scheme is printed as text. */
 export function renderWebLink(text: string): string {
-  const match = WEB_ADDRESS_PATTERN.exec(text.trim());
+  const match = WEB_ADDRESS_PATTERN.exec(text.trim().replace(TRACKING_QUERY_PATTERN, ''));
   if (!match) return renderText(text);
-  return renderLink(text, match[1] ? match[0] : `https://${match[0]}`);
+  return renderLink(match[0], match[1] ? match[0] : `https://${match[0]}`);
 }
 
 /** Blank content gives no element, so an empty field leaves no gap. */

@@ -20,6 +20,8 @@ h1, h2, .title { font-weight: 600; }
 h1 { line-height: 1.15; }
 h2 { color: var(--accent); text-transform: uppercase; }
 .contacts, .details, .dates { color: #4B4B55; }
+/* A block takes its own direction, so a right-to-left paragraph aligns to the right. */
+.summary bdi { display: block; }
 .item { display: inline-block; }
 .unbreakable, .bullet { break-inside: avoid; page-break-inside: avoid; }
 .block { margin-top: 9pt; }
