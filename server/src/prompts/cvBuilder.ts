@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Prompt } from './prompt.js';
-import { ENTRY_SECTIONS, type EntrySection } from '../domain/cv/editScope.js';
+import { ENTRY_SECTIONS, type EntrySection } from '../domain/cv/createEntry.js';
 import type { CareerStage } from '../schemas/common.js';
 import type { CvSectionKind } from '../schemas/cvContent.js';
 

@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import type { EntrySection } from './editScope.js';
 import type { CvListItem } from '../../schemas/cvBuilder.js';
+
+export const ENTRY_SECTIONS = [
+  'experience',
+  'education',
+  'projects',
+  'certifications',
+  'languages',
+] as const;
+export type EntrySection = (typeof ENTRY_SECTIONS)[number];
 
 type EntryText = { title: string; subtitle: string; bullets: string[] };
 

@@ -1,3 +1,5 @@
+import { ENTRY_SECTIONS, type EntrySection } from './createEntry.js';
+import { formatCv, formatEntry, formatHeading, formatSkills } from './formatCv.js';
 import type { CvStep, CvSuggestRequest } from '../../schemas/cvBuilder.js';
 import type { CvContent, CvSectionKind, CvTextItem } from '../../schemas/cvContent.js';
 import { ApiError } from '../ApiError.js';
@@ -27,15 +29,6 @@ export type EditScope = {
   order: OrderTarget | null;
 };
 
-export const ENTRY_SECTIONS = [
-  'experience',
-  'education',
-  'projects',
-  'certifications',
-  'languages',
-] as const;
-export type EntrySection = (typeof ENTRY_SECTIONS)[number];
-
 const BULLET_SECTIONS = ['experience', 'education', 'projects'] as const;
 
 // The content schema admits more text than a model can read. Both limits exceed a ten-page CV,
@@ -53,42 +46,6 @@ const SECTIONS_BY_STEP: Record<CvStep, CvSectionKind[]> = {
   template: [],
   preview: ['contact', 'summary', 'skills', ...BULLET_SECTIONS],
 };
-
-type Entry = CvContent[EntrySection][number];
-
-function getHeadingParts(entry: Entry): string[] {
-  if ('company' in entry) return [entry.title, entry.company, entry.location];
-  if ('institution' in entry) return [entry.qualification, entry.institution, entry.location];
-  if ('issuer' in entry) return [entry.name, entry.issuer];
-  return 'proficiency' in entry ? [entry.name, entry.proficiency] : [entry.name];
-}
-
-function formatHeading(entry: Entry): string {
-  const dates = 'startDate' in entry ? [entry.startDate, entry.endDate] : [];
-  // Months are omitted, because "2023-03" would count as evidence for the figure 3.
-  const years = dates.filter(Boolean).map((date) => date.split('-')[0]);
-  return [...getHeadingParts(entry), years.join(' to ')].filter(Boolean).join(' · ');
-}
-
-function formatEntry(entry: Entry): string {
-  const bullets = 'bullets' in entry ? entry.bullets : [];
-  return [formatHeading(entry), ...bullets.map((bullet) => `- ${bullet.text}`)].join('\n');
-}
-
-function formatSkills(content: CvContent): string {
-  return content.skills.map((skill) => skill.text).join(', ');
-}
-
-function formatCv(content: CvContent): string {
-  return [
-    `HEADLINE\n${content.contact.headline}`,
-    `SUMMARY\n${content.summary}`,
-    `SKILLS\n${formatSkills(content)}`,
-    ...ENTRY_SECTIONS.map((section) =>
-      [section.toUpperCase(), ...content[section].map(formatEntry)].join('\n'),
-    ),
-  ].join('\n\n');
-}
 
 function hasText(item: CvTextItem): boolean {
   return item.text.trim() !== '';
