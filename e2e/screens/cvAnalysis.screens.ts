@@ -7,6 +7,7 @@ import { expect, test } from '../support/fixtures';
 
 const [NURSE] = PERSONAS;
 const WEAK_BULLETS = ['Responsible for the discharge process.', 'Helped with various audits.'];
+const UNKNOWN_SECTION_HTML = '<h2>Interests</h2><p>Fell running and a community choir.</p>';
 
 test('CV analysis', async ({ app, page, server, captureScreen }) => {
   const persona = {
@@ -14,11 +15,17 @@ test('CV analysis', async ({ app, page, server, captureScreen }) => {
     jobs: NURSE.jobs.with(1, { ...NURSE.jobs[1], bullets: WEAK_BULLETS }),
   };
   const firstPdf = await printHtml(page, renderLayout(persona, LAYOUTS['left sidebar']));
-  const secondPdf = await printHtml(page, renderLayout(NURSE, LAYOUTS['title first']));
+  const secondPdf = await printHtml(
+    page,
+    renderLayout(NURSE, LAYOUTS['title first']) + UNKNOWN_SECTION_HTML,
+  );
   const scrollTo = (text: string) =>
     app.getText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await app.signUp({ targetRole: 'Ward Sister' });
-  await page.goto('/cv/analysis');
+  await page.goto('/cv/analysis/history');
+  await expect(app.getText('No checks yet')).toBeVisible();
+  await captureScreen('cv-analysis-history-empty');
+  await app.pressButton('Check a CV');
   await expect(app.getText('Up to 5 MB')).toBeVisible();
   await captureScreen('cv-analysis-start');
 
@@ -37,6 +44,9 @@ test('CV analysis', async ({ app, page, server, captureScreen }) => {
   await app.getField('Target role').fill('Senior Nurse');
   await app.getField('Job advert (optional)').fill(`Lead a 28-bed acute ward (${reference}).`);
   await captureScreen('cv-analysis-ready');
+  await app.pressButton('Back');
+  await captureScreen('cv-analysis-discard');
+  await app.pressButton('Stay here');
   await app.pressButton('Check my CV');
   await expect(app.getText('Checking your CV')).toBeVisible();
   await captureScreen('cv-analysis-progress');
@@ -56,7 +66,12 @@ test('CV analysis', async ({ app, page, server, captureScreen }) => {
   await app.pressButton('Back');
   await app.pressButton(/^What an ATS reads/);
   await captureScreen('cv-analysis-fields');
+  await app.selectOption('Plain text');
+  await captureScreen('cv-analysis-text');
   await app.pressButton('Back');
+  await app.pressButton('Delete this check');
+  await captureScreen('cv-analysis-delete');
+  await app.pressButton('Close');
 
   await app.pressButton(/^Check a new version/);
   await choosePdf(app, 'Grace Mensah CV final.pdf', secondPdf);
@@ -66,6 +81,9 @@ test('CV analysis', async ({ app, page, server, captureScreen }) => {
   await app.pressButton('Import into builder');
   await expect(app.getButton('Use this')).toBeVisible();
   await captureScreen('cv-analysis-imported');
+  await app.pressButton('Place');
+  await captureScreen('cv-analysis-imported-text');
+  await app.pressButton('Close');
   await page.goBack();
   await app.pressButton(/^Check your edits/);
   await expect(app.getText('Checked exactly as it exports')).toBeVisible();

@@ -10,6 +10,10 @@ test('CV list', async ({ app, captureScreen }) => {
   await expect(app.getText('Create your first CV')).toBeVisible();
   await captureScreen('cv-list-empty');
 
+  await app.pressButton('Create a CV');
+  await captureScreen('cv-list-new');
+
+  await app.pressButton('Close');
   await cv.createCv();
   await cv.goToStep('Template');
   await app.selectOption(/^Classic/);
@@ -38,6 +42,14 @@ test('CV list', async ({ app, captureScreen }) => {
   await app.pressButton('Actions for General');
   await app.pressButton('Delete');
   await captureScreen('cv-list-delete');
+
+  await app.pressButton('Cancel');
+  for (let versionCount = 3; versionCount < 20; versionCount++) {
+    await app.pressButton('Actions for General');
+    await app.pressButton('Duplicate');
+  }
+  await app.getText('You can keep 20 CVs').scrollIntoViewIfNeeded();
+  await captureScreen('cv-list-limit');
 });
 
 test('CV builder', async ({ app, page, server, captureScreen }) => {
@@ -59,6 +71,8 @@ test('CV builder', async ({ app, page, server, captureScreen }) => {
   await captureScreen('cv-builder-summary');
 
   await app.pressButton('Next: Experience');
+  await captureScreen('cv-builder-experience-empty');
+
   await cv.addJob('Product Manager', 'Northwind', [
     'Launched instant payouts to 40,000 sellers.',
     'Responsible for the onboarding flow.',
@@ -73,6 +87,9 @@ test('CV builder', async ({ app, page, server, captureScreen }) => {
 
   await app.pressButton(/^End date/);
   await captureScreen('cv-builder-date');
+
+  await app.pressButton('2024');
+  await captureScreen('cv-builder-month');
 
   await app.pressButton('Close');
   await cv.goToStep('Skills');
@@ -102,9 +119,19 @@ test('CV builder', async ({ app, page, server, captureScreen }) => {
   await app.pressButton('Zoom in');
   await captureScreen('cv-preview-zoomed');
 
+  await app.pressButton('Zoom out');
+  await page.route('**/dev/print', (route) => route.abort());
+  await app.pressButton('Export PDF');
+  await expect(app.getText("We couldn't make the PDF")).toBeVisible();
+  await captureScreen('cv-preview-failed');
+
   await app.pressButton('Review 2 changes');
   await app.pressButton('Use this');
   await captureScreen('cv-preview-review');
+
+  await page.route('**/cv/optimise', () => undefined);
+  await app.pressButton('Optimise for role');
+  await captureScreen('cv-preview-optimising');
 
   await app.pressButton('Close');
   await app.pressButton('Export PDF');
@@ -112,4 +139,10 @@ test('CV builder', async ({ app, page, server, captureScreen }) => {
 
   await app.pressButton(/^All steps/);
   await captureScreen('cv-preview-steps');
+
+  await app.pressButton(/^Summary,/);
+  await app.getField('Your summary').fill('Works closely with design. '.repeat(120));
+  await app.pressButton('Suggest');
+  await expect(app.getText('Shorten it to get suggestions')).toBeVisible();
+  await captureScreen('cv-builder-too-long');
 });

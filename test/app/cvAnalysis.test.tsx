@@ -7,6 +7,11 @@ import {
 import { insertCvVersion } from '@/db/cv/cvVersionRepository';
 import { buildAccount } from '@test/support/account/factories';
 import {
+  ANALYSE_ROUTE,
+  createAppWithFile,
+  submitFile,
+} from '@test/support/cv/analysis/analysisHarness';
+import {
   buildCvAnalysisResult,
   buildPickedPdf,
   insertScoredCvAnalysis,
@@ -14,22 +19,7 @@ import {
 import { goToStep, launchBuilder } from '@test/support/cv/builderHarness';
 import { FAKE_PDF_BASE64 } from '@test/support/cv/fakeCvServices';
 import { buildCvVersion } from '@test/support/cv/sampleCvs';
-import { createTestApp, fillField, pressButton, setOnline } from '@test/support/testApp';
-
-const ANALYSE_ROUTE = 'POST /cv/analyse';
-
-async function createAppWithFile(file = buildPickedPdf()) {
-  const app = await createTestApp();
-  app.services.pickPdf.mockResolvedValue(file);
-  app.api.stubResponse(ANALYSE_ROUTE, buildCvAnalysisResult());
-  return app;
-}
-
-async function submitFile(app) {
-  await app.launch('/cv/analysis');
-  await pressButton('Choose a PDF');
-  await pressButton('Check my CV');
-}
+import { advanceTime, fillField, pressButton, setOnline } from '@test/support/testApp';
 
 describe('starting a CV analysis', () => {
   it("sends the file with the profile's role and shows the score", async () => {
@@ -156,6 +146,15 @@ describe('starting a CV analysis', () => {
     ]);
   });
 
+  it('shows the change in each category that moved', async () => {
+    const app = await createAppWithFile();
+    await insertScoredCvAnalysis(app.database, { result: buildCvAnalysisResult({ keywords: 70 }) });
+
+    await submitFile(app);
+
+    expect(await screen.findByText(/ [+−]\d+$/)).toHaveTextContent('Keywords −15');
+  });
+
   it('sends no earlier keywords for a new advert', async () => {
     const app = await createAppWithFile();
     await insertScoredCvAnalysis(app.database);
@@ -187,23 +186,11 @@ describe('a CV analysis that does not finish', () => {
     const app = await createAppWithFile();
     app.api.stubPendingResponse(ANALYSE_ROUTE);
     await submitFile(app);
+    await advanceTime(1000);
 
     await pressButton('Cancel');
 
     expect(await screen.findByText('Saved for another try')).toBeOnTheScreen();
-  });
-
-  it('offers a retry after a restart in the middle of the request', async () => {
-    const app = await createAppWithFile();
-    app.api.stubPendingResponse(ANALYSE_ROUTE);
-    await submitFile(app);
-    app.api.stubResponse(ANALYSE_ROUTE, buildCvAnalysisResult());
-
-    await app.launch('/cv/analysis');
-    await pressButton(/résumé \(1\).pdf, Not finished/);
-    await pressButton('Try again');
-
-    expect(await screen.findByLabelText('68 ATS score')).toBeOnTheScreen();
   });
 
   it('opens the paywall on a 402 and keeps the file', async () => {

@@ -39,7 +39,7 @@ export class CvDriver {
     await this.app.pressButton(/^End date/);
     await this.app.pressButton('Present');
     for (const [index, text] of bullets.entries()) {
-      await this.app.pressButton('Add a point');
+      if (index > 0) await this.app.pressButton('Add a point');
       await this.app.getField(`Point ${index + 1}`).fill(text);
     }
     await this.app.pressButton('Done');

@@ -63,6 +63,7 @@ export function CvDetailsForm({
           hint="Only you see this name."
           selectTextOnFocus
           returnKeyType="done"
+          onSubmitEditing={fields.length === 1 ? () => submit() : undefined}
         />
       )}
       {fields.includes('targetRole') && (

@@ -1,7 +1,7 @@
+import type { CvEditingStep } from '@/domain/cv/cvSteps';
 import type { CvStep } from '@/generated';
 
-type StepContent = {
-  title: string;
+type StepGuidance = {
   tip: string;
   /** Replaces `tip` for a student. */
   studentTip?: string;
@@ -9,15 +9,24 @@ type StepContent = {
   questions: string[];
 };
 
-export const STEP_CONTENT: Record<CvStep, StepContent> = {
+export const STEP_TITLES: Record<CvStep, string> = {
+  contact: 'Contact',
+  summary: 'Summary',
+  experience: 'Experience',
+  education: 'Education',
+  skills: 'Skills',
+  extras: 'Projects and more',
+  template: 'Template',
+  preview: 'Preview',
+};
+
+export const STEP_GUIDANCE: Record<CvEditingStep, StepGuidance> = {
   contact: {
-    title: 'Contact',
     tip: 'Your town is enough. Leave out your photo, age and full address.',
     studentTip: 'Use an email address that you will keep after you graduate.',
     questions: ['What do you do or study now?', 'What are you best at?'],
   },
   summary: {
-    title: 'Summary',
     tip: 'Two or three sentences: who you are, your best result and what you want next.',
     studentTip: 'Say what you study, one thing you have made or led, and the role you want.',
     questions: [
@@ -27,7 +36,6 @@ export const STEP_CONTENT: Record<CvStep, StepContent> = {
     ],
   },
   experience: {
-    title: 'Experience',
     tip: 'Newest first. Start each point with a verb, and say what changed.',
     studentTip: 'No jobs yet? Volunteering, societies and helping a family business all count.',
     questions: [
@@ -37,20 +45,17 @@ export const STEP_CONTENT: Record<CvStep, StepContent> = {
     ],
   },
   education: {
-    title: 'Education',
     tip: 'Your highest qualification first. Add grades only when they help.',
     studentTip: 'This is your strongest section. Add your expected grade and best modules.',
     questions: ['What did you study, and where?', 'Which grades, modules or awards stand out?'],
   },
   skills: {
-    title: 'Skills',
     tip: 'List 6 to 12 that you could be asked about, in the words the advert uses.',
     studentTip: 'Tools and methods from your course count. List the ones you could talk about.',
     questions: ['Which tools or software do you use?', 'What do people ask for your help with?'],
   },
   extras: {
-    title: 'Projects and more',
-    tip: 'All optional. Add anything that shows a skill you have not yet had a chance to use at work.',
+    tip: 'All optional. Add anything that shows a skill your jobs do not.',
     studentTip: 'Coursework and personal projects show what you can do before your first job.',
     questions: [
       'What have you made or organised?',
@@ -59,10 +64,8 @@ export const STEP_CONTENT: Record<CvStep, StepContent> = {
     ],
   },
   template: {
-    title: 'Template',
     tip: 'All three use one column and real text, so hiring software can read them.',
     studentTip: 'With little work experience, put Education and Projects near the top.',
     questions: [],
   },
-  preview: { title: 'Preview', tip: 'Read it once more first.', questions: [] },
 };

@@ -24,8 +24,9 @@ type CvEntryView = {
   bullets: CvTextItem[];
 };
 
+/** An entry that takes bullets starts with a blank one, ready to type in. */
 export function createEmptyEntry(section: CvEntrySection, id: string): CvEntry {
-  const datedEntry = { id, startDate: '', endDate: '', bullets: [] };
+  const datedEntry = { id, startDate: '', endDate: '', bullets: [{ id: `${id}-0`, text: '' }] };
   switch (section) {
     case 'experience':
       return { ...datedEntry, title: '', company: '', location: '' };
@@ -61,6 +62,10 @@ export function toEntryView(entry: CvEntry): CvEntryView {
         subtitle: entry.institution,
         location: entry.location,
       };
+}
+
+export function hasText(item: CvTextItem): boolean {
+  return item.text.trim() !== '';
 }
 
 export function isEntryBlank(entry: CvEntry): boolean {

@@ -1,6 +1,9 @@
 import type { CvContent, CvSectionKind, CvStep } from '@/generated';
 
+import { BULLET_SECTIONS } from './cvEntries';
 import { type CvPath, getPathSection } from './cvPath';
+
+export type CvEditingStep = Exclude<CvStep, 'preview'>;
 
 const BODY_STEPS: CvStep[] = ['summary', 'experience', 'education', 'skills', 'extras'];
 
@@ -52,4 +55,10 @@ export function hasSourceText(content: CvContent, step: CvStep): boolean {
     default:
       return hasStepContent(content, step);
   }
+}
+
+/** Whether the CV's entries are enough to write `step` from, without the user's answers. */
+export function canWriteFromEntries(content: CvContent, step: CvStep): boolean {
+  const isDerivable = step === 'contact' || step === 'summary' || step === 'skills';
+  return isDerivable && BULLET_SECTIONS.some((section) => content[section].length > 0);
 }

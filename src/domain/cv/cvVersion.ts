@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { CvContent, CvSectionKind, CvSuggestion, CvTextItem } from '@/generated';
 
+import { formatLengthMessage } from './formatLengthMessage';
 import type { PaperSize } from './paper';
 
 export const CV_TEMPLATE_IDS = ['classic', 'modern', 'compact'] as const;
@@ -86,10 +87,7 @@ export function createCvNameSchema(takenNames: string[]): z.ZodString {
     .string()
     .trim()
     .min(1, 'Give this CV a name')
-    .refine(
-      (name) => [...name].length <= MAX_NAME_LENGTH,
-      `Use ${MAX_NAME_LENGTH} characters or fewer`,
-    )
+    .refine((name) => [...name].length <= MAX_NAME_LENGTH, formatLengthMessage(MAX_NAME_LENGTH))
     .refine((name) => !isNameTaken(name, takenNames), 'You already have a CV with this name');
 }
 

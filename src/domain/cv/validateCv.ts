@@ -7,6 +7,7 @@ import { isEndBeforeStart } from './cvDates';
 import { type CvEntrySection, ENTRY_SECTIONS } from './cvEntries';
 import type { CvPath } from './cvPath';
 import { getPathStep, hasStepContent } from './cvSteps';
+import { formatLengthMessage } from './formatLengthMessage';
 import { findPlaceholder } from './placeholders';
 
 /** A fault that blocks export. Nothing else is blocked by it. */
@@ -70,7 +71,7 @@ function findEntryIssues(content: CvContent, section: CvEntrySection): CvIssue[]
 
 function getTextMessage(text: string, path: CvPath, placeholders: string[]): string | undefined {
   const { maxLength } = /\/(?:text|summary)$/.test(path) ? zCvLongText : zCvShortText;
-  if (maxLength && text.length > maxLength) return `Use ${maxLength} characters or fewer`;
+  if (maxLength && text.length > maxLength) return formatLengthMessage(maxLength);
   const placeholder = findPlaceholder(text, placeholders);
   return placeholder && `Fill in or remove ${placeholder}`;
 }

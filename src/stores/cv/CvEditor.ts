@@ -6,6 +6,7 @@ import {
   type CvEntry,
   type CvEntrySection,
   ENTRY_SECTIONS,
+  hasText,
   isEntryBlank,
   removeBlankEntries,
 } from '@/domain/cv/cvEntries';
@@ -17,6 +18,7 @@ import {
   getPathSection,
   getValue,
   removeItem,
+  setValue,
 } from '@/domain/cv/cvPath';
 import { getPathStep } from '@/domain/cv/cvSteps';
 import type { CvVersion } from '@/domain/cv/cvVersion';
@@ -125,14 +127,18 @@ export class CvEditor {
     this.store.setState({ openEntryPath: entryPath, areErrorsVisible: true });
   }
 
-  /** Discards the entry if nothing was written in it. */
+  /** Discards the entry's blank bullets, or the entry itself if nothing was written in it. */
   closeEntry(): void {
     const { cv, openEntryPath } = this.store.getState();
     if (!openEntryPath) return;
-    const entry = getValue(cv, openEntryPath) as CvEntry | undefined;
     this.store.setState({ openEntryPath: null, focusPath: null });
-    if (entry && isEntryBlank(entry)) {
+    const entry = getValue(cv, openEntryPath) as CvEntry | undefined;
+    if (!entry) return;
+
+    if (isEntryBlank(entry)) {
       this.edit(() => removeItem(cv, `content/${getPathSection(openEntryPath)}`, entry.id));
+    } else if ('bullets' in entry && !entry.bullets.every(hasText)) {
+      this.edit(() => setValue(cv, `${openEntryPath}/bullets`, entry.bullets.filter(hasText)));
     }
   }
 

@@ -1,4 +1,5 @@
-import { createRedactor, getCvText } from '@/domain/cv/cvText';
+import { getCvText } from '@/domain/cv/cvText';
+import { createRedactor } from '@/domain/cv/redaction';
 import { buildCvVersion, TYPICAL_CV_CONTENT } from '@test/support/cv/sampleCvs';
 
 describe('getCvText', () => {

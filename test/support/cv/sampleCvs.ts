@@ -51,6 +51,15 @@ export function buildCvVersion(overrides: Partial<CvVersion> = {}): CvVersion {
   };
 }
 
+export const SUMMARY_REWRITE = {
+  id: 'summary',
+  kind: 'rewrite',
+  path: 'content/summary',
+  originalText: 'My own words.',
+  suggestedText: 'Better words.',
+  reason: 'Clearer.',
+} as const;
+
 export const STUDENT_CV_CONTENT: CvContent = {
   ...createEmptyCvContent({
     name: 'Tiffany Griffin',

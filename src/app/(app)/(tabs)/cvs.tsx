@@ -51,7 +51,7 @@ export default function CvListScreen(): ReactElement {
           icon="document-text-outline"
           color={COLORS.cv}
           title="Create your first CV"
-          message="Write it one step at a time, with help when you want it. Then export a PDF."
+          message="Write it step by step, with help when you want it."
         >
           <Button
             label="Create a CV"

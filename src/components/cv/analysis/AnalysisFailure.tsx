@@ -23,13 +23,15 @@ import { useDeleteCvAnalysis } from '@/queries/cv/analysis/analyses';
 import { DeleteAnalysisButton } from './DeleteAnalysisButton';
 
 function ChooseAnotherFileButton({ analysisId }: { analysisId: string }): ReactElement {
-  const deletion = useDeleteCvAnalysis(analysisId, () => router.dismissTo('/cv/analysis'));
+  const { deleteAnalysis, isDeleting } = useDeleteCvAnalysis(analysisId, () =>
+    router.dismissTo('/cv/analysis'),
+  );
   return (
     <Button
       label="Choose another file"
       icon="cloud-upload-outline"
-      isLoading={deletion.isPending}
-      onPress={() => deletion.mutate()}
+      isLoading={isDeleting}
+      onPress={deleteAnalysis}
     />
   );
 }

@@ -58,7 +58,7 @@ export function AnalysisForm({ initialTarget, cv }: AnalysisFormProps): ReactEle
       }
     >
       <AppText color={COLORS.textSecondary}>
-        See your CV as hiring software does, and what to fix first.
+        See your CV as hiring software reads it, and learn what to fix first.
       </AppText>
       {cv ? (
         <ListRow
@@ -92,7 +92,7 @@ export function AnalysisForm({ initialTarget, cv }: AnalysisFormProps): ReactEle
       <LeaveGuard
         isActive={hasUnsentJobDescription}
         title="Discard this job advert?"
-        message="It is only saved with a check."
+        message="You haven't checked a CV against it yet."
       />
     </Screen>
   );

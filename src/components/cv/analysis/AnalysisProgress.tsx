@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -13,6 +13,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { type CvAnalysis, formatFileSize } from '@/domain/cv/analysis/cvAnalysis';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/domain/cv/doubleTap';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCvUpload } from '@/queries/cv/analysis/evaluation';
 
@@ -49,11 +50,17 @@ export function AnalysisProgress({ analysis }: { analysis: CvAnalysis }): ReactE
   const isUploaded = uploadFraction >= 1;
   useAnnouncement(isUploaded ? 'Reading and scoring your CV' : 'Sending your CV');
 
+  // Cancel takes the position of the button that started the request, under a double tap's second tap.
+  const [mountTimeMs] = useState(Date.now);
+  function cancelUpload(): void {
+    if (Date.now() - mountTimeMs >= DOUBLE_TAP_INTERVAL_MS) upload?.cancel();
+  }
+
   return (
     <Screen
       header={<ScreenHeader title="CV check" />}
       glowCenterY={260}
-      footer={<Button label="Cancel" variant="secondary" onPress={() => upload?.cancel()} />}
+      footer={<Button label="Cancel" variant="secondary" onPress={cancelUpload} />}
     >
       <MessageState
         icon="scan-outline"

@@ -28,7 +28,12 @@ function CheckItem({ check }: { check: CvCheck }): ReactElement {
         color={isPassed ? COLORS.success : COLORS.warning}
       />
       <Column gap="none" isFlexible>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <Row gap="sm" align="baseline">
+          <AppText variant="bodyStrong" style={styles.title}>
+            {title}
+          </AppText>
+          <AppText variant="secondary">{`${points}/${maxPoints}`}</AppText>
+        </Row>
         <AppText variant="secondary">{finding}</AppText>
         {!isPassed && (
           <AppText variant="label" color={COLORS.brandText} style={styles.fix}>
@@ -36,9 +41,6 @@ function CheckItem({ check }: { check: CvCheck }): ReactElement {
           </AppText>
         )}
       </Column>
-      <AppText variant="secondary">
-        {points}/{maxPoints}
-      </AppText>
     </Row>
   );
 }
@@ -71,4 +73,8 @@ export function CheckList({ result }: { result: CvAnalysisResult }): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.lg }, fix: { marginTop: SPACING.xs } });
+const styles = StyleSheet.create({
+  card: { gap: SPACING.lg },
+  title: { flex: 1 },
+  fix: { marginTop: SPACING.xs },
+});

@@ -7,7 +7,7 @@ import { useDeleteCvAnalysis } from '@/queries/cv/analysis/analyses';
 
 export function DeleteAnalysisButton({ analysisId }: { analysisId: string }): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useDeleteCvAnalysis(analysisId, () => {
+  const { deleteAnalysis, isDeleting } = useDeleteCvAnalysis(analysisId, () => {
     setIsConfirming(false);
     navigateBack();
   });
@@ -26,8 +26,8 @@ export function DeleteAnalysisButton({ analysisId }: { analysisId: string }): Re
         message="It will be removed from this phone and from your progress. Your CVs in the builder stay as they are."
         confirmLabel="Delete"
         isDestructive
-        isLoading={deletion.isPending}
-        onConfirm={() => deletion.mutate()}
+        isLoading={isDeleting}
+        onConfirm={deleteAnalysis}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -1,5 +1,4 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -30,14 +29,10 @@ function FieldCard({ title, children }: { title: string; children: ReactNode }):
 
 function ContactField({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <Row align="flex-start" accessible>
-      <AppText color={COLORS.textSecondary} style={styles.fieldLabel}>
-        {label}
-      </AppText>
-      <Column isFlexible>
-        <AppText color={value ? COLORS.text : COLORS.warning}>{value || 'Not found'}</AppText>
-      </Column>
-    </Row>
+    <Column gap="none" accessible>
+      <AppText variant="secondary">{label}</AppText>
+      <AppText color={value ? COLORS.text : COLORS.warning}>{value || 'Not found'}</AppText>
+    </Column>
   );
 }
 
@@ -124,5 +119,3 @@ export function ParsedCvView({ result }: { result: CvAnalysisResult }): ReactEle
     </>
   );
 }
-
-const styles = StyleSheet.create({ fieldLabel: { minWidth: 72 } });

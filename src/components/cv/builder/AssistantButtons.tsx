@@ -4,27 +4,25 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
-import { STEP_CONTENT } from '@/content/cv/stepContent';
 import { useCvEditor } from '@/context/cv/CvEditorContext';
-import { hasSourceText } from '@/domain/cv/cvSteps';
-import type { CvStep } from '@/generated';
+import { type CvEditingStep, hasSourceText } from '@/domain/cv/cvSteps';
 import type { CvAssistant } from '@/hooks/cv/useCvAssistant';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { QuestionsSheet } from './QuestionsSheet';
 
-type AssistantButtonsProps = { step: CvStep; assistant: CvAssistant };
+type AssistantButtonsProps = { step: CvEditingStep; assistant: CvAssistant };
 
 export function AssistantButtons({ step, assistant }: AssistantButtonsProps): ReactElement {
   const editor = useCvEditor();
   const isOnline = useIsOnline();
   const [isAskingQuestions, setIsAskingQuestions] = useState(false);
-  const pendingAction = assistant.isPending ? assistant.variables.action : null;
+  const pendingAction = assistant.isPending ? assistant.lastRequest?.action : null;
 
   function startAction(action: 'suggest' | 'optimise'): void {
     if (assistant.isPending) return;
     // Neither action has anything to work from in an empty step, so both start with questions.
-    if (hasSourceText(editor.getCv().content, step)) assistant.mutate({ action });
+    if (hasSourceText(editor.getCv().content, step)) assistant.sendRequest({ action });
     else setIsAskingQuestions(true);
   }
 
@@ -58,7 +56,7 @@ export function AssistantButtons({ step, assistant }: AssistantButtonsProps): Re
         </AppText>
       )}
       <QuestionsSheet
-        questions={STEP_CONTENT[step].questions}
+        step={step}
         assistant={assistant}
         isOpen={isAskingQuestions}
         onClose={() => setIsAskingQuestions(false)}

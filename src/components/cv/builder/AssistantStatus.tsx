@@ -8,22 +8,21 @@ import type { CvAssistant } from '@/hooks/cv/useCvAssistant';
 
 /** Explains a request that failed, or that left less to review than the user expects. */
 export function AssistantStatus({ assistant }: { assistant: CvAssistant }): ReactElement | null {
-  if (assistant.isError) {
-    const limitMessage = findLimitMessage(assistant.error);
+  const { lastRequest, outcome, error, sendRequest } = assistant;
+  if (lastRequest && error) {
+    const limitMessage = findLimitMessage(error);
     if (limitMessage) return <Banner tone="warning" message={limitMessage} />;
-
-    const action = { label: 'Try again', onPress: () => assistant.mutate(assistant.variables) };
     return (
       <Banner
         tone="error"
-        message={`${getErrorMessage(assistant.error)} Your CV is unchanged.`}
-        action={action}
+        message={`${getErrorMessage(error)} Your CV is unchanged.`}
+        action={{ label: 'Try again', onPress: () => sendRequest(lastRequest) }}
       />
     );
   }
-  if (!assistant.isSuccess) return null;
+  if (!outcome) return null;
 
-  const { receivedCount, staleCount } = assistant.data;
+  const { receivedCount, staleCount } = outcome;
   if (receivedCount === 0) return <Banner message="No changes to suggest just now." />;
   if (staleCount === 0) return null;
   return (

@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Column, Row } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
-import { STEP_CONTENT } from '@/content/cv/stepContent';
+import { STEP_TITLES } from '@/content/cv/stepContent';
 import { useCvEditor, useCvSelector } from '@/context/cv/CvEditorContext';
 import { CV_STEPS, getPathStep } from '@/domain/cv/cvSteps';
 
@@ -74,7 +74,7 @@ function NextStepButton(): ReactElement {
 
   return (
     <Button
-      label={isExportBlocked ? 'Back to preview' : `Next: ${STEP_CONTENT[nextStep].title}`}
+      label={isExportBlocked ? 'Back to preview' : `Next: ${STEP_TITLES[nextStep]}`}
       trailingIcon="arrow-forward"
       onPress={goToNextStep}
     />
@@ -99,7 +99,7 @@ export function BuilderScreen({
 
   const header = (
     <Column gap="none">
-      <ScreenHeader title={title ?? STEP_CONTENT[step].title} onBack={onBack}>
+      <ScreenHeader title={title ?? STEP_TITLES[step]} onBack={onBack}>
         {headerAccessory}
       </ScreenHeader>
       <StepNavigator />

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { useCvEditor, useCvSelector } from '@/context/cv/CvEditorContext';
-import { type CvEntry, joinParts, toEntryView } from '@/domain/cv/cvEntries';
+import { type CvEntry, hasText, joinParts, toEntryView } from '@/domain/cv/cvEntries';
 import { type CvPath, getValue, isWithinPath } from '@/domain/cv/cvPath';
 
 import { RewriteText } from '../RewriteText';
@@ -33,7 +33,7 @@ export function EntryCard({
   const view = toEntryView(entry);
   const title = view.title.trim() || fallbackTitle;
   const details = joinParts([view.subtitle, view.url, view.dates]);
-  const bullets = view.bullets.filter((bullet) => bullet.text.trim());
+  const bullets = view.bullets.filter(hasText);
 
   return (
     <Card style={[styles.card, !!issueMessage && styles.invalidCard]}>

@@ -13,7 +13,7 @@ import { renderCvHtml } from '@/domain/cv/print/renderCvHtml';
 import { CV_TEMPLATES } from '@/domain/cv/print/templates';
 import { useCvFonts } from '@/queries/cv/cvFonts';
 
-const MIN_PAGE_HEIGHT = 240;
+const MIN_PAGE_HEIGHT = 200;
 
 /** The document that export prints. The zoom button serves users who cannot pinch. */
 export function PagePreview(): ReactElement {

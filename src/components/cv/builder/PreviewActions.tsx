@@ -10,7 +10,7 @@ import { SPACING } from '@/constants/layout';
 import { useCvEditor, useCvSelector } from '@/context/cv/CvEditorContext';
 import { getCurrentSuggestions } from '@/domain/cv/suggestions';
 import { formatCount } from '@/domain/formatting';
-import { useCvAssistant } from '@/hooks/cv/useCvAssistant';
+import type { CvAssistant } from '@/hooks/cv/useCvAssistant';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { AssistantStatus } from './AssistantStatus';
@@ -18,17 +18,16 @@ import { SuggestionQueue } from './SuggestionQueue';
 import { UndoBanner } from './UndoBanner';
 
 /** Optimise for the whole CV, the review of its suggestions, and the CV check. */
-export function PreviewActions(): ReactElement {
+export function PreviewActions({ assistant }: { assistant: CvAssistant }): ReactElement {
   const editor = useCvEditor();
   const isOnline = useIsOnline();
-  const assistant = useCvAssistant('preview');
   const suggestionCount = useCvSelector(({ cv }) => getCurrentSuggestions(cv).length);
   const [isReviewing, setIsReviewing] = useState(false);
   const closeReview = (): void => setIsReviewing(false);
 
   function optimiseCv(): void {
     setIsReviewing(true);
-    if (!assistant.isPending) assistant.mutate({ action: 'optimise' });
+    assistant.sendRequest({ action: 'optimise' });
   }
 
   return (
@@ -69,7 +68,7 @@ export function PreviewActions(): ReactElement {
         <AssistantStatus assistant={assistant} />
         {assistant.isPending ? <Skeleton heights={[220]} /> : <SuggestionQueue step="preview" />}
         <UndoBanner />
-        {assistant.isIdle && suggestionCount > 0 && (
+        {!assistant.lastRequest && suggestionCount > 0 && (
           <Button
             label="Optimise for role"
             icon="color-wand"

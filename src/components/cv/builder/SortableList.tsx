@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 
-import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { LIST_CONTENT_STYLE } from '@/components/ui/Screen';
 import { COLORS } from '@/constants/colors';
@@ -15,7 +14,7 @@ type SortableListProps = {
   listPath: CvPath;
   header: ReactElement;
   footer?: ReactElement;
-  emptyMessage?: string;
+  emptyState?: ReactElement;
   renderItem(itemId: string, dragHandle: ReactElement): ReactElement;
 };
 
@@ -56,7 +55,7 @@ export function SortableList({
   listPath,
   header,
   footer,
-  emptyMessage,
+  emptyState,
   renderItem,
 }: SortableListProps): ReactElement {
   const { itemIds, move } = useCvList(listPath);
@@ -88,11 +87,7 @@ export function SortableList({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}
-      ListEmptyComponent={
-        <AppText color={COLORS.textSecondary} isCentered style={styles.emptyMessage}>
-          {emptyMessage}
-        </AppText>
-      }
+      ListEmptyComponent={emptyState}
       containerStyle={styles.container}
       contentContainerStyle={[LIST_CONTENT_STYLE, styles.content]}
     />
@@ -111,10 +106,5 @@ const styles = StyleSheet.create({
     height: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-  },
-  emptyMessage: {
-    paddingHorizontal: SPACING.xl,
-    paddingTop: SPACING.xxl,
-    paddingBottom: SPACING.sm,
   },
 });

@@ -5,9 +5,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
-import { STEP_CONTENT } from '@/content/cv/stepContent';
-import type { CvStep } from '@/generated';
-import { useCvAssistant } from '@/hooks/cv/useCvAssistant';
+import { STEP_GUIDANCE } from '@/content/cv/stepContent';
+import type { CvEditingStep } from '@/domain/cv/cvSteps';
+import type { CvAssistant } from '@/hooks/cv/useCvAssistant';
 import { useProfile } from '@/queries/account/profile';
 
 import { AssistantButtons } from './AssistantButtons';
@@ -15,11 +15,12 @@ import { AssistantStatus } from './AssistantStatus';
 import { SuggestionQueue } from './SuggestionQueue';
 import { UnassignedTextNotice } from './UnassignedTextNotice';
 
+type StepIntroductionProps = { step: CvEditingStep; assistant: CvAssistant };
+
 /** What opens every step before Preview: its tip, the AI actions and their suggestions. */
-export function StepIntroduction({ step }: { step: CvStep }): ReactElement {
+export function StepIntroduction({ step, assistant }: StepIntroductionProps): ReactElement {
   const { stage } = useProfile();
-  const { tip, studentTip = tip } = STEP_CONTENT[step];
-  const assistant = useCvAssistant(step);
+  const { tip, studentTip = tip } = STEP_GUIDANCE[step];
 
   return (
     <Column>

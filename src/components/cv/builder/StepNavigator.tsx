@@ -9,57 +9,30 @@ import { Column } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { COLORS } from '@/constants/colors';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/layout';
-import { STEP_CONTENT } from '@/content/cv/stepContent';
+import { STEP_TITLES } from '@/content/cv/stepContent';
 import { useCvEditor, useCvSelector } from '@/context/cv/CvEditorContext';
 import { CV_STEPS } from '@/domain/cv/cvSteps';
 import { type CvStepStatus, getStepStatus } from '@/domain/cv/validateCv';
 import type { CvStep } from '@/generated';
 import { playHaptic } from '@/services/haptics';
 
-const STATUS_STYLES: Record<
-  CvStepStatus,
-  {
-    label: string;
-    icon: IconName;
-    iconColor: string;
-    segmentColor: string;
-    currentSegmentColor?: string;
-  }
-> = {
-  complete: {
-    label: 'Complete',
-    icon: 'checkmark',
-    iconColor: COLORS.success,
-    segmentColor: COLORS.brand,
-  },
-  invalid: {
-    label: 'Needs attention',
-    icon: 'alert',
-    iconColor: COLORS.danger,
-    segmentColor: COLORS.danger,
-  },
-  empty: {
-    label: 'Not done yet',
-    icon: 'ellipse-outline',
-    iconColor: COLORS.textMuted,
-    segmentColor: COLORS.track,
-    currentSegmentColor: COLORS.textMuted,
-  },
+const STATUS_ROWS: Record<CvStepStatus, { subtitle: string; icon: IconName; iconColor: string }> = {
+  complete: { subtitle: 'Complete', icon: 'checkmark', iconColor: COLORS.success },
+  invalid: { subtitle: 'Needs attention', icon: 'alert', iconColor: COLORS.danger },
+  empty: { subtitle: 'Not done yet', icon: 'ellipse-outline', iconColor: COLORS.textMuted },
 };
 
-/** One segment per step, coloured by its status. It opens a list that leads to any step. */
+/** One segment per step, red where export is blocked. It opens a list that leads to any step. */
 export function StepNavigator(): ReactElement {
   const editor = useCvEditor();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const currentStep = useCvSelector((state) => state.step);
+  const currentIndex = useCvSelector((state) => CV_STEPS.indexOf(state.step));
   const statuses = useCvSelector(({ cv, issues }) =>
     CV_STEPS.map((step) => getStepStatus(cv.content, issues, step)),
   );
-  const steps = CV_STEPS.map((step, index) => ({
-    step,
-    ...STATUS_STYLES[statuses[index] ?? 'empty'],
-  }));
-  const position = `${CV_STEPS.indexOf(currentStep) + 1} of ${CV_STEPS.length}`;
+  // An entry that is still being written is not yet a mistake.
+  const isWritingEntry = useCvSelector((state) => !!state.openEntryPath && !state.areErrorsVisible);
+  const position = `${currentIndex + 1} of ${CV_STEPS.length}`;
 
   function selectStep(step: CvStep): void {
     playHaptic('selection');
@@ -74,16 +47,15 @@ export function StepNavigator(): ReactElement {
         onPress={() => setIsSheetOpen(true)}
         style={styles.bar}
       >
-        {steps.map(({ step, segmentColor, currentSegmentColor = segmentColor }) => (
+        {CV_STEPS.map((step, index) => (
           <View
             key={step}
             style={[
               styles.segment,
-              { backgroundColor: segmentColor },
-              step === currentStep && [
-                styles.currentSegment,
-                { backgroundColor: currentSegmentColor },
-              ],
+              index <= currentIndex && styles.reachedSegment,
+              statuses[index] === 'invalid' &&
+                !(isWritingEntry && index === currentIndex) &&
+                styles.invalidSegment,
             ]}
           />
         ))}
@@ -94,13 +66,11 @@ export function StepNavigator(): ReactElement {
       </Touchable>
       <Sheet title="All steps" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
         <Column gap="sm">
-          {steps.map(({ step, label, icon, iconColor }) => (
+          {CV_STEPS.map((step, index) => (
             <ListRow
               key={step}
-              icon={icon}
-              iconColor={iconColor}
-              title={STEP_CONTENT[step].title}
-              subtitle={label}
+              title={STEP_TITLES[step]}
+              {...STATUS_ROWS[statuses[index] ?? 'empty']}
               onPress={() => selectStep(step)}
             />
           ))}
@@ -112,7 +82,8 @@ export function StepNavigator(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  segment: { flex: 1, height: 4, borderRadius: RADII.pill },
-  currentSegment: { height: 10 },
+  segment: { flex: 1, height: 4, borderRadius: RADII.pill, backgroundColor: COLORS.track },
+  reachedSegment: { backgroundColor: COLORS.brand },
+  invalidSegment: { backgroundColor: COLORS.danger },
   position: { marginLeft: SPACING.sm },
 });

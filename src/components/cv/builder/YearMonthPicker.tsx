@@ -73,6 +73,9 @@ export function YearMonthPicker({
         </Row>
         <Grid
           labels={MONTH_LABELS}
+          selectedLabel={MONTH_LABELS.find(
+            (_label, index) => toCvDate(year, index) === initialDate,
+          )}
           onSelect={(monthIndex) => onSelect(toCvDate(year, monthIndex))}
         />
       </>

@@ -25,7 +25,7 @@ export const cvTargetSchema = z.object({
 export type CvTarget = z.infer<typeof cvTargetSchema>;
 
 export type CvAnalysisStatus = 'evaluating' | 'scored' | 'failed';
-type CvScores = Record<CvScoreCategory | 'atsScore', number>;
+export type CvScores = Record<CvScoreCategory | 'atsScore', number>;
 
 /** The latest earlier analysis for the same role and job description. */
 export type CvBaseline = { scores: CvScores; expectedKeywords: CvKeyword[] };

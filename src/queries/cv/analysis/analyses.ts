@@ -65,13 +65,16 @@ export function useLinkCvVersion(analysisId: string): UseMutationResult<void, Er
 export function useDeleteCvAnalysis(
   analysisId: string,
   onDeleted: () => void,
-): UseMutationResult<void, Error, void> {
+): { deleteAnalysis(): Promise<void>; isDeleting: boolean } {
   const account = useAccount();
-  return useMutation({
+  const mutation = useMutation({
     mutationFn: () => deleteCvAnalysis(account.database, analysisId),
     onSuccess: () => {
       onDeleted();
       return invalidateCvAnalyses(account);
     },
   });
+  // The query client shows the failure as a toast.
+  const deleteAnalysis = (): Promise<void> => mutation.mutateAsync().catch(() => undefined);
+  return { deleteAnalysis, isDeleting: mutation.isPending };
 }

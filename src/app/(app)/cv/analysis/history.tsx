@@ -18,7 +18,7 @@ export default function CvAnalysisHistoryScreen(): ReactElement {
       icon="scan-outline"
       color={COLORS.cv}
       title="No checks yet"
-      message="Check a CV to see its score and what to fix."
+      message="Each CV that you check appears here, with its score and what to fix."
     >
       <Button label="Check a CV" onPress={() => router.dismissTo('/cv/analysis')} />
     </MessageState>

@@ -4,13 +4,12 @@ import { CONTACT_FIELDS } from '@/content/cv/entryForms';
 
 import { BuilderScreen } from '../BuilderScreen';
 import { CvTextFields } from '../CvTextField';
-import { StepIntroduction } from '../StepIntroduction';
 import { TextItemFields } from '../TextItemFields';
 
-export function ContactStep(): ReactElement {
+export function ContactStep({ introduction }: { introduction: ReactElement }): ReactElement {
   return (
     <BuilderScreen>
-      <StepIntroduction step="contact" />
+      {introduction}
       <CvTextFields parentPath="content/contact" fields={CONTACT_FIELDS} />
       <TextItemFields
         listPath="content/contact/links"

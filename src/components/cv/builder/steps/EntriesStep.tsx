@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import type { Choice } from '@/components/ui/choice';
+import type { IconName } from '@/components/ui/Icon';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column } from '@/components/ui/Stack';
 import { ENTRY_FORMS } from '@/content/cv/entryForms';
@@ -10,9 +11,11 @@ import { useCvEditor, useCvSelector } from '@/context/cv/CvEditorContext';
 import type { CvEntrySection } from '@/domain/cv/cvEntries';
 
 import { BuilderScreen } from '../BuilderScreen';
+import { EmptyListMessage } from '../EmptyListMessage';
 import { EntryCard } from '../EntryCard';
 import { SortableList } from '../SortableList';
-import { StepIntroduction } from '../StepIntroduction';
+
+type EntriesStepProps = { step: 'experience' | 'education' | 'extras'; introduction: ReactElement };
 
 const EXTRAS_OPTIONS: Choice<CvEntrySection>[] = [
   { value: 'projects', label: 'Projects' },
@@ -20,11 +23,15 @@ const EXTRAS_OPTIONS: Choice<CvEntrySection>[] = [
   { value: 'languages', label: 'Languages' },
 ];
 
-export function EntriesStep({
-  step,
-}: {
-  step: 'experience' | 'education' | 'extras';
-}): ReactElement {
+const EMPTY_ICONS: Record<CvEntrySection, IconName> = {
+  experience: 'briefcase-outline',
+  education: 'school-outline',
+  projects: 'construct-outline',
+  certifications: 'ribbon-outline',
+  languages: 'language-outline',
+};
+
+export function EntriesStep({ step, introduction }: EntriesStepProps): ReactElement {
   const editor = useCvEditor();
   const section = useCvSelector((state) => (step === 'extras' ? state.extrasSection : step));
   const { title, addLabel, emptyMessage } = ENTRY_FORMS[section];
@@ -32,7 +39,7 @@ export function EntriesStep({
 
   const header = (
     <Column>
-      <StepIntroduction step={step} />
+      {introduction}
       {step === 'extras' && (
         <SegmentedControl
           label="Section"
@@ -57,7 +64,7 @@ export function EntriesStep({
             onPress={() => editor.addEntry(section, randomUUID())}
           />
         }
-        emptyMessage={emptyMessage}
+        emptyState={<EmptyListMessage icon={EMPTY_ICONS[section]} message={emptyMessage} />}
         renderItem={(entryId, dragHandle) => (
           <EntryCard
             entryPath={`${listPath}/${entryId}`}

@@ -9,12 +9,13 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column, Row } from '@/components/ui/Stack';
 import { TONES } from '@/components/ui/tones';
 import { SPACING } from '@/constants/layout';
-import { STEP_CONTENT } from '@/content/cv/stepContent';
+import { STEP_TITLES } from '@/content/cv/stepContent';
 import { useCvEditor, useCvSelector } from '@/context/cv/CvEditorContext';
 import { getPathStep } from '@/domain/cv/cvSteps';
 import { CV_TEMPLATE_IDS } from '@/domain/cv/cvVersion';
 import { PAPER_FORMATS } from '@/domain/cv/paper';
 import { CV_TEMPLATES } from '@/domain/cv/print/templates';
+import type { CvAssistant } from '@/hooks/cv/useCvAssistant';
 import { useCvExport } from '@/hooks/cv/useCvExport';
 
 import { BuilderScreen } from '../BuilderScreen';
@@ -51,15 +52,13 @@ function ExportReadiness(): ReactElement {
     <Row gap="xs" justify="center">
       <Icon name={icon} size={17} color={color} />
       <AppText variant="secondary" color={color} style={styles.readiness}>
-        {issuePath
-          ? `${STEP_CONTENT[getPathStep(issuePath)].title} needs attention`
-          : `Ready to export. ${STEP_CONTENT.preview.tip}`}
+        {issuePath ? `${STEP_TITLES[getPathStep(issuePath)]} needs attention` : 'Ready to export'}
       </AppText>
     </Row>
   );
 }
 
-export function PreviewStep(): ReactElement {
+export function PreviewStep({ assistant }: { assistant: CvAssistant }): ReactElement {
   const editor = useCvEditor();
   const templateId = useCvSelector(({ cv }) => cv.templateId);
   const { exportCv, isExporting, hasFailed } = useCvExport();
@@ -93,7 +92,7 @@ export function PreviewStep(): ReactElement {
         ) : (
           <ExportReadiness />
         )}
-        <PreviewActions />
+        <PreviewActions assistant={assistant} />
       </Column>
     </BuilderScreen>
   );

@@ -3,12 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { BuilderScreen } from '../BuilderScreen';
 import { CvTextField } from '../CvTextField';
-import { StepIntroduction } from '../StepIntroduction';
 
-export function SummaryStep(): ReactElement {
+export function SummaryStep({ introduction }: { introduction: ReactElement }): ReactElement {
   return (
     <BuilderScreen>
-      <StepIntroduction step="summary" />
+      {introduction}
       <CvTextField
         path="content/summary"
         label="Your summary"

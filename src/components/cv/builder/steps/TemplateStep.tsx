@@ -15,7 +15,6 @@ import { CvThumbnail } from '../../CvThumbnail';
 import { BuilderScreen } from '../BuilderScreen';
 import { SortableList } from '../SortableList';
 import { SortableRow } from '../SortableRow';
-import { StepIntroduction } from '../StepIntroduction';
 
 function TemplateOptions(): ReactElement {
   const editor = useCvEditor();
@@ -64,14 +63,14 @@ function SectionRow({
   );
 }
 
-export function TemplateStep(): ReactElement {
+export function TemplateStep({ introduction }: { introduction: ReactElement }): ReactElement {
   return (
     <BuilderScreen isScrollable={false}>
       <SortableList
         listPath="sectionOrder"
         header={
           <Column>
-            <StepIntroduction step="template" />
+            {introduction}
             <TemplateOptions />
             <SectionHeader title="Section order" />
           </Column>
