@@ -132,7 +132,7 @@ export const COOKERY_COURSE_ENQUIRY: ListeningSet = {
       type: 'note_completion',
       prompt: 'Maximum class size: ____',
       wordLimit: { maxWordCount: 1, allowsNumber: true },
-      answerKey: ['12'],
+      answerKey: ['12 (people)', '12 students'],
       explanation: 'Sixteen would fit and nine have booked, but the limit is twelve.',
       evidenceQuote: 'we never take more than twelve',
     },

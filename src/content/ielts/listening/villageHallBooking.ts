@@ -130,7 +130,7 @@ export const VILLAGE_HALL_BOOKING: ListeningSet = {
       type: 'form_completion',
       prompt: 'Number of guests expected: ____',
       wordLimit: { maxWordCount: 1, allowsNumber: true },
-      answerKey: ['65'],
+      answerKey: ['65 (guests)', '65 people'],
       explanation: 'Eighty were invited, but the form asks how many are expected.',
       evidenceQuote: 'sixty-five will actually come',
     },

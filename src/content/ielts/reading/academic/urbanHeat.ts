@@ -114,7 +114,7 @@ export const URBAN_HEAT: ReadingSet = {
       type: 'short_answer',
       prompt: 'What may build up under an unbroken line of trees in a narrow street?',
       wordLimit: TWO_WORDS,
-      answerKey: ['(exhaust) fumes'],
+      answerKey: ['(exhaust) fumes', 'the fumes'],
       explanation: '"An unbroken line of trees" paraphrases "a continuous canopy".',
       evidenceQuote: 'a continuous canopy could trap exhaust fumes',
     },

@@ -95,6 +95,9 @@ export const RECYCLING_COLLECTIONS: ReadingSet = {
         'at any library',
         'at a library',
         'at the library',
+        'in any library',
+        'in a library',
+        'in the library',
       ],
       explanation:
         'The compostable bags are free at libraries. Supermarkets are mentioned only for batteries.',
