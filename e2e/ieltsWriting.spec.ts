@@ -1,6 +1,7 @@
+import { SHORT_ESSAY } from '@test/support/ielts/sampleEssay';
+
 import { expect, test } from './support/fixtures';
-import { startEssay, submitShortAnswer } from './support/ieltsWriting';
-import { SHORT_ESSAY } from '../test/support/ielts/sampleEssay';
+import { startEssay, submitShortAnswer } from './support/ielts/writing';
 
 test('acceptance check 5: a 180-word essay gets a warning, then four bands', async ({
   app,

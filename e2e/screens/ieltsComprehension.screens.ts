@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { answerConcreteSet, getAnswerField, openSet } from '../support/ielts/questionSets';
 
-test('reading', async ({ app, captureScreen }) => {
+test('reading', async ({ app, page, captureScreen }) => {
   await app.signUp();
   await openSet(app, 'Reading', 'The concrete');
   await expect(app.getText('Paragraph A')).toBeVisible();
@@ -19,6 +19,8 @@ test('reading', async ({ app, captureScreen }) => {
 
   await app.pressButton('Keep answering');
   await answerConcreteSet(app);
+  await page.clock.setSystemTime(Date.now() + 16 * 60_000);
+  await expect(app.getText("Time's up")).toBeVisible();
   await captureScreen('reading-typed-answers');
 
   await app.pressButton(/^Check answers/);
@@ -36,6 +38,17 @@ test('reading', async ({ app, captureScreen }) => {
 
   await app.pressButton('Back');
   await captureScreen('reading-list');
+
+  await app.pressButton(/^The concrete/);
+  await app.pressButton('Retake');
+  await app.selectOption('Questions');
+  await app.pressButton(/^Check answers/);
+  await app.pressButton('Check anyway');
+  await expect(app.getText(/^This is a retake/)).toBeVisible();
+  await captureScreen('reading-result-retake');
+
+  await app.pressButton('Review mistakes');
+  await captureScreen('reading-review-unanswered');
 });
 
 test('listening', async ({ app, page, captureScreen }) => {

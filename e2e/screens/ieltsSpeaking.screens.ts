@@ -1,8 +1,10 @@
+import type { Route } from '@playwright/test';
+
 import { createSpeech } from '@test/support/voice/audioSignals';
 
 import { expect, test } from '../support/fixtures';
+import { SpeakingDriver } from '../support/ielts/SpeakingDriver';
 import { buildMicrophoneOptions, writeMicrophoneAudio } from '../support/voice/fakeMicrophone';
-import { SpeakingDriver } from '../support/voice/SpeakingDriver';
 
 const AUDIO_NAME = 'ielts-speaking-screens';
 const TRANSCRIPT =
@@ -54,8 +56,20 @@ test('IELTS speaking', async ({ app, page, captureScreen }) => {
   await captureScreen('speaking-8-paused');
 
   await app.pressButton('Continue the test');
-  await page.route('**/ielts/evaluate', (route) => route.abort(), { times: 1 });
-  await speaking.skipQuestions('Discussion', [1, 2, 3, 4]);
+  await app.pressButton('Start answering');
+  await speaking.waitForTranscript(/small town/);
+  await app.pressButton('Skip this question');
+  await captureScreen('speaking-8-skip');
+
+  await app.pressButton('Skip question');
+  const evaluationRoute = new Promise<Route>((resolve) => {
+    void page.route('**/ielts/evaluate', resolve, { times: 1 });
+  });
+  await speaking.skipQuestions('Discussion', [2, 3, 4]);
+  await expect(app.getText('Marking your speaking')).toBeVisible();
+  await captureScreen('speaking-9-evaluating');
+
+  await (await evaluationRoute).abort();
   await expect(app.getText("We couldn't mark this yet")).toBeVisible();
   await captureScreen('speaking-9-failed');
 
@@ -97,5 +111,8 @@ test.describe('with the microphone refused', () => {
     await app.pressButton(/^A skill you taught yourself/);
     await expect(app.getText(/^Fluency and pronunciation can only be judged/)).toBeVisible();
     await captureScreen('speaking-refused');
+
+    await app.pressButton('Back');
+    await captureScreen('speaking-refused-list');
   });
 });

@@ -1,11 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
-import { SHORT_ESSAY } from '../../test/support/ielts/sampleEssay';
-import { expect, test } from '../support/fixtures';
-import { startEssay, submitShortAnswer } from '../support/ieltsWriting';
+import { SHORT_ESSAY } from '@test/support/ielts/sampleEssay';
 
-test('the IELTS hub and the Task 1 prompts', async ({ app, captureScreen }) => {
-  await app.signUp({ ieltsTrack: 'Not taking IELTS' });
+import { expect, test } from '../support/fixtures';
+import { startEssay, submitShortAnswer } from '../support/ielts/writing';
+
+const PASTED_PROMPT = `WRITING TASK 2
+You should spend about 40 minutes on this task.
+Write about the following topic:
+Some people believe that homework should be banned in
+primary schools, while others think that it is essential.
+Discuss both these views and give your own opinion.`;
+
+test('the IELTS hub and the Task 1 prompts', async ({ app, page, server, captureScreen }) => {
+  const { token } = await app.signUp({ ieltsTrack: 'Not taking IELTS' });
   await app.openTab('IELTS');
   await captureScreen('ielts-hub-track');
 
@@ -33,13 +41,34 @@ test('the IELTS hub and the Task 1 prompts', async ({ app, captureScreen }) => {
   await app.pressButton(/^A faulty laptop/);
   await expect(app.getField('Your answer')).toBeVisible();
   await captureScreen('ielts-task-letter');
+
+  await app.getField('Your answer').fill('Dear Sir or Madam, '.repeat(640));
+  await captureScreen('ielts-writing-too-long');
+
+  await app.getField('Your answer').fill(SHORT_ESSAY);
+  await server.setUsedQuota(token, 'ieltsEvaluations', 5);
+  await app.setOffline(true);
+  await page.clock.setSystemTime(Date.now() + 21 * 60_000);
+  await expect(app.getText("Time's up")).toBeVisible();
+  await app.setOffline(false);
+  await expect(app.getText(/^No free evaluations until/)).toBeVisible();
+  await captureScreen('ielts-writing-warnings');
+
+  await app.pressButton('Submit');
+  await captureScreen('ielts-writing-ready');
+
+  await app.pressButton('Submit my answer');
+  await expect(page).toHaveURL(/paywall/);
+  await app.pressButton('Close');
+  await expect(app.getText('No free evaluations left')).toBeVisible();
+  await captureScreen('ielts-writing-no-quota');
 });
 
 test('an essay from draft to result', async ({ app, page, server, captureScreen }) => {
-  const marker = randomUUID().slice(0, 8);
+  const faultTag = randomUUID().slice(0, 8);
   await app.signUp();
   await startEssay(app);
-  await app.getField('Your answer').fill(`${SHORT_ESSAY} ${marker}`);
+  await app.getField('Your answer').fill(`${SHORT_ESSAY} ${faultTag}`);
   await captureScreen('ielts-writing-editor');
 
   await app.setOffline(true);
@@ -53,8 +82,8 @@ test('an essay from draft to result', async ({ app, page, server, captureScreen 
   await app.pressButton('Edit my answer');
   await expect(app.getField('Your answer')).toBeVisible();
   await app.setOffline(false);
-  await server.addProviderFault({ kind: 'server_error', inputText: marker, remainingCount: 1 });
-  await submitShortAnswer(app, `${SHORT_ESSAY} ${marker}`);
+  await server.addProviderFault({ kind: 'server_error', inputText: faultTag, remainingCount: 1 });
+  await submitShortAnswer(app, `${SHORT_ESSAY} ${faultTag}`);
   await expect(app.getButton('Try again')).toBeVisible();
   await captureScreen('ielts-writing-failed');
 
@@ -69,14 +98,17 @@ test('an essay from draft to result', async ({ app, page, server, captureScreen 
   await expect(app.getText('Task response')).toBeVisible();
   await captureScreen('ielts-result');
 
-  await page.getByRole('link', { name: 'people is' }).click();
+  await app.pressButton(/^Review \d+ notes/);
+  await captureScreen('ielts-result-strength');
+
+  await app.pressButton('Next');
   await captureScreen('ielts-result-annotation');
 
   await page.getByRole('link', { name: 'And also' }).click();
   await app.pressButton('Next');
   await captureScreen('ielts-result-last-annotation');
 
-  await app.selectOption('Reach band 7');
+  await app.pressButton('Next steps');
   await captureScreen('ielts-result-advice');
 });
 
@@ -93,10 +125,13 @@ test('the lists around a scored essay', async ({ app, captureScreen }) => {
 
   await app.pressButton('Close');
   await app.pressButton(/^Use your own question/);
-  await app.getField('Essay question').fill('Should homework be banned in primary schools?');
+  await app.getField('Essay question').fill(PASTED_PROMPT);
   await captureScreen('ielts-list-own-question');
 
   await app.pressButton('Start writing');
+  await expect(app.getField('Your answer')).toBeVisible();
+  await captureScreen('ielts-task-own-question');
+
   await app.getField('Your answer').fill('Homework takes up too many evenings.');
   await app.pressButton('Submit');
   await captureScreen('ielts-writing-very-short');
@@ -109,4 +144,13 @@ test('the lists around a scored essay', async ({ app, captureScreen }) => {
 
   await app.pressButton('See all');
   await captureScreen('ielts-list-history');
+
+  await app.pressButton(/^Delete Some people/);
+  await captureScreen('ielts-list-delete');
+
+  await app.pressButton('Delete');
+  await app.pressButton('Delete Working from home');
+  await app.pressButton('Delete');
+  await expect(app.getText('No attempts yet')).toBeVisible();
+  await captureScreen('ielts-list-history-empty');
 });

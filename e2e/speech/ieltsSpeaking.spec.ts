@@ -1,10 +1,10 @@
 import { expect, test } from '../support/fixtures';
+import { SpeakingDriver } from '../support/ielts/SpeakingDriver';
 import {
   buildMicrophoneOptions,
   synthesizeSpeechSamples,
   writeMicrophoneAudio,
 } from '../support/voice/fakeMicrophone';
-import { SpeakingDriver } from '../support/voice/SpeakingDriver';
 
 const AUDIO_NAME = 'ielts-speaking';
 const ANSWER_TEXT =

@@ -3,6 +3,7 @@ import type { TextStyle } from 'react-native';
 
 import { HighlightedText } from '@/components/ui/HighlightedText';
 import { COLORS, getTint } from '@/constants/colors';
+import { FONTS } from '@/constants/typography';
 import type { IeltsAnnotation } from '@/generated';
 import type { AnnotationSelection } from '@/hooks/ielts/useAnnotationSelection';
 
@@ -15,15 +16,16 @@ type AnnotatedTextProps = {
   startIndex?: number;
 };
 
-/** Faults are underlined as well as tinted, so that colour is not their only mark. */
+/** Faults are underlined and strengths are bold, so that colour is not their only mark. */
 function getHighlightStyle({ category }: IeltsAnnotation, isSelected: boolean): TextStyle {
   const { color } = ANNOTATION_CATEGORIES[category];
-  if (isSelected) return { backgroundColor: color, color: COLORS.textOnLight };
-  return {
-    backgroundColor: getTint(color),
-    textDecorationLine: category === 'strength' ? 'none' : 'underline',
-    textDecorationColor: color,
-  };
+  const emphasis: TextStyle =
+    category === 'strength'
+      ? { fontFamily: FONTS.bodySemiBold }
+      : { textDecorationLine: 'underline', textDecorationColor: color };
+  return isSelected
+    ? { ...emphasis, backgroundColor: color, color: COLORS.textOnLight }
+    : { ...emphasis, backgroundColor: getTint(color) };
 }
 
 export function AnnotatedText({

@@ -49,8 +49,14 @@ function AnnotationDetails({ annotation }: { annotation: IeltsAnnotation }): Rea
   );
 }
 
+type AnnotationPanelProps = {
+  selection: AnnotationSelection;
+  /** Called from the last annotation's button. */
+  onFinish(): void;
+};
+
 /** A screen's footer. It is not modal, so the text above it stays readable and tappable. */
-export function AnnotationPanel({ selection }: { selection: AnnotationSelection }): ReactElement {
+export function AnnotationPanel({ selection, onFinish }: AnnotationPanelProps): ReactElement {
   const { annotations, selectedIndex, selectAnnotation, clearSelection } = selection;
   const annotation = selectedIndex === null ? undefined : annotations[selectedIndex];
   if (selectedIndex === null || !annotation) {
@@ -85,9 +91,9 @@ export function AnnotationPanel({ selection }: { selection: AnnotationSelection 
           style={styles.flexible}
         />
         <Button
-          label={isLast ? 'Done' : 'Next'}
+          label={isLast ? 'Next steps' : 'Next'}
           isSmall
-          onPress={isLast ? clearSelection : () => selectAnnotation(selectedIndex + 1)}
+          onPress={isLast ? onFinish : () => selectAnnotation(selectedIndex + 1)}
           style={styles.flexible}
         />
       </Row>

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { LabeledBar } from '@/components/ui/LabeledBar';
 import { Column, Row } from '@/components/ui/Stack';
 import type { CriterionBand } from '@/domain/ielts/attempt';
-import { formatBand, getBandColor, MAX_BAND } from '@/domain/ielts/bands';
 
+import { BandBar } from './BandBar';
 import { BandRing } from './BandRing';
 import { RetakeBanner } from './RetakeBanner';
 
@@ -18,19 +17,6 @@ const SHORT_CRITERION_NAMES: Record<string, string> = {
   'Lexical Resource': 'Lexical resource',
   'Grammatical Range and Accuracy': 'Grammar',
 };
-
-type BandBarProps = { label: string; band: number; comment?: string };
-
-export function BandBar({ band, ...labels }: BandBarProps): ReactElement {
-  return (
-    <LabeledBar
-      {...labels}
-      valueText={formatBand(band)}
-      fraction={band / MAX_BAND}
-      color={getBandColor(band)}
-    />
-  );
-}
 
 export function BandSummary({ overallBand, criteria, isRetake }: BandSummaryProps): ReactElement {
   return (

@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { LIST_CONTENT_STYLE, Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { AttemptSummary } from '@/domain/ielts/attempt';
@@ -44,6 +46,12 @@ export function EvaluationResultScreen({
   function changeSection(newSection: ResultSection): void {
     selection.clearSelection();
     setSection(newSection);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  function openMaterialList(): void {
+    const { module, taskKind } = attempt;
+    router.dismissTo({ pathname: `/ielts/${module}`, params: { taskKind } });
   }
 
   const hasAnnotationPanel = section === 'response' && annotations.length > 0;
@@ -51,7 +59,11 @@ export function EvaluationResultScreen({
     <Screen
       isScrollable={false}
       header={<AttemptHeader attempt={attempt} />}
-      footer={hasAnnotationPanel && <AnnotationPanel selection={selection} />}
+      footer={
+        hasAnnotationPanel && (
+          <AnnotationPanel selection={selection} onFinish={() => changeSection('advice')} />
+        )
+      }
     >
       <ScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={LIST_CONTENT_STYLE}>
         <BandSummary overallBand={overallBand} criteria={criteria} isRetake={attempt.isRetake} />
@@ -67,7 +79,14 @@ export function EvaluationResultScreen({
         {section === 'response' ? (
           children(selection, onTextLayout)
         ) : (
-          <NextSteps feedback={feedback} criteria={criteria} />
+          <>
+            <NextSteps feedback={feedback} criteria={criteria} />
+            <Button
+              label="Practise again"
+              trailingIcon="arrow-forward"
+              onPress={openMaterialList}
+            />
+          </>
         )}
       </ScrollView>
     </Screen>

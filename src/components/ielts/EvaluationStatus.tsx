@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -41,7 +41,7 @@ function EvaluatingState({ attempt }: Pick<EvaluationStatusProps, 'attempt'>): R
           </Column>
         </Row>
       </Card>
-      <Skeleton heights={[132, 48, 220]} />
+      <Skeleton heights={[132]} />
     </>
   );
 }
@@ -88,7 +88,7 @@ function FailedState({ attempt, onRetry, children }: EvaluationStatusProps): Rea
       title={title}
       message={`${reason} Your work is saved on this phone.`}
     >
-      <Column gap="sm">
+      <Column style={styles.actions}>
         <Button label={retryLabel} isDisabled={!isOnline} onPress={onRetry} />
         {!isOnline && (
           <AppText variant="secondary" isCentered>
@@ -101,8 +101,10 @@ function FailedState({ attempt, onRetry, children }: EvaluationStatusProps): Rea
   );
 }
 
-/** The content of a screen whose attempt is being evaluated or has failed. */
+/** Shown above the response of an attempt that is being evaluated or has failed. */
 export function EvaluationStatus(props: EvaluationStatusProps): ReactElement {
   if (props.attempt.status === 'failed') return <FailedState {...props} />;
   return <EvaluatingState attempt={props.attempt} />;
 }
+
+const styles = StyleSheet.create({ actions: { alignSelf: 'stretch' } });

@@ -5,6 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Chip } from '@/components/ui/Chip';
 import { COLORS } from '@/constants/colors';
 import { formatDuration } from '@/domain/formatting';
+import type { IeltsAttempt } from '@/domain/ielts/attempt';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useNow } from '@/hooks/useNow';
 
@@ -13,18 +14,25 @@ const WARNING_SEC = 5 * 60;
 /** Divides every time limit, so that the expiry is saved too. */
 const SAVE_INTERVAL_SEC = 5;
 
+type TimedAttempt = IeltsAttempt<{ elapsedSec: number }>;
+
 type ExamTimerProps = {
-  limitSec: number;
   /** Read once, on mounting. */
-  initialElapsedSec: number;
+  attempt: TimedAttempt;
+  limitSec: number;
   /** Called every `SAVE_INTERVAL_SEC` until the time is up. */
   onSave(elapsedSec: number): void;
 };
 
+/** Lists show a draft without input as not started, so it must not reopen with no time left. */
+function getInitialElapsedSec({ progress, progressCount }: TimedAttempt, limitSec: number): number {
+  return progressCount === 0 && progress.elapsedSec >= limitSec ? 0 : progress.elapsedSec;
+}
+
 /** Counts down by the clock, so time spent in the background counts. It stops nothing at zero. */
-export function ExamTimer({ limitSec, initialElapsedSec, onSave }: ExamTimerProps): ReactElement {
+export function ExamTimer({ attempt, limitSec, onSave }: ExamTimerProps): ReactElement {
   const nowMs = useNow();
-  const [startTimeMs] = useState(nowMs - initialElapsedSec * 1000);
+  const [startTimeMs] = useState(nowMs - getInitialElapsedSec(attempt, limitSec) * 1000);
   const elapsedSec = Math.min(limitSec, Math.max(0, Math.round((nowMs - startTimeMs) / 1000)));
   const remainingSec = limitSec - elapsedSec;
 

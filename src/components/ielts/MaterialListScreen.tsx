@@ -1,15 +1,13 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { SectionList } from 'react-native';
+import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { LIST_CONTENT_STYLE, Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';
-import { Column } from '@/components/ui/Stack';
 import {
   type AttemptSummary,
   type IeltsModule,
@@ -30,7 +28,7 @@ type MaterialListScreenProps<Item extends Material> = {
   /** Runs before a new attempt is created; false cancels it. */
   ensureCanStart?: () => Promise<boolean>;
   /** Shown above the list. */
-  children?: ReactNode;
+  children: ReactNode;
 };
 
 export function MaterialListScreen<Item extends Material>({
@@ -79,25 +77,22 @@ export function MaterialListScreen<Item extends Material>({
   }
 
   return (
-    <Screen header={header} isScrollable={false}>
-      <SectionList
-        sections={sections.map(({ title, materials: data }) => ({ title, data }))}
-        initialNumToRender={20}
-        stickySectionHeadersEnabled={false}
-        contentContainerStyle={LIST_CONTENT_STYLE}
-        ListHeaderComponent={children ? <Column>{children}</Column> : null}
-        renderSectionHeader={({ section }) =>
-          section.title ? <SectionHeader title={section.title} /> : null
-        }
-        renderItem={({ item }) => (
-          <MaterialRow
-            module={module}
-            material={item}
-            attempts={listAttempts(item)}
-            onPress={() => openMaterial(item)}
-          />
-        )}
-      />
+    <Screen header={header}>
+      {children}
+      {sections.map((section, sectionIndex) => (
+        <Fragment key={sectionIndex}>
+          {!!section.title && <SectionHeader title={section.title} />}
+          {section.materials.map((material) => (
+            <MaterialRow
+              key={material.id}
+              module={module}
+              material={material}
+              attempts={listAttempts(material)}
+              onPress={() => openMaterial(material)}
+            />
+          ))}
+        </Fragment>
+      ))}
       {completedMaterial && (
         <Sheet isOpen title={completedMaterial.title} onClose={closeSheet}>
           {listAttempts(completedMaterial).map((attempt) => (

@@ -9,7 +9,7 @@ import { COLORS, getTint } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
 import type { IeltsEvaluation } from '@/generated';
 
-import { BandBar } from './BandSummary';
+import { BandBar } from './BandBar';
 
 /** What would reach the next band, then the reason for each criterion's band. */
 export function NextSteps({

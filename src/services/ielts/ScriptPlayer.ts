@@ -7,7 +7,7 @@ const SLOW_LOAD_THRESHOLD_MS = 3000;
 /** `slow` is `loading` that has lasted long enough to need an explanation. */
 export type ScriptPlayerStatus = 'paused' | 'loading' | 'slow' | 'playing' | 'ended' | 'failed';
 
-export type ScriptPlayerState = {
+type ScriptPlayerState = {
   status: ScriptPlayerStatus;
   lineIndex: number;
   /** How much of the current line has played, from 0 to 1. */

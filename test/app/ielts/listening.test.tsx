@@ -119,6 +119,18 @@ describe('listening audio', () => {
     expect(app.audioPlayer.playedUris).toEqual([getLineUri(0), getLineUri(1), getLineUri(1)]);
   });
 
+  it('keeps an answer that was typed during playback after a restart', async () => {
+    const app = await createListeningApp();
+    const path = await app.openDraft();
+    await pressButton('Play');
+    await fillField(/^Question 1:/, 'Brayshaw');
+    await app.endLine();
+
+    await app.launch(path);
+
+    expect(await screen.findByDisplayValue('Brayshaw')).toBeOnTheScreen();
+  });
+
   it('plays offline once it is stored', async () => {
     const app = await createListeningApp();
     const path = await app.openDraft();

@@ -2,7 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { READING_SETS } from '@/content/ielts/reading';
 import { listAttemptSummaries } from '@/db/ielts/attemptRepository';
+import { ieltsAttempts } from '@/db/ielts/schema';
 import { buildCorrectAnswers } from '@test/support/ielts/correctAnswers';
+import { doubleTapButton } from '@test/support/ielts/doubleTap';
 import { insertScoredSet, insertSetDraft } from '@test/support/ielts/setAttempts';
 import {
   advanceTime,
@@ -154,13 +156,44 @@ describe('a reading draft', () => {
     ]);
   });
 
+  it('stores one result for a double tap', async () => {
+    const app = await launchDraft({ answers: ANSWERS_WITH_MISTAKES });
+    await selectOption('Questions');
+
+    await doubleTapButton(/^Check answers/);
+
+    expect(await listAttemptSummaries(app.database)).toMatchObject([{ rawScore: 8 }]);
+  });
+
+  it('stores one result for a double tap on the confirmation', async () => {
+    const app = await launchDraft({ answers: { 0: ['iv'] } });
+    await selectOption('Questions');
+    await pressButton(/^Check answers/);
+
+    await doubleTapButton('Check anyway');
+
+    expect(await listAttemptSummaries(app.database)).toMatchObject([{ rawScore: 1 }]);
+  });
+
+  it('reopens with the marks after a restart', async () => {
+    const app = await launchDraft({ answers: ANSWERS_WITH_MISTAKES });
+    await selectOption('Questions');
+    await selectOption('Question 5: False');
+    await pressButton(/^Check answers/);
+
+    await app.launch(app.path);
+
+    expect(await screen.findByText('9 of 10 correct')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Question 5, correct' })).toBeOnTheScreen();
+  });
+
   it('can be deleted', async () => {
     const app = await launchDraft();
     await pressButton(/^Delete The concrete/);
 
     await pressButton('Delete');
 
-    expect(await listAttemptSummaries(app.database)).toEqual([]);
+    expect(await app.database.select().from(ieltsAttempts)).toEqual([]);
   });
 
   it('explains that an unknown attempt is missing', async () => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { doubleTapButton } from '@test/support/ielts/doubleTap';
 import { createSpeakingApp } from '@test/support/ielts/speakingApp';
 import { buildSpeakingEvaluation, LAST_STEP_INDEX } from '@test/support/ielts/speakingFactories';
 import { pressButton, selectOption } from '@test/support/testApp';
@@ -100,6 +101,31 @@ describe('the speaking result', () => {
     expect(await screen.findByLabelText('6.5 Estimated band')).toBeOnTheScreen();
     const [firstRequest, secondRequest] = app.api.getRequestBodies('POST /ielts/evaluate');
     expect(secondRequest).toEqual(firstRequest);
+  });
+
+  it('is retried once by a double tap, after a restart during evaluation', async () => {
+    const app = await createFinishedApp();
+    app.api.stubPendingResponse('POST /ielts/evaluate');
+    await app.openAttempt();
+    await screen.findByText('Marking your speaking');
+    await app.openAttempt();
+    app.api.stubResponse('POST /ielts/evaluate', buildSpeakingEvaluation());
+
+    await doubleTapButton('Try again');
+
+    await screen.findByLabelText('6.5 Estimated band');
+    expect(app.api.getRequestBodies('POST /ielts/evaluate')).toHaveLength(2);
+  });
+
+  it('reopens after a restart, with no second request', async () => {
+    const app = await createFinishedApp();
+    await app.openAttempt();
+    await screen.findByLabelText('6.5 Estimated band');
+
+    await app.openAttempt();
+
+    expect(await screen.findByLabelText('6.5 Estimated band')).toBeOnTheScreen();
+    expect(app.api.getRequestBodies('POST /ielts/evaluate')).toHaveLength(1);
   });
 
   it('is never requested without audio', async () => {

@@ -1,6 +1,8 @@
+import { focusManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
 import { buildAccount } from '@test/support/account/factories';
+import { doubleTapButton } from '@test/support/ielts/doubleTap';
 import { createSpeakingApp } from '@test/support/ielts/speakingApp';
 import { PART_2_STEP_INDEX } from '@test/support/ielts/speakingFactories';
 import {
@@ -58,6 +60,15 @@ describe('starting a speaking test', () => {
     expect(await screen.findByText('Speaking needs your microphone')).toBeOnTheScreen();
   });
 
+  it('greets once after a double tap', async () => {
+    const app = await createSpeakingApp();
+    await app.openAttempt();
+
+    await doubleTapButton('Start the test');
+
+    expect(app.audioPlayer.playedUris).toHaveLength(1);
+  });
+
   it('is disabled offline', async () => {
     await (await createSpeakingApp()).openAttempt();
 
@@ -96,6 +107,25 @@ describe('Part 1', () => {
 
     expect(await screen.findByText(SECOND_QUESTION)).toBeOnTheScreen();
     expect(await app.readAttempt()).toMatchObject({ responseText: 'I grew up by the sea.' });
+  });
+
+  it('stores one answer for a double tap', async () => {
+    const app = await startListening();
+    await app.emitSpeech(6000);
+
+    await doubleTapButton('Finish answer');
+
+    expect((await app.readAttempt()).progress.turns).toHaveLength(1);
+  });
+
+  it('continues at the next question after a restart between answers', async () => {
+    const app = await startListening();
+    await app.emitSpeech(6000);
+    await pressButton('Finish answer');
+
+    await app.startTest();
+
+    expect(screen.getByText(SECOND_QUESTION)).toBeOnTheScreen();
   });
 
   it('asks for a reason or an example after a short answer', async () => {
@@ -154,6 +184,44 @@ describe('Part 1', () => {
   });
 });
 
+describe('skipping a question', () => {
+  async function pressSkipButton() {
+    await advanceTime(500);
+    await pressButton('Skip this question');
+  }
+
+  it('skips one question for a double tap', async () => {
+    await startListening();
+
+    await pressSkipButton();
+    await pressButton('Skip this question');
+
+    expect(screen.getByText(SECOND_QUESTION)).toBeOnTheScreen();
+  });
+
+  it('keeps a started answer when the confirmation is declined', async () => {
+    const app = await startListening();
+    await app.emitSpeech(6000);
+    await app.emitSilence(1000);
+
+    await pressSkipButton();
+    await pressButton('Keep my answer');
+
+    expect(screen.getByText(/I grew up by the sea/)).toBeOnTheScreen();
+  });
+
+  it('discards a started answer once, after a double tap on the confirmation', async () => {
+    const app = await startListening();
+    await app.emitSpeech(6000);
+    await app.emitSilence(1000);
+    await pressSkipButton();
+
+    await doubleTapButton('Skip question');
+
+    expect((await app.readAttempt()).progress.turns).toMatchObject([{ answer: null }]);
+  });
+});
+
 describe('Part 2', () => {
   it('starts recording when the minute of preparation ends', async () => {
     const app = await startListening(PART_2_STEP_INDEX);
@@ -180,6 +248,27 @@ describe('Part 2', () => {
 
     expect(screen.getByText('0:42')).toBeOnTheScreen();
     expect(screen.getByLabelText('Your notes')).toHaveDisplayValue('bread, winter');
+  });
+
+  it('pauses the preparation in the background', async () => {
+    const app = await startListening(PART_2_STEP_INDEX);
+
+    await app.runAction(() => focusManager.setFocused(false));
+    await advanceTime(60_000);
+    await app.runAction(() => focusManager.setFocused(true));
+    await pressButton('Continue the test');
+
+    expect(screen.getByText('1:00 to prepare')).toBeOnTheScreen();
+  });
+
+  it('continues the long turn after a restart', async () => {
+    const app = await startListening(PART_2_STEP_INDEX);
+    await pressButton('Start speaking');
+    await app.emitSpeech(6000);
+
+    await app.startTest();
+
+    expect(await screen.findByRole('timer', { name: '0:06 of 2:00' })).toBeOnTheScreen();
   });
 
   it('does not end on silence', async () => {
@@ -214,6 +303,15 @@ describe('Part 3', () => {
         answers: [{ part: 2, answerText: expect.stringContaining('bread') }],
       },
     ]);
+  });
+
+  it('repeats the adapted question after a restart', async () => {
+    const app = await startListening(PART_2_STEP_INDEX + 1);
+    app.api.stubResponse('POST /ielts/speaking/question', { text: 'Another question?' });
+
+    await app.startTest();
+
+    expect(screen.getByText('Why do people bake bread?')).toBeOnTheScreen();
   });
 
   it('asks the prepared question when the server fails', async () => {

@@ -6,7 +6,8 @@ import { openAttempt, submitShortAnswer } from '@test/support/ielts/writingApp';
 import { buildWritingDraft } from '@test/support/ielts/writingFactories';
 import { advanceTime, fillField, pressButton } from '@test/support/testApp';
 
-async function skipTime(durationMs: number) {
+/** Moves the clock without firing the timers in between, as in the background. */
+async function advanceSystemTime(durationMs: number) {
   jest.setSystemTime(Date.now() + durationMs - 1000);
   await advanceTime(1000);
   await advanceTime();
@@ -41,7 +42,7 @@ describe('the editor', () => {
   it('reopens after a restart with the text and the remaining time', async () => {
     const app = await openAttempt();
     await fillField('Your answer', 'My first sentence.');
-    await skipTime(90_000);
+    await advanceSystemTime(90_000);
 
     await app.restartApp();
 
@@ -67,14 +68,23 @@ describe('the editor', () => {
   it('counts the time in which no timer fired, as in the background', async () => {
     await openAttempt();
 
-    await skipTime(600_000);
+    await advanceSystemTime(600_000);
 
     expect(screen.getByText('30:00')).toBeOnTheScreen();
   });
 
+  it.each([
+    [0, '40:00'],
+    [10, '0:00'],
+  ])('reopens an expired draft of %d words at %s', async (progressCount, expectedTime) => {
+    await openAttempt(buildWritingDraft({ progressCount, progress: { elapsedSec: 2400 } }));
+
+    expect(screen.getByText(expectedTime)).toBeOnTheScreen();
+  });
+
   it('lets the learner finish and submit after the time is up', async () => {
     const app = await openAttempt();
-    await skipTime(41 * 60_000);
+    await advanceSystemTime(41 * 60_000);
     await screen.findByText(/Time's up/);
 
     await fillField('Your answer', 'A late sentence.');

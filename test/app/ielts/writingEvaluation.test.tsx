@@ -2,23 +2,21 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAccount, PREMIUM_ENTITLEMENT } from '@test/support/account/factories';
 import { FakeApiFailure } from '@test/support/FakeApi';
-import { EVALUATE_ROUTE, openAttempt, submitShortAnswer } from '@test/support/ielts/writingApp';
+import { doubleTapButton } from '@test/support/ielts/doubleTap';
+import {
+  EVALUATE_ROUTE,
+  launchApp,
+  openAttempt,
+  RESULT_LABEL,
+  submitShortAnswer,
+} from '@test/support/ielts/writingApp';
 import {
   buildEvaluation,
   buildScoredEssay,
   buildWritingDraft,
   ESSAY_TEXT,
-  insertAttempts,
 } from '@test/support/ielts/writingFactories';
-import {
-  advanceTime,
-  createTestApp,
-  pressButton,
-  selectOption,
-  setOnline,
-} from '@test/support/testApp';
-
-const RESULT_LABEL = '6.5 Estimated band';
+import { advanceTime, pressButton, selectOption, setOnline } from '@test/support/testApp';
 
 describe('evaluation', () => {
   it('shows the result when the pending response arrives', async () => {
@@ -35,11 +33,19 @@ describe('evaluation', () => {
   it('sends one request for a double tap', async () => {
     const app = await openAttempt();
     await pressButton('Submit');
-    const button = screen.getByRole('button', { name: 'Submit anyway' });
 
-    act(() => [button, button].forEach((target) => fireEvent.press(target)));
+    await doubleTapButton('Submit anyway');
     await screen.findByLabelText(RESULT_LABEL);
 
+    expect(app.getRequests()).toHaveLength(1);
+  });
+
+  it('sends one request for a double tap on a retry', async () => {
+    const app = await openAttempt(buildWritingDraft({ status: 'failed', submittedAt: new Date() }));
+
+    await doubleTapButton('Try again');
+
+    await screen.findByLabelText(RESULT_LABEL);
     expect(app.getRequests()).toHaveLength(1);
   });
 
@@ -72,6 +78,27 @@ describe('evaluation', () => {
     await screen.findByLabelText(RESULT_LABEL);
     const [firstRequest, secondRequest] = app.getRequests();
     expect(secondRequest).toEqual(firstRequest);
+  });
+
+  it('shows the failure and the answer after a restart', async () => {
+    const app = await openAttempt();
+    app.api.stubFailure(EVALUATE_ROUTE, 'provider_timeout');
+    await submitShortAnswer();
+
+    await app.restartApp();
+
+    expect(await screen.findByText(/^The AI took too long/)).toBeOnTheScreen();
+    expect(screen.getByText(ESSAY_TEXT)).toBeOnTheScreen();
+  });
+
+  it('shows the result after a restart, with no second request', async () => {
+    const app = await openAttempt();
+    await submitShortAnswer();
+
+    await app.restartApp();
+
+    expect(await screen.findByLabelText(RESULT_LABEL)).toBeOnTheScreen();
+    expect(app.getRequests()).toHaveLength(1);
   });
 
   it('returns a failed answer to the editor', async () => {
@@ -139,6 +166,16 @@ describe('the offline queue', () => {
     expect(app.getRequests()).toEqual([]);
   });
 
+  it('evaluates on reconnection after a restart offline', async () => {
+    const app = await submitOffline();
+    await app.restartApp();
+    await screen.findByText('Saved as a draft');
+
+    await setOnline(true);
+
+    expect(await screen.findByLabelText(RESULT_LABEL)).toBeOnTheScreen();
+  });
+
   it('evaluates once however often the connection returns', async () => {
     const app = await submitOffline();
     const sendResponse = app.api.stubPendingResponse(EVALUATE_ROUTE);
@@ -151,11 +188,7 @@ describe('the offline queue', () => {
   });
 
   it('evaluates at launch what an earlier run queued', async () => {
-    const app = await createTestApp();
-    app.api.stubResponse(EVALUATE_ROUTE, buildEvaluation());
-    await insertAttempts(app.database, [buildWritingDraft({ submittedAt: new Date() })]);
-
-    await app.launch('/ielts');
+    await launchApp('/ielts', [buildWritingDraft({ submittedAt: new Date() })]);
 
     expect(await screen.findByText('Your writing has been marked.')).toBeOnTheScreen();
   });
@@ -207,6 +240,15 @@ describe('the result', () => {
     await pressButton('Next');
 
     expect(screen.getByText('Be more precise.')).toBeOnTheScreen();
+  });
+
+  it('leads from the last annotation to the next steps', async () => {
+    await openAttempt(buildScoredEssay());
+    fireEvent.press(screen.getByRole('link', { name: 'very good' }));
+
+    await pressButton('Next steps');
+
+    expect(screen.getByRole('radio', { name: 'Reach band 7' })).toBeChecked();
   });
 
   it('gives the steps to the next band and the reason for each band', async () => {

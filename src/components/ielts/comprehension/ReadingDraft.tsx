@@ -46,19 +46,18 @@ export function ReadingDraft({
 }): ReactElement {
   const draft = useSetDraft(attempt, 'reading', set.questions);
   const { pane, selectPane, restoreOffset, scrollViewProps } = usePanes<Pane>('passage');
-  const { elapsedSec } = attempt.progress;
 
   const header = (
     <>
       <AttemptHeader attempt={attempt}>
         <ExamTimer
+          attempt={attempt}
           limitSec={READING_TIME_LIMIT_SEC}
-          initialElapsedSec={elapsedSec}
-          onSave={(newElapsedSec) => draft.saveProgress({ elapsedSec: newElapsedSec })}
+          onSave={(elapsedSec) => draft.saveProgress({ elapsedSec })}
         />
       </AttemptHeader>
       <SegmentedControl label="Show" options={PANE_OPTIONS} value={pane} onChange={selectPane} />
-      {elapsedSec >= READING_TIME_LIMIT_SEC && <TimeUpBanner />}
+      {attempt.progress.elapsedSec >= READING_TIME_LIMIT_SEC && <TimeUpBanner />}
     </>
   );
 

@@ -13,6 +13,7 @@ import {
   SETS_PER_TEST,
 } from '@/domain/ielts/comprehension/bands';
 import { QUESTION_TYPE_LABELS } from '@/domain/ielts/comprehension/questionLabels';
+import { formatRawScore } from '@/domain/ielts/comprehension/setAttempt';
 import { getScoreColor } from '@/domain/scoreColor';
 import { useAttemptSummaries } from '@/queries/ielts/attempts';
 
@@ -22,7 +23,7 @@ import { RetakeBanner } from '../RetakeBanner';
 
 type SetResultProps = { attempt: ScoredSummary; module: ComprehensionModule };
 
-const RING_SIZE = 136;
+const RING_SIZE = 128;
 
 /** Counts the attempts up to this one, so that a past result reopens unchanged. */
 function FourSetRing({
@@ -51,9 +52,14 @@ export function SetResult({ attempt, module }: SetResultProps): ReactElement {
     <>
       {attempt.isRetake && <RetakeBanner />}
       <Card>
-        <AppText variant="row" role="heading" isCentered>
-          {attempt.title}
-        </AppText>
+        <Column gap="none">
+          <AppText variant="section" role="heading" isCentered>
+            {formatRawScore(attempt)}
+          </AppText>
+          <AppText variant="secondary" isCentered>
+            {attempt.title}
+          </AppText>
+        </Column>
         <Row align="flex-start">
           <Column gap="sm" align="center" isFlexible>
             <BandRing band={attempt.overallBand} size={RING_SIZE} />

@@ -7,14 +7,12 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { MODULE_LABELS, type ScoredSummary } from '@/domain/ielts/attempt';
 import type { ComprehensionModule } from '@/domain/ielts/comprehension/bands';
-import { MARKS_PER_SET } from '@/domain/ielts/comprehension/marking';
-import type { SetAttempt } from '@/domain/ielts/comprehension/setAttempt';
+import { formatRawScore, type SetAttempt } from '@/domain/ielts/comprehension/setAttempt';
 import { findEvidenceBlockIndex, type SourceBlock } from '@/domain/ielts/comprehension/sourceText';
 import type { Question } from '@/domain/ielts/questionSet';
 import { type ReviewPane, useSetReview } from '@/hooks/ielts/comprehension/useSetReview';
-import { navigateBack } from '@/hooks/navigateBack';
 
-import { DeleteAttemptButton } from '../DeleteAttemptButton';
+import { AttemptHeader } from '../AttemptHeader';
 import { MarkStrip } from './MarkStrip';
 import { QuestionReview } from './QuestionReview';
 import { ReviewFooter } from './ReviewFooter';
@@ -49,10 +47,13 @@ export function SetReview({
 
   const header = (
     <>
-      <ScreenHeader title={MODULE_LABELS[module]}>
-        {pane === 'result' && <DeleteAttemptButton attempt={attempt} onConfirm={navigateBack} />}
-        <Chip label={`${attempt.rawScore} of ${MARKS_PER_SET} correct`} />
-      </ScreenHeader>
+      {pane === 'result' ? (
+        <AttemptHeader attempt={attempt} />
+      ) : (
+        <ScreenHeader title={MODULE_LABELS[module]}>
+          <Chip label={formatRawScore(attempt)} />
+        </ScreenHeader>
+      )}
       <SegmentedControl label="Show" options={paneOptions} value={pane} onChange={showPane} />
       {pane !== 'source' && (
         <MarkStrip

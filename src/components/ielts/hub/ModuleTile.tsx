@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Column, Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
@@ -43,7 +44,7 @@ export function ModuleTile({ module, estimate }: ModuleTileProps): ReactElement 
       <Card style={styles.card}>
         <Row gap="xs" justify="space-between" style={styles.topRow}>
           <IconBadge icon={MODULE_ICONS[module]} color={COLORS.ielts} />
-          {estimate && (
+          {estimate ? (
             <Column gap="none" align="flex-end">
               <AppText
                 variant="title"
@@ -56,6 +57,8 @@ export function ModuleTile({ module, estimate }: ModuleTileProps): ReactElement 
                 Estimated
               </AppText>
             </Column>
+          ) : (
+            <Icon name="chevron-forward" size={18} color={COLORS.textMuted} />
           )}
         </Row>
         <Column gap="none">
@@ -69,6 +72,6 @@ export function ModuleTile({ module, estimate }: ModuleTileProps): ReactElement 
 
 const styles = StyleSheet.create({
   tile: { flex: 1 },
-  card: { flexGrow: 1, gap: SPACING.sm, paddingTop: SPACING.md },
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.sm, paddingTop: SPACING.md },
   topRow: { minHeight: 52 },
 });

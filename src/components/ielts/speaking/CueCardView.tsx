@@ -11,13 +11,17 @@ import type { CueCard } from '@/domain/ielts/speaking/speakingTest';
 const PAPER_COLOR = '#F7F4EC';
 const PAPER_LABEL_COLOR = '#68665F';
 
-export function CueCardView({ cueCard }: { cueCard: CueCard }): ReactElement {
+type CueCardViewProps = { cueCard: CueCard; isCompact: boolean };
+
+export function CueCardView({ cueCard, isCompact }: CueCardViewProps): ReactElement {
   return (
-    <Card style={styles.card}>
-      <AppText variant="overline" color={PAPER_LABEL_COLOR}>
-        Cue card
-      </AppText>
-      <AppText variant="section" role="heading" color={COLORS.textOnLight}>
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
+      {!isCompact && (
+        <AppText variant="overline" color={PAPER_LABEL_COLOR}>
+          Cue card
+        </AppText>
+      )}
+      <AppText variant={isCompact ? 'row' : 'section'} role="heading" color={COLORS.textOnLight}>
         {cueCard.task}
       </AppText>
       <AppText color={COLORS.textOnLight}>You should say:</AppText>
@@ -40,5 +44,6 @@ export function CueCardView({ cueCard }: { cueCard: CueCard }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, padding: SPACING.xl, backgroundColor: PAPER_COLOR },
+  compactCard: { gap: SPACING.xs, padding: SPACING.lg },
   point: { flex: 1 },
 });

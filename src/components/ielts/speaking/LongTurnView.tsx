@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -14,6 +15,9 @@ import type { SpeakingTestFlow } from '@/hooks/ielts/speaking/useSpeakingTest';
 import { CueCardView } from './CueCardView';
 
 type LongTurnViewProps = { flow: SpeakingTestFlow; cueCard: CueCard; isPreparing: boolean };
+
+/** A shorter window has room for the cue card and the notes only. */
+const MIN_FULL_LAYOUT_HEIGHT = 720;
 
 function PreparationTimer({ remainingSec }: { remainingSec: number }): ReactElement {
   return (
@@ -38,12 +42,13 @@ function PreparationTimer({ remainingSec }: { remainingSec: number }): ReactElem
 /** Part 2. The cue card and the notes stay in view during the answer, as in the exam. */
 export function LongTurnView({ flow, cueCard, isPreparing }: LongTurnViewProps): ReactElement {
   const { notes, remainingPreparationSec } = flow.state.progress;
+  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
 
   if (isPreparing) {
     return (
       <>
-        <PreparationTimer remainingSec={remainingPreparationSec} />
-        <CueCardView cueCard={cueCard} />
+        {!isCompact && <PreparationTimer remainingSec={remainingPreparationSec} />}
+        <CueCardView cueCard={cueCard} isCompact={isCompact} />
         <TextField
           label="Your notes"
           placeholder="A few key words are enough"
@@ -58,7 +63,7 @@ export function LongTurnView({ flow, cueCard, isPreparing }: LongTurnViewProps):
 
   return (
     <>
-      <CueCardView cueCard={cueCard} />
+      <CueCardView cueCard={cueCard} isCompact={isCompact} />
       {notes.trim() !== '' && (
         <Card>
           <Column gap="none">

@@ -14,17 +14,23 @@ import type { AnswerRecorder } from '@/voice/AnswerRecorder';
 type QuestionViewProps = { phase: SpeakingPhase; step: SpeakingStep; recorder: AnswerRecorder };
 
 const ORB_HEIGHT_RATIO = 0.13;
+const MIN_TRANSCRIPT_HEIGHT = 104;
+/** The approximate height of the header, the question and the recording controls. */
+const RESERVED_HEIGHT = 600;
 
 /** A question of Part 1 or Part 3, while it is asked and while it is answered. */
 export function QuestionView({ phase, step, recorder }: QuestionViewProps): ReactElement {
   const { height } = useWindowDimensions();
+  const transcriptHeight = Math.max(MIN_TRANSCRIPT_HEIGHT, height - RESERVED_HEIGHT);
   const isAsking = phase === 'asking';
 
   if (!isAsking && phase !== 'loading_question') {
     return (
       <>
         <SpeakerQuestion speakerName={EXAMINER.name} question={step.question} />
-        {phase !== 'no_speech' && <LiveTranscript recorder={recorder} />}
+        {phase !== 'no_speech' && (
+          <LiveTranscript recorder={recorder} maxHeight={transcriptHeight} />
+        )}
       </>
     );
   }

@@ -37,7 +37,6 @@ function MissingRecordingsState({ attemptId }: { attemptId: string }): ReactElem
 /** A finished test that has no result yet. */
 export function SpeakingEvaluationScreen({ attempt }: { attempt: SpeakingAttempt }): ReactElement {
   const retryEvaluation = useSpeakingEvaluation(attempt);
-  const hasFailed = attempt.status === 'failed';
 
   return (
     <Screen header={<AttemptHeader attempt={attempt} />}>
@@ -46,7 +45,7 @@ export function SpeakingEvaluationScreen({ attempt }: { attempt: SpeakingAttempt
       ) : (
         <EvaluationStatus attempt={attempt} onRetry={retryEvaluation} />
       )}
-      {hasFailed && <SpeakingTranscript turns={attempt.progress.turns} />}
+      <SpeakingTranscript turns={attempt.progress.turns} />
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { openSystemSettings } from '@/components/voice/MicrophoneRefusedBanner';
 import { COLORS } from '@/constants/colors';
-import type { AttemptSummary } from '@/domain/ielts/attempt';
+import type { SpeakingAttempt } from '@/domain/ielts/speaking/speakingAttempt';
 import { EXAMINER, PART_TITLES, type SpeakingPart } from '@/domain/ielts/speaking/speakingTest';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMicrophonePermission } from '@/queries/voice/microphonePermission';
@@ -21,7 +21,7 @@ import { AttemptHeader } from '../AttemptHeader';
 import { NoQuotaBanner } from '../NoQuotaBanner';
 
 type SpeakingLobbyProps = {
-  attempt: AttemptSummary;
+  attempt: SpeakingAttempt;
   part: SpeakingPart;
   isPaused: boolean;
   onStart(): Promise<void>;
@@ -29,7 +29,7 @@ type SpeakingLobbyProps = {
 
 const PART_ROWS: { part: SpeakingPart; icon: IconName; description: string }[] = [
   { part: 1, icon: 'person-outline', description: 'Six short questions about you' },
-  { part: 2, icon: 'document-text-outline', description: 'Prepare for 1 minute, talk for 2' },
+  { part: 2, icon: 'document-text-outline', description: '1 minute to plan, 2 to talk' },
   { part: 3, icon: 'chatbubbles-outline', description: 'Four deeper questions on the topic' },
 ];
 
@@ -58,7 +58,7 @@ export function SpeakingLobby({
 }: SpeakingLobbyProps): ReactElement {
   const isOnline = useIsOnline();
   const { isDenied } = useMicrophonePermission();
-  const isResuming = isPaused || attempt.progressCount > 0;
+  const isResuming = isPaused || attempt.progress.turns.length > 0;
   const header = <AttemptHeader attempt={attempt} />;
 
   if (isDenied) {

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 
-import type { IeltsAttempt } from '@/domain/ielts/attempt';
-import type { SpeakingProgress } from '@/domain/ielts/speaking/speakingReducer';
+import type { SpeakingAttempt } from '@/domain/ielts/speaking/speakingAttempt';
 import type { SpeakingTest } from '@/domain/ielts/speaking/speakingTest';
 import { useSpeakingTest } from '@/hooks/ielts/speaking/useSpeakingTest';
 
 import { SpeakingCall } from './SpeakingCall';
 import { SpeakingLobby } from './SpeakingLobby';
 
-type SpeakingTestScreenProps = { attempt: IeltsAttempt<SpeakingProgress>; test: SpeakingTest };
+type SpeakingTestScreenProps = { attempt: SpeakingAttempt; test: SpeakingTest };
 
 export function SpeakingTestScreen({
   attempt,

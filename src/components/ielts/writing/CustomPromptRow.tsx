@@ -8,7 +8,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { COLORS } from '@/constants/colors';
-import { buildCustomAttempt, customPromptFormSchema } from '@/domain/ielts/writing/writingAttempt';
+import { buildCustomAttempt, customPromptFormSchema } from '@/domain/ielts/writing/customPrompt';
 import { useAttemptLauncher } from '@/hooks/ielts/useAttemptLauncher';
 import { useIeltsTrack } from '@/hooks/ielts/useIeltsTrack';
 
@@ -45,7 +45,6 @@ export function CustomPromptRow({ ensureCanStart }: CustomPromptRowProps): React
           label="Essay question"
           hint="Type or paste the whole question."
           multiline
-          autoFocus
           style={styles.input}
         />
         <Button label="Start writing" trailingIcon="arrow-forward" onPress={() => startEssay()} />

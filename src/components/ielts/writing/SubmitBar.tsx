@@ -44,7 +44,7 @@ export function SubmitBar({
   }
 
   return (
-    <Row gap="xl">
+    <Row gap="lg">
       <Column gap="xs" isFlexible accessible>
         <Row gap="sm" justify="space-between" isWrapping>
           <AppText variant="buttonSmall" color={isShort ? COLORS.text : COLORS.success}>
@@ -57,13 +57,7 @@ export function SubmitBar({
           color={isShort ? COLORS.ielts : COLORS.success}
         />
       </Column>
-      <Button
-        label="Submit"
-        isSmall
-        trailingIcon="arrow-forward"
-        isDisabled={isDisabled}
-        onPress={openConfirmation}
-      />
+      <Button label="Submit" isSmall isDisabled={isDisabled} onPress={openConfirmation} />
       <ConfirmSheet
         isOpen={isConfirming}
         title={isShort ? 'Your answer is short' : 'Ready to submit?'}

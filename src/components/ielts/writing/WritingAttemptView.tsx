@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { MessageState } from '@/components/ui/MessageState';
 import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { COLORS } from '@/constants/colors';
 import { isQueued } from '@/domain/ielts/attemptStatus';
-import type { WritingAttempt } from '@/domain/ielts/writing/writingAttempt';
+import { getResponseName, type WritingAttempt } from '@/domain/ielts/writing/writingAttempt';
 import { useEvaluation } from '@/hooks/ielts/useEvaluation';
 import { evaluateWriting, useReturnToDraft } from '@/queries/ielts/writing';
 
@@ -47,6 +49,10 @@ export function WritingAttemptView({ attempt }: { attempt: WritingAttempt }): Re
           {editButton}
         </EvaluationStatus>
       )}
+      <SectionHeader title={`Your ${getResponseName(attempt)}`} />
+      <AppText variant="reading" selectable>
+        {attempt.responseText}
+      </AppText>
     </Screen>
   );
 }

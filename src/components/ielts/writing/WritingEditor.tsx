@@ -50,11 +50,7 @@ export function WritingEditor({ attempt, runEvaluation }: WritingEditorProps): R
       isScrollable={false}
       header={
         <AttemptHeader attempt={attempt} title={TASK_LABELS[taskKind]}>
-          <ExamTimer
-            limitSec={limitSec}
-            initialElapsedSec={elapsedSec}
-            onSave={draft.saveElapsedTime}
-          />
+          <ExamTimer attempt={attempt} limitSec={limitSec} onSave={draft.saveElapsedTime} />
         </AttemptHeader>
       }
       footer={
@@ -75,7 +71,7 @@ export function WritingEditor({ attempt, runEvaluation }: WritingEditorProps): R
           {...UNASSISTED_INPUT_PROPS}
           multiline
           aria-label="Your answer"
-          placeholder="Write here. It saves as you type."
+          placeholder="Write your answer here"
           placeholderTextColor={COLORS.textMuted}
           selectionColor={COLORS.brand}
           keyboardAppearance="dark"

@@ -1,9 +1,20 @@
-import type { AttemptResult, IeltsAttempt, NewAttempt } from '@/domain/ielts/attempt';
+import type {
+  AttemptResult,
+  AttemptSummary,
+  IeltsAttempt,
+  NewAttempt,
+} from '@/domain/ielts/attempt';
 import type { Question } from '@/domain/ielts/questionSet';
 import type { IeltsTrack } from '@/generated';
 
 import { calculateSetBand, type ComprehensionModule } from './bands';
-import { type Answers, countCorrectMarks, countMarksByType, markAnswers } from './marking';
+import {
+  type Answers,
+  countCorrectMarks,
+  countMarksByType,
+  markAnswers,
+  MARKS_PER_SET,
+} from './marking';
 
 export type SetProgress = {
   answers: Answers;
@@ -47,4 +58,8 @@ export function calculateSetResult(
     overallBand: calculateSetBand(rawScore, module, track),
     questionTypeCounts: countMarksByType(marks),
   };
+}
+
+export function formatRawScore({ rawScore }: AttemptSummary): string {
+  return `${rawScore} of ${MARKS_PER_SET} correct`;
 }

@@ -41,7 +41,7 @@ export type SpeakingAction =
   | { type: 'question_loaded'; question: string }
   | { type: 'question_ended' }
   | { type: 'question_repeated' }
-  | { type: 'question_skipped' }
+  | { type: 'question_skipped'; stepIndex: number }
   | { type: 'preparation_second_elapsed' }
   | { type: 'notes_changed'; notes: string }
   | { type: 'answer_started' }
@@ -98,8 +98,8 @@ function enterStep(state: SpeakingState): SpeakingState {
   const { adaptedQuestion, remainingPreparationSec } = state.progress;
   if (!step) return { ...state, phase: 'completed' };
   if (step.part === 3 && adaptedQuestion === null) return { ...state, phase: 'loading_question' };
-  if (step.part === 2 && remainingPreparationSec > 0 && remainingPreparationSec < PREPARATION_SEC) {
-    return { ...state, phase: 'preparing' };
+  if (step.part === 2 && remainingPreparationSec < PREPARATION_SEC) {
+    return { ...state, phase: remainingPreparationSec > 0 ? 'preparing' : 'answering' };
   }
   return { ...state, phase: 'asking' };
 }
@@ -133,13 +133,12 @@ export function reduceSpeakingState(state: SpeakingState, action: SpeakingAction
     case 'question_loaded':
       return { ...updateProgress(state, { adaptedQuestion: action.question }), phase: 'asking' };
     case 'question_ended':
-      return step.part === 2 && remainingPreparationSec > 0
-        ? { ...state, phase: 'preparing' }
-        : startAnswer(state, step);
+      return step.part === 2 ? { ...state, phase: 'preparing' } : startAnswer(state, step);
     case 'question_repeated':
       return { ...state, phase: 'asking' };
     case 'question_skipped':
-      return step.part === 2 ? state : appendTurn(state, step, null);
+      if (step.part === 2 || action.stepIndex !== state.progress.turns.length) return state;
+      return appendTurn(state, step, null);
     case 'preparation_second_elapsed':
       return remainingPreparationSec > 1
         ? updateProgress(state, { remainingPreparationSec: remainingPreparationSec - 1 })

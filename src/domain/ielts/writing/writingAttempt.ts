@@ -1,9 +1,6 @@
-import { z } from 'zod';
-
-import { buildTextRule } from '@/domain/buildTextRule';
 import { formatCount } from '@/domain/formatting';
 import type { IeltsChart, IeltsTrack, WritingTaskKind } from '@/generated';
-import { zWritingPromptText, zWritingResponseText } from '@/generated/zod.gen';
+import { zWritingResponseText } from '@/generated/zod.gen';
 
 import type { IeltsAttempt, NewAttempt } from '../attempt';
 import type { WritingMaterial } from './writingTask';
@@ -26,16 +23,6 @@ export const WRITING_RULES: Record<WritingTaskKind, { minWordCount: number; limi
 /** The server gives band 1 to a response of this many words or fewer. */
 const MAX_UNASSESSABLE_WORD_COUNT = 20;
 
-const MAX_TITLE_WORD_COUNT = 6;
-const MAX_TITLE_LENGTH = 48;
-
-export const customPromptFormSchema = z.object({
-  promptText: buildTextRule(
-    zWritingPromptText,
-    `Enter a question of up to ${zWritingPromptText.maxLength?.toLocaleString('en-GB')} characters.`,
-  ),
-});
-
 export function getTaskKind({ taskKind }: Pick<WritingAttempt, 'taskKind'>): WritingTaskKind {
   return taskKind === 'task_1' ? 'task_1' : 'task_2';
 }
@@ -52,18 +39,6 @@ export function buildWritingAttempt(
 ): NewAttempt<WritingProgress> {
   const progress = { elapsedSec: 0, chart };
   return { module: 'writing', track, taskKind, materialId: id, title, promptText, progress };
-}
-
-/** A Task 2 on the learner's own prompt, whose first words become the title. */
-export function buildCustomAttempt(
-  track: IeltsTrack,
-  promptText: string,
-): NewAttempt<WritingProgress> {
-  const words = promptText.split(/\s+/);
-  const firstCharacters = [...words.slice(0, MAX_TITLE_WORD_COUNT).join(' ')];
-  const opening = firstCharacters.slice(0, MAX_TITLE_LENGTH).join('');
-  const title = opening === words.join(' ') ? opening : `${opening}…`;
-  return buildWritingAttempt(track, 'task_2', { id: null, title, promptText });
 }
 
 /** The message for a response that the server would refuse as too long. */

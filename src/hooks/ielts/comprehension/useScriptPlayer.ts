@@ -1,5 +1,3 @@
-import { focusManager } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
 import { useAccount } from '@/context/AccountContext';
@@ -7,6 +5,8 @@ import { useServices } from '@/context/ServicesContext';
 import type { ListeningSet } from '@/domain/ielts/questionSet';
 import { downloadLine, findOrDownloadLine } from '@/queries/ielts/listeningAudio';
 import { ScriptPlayer } from '@/services/ielts/ScriptPlayer';
+
+import { useFocusLoss } from '../useFocusLoss';
 
 /** One player for the life of the component. It pauses when the screen or the app loses focus. */
 export function useScriptPlayer(set: ListeningSet, initialLineIndex = 0): ScriptPlayer {
@@ -28,17 +28,7 @@ export function useScriptPlayer(set: ListeningSet, initialLineIndex = 0): Script
       ),
   );
 
-  useFocusEffect(
-    useCallback(() => {
-      const unsubscribe = focusManager.subscribe((isFocused) => {
-        if (!isFocused) player.pause();
-      });
-      return () => {
-        unsubscribe();
-        player.pause();
-      };
-    }, [player]),
-  );
+  useFocusLoss(useCallback(() => player.pause(), [player]));
 
   return player;
 }

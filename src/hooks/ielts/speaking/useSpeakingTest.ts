@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { type Dispatch, useEffect, useReducer } from 'react';
+import { type Dispatch, useCallback, useEffect, useReducer } from 'react';
 
 import { buildDraftChanges } from '@/domain/ielts/speaking/speakingAttempt';
 import {
@@ -22,6 +22,7 @@ import { useSaveDraft } from '@/queries/ielts/attempts';
 import { useMicrophonePermission } from '@/queries/voice/microphonePermission';
 import type { AnswerRecorder } from '@/voice/AnswerRecorder';
 
+import { useFocusLoss } from '../useFocusLoss';
 import { useAdaptedQuestion } from './useAdaptedQuestion';
 import { useExaminerSpeech } from './useExaminerSpeech';
 import { useSpokenAnswer } from './useSpokenAnswer';
@@ -34,6 +35,7 @@ export type SpeakingTestFlow = {
   recorder: AnswerRecorder;
   turnDetectionMode: TurnDetectionMode;
   selectManualMode(): void;
+  pauseTest(): void;
   resumeTest(): Promise<void>;
   startAnswer(): void;
   skipQuestion(): void;
@@ -66,16 +68,19 @@ export function useSpeakingTest(
   const { requestPermission } = useMicrophonePermission();
   const modePreference = usePreference(TURN_DETECTION_PREFERENCE);
   const step = getCurrentStep(state);
+  const stepIndex = state.progress.turns.length;
   // Silence does not end the long turn.
   const turnDetectionMode = step?.part === 2 ? 'manual' : modePreference.value;
   const { recorder, startAnswer } = useSpokenAnswer({
-    recordingId: `${attemptId}/${state.progress.turns.length}`,
+    recordingId: `${attemptId}/${stepIndex}`,
     part: step?.part ?? 3,
     phase: state.phase,
     turnDetectionMode,
     dispatch,
   });
+  const pauseTest = useCallback(() => dispatch({ type: 'paused' }), []);
 
+  useFocusLoss(pauseTest);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useExaminerSpeech(state, dispatch);
   useAdaptedQuestion(test.part3Theme, state, dispatch);
@@ -91,7 +96,7 @@ export function useSpeakingTest(
 
   function skipQuestion(): void {
     recorder.discard();
-    dispatch({ type: 'question_skipped' });
+    dispatch({ type: 'question_skipped', stepIndex });
   }
 
   return {
@@ -101,6 +106,7 @@ export function useSpeakingTest(
     recorder,
     turnDetectionMode,
     selectManualMode: () => modePreference.setValue('manual'),
+    pauseTest,
     resumeTest,
     startAnswer,
     skipQuestion,

@@ -1,4 +1,3 @@
-import { isAnswerComplete } from '@/domain/ielts/speaking/speakingAnswerRules';
 import {
   getAnswerStartIndex,
   listExcerptRecordingIds,
@@ -22,20 +21,5 @@ describe('getAnswerStartIndex', () => {
 describe('listExcerptRecordingIds', () => {
   it('puts the long turn first and Part 1 last', () => {
     expect(listExcerptRecordingIds(TURNS)).toEqual(['attempt/2', 'attempt/3', 'attempt/0']);
-  });
-});
-
-describe('isAnswerComplete', () => {
-  it.each([
-    ['I live by the sea.', 15, true],
-    ['I live by the sea.', 14, false],
-    ['I live by the', 15, false],
-    ['I live by the...', 15, false],
-  ])('judges "%s" after %d s of Part 1 as %s', (transcript, durationSec, expectedResult) => {
-    const answer = buildSpokenAnswer('attempt/0', transcript);
-
-    const result = isAnswerComplete(1, { ...answer, metrics: { ...answer.metrics, durationSec } });
-
-    expect(result).toBe(expectedResult);
   });
 });

@@ -51,6 +51,14 @@ describe('reduceSpeakingState', () => {
     expect(state).toMatchObject({ phase: 'preparing', progress: { remainingPreparationSec: 42 } });
   });
 
+  it('resumes at the answer once the preparation is over', () => {
+    const progress = buildSpeakingProgress(PART_2_STEP_INDEX, { remainingPreparationSec: 0 });
+
+    const state = applyActions(progress, RESUMED);
+
+    expect(state.phase).toBe('answering');
+  });
+
   it('starts the answer when the preparation time ends', () => {
     const progress = buildSpeakingProgress(PART_2_STEP_INDEX, { remainingPreparationSec: 1 });
 
@@ -61,7 +69,7 @@ describe('reduceSpeakingState', () => {
 
   it.each<SpeakingAction>([
     { type: 'answer_finished', result: { status: 'no_speech' } },
-    { type: 'question_skipped' },
+    { type: 'question_skipped', stepIndex: PART_2_STEP_INDEX },
   ])('does not complete Part 2 without a recording on $type', (action) => {
     const state = applyActions(buildSpeakingProgress(PART_2_STEP_INDEX), RESUMED_IN_ANSWER, action);
 
@@ -83,7 +91,7 @@ describe('reduceSpeakingState', () => {
       buildSpeakingProgress(PART_2_STEP_INDEX + 1),
       RESUMED,
       { type: 'question_loaded', question: 'Why do people bake?' },
-      { type: 'question_skipped' },
+      { type: 'question_skipped', stepIndex: PART_2_STEP_INDEX + 1 },
     );
 
     expect(state.progress.turns.at(-1)).toEqual({

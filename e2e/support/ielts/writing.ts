@@ -1,4 +1,4 @@
-import type { AppDriver } from './AppDriver';
+import type { AppDriver } from '../AppDriver';
 
 /** Starts on any tab, and ends in the editor of a Task 2 essay. */
 export async function startEssay(app: AppDriver, title = 'Working from home') {
