@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { MessageState } from '@/components/ui/MessageState';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Column, Row } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
 import { formatRenewalDate, getRemainingQuota } from '@/domain/billing/quota';
@@ -29,20 +29,19 @@ function EvaluatingState({ attempt }: Pick<EvaluationStatusProps, 'attempt'>): R
   const title = `Marking your ${attempt.module}`;
   useAnnouncement(title);
   return (
-    <>
-      <Card>
-        <Row>
+    <Card>
+      <Row gap="lg">
+        <ProgressRing fraction={0} color={COLORS.ielts} size={88} accessibilityLabel="No band yet">
           <ActivityIndicator color={COLORS.ielts} aria-hidden />
-          <Column gap="none" isFlexible>
-            <AppText variant="row">{title}</AppText>
-            <AppText variant="secondary">
-              This can take up to a minute. You can leave this screen and come back.
-            </AppText>
-          </Column>
-        </Row>
-      </Card>
-      <Skeleton heights={[132]} />
-    </>
+        </ProgressRing>
+        <Column gap="xs" isFlexible>
+          <AppText variant="row">{title}</AppText>
+          <AppText variant="secondary">
+            This can take up to a minute. You can leave this screen and come back.
+          </AppText>
+        </Column>
+      </Row>
+    </Card>
   );
 }
 

@@ -1,4 +1,5 @@
 import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';
+import { COLORS } from '@/constants/colors';
 import {
   type AttemptSummary,
   type IeltsModule,
@@ -15,7 +17,11 @@ import {
   MODULE_LABELS,
   type NewAttempt,
 } from '@/domain/ielts/attempt';
-import { openAttempt, useAttemptLauncher } from '@/hooks/ielts/useAttemptLauncher';
+import {
+  type LaunchAttempt,
+  openAttempt,
+  useAttemptLauncher,
+} from '@/hooks/ielts/useAttemptLauncher';
 import { useAttemptSummaries } from '@/queries/ielts/attempts';
 
 import { AttemptRow } from './AttemptRow';
@@ -27,6 +33,8 @@ type MaterialListScreenProps<Item extends Material> = {
   buildAttempt(material: Item): NewAttempt;
   /** Runs before a new attempt is created; false cancels it. */
   ensureCanStart?: () => Promise<boolean>;
+  /** A row above the materials that starts an attempt of another kind. */
+  renderFirstRow?: (launchAttempt: LaunchAttempt) => ReactNode;
   /** Shown above the list. */
   children: ReactNode;
 };
@@ -36,10 +44,11 @@ export function MaterialListScreen<Item extends Material>({
   sections,
   buildAttempt,
   ensureCanStart,
+  renderFirstRow,
   children,
 }: MaterialListScreenProps<Item>): ReactElement {
   const query = useAttemptSummaries();
-  const launchAttempt = useAttemptLauncher(ensureCanStart);
+  const { isLaunching, launchAttempt } = useAttemptLauncher(ensureCanStart);
   const [completedMaterial, setCompletedMaterial] = useState<Item | null>(null);
   const closeSheet = (): void => setCompletedMaterial(null);
 
@@ -52,6 +61,8 @@ export function MaterialListScreen<Item extends Material>({
   }
 
   async function openMaterial(material: Item): Promise<void> {
+    // The second tap of a double tap in a sheet lands on the row that the sheet covered.
+    if (isLaunching) return;
     const attempts = listAttempts(material);
     const unfinishedAttempt = attempts.find((attempt) => !isScored(attempt));
     if (unfinishedAttempt) openAttempt(unfinishedAttempt);
@@ -65,7 +76,10 @@ export function MaterialListScreen<Item extends Material>({
   ).length;
   const header = (
     <ScreenHeader title={MODULE_LABELS[module]}>
-      {query.data && <Chip label={`${completedCount} of ${materials.length} done`} />}
+      {isLaunching && <ActivityIndicator color={COLORS.ielts} aria-label="Opening" />}
+      {query.data && !isLaunching && (
+        <Chip label={`${completedCount} of ${materials.length} done`} />
+      )}
     </ScreenHeader>
   );
   if (!query.data) {
@@ -79,6 +93,7 @@ export function MaterialListScreen<Item extends Material>({
   return (
     <Screen header={header}>
       {children}
+      {renderFirstRow?.(launchAttempt)}
       {sections.map((section, sectionIndex) => (
         <Fragment key={sectionIndex}>
           {!!section.title && <SectionHeader title={section.title} />}

@@ -21,7 +21,7 @@ export function useRecommendations(records: PracticeRecords): Recommendations {
   const { ieltsTrack } = useProfile();
   const { value: targetBand } = usePreference(TARGET_BAND_PREFERENCE);
   const track = useIeltsTrack();
-  const launchAttempt = useAttemptLauncher();
+  const { launchAttempt } = useAttemptLauncher();
 
   async function openPractice({ practice }: Recommendation): Promise<void> {
     if (practice.kind === 'route') return router.navigate(practice.path);

@@ -65,6 +65,20 @@ describe('the writing list', () => {
     expect(await listAttemptSummaries(app.database)).toHaveLength(1);
   });
 
+  it('ignores a tap on a task while another attempt is starting', async () => {
+    const app = await launchApp(ESSAY_LIST_PATH, [buildWritingDraft()]);
+    const sendAccount = app.api.stubPendingResponse('GET /account');
+    await enterCustomPrompt('Some people think that homework is useless.');
+    await pressButton('Start writing');
+
+    await pressButton(/^Working from home/);
+    sendAccount(buildAccount());
+
+    expect(
+      await screen.findByText('Some people think that homework is useless.'),
+    ).toBeOnTheScreen();
+  });
+
   it("keeps the learner's own question after a restart before the first word", async () => {
     const app = await launchApp(ESSAY_LIST_PATH);
     await enterCustomPrompt('Some people think that homework is useless.');

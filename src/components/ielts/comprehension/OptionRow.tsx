@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
 
@@ -11,8 +11,18 @@ export type OptionStatus = { color?: string; icon: IconName; label?: string };
 
 type OptionRowProps = { optionKey?: string; text: string; status?: OptionStatus };
 
+/** A longer text takes the row's width, and its status label goes under it. */
+const MAX_SHORT_TEXT_LENGTH = 14;
+
 /** The look of an answer, both while it is chosen and in the review. */
 export function OptionRow({ optionKey, text, status }: OptionRowProps): ReactElement {
+  const isLongText = text.length > MAX_SHORT_TEXT_LENGTH;
+  const statusLabel = !!status?.label && (
+    <AppText variant="label" color={status.color}>
+      {status.label}
+    </AppText>
+  );
+
   return (
     <Row style={[styles.row, { borderColor: status?.color ?? COLORS.border }]}>
       {!!optionKey && (
@@ -24,14 +34,13 @@ export function OptionRow({ optionKey, text, status }: OptionRowProps): ReactEle
           {optionKey}
         </AppText>
       )}
-      <AppText style={styles.text}>{text}</AppText>
+      <Column gap="none" isFlexible>
+        <AppText>{text}</AppText>
+        {isLongText && statusLabel}
+      </Column>
       {status && (
         <Row gap="xs">
-          {!!status.label && (
-            <AppText variant="label" color={status.color}>
-              {status.label}
-            </AppText>
-          )}
+          {!isLongText && statusLabel}
           <Icon name={status.icon} color={status.color} />
         </Row>
       )}
@@ -49,5 +58,4 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.surface,
   },
   optionKey: { minWidth: 18 },
-  text: { flex: 1 },
 });

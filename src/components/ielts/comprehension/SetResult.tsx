@@ -23,7 +23,7 @@ import { RetakeBanner } from '../RetakeBanner';
 
 type SetResultProps = { attempt: ScoredSummary; module: ComprehensionModule };
 
-const RING_SIZE = 128;
+const RING_SIZE = 132;
 
 /** Counts the attempts up to this one, so that a past result reopens unchanged. */
 function FourSetRing({

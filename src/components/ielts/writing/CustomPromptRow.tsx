@@ -9,16 +9,15 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { COLORS } from '@/constants/colors';
 import { buildCustomAttempt, customPromptFormSchema } from '@/domain/ielts/writing/customPrompt';
-import { useAttemptLauncher } from '@/hooks/ielts/useAttemptLauncher';
+import type { LaunchAttempt } from '@/hooks/ielts/useAttemptLauncher';
 import { useIeltsTrack } from '@/hooks/ielts/useIeltsTrack';
 
-type CustomPromptRowProps = { ensureCanStart(): Promise<boolean> };
+type CustomPromptRowProps = { launchAttempt: LaunchAttempt };
 
 /** The typed question outlives the sheet, so closing it or meeting the paywall loses nothing. */
-export function CustomPromptRow({ ensureCanStart }: CustomPromptRowProps): ReactElement {
+export function CustomPromptRow({ launchAttempt }: CustomPromptRowProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const track = useIeltsTrack();
-  const launchAttempt = useAttemptLauncher(ensureCanStart);
   const form = useForm({
     resolver: zodResolver(customPromptFormSchema),
     defaultValues: { promptText: '' },

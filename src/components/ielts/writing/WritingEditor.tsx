@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet, TextInput } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Banner } from '@/components/ui/Banner';
 import { Screen } from '@/components/ui/Screen';
@@ -35,6 +36,7 @@ type WritingEditorProps = { attempt: WritingAttempt; runEvaluation(): Promise<vo
 export function WritingEditor({ attempt, runEvaluation }: WritingEditorProps): ReactElement {
   const draft = useWritingDraft(attempt, runEvaluation);
   const [isPromptExpanded, setIsPromptExpanded] = useState(draft.text === '');
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const taskKind = getTaskKind(attempt);
   const { minWordCount, limitSec } = WRITING_RULES[taskKind];
   const { elapsedSec } = attempt.progress;
@@ -66,7 +68,7 @@ export function WritingEditor({ attempt, runEvaluation }: WritingEditorProps): R
         <PromptPanel attempt={attempt} isExpanded={isPromptExpanded} onToggle={togglePrompt} />
         {lengthError && <Banner tone="error" message={lengthError} />}
         {!lengthError && elapsedSec >= limitSec && <TimeUpBanner />}
-        <NoQuotaBanner />
+        {!isKeyboardVisible && <NoQuotaBanner />}
         <TextInput
           {...UNASSISTED_INPUT_PROPS}
           multiline

@@ -28,9 +28,7 @@ export default function SpeakingListScreen(): ReactElement {
       buildAttempt={(test) => buildSpeakingAttempt(test, track)}
       ensureCanStart={ensureQuota}
     >
-      {isDenied && (
-        <MicrophoneRefusedBanner message="Speaking needs your microphone, and access is off." />
-      )}
+      {isDenied && <MicrophoneRefusedBanner message="Microphone access is off." />}
       <AppText color={COLORS.textSecondary}>
         11–14 minutes with a spoken examiner, in three parts. The test is the same for Academic and
         General Training.

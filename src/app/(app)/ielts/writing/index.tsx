@@ -30,6 +30,9 @@ export default function WritingListScreen(): ReactElement {
       sections={[{ materials: WRITING_MATERIALS[track][taskKind] }]}
       buildAttempt={(material) => buildWritingAttempt(track, taskKind, material)}
       ensureCanStart={ensureQuota}
+      renderFirstRow={(launchAttempt) =>
+        taskKind === 'task_2' && <CustomPromptRow launchAttempt={launchAttempt} />
+      }
     >
       <SegmentedControl
         label="Writing task"
@@ -40,7 +43,6 @@ export default function WritingListScreen(): ReactElement {
       <AppText variant="secondary" isCentered>
         {describeTask(track, taskKind)}
       </AppText>
-      {taskKind === 'task_2' && <CustomPromptRow ensureCanStart={ensureQuota} />}
     </MaterialListScreen>
   );
 }
