@@ -102,6 +102,8 @@ test('a report offline and without quota, and the history', async ({
   await expect(app.getText('Your interview report is ready')).toBeVisible();
   await captureScreen('report-ready');
 
+  // Reloading removes the toast.
+  await page.reload();
   await page.route('**/interview/report', async (route) => {
     await server.setUsedQuota(token, 'interviews', 3);
     await route.continue();

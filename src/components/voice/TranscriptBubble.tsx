@@ -1,11 +1,12 @@
 import { type ReactElement, type ReactNode, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
 import type { AnswerRecorder } from '@/voice/AnswerRecorder';
 
 type TranscriptBubbleProps = { label?: string; children: ReactNode };
@@ -31,6 +32,10 @@ export function LiveTranscript({ recorder, maxHeight = 208 }: LiveTranscriptProp
     recorder.store,
     (state) => state.status === 'recording' || state.transcriptionStatus !== 'complete',
   );
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const lineHeight = TEXT_STYLES.reading.lineHeight * fontScale;
+  // A whole number of lines, so that scrolling does not cut through the first.
+  const maxLineCount = Math.max(1, Math.floor(maxHeight / lineHeight));
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollToEnd = (): void => scrollViewRef.current?.scrollToEnd();
 
@@ -42,7 +47,7 @@ export function LiveTranscript({ recorder, maxHeight = 208 }: LiveTranscriptProp
         nestedScrollEnabled
         onContentSizeChange={scrollToEnd}
         onLayout={scrollToEnd}
-        style={{ maxHeight }}
+        style={{ maxHeight: maxLineCount * lineHeight }}
       >
         <AppText variant="reading" color={transcript ? COLORS.text : COLORS.textSecondary}>
           {transcript || 'Your words will appear here'}

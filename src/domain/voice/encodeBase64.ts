@@ -4,7 +4,9 @@ const CHUNK_SIZE_BYTES = 8192;
 export function encodeBase64(bytes: Uint8Array): string {
   const chunks: string[] = [];
   for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
-    chunks.push(String.fromCharCode(...bytes.subarray(offset, offset + CHUNK_SIZE_BYTES)));
+    const chunk = bytes.subarray(offset, offset + CHUNK_SIZE_BYTES);
+    // Spreading a typed array is ten times slower on Hermes.
+    chunks.push(Reflect.apply(String.fromCharCode, null, chunk));
   }
   return btoa(chunks.join(''));
 }

@@ -1,3 +1,4 @@
+import { encodeBase64 } from '@/domain/voice/encodeBase64';
 import { convertToSamples, normalizeGain } from '@/domain/voice/pcm';
 import { Resampler } from '@/domain/voice/Resampler';
 import { encodeWav } from '@/domain/voice/wav';
@@ -46,6 +47,10 @@ describe('normalizeGain', () => {
     expect([...normalizeGain(Int16Array.of(100, -50))]).toEqual([4000, -2000]);
   });
 
+  it('finds a negative peak', () => {
+    expect([...normalizeGain(Int16Array.of(100, -32_000))]).toEqual([100, -32_000]);
+  });
+
   it('leaves a loud recording unchanged', () => {
     expect([...normalizeGain(Int16Array.of(32_000, -50))]).toEqual([32_000, -50]);
   });
@@ -54,6 +59,14 @@ describe('normalizeGain', () => {
 describe('convertToSamples', () => {
   it('drops the incomplete sample of an interrupted write', () => {
     expect([...convertToSamples(Uint8Array.of(1, 0, 255, 255, 7))]).toEqual([1, -1]);
+  });
+});
+
+describe('encodeBase64', () => {
+  it('encodes bytes that span several chunks', () => {
+    const bytes = Uint8Array.from({ length: 20_000 }, (_, index) => index % 251);
+
+    expect(encodeBase64(bytes)).toBe(Buffer.from(bytes).toString('base64'));
   });
 });
 

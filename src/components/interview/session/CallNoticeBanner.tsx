@@ -12,7 +12,7 @@ import { useJoinedInterview } from './SessionContext';
 const NOTICE_MESSAGES: Record<CallNotice, string> = {
   too_short: `${REJECTED_ANSWER_MESSAGES.too_short}. Tap to say a little more.`,
   no_speech: `${REJECTED_ANSWER_MESSAGES.no_speech}. Tap the microphone to try again.`,
-  speech_failed: "The interviewer's voice isn't available just now.",
+  speech_failed: "The interviewer's voice isn't available.",
   microphone_failed: "We couldn't start the microphone. Try again, or type instead.",
 };
 

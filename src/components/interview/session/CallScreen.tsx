@@ -12,7 +12,7 @@ import { InterviewerPanel } from './InterviewerPanel';
 import { useJoinedInterview } from './SessionContext';
 import { SessionHeader } from './SessionHeader';
 
-const PANEL_PADDING = SPACING.sm;
+const PANEL_PADDING = SPACING.md;
 
 /** The interview in voice mode. */
 export function CallScreen(): ReactElement {
@@ -20,7 +20,7 @@ export function CallScreen(): ReactElement {
   const answerTurn = state.phase === 'speaking' ? undefined : getOpenTurn(state);
   const isRecording = getAudioActivity(state) === 'recording';
   const [panelHeight, setPanelHeight] = useState(0);
-  const contentHeight = panelHeight - 2 * PANEL_PADDING;
+  const contentHeight = panelHeight - PANEL_PADDING;
 
   useEffect(() => {
     if (!isRecording) return undefined;
@@ -49,5 +49,5 @@ export function CallScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingTop: PANEL_PADDING, paddingBottom: PANEL_PADDING },
+  panel: { paddingTop: PANEL_PADDING, paddingBottom: 0 },
 });

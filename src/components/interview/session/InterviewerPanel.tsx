@@ -13,6 +13,7 @@ import {
   getOpenTurn,
   type InterviewState,
 } from '@/domain/interview/interviewState';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 
 import { InterviewerOrb } from './InterviewerOrb';
 import { useJoinedInterview } from './SessionContext';
@@ -45,11 +46,12 @@ export function InterviewerPanel({ height }: { height: number }): ReactElement {
   const text = phase === 'closing' ? getClosing(state) : (speechTexts[0] ?? '');
   const reaction = findReaction(state);
   const [textHeight, setTextHeight] = useState(0);
+  const isTallWindow = useIsTallWindow();
   const isLongText = text.length > MAX_LARGE_TEXT_LENGTH;
 
   return (
     <Column gap="none" align="center" style={styles.panel}>
-      <View style={styles.spacer} />
+      {isTallWindow && <View style={styles.spacer} />}
       <InterviewerOrb
         name={name}
         isPulsing={getAudioActivity(state) === 'playback'}
