@@ -53,8 +53,10 @@ export function PickerField<Value extends string>({
 
   return (
     <FieldFrame {...frameProps}>
-      <Row aria-hidden justify="space-between" style={styles.valueRow}>
-        <AppText variant="reading">{selectedLabel}</AppText>
+      <Row aria-hidden style={styles.valueRow}>
+        <AppText variant="reading" style={styles.value}>
+          {selectedLabel}
+        </AppText>
         <Icon name="chevron-down" color={COLORS.textSecondary} />
       </Row>
       {isWheel ? (
@@ -82,6 +84,7 @@ export function PickerField<Value extends string>({
 
 const styles = StyleSheet.create({
   valueRow: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  value: { flex: 1 },
   wheelItem: { color: COLORS.text },
   // Android's screen reader skips a view whose opacity is 0.
   menuPicker: { flex: 1, opacity: Platform.OS === 'android' ? 0.01 : 0 },
