@@ -32,7 +32,10 @@ export function PremiumBenefits({ exhaustedKind }: { exhaustedKind?: QuotaKind }
         {PRACTICE_AREAS.map(({ kind, icon, color }) => (
           <Row key={kind}>
             <IconBadge icon={icon} color={color} size={isTall ? 42 : 28} />
-            <AppText variant="row">{`Unlimited ${QUOTA_UNIT_NAMES[kind]}s`}</AppText>
+            <AppText
+              variant="row"
+              style={styles.benefit}
+            >{`Unlimited ${QUOTA_UNIT_NAMES[kind]}s`}</AppText>
           </Row>
         ))}
       </Column>
@@ -40,4 +43,7 @@ export function PremiumBenefits({ exhaustedKind }: { exhaustedKind?: QuotaKind }
   );
 }
 
-const styles = StyleSheet.create({ spaciousList: { marginVertical: SPACING.sm } });
+const styles = StyleSheet.create({
+  benefit: { flexShrink: 1 },
+  spaciousList: { marginVertical: SPACING.sm },
+});
