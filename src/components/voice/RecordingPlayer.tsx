@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { IconBadge } from '@/components/ui/IconBadge';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
+import { COLORS } from '@/constants/colors';
 import { MIN_TARGET_SIZE } from '@/constants/layout';
 import { formatDuration } from '@/domain/formatting';
 import { useRecordingPlayback } from '@/hooks/voice/useRecordingPlayback';
@@ -13,7 +14,7 @@ import { useRecordingSummary } from '@/queries/voice/recordings';
 
 import { Waveform } from './Waveform';
 
-/** The replay row at the top of an answer's card, or the reason that there is no recording. */
+/** The replay row at the top of an answer's card, or a note that the recording was deleted. */
 export function RecordingPlayer({ recordingId }: { recordingId: string }): ReactElement {
   const { data: summary, isPending } = useRecordingSummary(recordingId);
   const { isPlaying, positionMs, togglePlayback } = useRecordingPlayback(recordingId);
@@ -21,11 +22,10 @@ export function RecordingPlayer({ recordingId }: { recordingId: string }): React
   if (isPending) return <Skeleton heights={[MIN_TARGET_SIZE]} />;
   if (!summary) {
     return (
-      <Row>
-        <IconBadge icon="volume-mute-outline" />
+      <Row gap="sm">
+        <Icon name="volume-mute-outline" size={16} color={COLORS.textSecondary} />
         <AppText variant="secondary" style={styles.explanation}>
-          This recording is no longer on your phone. The oldest ones go first to save space, and
-          transcripts always stay.
+          Recording no longer on this phone
         </AppText>
       </Row>
     );

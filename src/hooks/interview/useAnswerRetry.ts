@@ -1,5 +1,5 @@
 import { router, useFocusEffect, useNavigation } from 'expo-router';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { getErrorMessage } from '@/domain/errors';
 import {
@@ -46,6 +46,8 @@ export function useAnswerRetry(target: SessionAndTurn, retries: AnswerRetry[]): 
   );
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isMicrophoneRefused, setIsMicrophoneRefused] = useState(false);
+  /** The start of the recorder's transcript that is already in the draft. */
+  const copiedTranscriptRef = useRef('');
   const navigation = useNavigation();
   const { requestPermission } = useMicrophonePermission();
   const saveDraft = useSaveRetryDraft(turnKey);
@@ -73,14 +75,15 @@ export function useAnswerRetry(target: SessionAndTurn, retries: AnswerRetry[]): 
   }, [isScored, comparisonHref]);
 
   // Words that were spoken just before a switch to typing are transcribed after it.
-  const handleNewWords = useEffectEvent((words: string) => {
-    if (isTyping && words) appendText(words);
+  const handleTranscriptChange = useEffectEvent((transcript: string) => {
+    if (transcript === '') copiedTranscriptRef.current = '';
+    else if (isTyping) copyNewWords();
   });
   useEffect(
     () =>
-      recorder.store.subscribe((state, previousState) =>
-        handleNewWords(state.transcript.slice(previousState.transcript.length).trim()),
-      ),
+      recorder.store.subscribe(({ transcript }, previousState) => {
+        if (transcript !== previousState.transcript) handleTranscriptChange(transcript);
+      }),
     [recorder],
   );
 
@@ -96,8 +99,11 @@ export function useAnswerRetry(target: SessionAndTurn, retries: AnswerRetry[]): 
     updateDraft({ ...EMPTY_ANSWER, answerText });
   }
 
-  function appendText(text: string): void {
-    editText([draft.answerText, text].filter(Boolean).join(' '));
+  function copyNewWords(): void {
+    const { transcript } = recorder.store.getState();
+    const newWords = transcript.slice(copiedTranscriptRef.current.length).trim();
+    copiedTranscriptRef.current = transcript;
+    editText([draft.answerText, newWords].filter(Boolean).join(' '));
   }
 
   function submitDraft(submittedDraft: AnswerRetry): Promise<void> {
@@ -121,7 +127,7 @@ export function useAnswerRetry(target: SessionAndTurn, retries: AnswerRetry[]): 
 
   function switchToTyping(): void {
     recorder.pause();
-    appendText(recorder.store.getState().transcript);
+    copyNewWords();
     setIsTyping(true);
   }
 

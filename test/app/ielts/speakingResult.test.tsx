@@ -84,9 +84,7 @@ describe('the speaking result', () => {
   it('says so when a recording is no longer stored', async () => {
     await (await createFinishedApp()).openAttempt();
 
-    expect(await screen.findAllByText(/This recording is no longer on your phone/)).toHaveLength(
-      10,
-    );
+    expect(await screen.findAllByText('Recording no longer on this phone')).toHaveLength(10);
   });
 
   it('retries a failed evaluation with the same request', async () => {

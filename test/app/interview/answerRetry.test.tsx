@@ -140,6 +140,18 @@ describe('retrying a question', () => {
     expect(await screen.findByDisplayValue(RETRY_TEXT)).toBeOnTheScreen();
   });
 
+  it('does not repeat spoken words on a second switch to typing', async () => {
+    const app = await launchWithReport(RETRY_PATH, SPOKEN_TURN);
+    await recordSpeech(app, 12_000);
+    app.api.stubPendingResponse('POST /media/speech');
+    await pressButton('Type instead');
+
+    await pressButton('Speak instead');
+    await pressButton('Type instead');
+
+    expect(screen.getByLabelText('Your new answer')).toHaveDisplayValue(RETRY_TEXT);
+  });
+
   it('keeps typed text when a later recording is started again', async () => {
     const app = await launchWithReport(RETRY_PATH);
     await fillField('Your new answer', 'A typed start.');
