@@ -1,5 +1,4 @@
-import { removeLabel } from './parser/fields/readLists.js';
-import { startsWithLabel } from './parser/layout/wrapping.js';
+import { removeLabel, startsWithLabel } from './parser/vocabulary/labels.js';
 import type { CvWeakness, CvWeakStatement } from '../../../schemas/cvAnalysis.js';
 import type { CvContent, CvTextItem } from '../../../schemas/cvContent.js';
 import { findFigures } from '../../evidence/findFigures.js';
@@ -46,11 +45,11 @@ export function findVagueClaim(text: string): string | undefined {
   return VAGUE_CLAIM_PATTERN.exec(text)?.[0];
 }
 
-export function statesResult(text: string): boolean {
+export function hasResult(text: string): boolean {
   return RESULT_PATTERN.test(text);
 }
 
-export function statesFigure(text: string): boolean {
+export function hasFigure(text: string): boolean {
   return findFigures(text.replace(NUMBERED_NAME_PATTERN, '')).length > 0;
 }
 
@@ -78,7 +77,7 @@ export function listStatements(content: CvContent): Statement[] {
 const WEAKNESS_TESTS: [CvWeakness, (text: string) => boolean][] = [
   ['weak_opener', hasWeakOpener],
   ['vague_claim', (text) => findVagueClaim(text) !== undefined],
-  ['no_result', (text) => !statesResult(text) && !statesFigure(text)],
+  ['no_result', (text) => !hasResult(text) && !hasFigure(text)],
   ['too_long', (text) => countWords(text) > MAX_STATEMENT_WORD_COUNT],
 ];
 

@@ -5,19 +5,19 @@ import {
   NO_STATEMENTS_OUTCOME,
   rewardStatements,
 } from './check.js';
-import { statesFigure, statesResult } from '../statements.js';
+import { hasFigure, hasResult } from '../statements.js';
 
 // Not every duty has a result or a figure, so these shares earn full credit.
 const TARGET_RESULT_SHARE = 0.5;
 const TARGET_FIGURE_SHARE = 0.4;
 
-function evaluateSpread({ content }: CheckInput): CheckOutcome {
+function evaluateEntryAchievements({ content }: CheckInput): CheckOutcome {
   const entries = [...content.experience, ...content.projects].filter(
     (entry) => entry.bullets.length > 0,
   );
   if (entries.length === 0) return NO_STATEMENTS_OUTCOME;
   const achievingCount = entries.filter((entry) =>
-    entry.bullets.some(({ text }) => statesResult(text) || statesFigure(text)),
+    entry.bullets.some(({ text }) => hasResult(text) || hasFigure(text)),
   ).length;
   return {
     credit: achievingCount / entries.length,
@@ -34,7 +34,7 @@ export const ACHIEVEMENT_CHECKS: Check[] = [
     evaluate: ({ statements }) =>
       rewardStatements(
         statements,
-        statesResult,
+        hasResult,
         'Bullet points that state a result',
         TARGET_RESULT_SHARE,
       ),
@@ -45,18 +45,13 @@ export const ACHIEVEMENT_CHECKS: Check[] = [
     fix: 'Add real numbers: how many people, how often, how much or how fast.',
     maxPoints: 35,
     evaluate: ({ statements }) =>
-      rewardStatements(
-        statements,
-        statesFigure,
-        'Bullet points with a figure',
-        TARGET_FIGURE_SHARE,
-      ),
+      rewardStatements(statements, hasFigure, 'Bullet points with a figure', TARGET_FIGURE_SHARE),
   },
   {
     id: 'achievement_per_entry',
     title: 'An achievement in each role',
     fix: 'Give every job and project at least one thing you achieved.',
     maxPoints: 20,
-    evaluate: evaluateSpread,
+    evaluate: evaluateEntryAchievements,
   },
 ];

@@ -1,7 +1,7 @@
 import { buildBinaryOutcome, type Check, type CheckInput, type CheckOutcome } from './check.js';
 import { createKeywordMatcher } from '../matchKeywords.js';
 
-/** Few honest CVs hold every keyword, so this share earns full credit. */
+/** Few truthful CVs hold every keyword, so this share earns full credit. */
 const TARGET_COVERAGE = 0.8;
 const TARGET_SHARE_IN_STATEMENTS = 0.4;
 const SENIORITY_PATTERN =

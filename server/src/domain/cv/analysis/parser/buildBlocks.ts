@@ -1,21 +1,19 @@
-import { findDateRange } from './fields/dates.js';
-import { namesSpokenLanguage } from './fields/readLists.js';
 import { splitEntries } from './fields/splitEntries.js';
 import { flattenGrid } from './layout/flattenGrid.js';
 import { flattenTable } from './layout/flattenTable.js';
 import { getAllCells, joinParagraphs, type Paragraph } from './layout/joinParagraphs.js';
 import { joinWrappedDates } from './layout/joinWrappedCells.js';
 import type { Section } from './layout/splitSections.js';
-import { startsWithLabel } from './layout/wrapping.js';
+import { findDateRange } from './vocabulary/dates.js';
 import { findHeadingKind, type SectionKind } from './vocabulary/headings.js';
+import { startsWithLabel } from './vocabulary/labels.js';
+import { hasSpokenLanguage, PROGRAMMING_LANGUAGE_PATTERN } from './vocabulary/languages.js';
 import { hasJobTitleWord } from './vocabulary/roles.js';
 
 /** The paragraphs of a section, or of the part of one that belongs under another kind. */
 export type Block = Section & { paragraphs: Paragraph[] };
 
 const LIST_KINDS: SectionKind[] = ['skills', 'languages', 'certifications'];
-const PROGRAMMING_LANGUAGE_PATTERN =
-  /\b(?:python|java(?:script)?|typescript|sql|html|php)\b|c\+\+/i;
 const UNSTRUCTURED_KINDS: SectionKind[] = ['contact', 'summary', 'other'];
 
 /** "Languages:" can label spoken or programming languages, so its items decide. */
@@ -23,13 +21,13 @@ function findLabelKind(paragraph: Paragraph, nextParagraph?: Paragraph): Section
   const [label = '', items] = paragraph.text.split(':');
   const kind = findHeadingKind(label);
   if (kind !== 'languages') return kind;
-  return namesSpokenLanguage(items || (nextParagraph?.text ?? '')) ? 'languages' : 'skills';
+  return hasSpokenLanguage(items || (nextParagraph?.text ?? '')) ? 'languages' : 'skills';
 }
 
 function correctKind({ kind, lines }: Section): SectionKind {
   if (kind !== 'languages') return kind;
   const text = lines.map((line) => line.text).join(' ');
-  return PROGRAMMING_LANGUAGE_PATTERN.test(text) && !namesSpokenLanguage(text) ? 'skills' : kind;
+  return PROGRAMMING_LANGUAGE_PATTERN.test(text) && !hasSpokenLanguage(text) ? 'skills' : kind;
 }
 
 /** Moves a labelled line, such as "Certifications: …" under Skills, to a block of its own kind. */

@@ -1,13 +1,12 @@
 import type { Block } from './buildBlocks.js';
-import { isProse } from './fields/findHeaderLines.js';
 import { readContact } from './fields/readContact.js';
 import { readJobs } from './fields/readJobs.js';
 import { readCertifications, readLanguages, readSkills } from './fields/readLists.js';
 import { type Position, readPositions } from './fields/readPositions.js';
 import { readProjects } from './fields/readProjects.js';
+import { readSummary } from './fields/readSummary.js';
 import type { Paragraph } from './layout/joinParagraphs.js';
 import type { Line } from './layout/types.js';
-import { MAX_WRAP_GAP } from './layout/wrapping.js';
 import { scoreQualification } from './vocabulary/roles.js';
 import type { CvContent, CvSectionKind, CvTextItem } from '../../../../schemas/cvContent.js';
 
@@ -17,8 +16,6 @@ export const MAX_LONG_TEXT_LENGTH = 3000;
 const MAX_ITEM_COUNT = 100;
 const MAX_SKILL_COUNT = 300;
 const MAX_LINK_COUNT = 20;
-
-const MIN_UNHEADED_SUMMARY_LENGTH = 80;
 
 function truncateFields<Fields extends Record<string, string>>(fields: Fields): Fields {
   const entries = Object.entries(fields).map(([key, text]) => [
@@ -69,24 +66,6 @@ function getSharedFields({
   return { location, startDate, endDate };
 }
 
-/** Without a summary heading, the prose below the name is the summary. */
-function readSummary(blocks: Block[]): string {
-  const headedParagraphs = blocks
-    .filter((block) => block.kind === 'summary')
-    .flatMap((block) => block.paragraphs);
-  const introduction = (blocks[0]?.paragraphs ?? []).filter(
-    ({ text }) => text.length > MIN_UNHEADED_SUMMARY_LENGTH && isProse(text) && !text.includes('@'),
-  );
-  return (headedParagraphs.length > 0 ? headedParagraphs : introduction)
-    .map(
-      ({ text, hasMarker, gapBefore }) =>
-        (hasMarker || gapBefore > MAX_WRAP_GAP ? '\n' : ' ') + text,
-    )
-    .join('')
-    .trim()
-    .slice(0, MAX_LONG_TEXT_LENGTH);
-}
-
 /** Stage 7: reads each block with the reader for its kind. */
 export function buildContent(blocks: Block[], allLines: Line[]): CvContent {
   const getBlocks = (kind: CvSectionKind): Block[] => blocks.filter((block) => block.kind === kind);
@@ -101,7 +80,7 @@ export function buildContent(blocks: Block[], allLines: Line[]): CvContent {
 
   return {
     contact: { ...truncateFields(contact), links: buildTextItems('link', links, MAX_LINK_COUNT) },
-    summary: readSummary(blocks),
+    summary: readSummary(blocks).slice(0, MAX_LONG_TEXT_LENGTH),
     experience: buildEntries('job', readBlocks('experience', readJobs), (job) => ({
       title: job.role,
       company: job.organisation,

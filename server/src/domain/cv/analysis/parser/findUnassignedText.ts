@@ -1,9 +1,12 @@
 import type { Block } from './buildBlocks.js';
-import { findDateRange, removeDuration } from './fields/dates.js';
-import { CONTACT_LABEL_PATTERN } from './fields/readContact.js';
-import { splitFields } from './fields/readEntryHeader.js';
 import { getAllCells } from './layout/joinParagraphs.js';
-import { FIELD_LABEL_PATTERN, isDescriptionLabel } from './vocabulary/labels.js';
+import { findDateRange, removeDuration } from './vocabulary/dates.js';
+import {
+  CONTACT_LABEL_PATTERN,
+  FIELD_LABEL_PATTERN,
+  isDescriptionLabel,
+} from './vocabulary/labels.js';
+import { splitFields } from './vocabulary/punctuation.js';
 import { splitWords } from './vocabulary/wordSet.js';
 import type { CvContent } from '../../../../schemas/cvContent.js';
 
@@ -37,8 +40,8 @@ class WordCounter {
   private removeNotation(text: string): string {
     if (text.endsWith(':') && isDescriptionLabel(text)) return '';
     const range = findDateRange(text);
-    const isRangeHeld = range && this.fieldTexts.has(range.startDate || range.endDate);
-    return removeDuration(isRangeHeld ? text.replace(range.text, ' ') : text)
+    const isRangeAssigned = range && this.fieldTexts.has(range.startDate || range.endDate);
+    return removeDuration(isRangeAssigned ? text.replace(range.text, ' ') : text)
       .replace(FIELD_LABEL_PATTERN, '')
       .replace(CONTACT_LABEL_PATTERN, ' ')
       .replace(/ (?:at|and) |^present$/gi, ' ');

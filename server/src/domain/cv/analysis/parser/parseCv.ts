@@ -2,8 +2,8 @@ import { buildBlocks } from './buildBlocks.js';
 import { buildContent, buildTextItems, MAX_LONG_TEXT_LENGTH } from './buildContent.js';
 import { findUnassignedText } from './findUnassignedText.js';
 import { buildCells } from './layout/buildCells.js';
+import { findBoilerplate } from './layout/findBoilerplate.js';
 import { countBrokenGlyphs, countIcons, isIconName, isLetterSpaced } from './layout/glyphs.js';
-import { findPageFurniture } from './layout/pageFurniture.js';
 import { splitColumns } from './layout/splitColumns.js';
 import { type Section, splitSections } from './layout/splitSections.js';
 import type { TextRun } from './layout/types.js';
@@ -46,12 +46,12 @@ function hasContent(content: CvContent, kind: CvSectionKind): boolean {
 export function parseCv(pages: TextRun[][]): ParsedCv {
   const pageParts = pages.map((pageRuns, pageIndex) => {
     const cells = buildCells(pageRuns.filter((run) => !isIconName(run)));
-    const furniture = findPageFurniture(cells, pageIndex + 1, pages.length);
+    const boilerplate = findBoilerplate(cells, pageIndex + 1, pages.length);
     const regions = splitColumns(
-      cells.filter((cell) => !furniture.includes(cell)),
+      cells.filter((cell) => !boilerplate.includes(cell)),
       pageIndex,
     );
-    return { regions, furnitureTexts: furniture.map((cell) => cell.text) };
+    return { regions, boilerplateTexts: boilerplate.map((cell) => cell.text) };
   });
   const regions = pageParts.flatMap((page) => page.regions);
   const lines = regions.flatMap((region) => region.lines);
@@ -63,7 +63,7 @@ export function parseCv(pages: TextRun[][]): ParsedCv {
   const iconNames = runs.filter(isIconName).map((run) => run.text);
   const unassignedTexts = [
     ...findUnassignedText(blocks, content),
-    ...pageParts.flatMap((page) => page.furnitureTexts),
+    ...pageParts.flatMap((page) => page.boilerplateTexts),
     ...iconNames,
   ];
   const runTexts = runs.map((run) => run.text);

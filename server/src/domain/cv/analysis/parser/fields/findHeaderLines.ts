@@ -1,30 +1,13 @@
-import { findDateRange, isDateText } from './dates.js';
-import { isLink } from './links.js';
 import { getAllCells, type Paragraph } from '../layout/joinParagraphs.js';
-import { startsWithLabel } from '../layout/wrapping.js';
-import { FIELD_LABEL_PATTERN } from '../vocabulary/labels.js';
+import { findDateRange, isDateText } from '../vocabulary/dates.js';
+import { FIELD_LABEL_PATTERN, startsWithLabel } from '../vocabulary/labels.js';
+import { isProse, MAX_HEADER_LENGTH } from '../vocabulary/prose.js';
 import { hasJobTitleWord } from '../vocabulary/roles.js';
 
-const MAX_HEADER_LENGTH = 160;
 const MAX_TITLE_WORD_COUNT = 5;
-const MIN_PROSE_WORD_COUNT = 4;
 // Indents are multiples of the font size.
 const MIN_INDENT = 0.8;
 const MAX_BULLET_INDENT = 4;
-
-/** Tells a sentence from names, which are mostly capitalised. */
-export function isProse(text: string): boolean {
-  const words = text.split(' ').filter((word) => /^\p{L}{3}/u.test(word) && !isLink(word));
-  const lowerCaseCount = words.filter((word) =>
-    /^(?!and$|the$|for$|present$)\p{Ll}/u.test(word),
-  ).length;
-  const isSentence =
-    (/\p{Ll}{2}[.!;]$/u.test(text) && lowerCaseCount > 0) ||
-    (/[\d%]\.$/.test(text) && lowerCaseCount > 1);
-  const isMostlyLowerCase =
-    lowerCaseCount >= MIN_PROSE_WORD_COUNT && lowerCaseCount >= words.length / 2;
-  return isSentence || isMostlyLowerCase || text.length > MAX_HEADER_LENGTH;
-}
 
 export function hasDate(paragraph: Paragraph): boolean {
   return getAllCells(paragraph).some((cell) => findDateRange(cell.text));
@@ -67,11 +50,11 @@ function isUnmarkedBullet(paragraph: Paragraph, previous?: Paragraph): boolean {
 }
 
 /** Beside a date, even a line that ends like a sentence is a header if it opens with a title. */
-function isDatedByRail({ text, railCells }: Paragraph): boolean {
+function isHeaderBesideDate({ text, sideCells }: Paragraph): boolean {
   const [opening = ''] = text.split(',');
   const opensWithTitle = opening !== text && opening.split(' ').length <= MAX_TITLE_WORD_COUNT;
   return (
-    railCells.some((cell) => isDateText(cell.text)) &&
+    sideCells.some((cell) => isDateText(cell.text)) &&
     text.length <= MAX_HEADER_LENGTH &&
     (!text.endsWith('.') || opensWithTitle)
   );
@@ -94,7 +77,7 @@ export function findHeaderLines(paragraphs: Paragraph[]): boolean[] {
   return paragraphs.map((paragraph, index) => {
     const { text, hasMarker } = paragraph;
     if (hasMarker) return isHeaderItem(paragraph, index, paragraphs);
-    if (isDatedByRail(paragraph) || isOneLineHeader(paragraph)) return true;
+    if (isHeaderBesideDate(paragraph) || isOneLineHeader(paragraph)) return true;
     if (startsWithLabel(text) && !FIELD_LABEL_PATTERN.test(text))
       return hasDateRange(paragraph) && !text.startsWith('GPA');
     return !isProse(text) && !isUnmarkedBullet(paragraph, paragraphs[index - 1]);

@@ -1,9 +1,10 @@
-import { type DateRange, findDateRange, isDateText, removeDuration } from './dates.js';
-import { isLink } from './links.js';
 import type { Entry } from './splitEntries.js';
 import { getAllCells, type Paragraph } from '../layout/joinParagraphs.js';
 import type { Cell } from '../layout/types.js';
+import { type DateRange, findDateRange, isDateText, removeDuration } from '../vocabulary/dates.js';
 import { FIELD_LABEL_PATTERN } from '../vocabulary/labels.js';
+import { isLink } from '../vocabulary/links.js';
+import { splitFields } from '../vocabulary/punctuation.js';
 
 /** A piece of header text, with the cell and the paragraph that it came from. */
 export type Part = { text: string; cell: Cell; paragraph?: Paragraph };
@@ -11,19 +12,7 @@ export type Part = { text: string; cell: Cell; paragraph?: Paragraph };
 /** `names` holds what is left after the dates, location and link: titles, employers and the like. */
 export type EntryHeader = DateRange & { names: Part[]; location: string; link?: Part };
 
-const FIELD_SEPARATOR_PATTERN = /\s*[|•]\s*|\s+[·∙⋅◦▪■●♦◆◇⋄❖]\s*| ~(?: |$)|\t/;
 const EMPLOYMENT_TYPE_PATTERN = /^(?:(?:full|part)[- ]time|contract|permanent|temporary)$/i;
-
-export function trimPunctuation(text: string): string {
-  return text
-    .replace(/\(\s*\)|\[\s*\]/g, '')
-    .replace(/^[\s,;:·/@–—-]+|[\s,;:·/([–—-]+$/g, '')
-    .replace(/^[)\]]\s*/, '');
-}
-
-export function splitFields(text: string): string[] {
-  return text.split(FIELD_SEPARATOR_PATTERN).map(trimPunctuation).filter(Boolean);
-}
 
 /** Prefers a cell that holds only dates, since a name can contain a year. */
 function readDates(cells: Cell[]): DateRange & { sourceCells: Cell[] } {
@@ -63,9 +52,9 @@ function readFields(text: string): string[] {
 /** In a header of two split lines, the left cells are the names and the right cells their details. */
 function orderNames(names: Part[], { header }: Entry): Part[] {
   const splitLines = header.map(getAllCells).filter((cells) => cells.length > 1);
-  const sideCells = splitLines.length > 1 ? splitLines.flatMap((cells) => cells.slice(1)) : [];
+  const detailCells = splitLines.length > 1 ? splitLines.flatMap((cells) => cells.slice(1)) : [];
   return names.toSorted(
-    (a, b) => Number(sideCells.includes(a.cell)) - Number(sideCells.includes(b.cell)),
+    (a, b) => Number(detailCells.includes(a.cell)) - Number(detailCells.includes(b.cell)),
   );
 }
 
@@ -75,7 +64,7 @@ export function readEntryHeader(entry: Entry): EntryHeader {
     ...entry.header.flatMap((paragraph) =>
       getAllCells(paragraph).map((cell) => ({ cell, paragraph })),
     ),
-    ...entry.railCells.map((cell) => ({ cell })),
+    ...entry.sideCells.map((cell) => ({ cell })),
   ];
   const { startDate, endDate, sourceCells } = readDates(sources.map(({ cell }) => cell));
   const parts: Part[] = sources.flatMap((source) => {
@@ -90,4 +79,18 @@ export function readEntryHeader(entry: Entry): EntryHeader {
     entry,
   );
   return { startDate, endDate, names, location: '', link };
+}
+
+/** The description, preceded by each header line that gave no field. */
+export function readBullets(
+  entry: Entry,
+  header: EntryHeader,
+  usedParts: (Part | undefined)[],
+): string[] {
+  const unusedLines = entry.header.filter((paragraph) => {
+    const parts = header.names.filter((part) => part.paragraph === paragraph);
+    const isWhole = parts.length === 1 && parts[0]?.text === paragraph.text;
+    return isWhole && !usedParts.includes(parts[0]);
+  });
+  return [...unusedLines, ...entry.body].map((paragraph) => paragraph.text).filter(Boolean);
 }

@@ -1,6 +1,6 @@
-import { findDateRange } from './dates.js';
 import { type Position, readPositions } from './readPositions.js';
 import type { Paragraph } from '../layout/joinParagraphs.js';
+import { findDateRange } from '../vocabulary/dates.js';
 import { isTownName } from '../vocabulary/locations.js';
 import { scoreJobTitle } from '../vocabulary/roles.js';
 
@@ -8,7 +8,7 @@ const JOB_SENTENCE_PATTERN =
   /^(?:(?:currently|presently) )?work(?:ed|ing) (?:as|at|with|for|in) (?:an? )?(.{1,80}?) (?:as|at|with|for|in) (?:an? )?(.+)/i;
 
 /** Returns the entry's only name when that is not a job title: an employer or a subheading. */
-function getBannerText({ role, organisation }: Position): string {
+function getLoneOrganisation({ role, organisation }: Position): string {
   const loneName = role && organisation ? '' : role || organisation;
   return scoreJobTitle(loneName) <= 0 ? loneName : '';
 }
@@ -51,11 +51,11 @@ function shareEmployers(positions: Position[]): Position[] {
   positions.forEach((position, index) => {
     const next = positions[index + 1];
     const previous = jobs.at(-1);
-    const bannerText = getBannerText(position);
-    const isSubheading = bannerText !== '' && !position.endDate;
+    const loneOrganisation = getLoneOrganisation(position);
+    const isSubheading = loneOrganisation !== '' && !position.endDate;
 
-    if (bannerText && next && isEmployerOf(position, next)) {
-      employer = { ...position, organisation: bannerText };
+    if (loneOrganisation && next && isEmployerOf(position, next)) {
+      employer = { ...position, organisation: loneOrganisation };
     } else if (isSubheading && position.bullets.length === 0 && next) {
       employer = undefined;
     } else if (isSubheading && previous?.endDate) {

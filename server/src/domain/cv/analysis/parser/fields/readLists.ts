@@ -1,34 +1,15 @@
-import { findDateRange } from './dates.js';
-import { isProse } from './findHeaderLines.js';
-import { isLink } from './links.js';
-import { readEntryHeader, splitFields, trimPunctuation } from './readEntryHeader.js';
+import { readEntryHeader } from './readEntryHeader.js';
 import { hasSameFont } from '../layout/geometry.js';
 import { getAllCells, type Paragraph } from '../layout/joinParagraphs.js';
-import { startsWithLabel } from '../layout/wrapping.js';
-import { listDisplayNames } from '../vocabulary/locations.js';
-import { splitWords } from '../vocabulary/wordSet.js';
+import { findDateRange } from '../vocabulary/dates.js';
+import { removeLabel } from '../vocabulary/labels.js';
+import { PROFICIENCY_PATTERN } from '../vocabulary/languages.js';
+import { isLink } from '../vocabulary/links.js';
+import { isProse } from '../vocabulary/prose.js';
+import { splitFields, trimPunctuation } from '../vocabulary/punctuation.js';
 
 export type Certification = { name: string; issuer: string; date: string };
 export type Language = { name: string; proficiency: string };
-
-const LANGUAGE_NAMES = new Set([
-  ...listDisplayNames('language'),
-  'mandarin',
-  'cantonese',
-  'bengali',
-  'farsi',
-  'tagalog',
-]);
-const PROFICIENCY_PATTERN =
-  /^(?:native|fluent|bilingual|mother tongue|advanced|intermediate|beginner|basic|elementary|conversational|proficient|expert|professional working|[abc][12])(?: speaker| proficiency)?$/i;
-
-export function removeLabel(text: string): string {
-  return startsWithLabel(text) ? text.slice(text.indexOf(':') + 1).trim() : text;
-}
-
-export function namesSpokenLanguage(text: string): boolean {
-  return splitWords(text).some((word) => LANGUAGE_NAMES.has(word));
-}
 
 /** Commas separate items only in a list that has no stronger separator, and never in brackets. */
 function splitList(text: string): string[] {
@@ -90,7 +71,7 @@ export function readCertifications(paragraphs: Paragraph[]): Certification[] {
       names: [name, issuer],
       startDate,
       endDate,
-    } = readEntryHeader({ header, body: [], railCells: [] });
+    } = readEntryHeader({ header, body: [], sideCells: [] });
     const issuerText = issuer && !isProse(issuer.text) ? issuer.text : '';
     return name ? [{ name: name.text, issuer: issuerText, date: startDate || endDate }] : [];
   });

@@ -1,11 +1,13 @@
-import type { DateRange } from './dates.js';
-import { type EntryHeader, type Part, readEntryHeader } from './readEntryHeader.js';
-import { type NameScorer, separateLocation, separateNames } from './separateNames.js';
+import { type EntryHeader, type Part, readBullets, readEntryHeader } from './readEntryHeader.js';
+import { separateLocation, separateUnlistedTowns } from './separateLocation.js';
+import { type NameScorer, separateNames } from './separateNames.js';
 import { type Entry, splitEntries } from './splitEntries.js';
-import { findMaxBy, hasSameFont } from '../layout/geometry.js';
+import { findMaxBy } from '../findMaxBy.js';
+import { hasSameFont } from '../layout/geometry.js';
 import type { Paragraph } from '../layout/joinParagraphs.js';
-import { isLocation, isTownName } from '../vocabulary/locations.js';
-import { hasOccupationSuffix, isLegalSuffix } from '../vocabulary/roles.js';
+import type { DateRange } from '../vocabulary/dates.js';
+import { isLocation } from '../vocabulary/locations.js';
+import { hasOccupationSuffix } from '../vocabulary/roles.js';
 
 /** A job or a qualification: `role` is the title or degree, `organisation` the employer or school. */
 export type Position = DateRange & {
@@ -21,21 +23,6 @@ const MAX_LOCATION_WORD_COUNT = 5;
 const SUFFIX_VOTE_WEIGHT = 0.25;
 /** Two lower-case words in a row mark a short line of description that has no list marker. */
 const PHRASE_PATTERN = / \p{Ll}{3,} \p{Ll}{3,}/u;
-const TRAILING_NAME_PATTERN = /^(.+)(?:, | [-–—/] )(.+)$/;
-
-/** The description, preceded by each header line that gave no field. */
-export function readBullets(
-  entry: Entry,
-  header: EntryHeader,
-  usedParts: (Part | undefined)[],
-): string[] {
-  const unusedLines = entry.header.filter((paragraph) => {
-    const parts = header.names.filter((part) => part.paragraph === paragraph);
-    const isWhole = parts.length === 1 && parts[0]?.text === paragraph.text;
-    return isWhole && !usedParts.includes(parts[0]);
-  });
-  return [...unusedLines, ...entry.body].map((paragraph) => paragraph.text).filter(Boolean);
-}
 
 /** A town outside the vocabulary is the name that follows the organisation on its line. */
 function findUnlistedLocation(names: Part[], organisation?: Part, role?: Part): Part | undefined {
@@ -133,26 +120,6 @@ function mergeNamelessPositions(positions: Position[]): Position[] {
     }
   }
   return merged;
-}
-
-function separateTown(position: Position): Position {
-  const [, organisation, town = ''] = TRAILING_NAME_PATTERN.exec(position.organisation) ?? [];
-  return organisation && !position.location && isTownName(town) && !isLegalSuffix(town)
-    ? { ...position, organisation, location: town }
-    : position;
-}
-
-/** A town outside the vocabulary ends an organisation's name only if every entry is written so. */
-function separateUnlistedTowns(positions: Position[], paragraphs: Paragraph[]): Position[] {
-  const separatedPositions = positions.map(separateTown);
-  const sectionText = paragraphs.map(({ text }) => text.replace(/ [-–—/] /g, ', ')).join('\n');
-  const isConvention =
-    positions.length > 1 &&
-    separatedPositions.every(
-      ({ organisation, location }) =>
-        location && sectionText.includes(`${organisation}, ${location}`),
-    );
-  return isConvention ? separatedPositions : positions;
 }
 
 /** Positive when the header reads as a role and then an organisation, negative for the reverse. */

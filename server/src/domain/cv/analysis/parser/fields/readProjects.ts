@@ -1,8 +1,7 @@
-import type { DateRange } from './dates.js';
-import { readEntryHeader } from './readEntryHeader.js';
-import { readBullets } from './readPositions.js';
+import { readBullets, readEntryHeader } from './readEntryHeader.js';
 import { type Entry, splitEntries } from './splitEntries.js';
 import type { Paragraph } from '../layout/joinParagraphs.js';
+import type { DateRange } from '../vocabulary/dates.js';
 
 type Project = DateRange & { name: string; url: string; bullets: string[] };
 

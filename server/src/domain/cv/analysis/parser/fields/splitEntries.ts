@@ -1,132 +1,25 @@
-import { isDateText } from './dates.js';
-import {
-  findHeaderLines,
-  hasDate,
-  hasDateRange,
-  isDateLine,
-  isOneLineHeader,
-} from './findHeaderLines.js';
-import { isLink } from './links.js';
+import { findEntryStarts } from './findEntryStarts.js';
+import { findHeaderLines, isOneLineHeader } from './findHeaderLines.js';
 import { isTableHeader } from '../layout/flattenTable.js';
-import { findBodyStyle, findMaxBy, hasSameFont } from '../layout/geometry.js';
 import { getAllCells, type Paragraph } from '../layout/joinParagraphs.js';
 import type { Cell } from '../layout/types.js';
-import { isDescriptionLabel, startsWithFieldLabel } from '../vocabulary/labels.js';
+import { isDescriptionLabel } from '../vocabulary/labels.js';
 
 /** One job, qualification or project: the lines that name it, then those that describe it. */
-export type Entry = { header: Paragraph[]; body: Paragraph[]; railCells: Cell[] };
+export type Entry = { header: Paragraph[]; body: Paragraph[]; sideCells: Cell[] };
 
-const MAX_LINES_BEFORE_DATE = 3;
 const MAX_HEADER_LINE_COUNT = 4;
-// Gaps are multiples of the font size.
-const MIN_DISTINCT_GAP = 0.15;
-const MAX_HEADER_LINE_GAP = 1.6;
-
-/** How strongly each cue suggests that a line is the first of its entry. */
-const START_WEIGHTS = {
-  wholeHeader: 6,
-  widestGapAbove: 2.5,
-  fontOfFirstEntry: 2,
-  offsetOfFirstEntry: 1,
-  link: -5,
-};
-
-/** A date in a rail can sit beside the description, a line or two below the header that it dates. */
-function findDatedIndexes(paragraphs: Paragraph[], isHeader: boolean[]): number[] {
-  const indexes = paragraphs.flatMap((paragraph, index) => {
-    // A lone year just below a dated line is part of a name, as in "Expo 2020".
-    const previous = paragraphs[index - 1];
-    const isBelowRange =
-      previous &&
-      isHeader[index - 1] &&
-      hasDateRange(previous) &&
-      paragraph.gapBefore < MAX_HEADER_LINE_GAP;
-    if (isHeader[index]) return (isBelowRange ? hasDateRange : hasDate)(paragraph) ? [index] : [];
-    const hasRailDate = paragraph.railCells.some((cell) => isDateText(cell.text));
-    return hasRailDate && isHeader[index - 1] ? [index - 1] : [];
-  });
-  return [...new Set(indexes)];
-}
-
-/** Each date belongs to one entry, which starts on the likeliest header line at or above it. */
-function findDatedStarts(paragraphs: Paragraph[], isHeader: boolean[]): Map<number, number> {
-  const datedIndexByStart = new Map<number, number>();
-  let model: { paragraph: Paragraph; dateOffset: number } | undefined;
-  let previousDatedIndex = -1;
-
-  for (const datedIndex of findDatedIndexes(paragraphs, isHeader)) {
-    const floorIndex = Math.max(previousDatedIndex + 1, datedIndex - MAX_LINES_BEFORE_DATE);
-    const firstIndex = Math.max(floorIndex, isHeader.lastIndexOf(false, datedIndex) + 1);
-    const candidates = paragraphs.slice(firstIndex, datedIndex + 1);
-    const maxGap = Math.max(...candidates.map((candidate) => candidate.gapBefore));
-    // Two lines that each have a left and a right cell are a whole header.
-    const splitLines = candidates
-      .slice(-2)
-      .filter((line) => getAllCells(line).length > 1 && !startsWithFieldLabel(line.text));
-    const wholeHeaderStart =
-      candidates.slice(-1).find(isOneLineHeader) ??
-      (splitLines.length === 2 ? splitLines[0] : undefined);
-    const start = findMaxBy(candidates, (candidate) => {
-      const dateOffset = candidates.length - 1 - candidates.indexOf(candidate);
-      return (
-        (candidate === wholeHeaderStart ? START_WEIGHTS.wholeHeader : 0) +
-        (candidate.gapBefore >= maxGap - MIN_DISTINCT_GAP ? START_WEIGHTS.widestGapAbove : 0) +
-        (model && hasSameFont(model.paragraph, candidate) ? START_WEIGHTS.fontOfFirstEntry : 0) +
-        (model?.dateOffset === dateOffset ? START_WEIGHTS.offsetOfFirstEntry : 0) +
-        (isLink(candidate.text) ? START_WEIGHTS.link : 0)
-      );
-    });
-    if (!start) continue;
-    const startIndex = firstIndex + candidates.indexOf(start);
-    model ??= { paragraph: start, dateOffset: datedIndex - startIndex };
-    datedIndexByStart.set(startIndex, datedIndex);
-    previousDatedIndex = datedIndex;
-  }
-  return datedIndexByStart;
-}
-
-/** An entry without a date starts in the font of the section's first line, or on a split line. */
-function findUndatedStarts(paragraphs: Paragraph[], isHeader: boolean[]): number[] {
-  const [lead] = paragraphs;
-  if (!lead) return [];
-  const bodyStyle = findBodyStyle(paragraphs.filter((_paragraph, index) => !isHeader[index]));
-  const isUndatedSection = !paragraphs.some(hasDate);
-  const isLeadFontDistinct = !bodyStyle || !hasSameFont(lead, bodyStyle);
-
-  return paragraphs.flatMap((paragraph, index) => {
-    const previous = paragraphs[index - 1];
-    if (!previous) return [index];
-    if (!isHeader[index] || isDateText(paragraph.text)) return [];
-    if (isUndatedSection && paragraph.cells.length > 1 && previous.cells.length === 1)
-      return [index];
-    if (!hasSameFont(lead, paragraph)) return [];
-    const isSetApart =
-      paragraph.gapBefore > (paragraphs[index + 1]?.gapBefore ?? Infinity) + MIN_DISTINCT_GAP;
-    const isStart = isHeader[index - 1]
-      ? isLeadFontDistinct && (isSetApart || paragraph.gapBefore > MAX_HEADER_LINE_GAP)
-      : isLeadFontDistinct || previous.hasMarker;
-    return isStart ? [index] : [];
-  });
-}
 
 function isLabelLine(paragraph: Paragraph): boolean {
-  const isDescriptionLead = !paragraph.hasMarker && isDescriptionLabel(paragraph.text);
-  return isDescriptionLead || isTableHeader(getAllCells(paragraph));
+  const isDescriptionHeading = !paragraph.hasMarker && isDescriptionLabel(paragraph.text);
+  return isDescriptionHeading || isTableHeader(getAllCells(paragraph));
 }
 
 /** Stage 5: divides the paragraphs of a section into entries. */
 export function splitEntries(sectionParagraphs: Paragraph[]): Entry[] {
   const paragraphs = sectionParagraphs.filter((paragraph) => !isLabelLine(paragraph));
   const isHeader = findHeaderLines(paragraphs);
-  const datedIndexByStart = findDatedStarts(paragraphs, isHeader);
-  const datedHeaders = [...datedIndexByStart].map(([firstIndex, datedIndex]) => {
-    const startsWithDateLine = firstIndex === datedIndex && isDateLine(paragraphs[datedIndex]);
-    return { firstIndex, lastIndex: startsWithDateLine ? datedIndex + 1 : datedIndex };
-  });
-  const undatedStarts = findUndatedStarts(paragraphs, isHeader).filter((index) =>
-    datedHeaders.every(({ firstIndex, lastIndex }) => index < firstIndex || index > lastIndex),
-  );
-  const starts = [...datedIndexByStart.keys(), ...undatedStarts].sort((a, b) => a - b);
+  const starts = findEntryStarts(paragraphs, isHeader);
 
   return starts.map((start, entryIndex) => {
     const members = paragraphs.slice(start, starts[entryIndex + 1]);
@@ -138,6 +31,6 @@ export function splitEntries(sectionParagraphs: Paragraph[]): Entry[] {
     );
     const header = bodyIndex < 0 ? members : members.slice(0, bodyIndex);
     const body = members.slice(header.length);
-    return { header, body, railCells: body.flatMap((paragraph) => paragraph.railCells) };
+    return { header, body, sideCells: body.flatMap((paragraph) => paragraph.sideCells) };
   });
 }

@@ -1,32 +1,18 @@
-import { cleanCellText, cleanRunText, isMarker } from './glyphs.js';
+import { groupIntoRows } from './geometry.js';
+import { cleanCellText, cleanRunText } from './glyphs.js';
+import { isMarker } from './markers.js';
 import type { Cell, TextRun } from './types.js';
-import { isDateText } from '../fields/dates.js';
+import { isDateText } from '../vocabulary/dates.js';
 
 // Distances are multiples of the font size.
-const BASELINE_TOLERANCE = 0.5;
 const MIN_WORD_GAP = 0.13;
 const MIN_CELL_GAP = 1.05;
-const MIN_DATE_RAIL_GAP = 0.4;
+const MIN_DATE_COLUMN_GAP = 0.4;
 const MAX_MARKER_GAP = 3.5;
 const MAX_OVERPRINT_OFFSET = 0.15;
 
-const MAX_BASELINE_JITTER_PT = 0.1;
 const ICON_CHARACTER_PATTERN = /^[b-z!"#'()/:;<=?@[\]^_`{}~¡¢¤-¶¸-º¼-ÿ]$/;
 const RIGHT_TO_LEFT_PATTERN = /^[\p{Script=Arabic}\p{Script=Hebrew}\p{M}\s]+$/u;
-
-/** Groups items that share a baseline. Rows run top to bottom, and their items left to right. */
-export function groupIntoRows<Item extends TextRun>(items: Item[]): Item[][] {
-  const rows: Item[][] = [];
-  for (const item of items.toSorted((a, b) => a.baseline - b.baseline)) {
-    const row = rows.at(-1);
-    const first = row?.[0];
-    const tolerance = BASELINE_TOLERANCE * Math.min(item.fontSize, first?.fontSize ?? 0);
-    const isLevelWithLast = item.baseline - (row?.at(-1)?.baseline ?? 0) < MAX_BASELINE_JITTER_PT;
-    if (first && (isLevelWithLast || item.baseline - first.baseline <= tolerance)) row.push(item);
-    else rows.push([item]);
-  }
-  return rows.map((row) => row.sort((a, b) => a.left - b.left));
-}
 
 function measureGap(previous: TextRun, next: TextRun): number {
   return (next.left - previous.right) / Math.max(previous.fontSize, next.fontSize);
@@ -42,7 +28,7 @@ function isOverprint(previous: TextRun, next: TextRun): boolean {
 /** A date that fills its narrow column leaves a small gap before the title beside it. */
 function isDateBeforeTitle(group: TextRun[], previous: TextRun, next: TextRun): boolean {
   return (
-    measureGap(previous, next) > MIN_DATE_RAIL_GAP &&
+    measureGap(previous, next) > MIN_DATE_COLUMN_GAP &&
     next.fontId !== previous.fontId &&
     /^\p{Lu}/u.test(next.text) &&
     isDateText(joinRuns(group))
@@ -64,7 +50,7 @@ function splitAtWideGaps(row: TextRun[]): TextRun[][] {
   return groups;
 }
 
-/** Arabic and Hebrew runs arrive from left to right, so each stretch of them is reversed. */
+/** Arabic and Hebrew runs arrive from left to right, so each sequence of them is reversed. */
 function restoreLogicalOrder(pieces: string[]): string[] {
   const orderedPieces: string[] = [];
   let insertIndex = 0;

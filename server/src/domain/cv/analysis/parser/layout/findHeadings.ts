@@ -1,6 +1,7 @@
-import { findBodyStyle, findMaxBy, hasSameFont, hasSameSize } from './geometry.js';
+import { findBodyStyle, hasSameFont, hasSameSize } from './geometry.js';
 import type { Line, TextRun, TextStyle } from './types.js';
-import { isDateText } from '../fields/dates.js';
+import { findMaxBy } from '../findMaxBy.js';
+import { isDateText } from '../vocabulary/dates.js';
 import {
   findHeadingKind,
   findQualifiedHeadingKind,
@@ -19,11 +20,11 @@ type Candidate = TextStyle & {
 const MIN_LARGE_SIZE_RATIO = 1.12;
 const MIN_SECONDARY_SIZE_RATIO = 0.85;
 const MAX_HEADING_WORD_COUNT = 5;
-const MAX_MODEL_CANDIDATE_COUNT = 100;
+const MAX_REFERENCE_CANDIDATE_COUNT = 100;
 /** Four points of size count as much as one more kind of section set in a style. */
-const MODEL_SCORE_PER_POINT = 0.25;
+const REFERENCE_SCORE_PER_POINT = 0.25;
 
-/** In a narrow rail a heading wraps, so it is also read together with the cell below it. */
+/** In a narrow side column a heading wraps, so it is also read together with the cell below it. */
 function findKnownKind(cell: TextRun, cellBelow?: TextRun): SectionKind | undefined {
   const isWrapped = cellBelow && hasSameFont(cell, cellBelow) && findHeadingKind(cellBelow.text);
   return (
@@ -55,25 +56,28 @@ function hasSameStyle(a: Candidate, b: Candidate): boolean {
 }
 
 /** Returns a heading in the style that the most kinds of section share. */
-function findModelHeading(knownCandidates: Candidate[]): Candidate | undefined {
-  return findMaxBy(knownCandidates.slice(0, MAX_MODEL_CANDIDATE_COUNT), (candidate) => {
+function findReferenceHeading(knownCandidates: Candidate[]): Candidate | undefined {
+  return findMaxBy(knownCandidates.slice(0, MAX_REFERENCE_CANDIDATE_COUNT), (candidate) => {
     const peerKinds = knownCandidates
       .filter((other) => hasSameStyle(candidate, other))
       .map((peer) => peer.kind);
-    return new Set(peerKinds).size + candidate.fontSize * MODEL_SCORE_PER_POINT;
+    return new Set(peerKinds).size + candidate.fontSize * REFERENCE_SCORE_PER_POINT;
   });
 }
 
 /** A known word in another style, as a sidebar may use, is a heading only if it stands out. */
-function isSecondaryHeading(candidate: Candidate, model: Candidate): boolean {
+function isSecondaryHeading(candidate: Candidate, reference: Candidate): boolean {
   // A font has a different id on each page of some files.
-  const isOnOtherPage = candidate.line.pageIndex !== model.line.pageIndex;
+  const isOnOtherPage = candidate.line.pageIndex !== reference.line.pageIndex;
   const isProminent =
-    candidate.isLarge || candidate.isUpperCase || (isOnOtherPage && hasSameSize(model, candidate));
+    candidate.isLarge ||
+    candidate.isUpperCase ||
+    (isOnOtherPage && hasSameSize(reference, candidate));
   // Skills and languages are also subheadings, but experience and education never are.
   const isMainKind = candidate.kind === 'experience' || candidate.kind === 'education';
   return (
-    isProminent && (isMainKind || candidate.fontSize >= model.fontSize * MIN_SECONDARY_SIZE_RATIO)
+    isProminent &&
+    (isMainKind || candidate.fontSize >= reference.fontSize * MIN_SECONDARY_SIZE_RATIO)
   );
 }
 
@@ -86,9 +90,9 @@ function hasHeadingShape({ text, line }: Candidate): boolean {
 }
 
 /** Returns the headings outside the vocabulary, or none when entry titles share the heading style. */
-function findUnknownHeadings(candidates: Candidate[], model: Candidate): Set<Candidate> {
+function findUnknownHeadings(candidates: Candidate[], reference: Candidate): Set<Candidate> {
   const isPeer = (candidate: Candidate): boolean =>
-    !candidate.kind && hasSameFont(model, candidate) && hasSameStyle(model, candidate);
+    !candidate.kind && hasSameFont(reference, candidate) && hasSameStyle(reference, candidate);
   const knownCount = candidates.filter((candidate) => candidate.kind).length;
   const isStyleShared =
     candidates.filter(isPeer).length > knownCount * 2 ||
@@ -100,14 +104,14 @@ function findUnknownHeadings(candidates: Candidate[], model: Candidate): Set<Can
 /** Learns the document's heading style from the known headings, and returns every heading line. */
 export function findHeadings(lines: Line[]): Map<Line, SectionKind> {
   const candidates = listCandidates(lines);
-  const model = findModelHeading(candidates.filter((candidate) => candidate.kind));
-  if (!model) return new Map();
-  const unknownHeadings = findUnknownHeadings(candidates, model);
+  const reference = findReferenceHeading(candidates.filter((candidate) => candidate.kind));
+  if (!reference) return new Map();
+  const unknownHeadings = findUnknownHeadings(candidates, reference);
 
   const classifyCandidate = (candidate: Candidate): SectionKind | undefined => {
     const { kind, text } = candidate;
-    if (!hasSameStyle(model, candidate))
-      return isSecondaryHeading(candidate, model) ? kind : undefined;
+    if (!hasSameStyle(reference, candidate))
+      return isSecondaryHeading(candidate, reference) ? kind : undefined;
     if (kind || !hasHeadingShape(candidate)) return kind;
     return findQualifiedHeadingKind(text) ?? (unknownHeadings.has(candidate) ? 'other' : undefined);
   };

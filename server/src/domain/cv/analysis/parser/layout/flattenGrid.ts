@@ -1,7 +1,7 @@
 import { getExtent, hasSameFont } from './geometry.js';
 import { buildLine } from './lines.js';
 import type { Cell, Line } from './types.js';
-import { findDateRange, isDateText } from '../fields/dates.js';
+import { findDateRange, isDateText } from '../vocabulary/dates.js';
 
 const ALIGNMENT_TOLERANCE_PT = 2;
 
@@ -24,7 +24,7 @@ function findColumnIndex(titles: Cell[], cell: Cell): number {
 /**
  * Rereads a section of side-by-side cards one column at a time. Cards have titles in one font with
  * details in another below each; any other section is returned unchanged. With `needsDates`, every
- * column must hold a date, which tells two jobs from one job whose header has two columns.
+ * column must hold a date, which distinguishes two jobs from one job whose header has two columns.
  */
 export function flattenGrid(lines: Line[], needsDates: boolean): Line[] {
   const [titleLine, detailLine] = lines;

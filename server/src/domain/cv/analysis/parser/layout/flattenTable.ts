@@ -1,8 +1,8 @@
-import { findMaxBy } from './geometry.js';
-import { removeMarker, startsWithMarker } from './glyphs.js';
 import { buildLine, joinCells } from './lines.js';
+import { removeMarker, startsWithMarker } from './markers.js';
 import type { Cell, Line } from './types.js';
-import { findDateRange } from '../fields/dates.js';
+import { findMaxBy } from '../findMaxBy.js';
+import { findDateRange } from '../vocabulary/dates.js';
 import { FIELD_LABEL_PATTERN, isDateLabel, isDescriptionLabel } from '../vocabulary/labels.js';
 
 const MIN_COLUMN_COUNT = 3;

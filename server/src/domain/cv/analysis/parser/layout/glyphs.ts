@@ -16,8 +16,6 @@ const SYMBOL_BULLET_PATTERN = /^\s*[\uF06C\uF06E\uF076\uF0A7\uF0A8\uF0B7\uF0D8\u
 const ICON_PATTERN = /[\p{Co}☎☏✆✉⌂📞📱📧📩📍🏠🌐🔗📅💼🎓👤]\uFE0F?/gu;
 const UNMAPPED_GLYPH_PATTERN = /[\0\uFFFD]/g;
 const INVISIBLE_PATTERN = /[\u00AD\u200B\u200E\u200F\u2060\uFEFF\p{Cs}]|[^\P{Cc}\0\s]/gu;
-const MARKER_PATTERN = /^(?:[•●○◦▪▫■□‣⁃∙·►▸▶➢➤➔→✓✔❖◆◇♦★␣]\s*|[-–—*»>o+]\s+|\d{1,2}[.)]\s+)(?=\S)/u;
-const LONE_MARKER_PATTERN = /^(?:[•●○◦▪▫■□‣⁃∙·►▸▶➢➤➔→✓✔❖◆◇♦★␣\-–—*»>o+]|\d{1,2}[.)])$/u;
 
 /** A font without a Unicode map yields NUL for a ligature. The letters around it tell which. */
 const LIGATURE_RULES: [RegExp, string][] = [
@@ -128,16 +126,4 @@ export function cleanCellText(text: string): string {
     .replace(/\s+/g, ' ')
     .trim();
   return removeLetterSpacing(plainText).normalize('NFC');
-}
-
-export function isMarker(text: string): boolean {
-  return LONE_MARKER_PATTERN.test(text.trim());
-}
-
-export function startsWithMarker(text: string): boolean {
-  return MARKER_PATTERN.test(text);
-}
-
-export function removeMarker(text: string): string {
-  return text.replace(MARKER_PATTERN, '');
 }

@@ -1,72 +1,21 @@
-import { getExtent, getWidth } from './geometry.js';
-import { removeMarker, startsWithMarker } from './glyphs.js';
+import { getExtent } from './geometry.js';
+import { removeMarker, startsWithMarker } from './markers.js';
+import { type MainLine, separateSideCells } from './separateSideCells.js';
 import type { Cell, Line, TextRun } from './types.js';
-import { isContinuation, MAX_WRAP_GAP, measureLineGap, type Row } from './wrapping.js';
-import { isDateText, isDurationText } from '../fields/dates.js';
-import { isLocation } from '../vocabulary/locations.js';
+import { isContinuation, MAX_WRAP_GAP, measureLineGap } from './wrapping.js';
 
 /** Wrapped lines, joined. The `TextRun` fields other than `text` are those of the first line. */
 export type Paragraph = TextRun & {
   cells: Cell[];
-  /** Dates, places and labels set apart at the side of the paragraph's lines. */
-  railCells: Cell[];
+  /** Dates, locations and labels at the side of the paragraph's lines. */
+  sideCells: Cell[];
   hasMarker: boolean;
   /** The distance from the previous baseline, as a multiple of the font size. */
   gapBefore: number;
 };
 
-/** A right rail starts beyond this share of the region's width. */
-const RIGHT_RAIL_START_SHARE = 0.7;
 const SUFFIX_PATTERN =
   /^(?:(?:[aei]?ti|si)ons?|ments?|ings?|it(?:y|ies)|ness|[ae]nces?|ical(?:ly)?|ures?|ous|ly)\b/u;
-
-function isMetadata(text: string): boolean {
-  return isDateText(text) || isDurationText(text) || isLocation(text) || /^present$/i.test(text);
-}
-
-/**
- * A left rail ends where the text beside its dates starts. There is none when that text is
- * right-aligned, or when the rest of the section runs across that point instead of starting there.
- */
-function findLeftRailEnd(lines: Line[]): number {
-  const cellsBesideDates = lines.flatMap(({ cells: [first, second], region }) =>
-    first && second && second.left < (region.left + region.right) / 2 && isDateText(first.text)
-      ? [second]
-      : [],
-  );
-  if (cellsBesideDates.length === 0) return -Infinity;
-
-  const railEnd = getExtent(cellsBesideDates).left;
-  const otherCells = lines
-    .flatMap((line) => line.cells)
-    .filter((cell) => !cellsBesideDates.includes(cell));
-  const startsInRail = (cell: Cell): boolean => cell.left < railEnd - cell.fontSize;
-  const crossingCount = otherCells.filter(
-    (cell) => startsInRail(cell) && cell.right > railEnd,
-  ).length;
-  const mainCount = otherCells.filter((cell) => !startsInRail(cell)).length;
-  return crossingCount > mainCount ? -Infinity : railEnd;
-}
-
-/** Separates the cells beside the main text, which would otherwise interrupt a wrapped sentence. */
-function separateRails(lines: Line[]): Row[] {
-  const leftRailEnd = findLeftRailEnd(lines);
-
-  return lines.map((line) => {
-    const rightRailStart = line.region.left + getWidth(line.region) * RIGHT_RAIL_START_SHARE;
-    const railCells = line.cells.filter(
-      (cell, index) =>
-        cell.right < leftRailEnd ||
-        ((index > 0 || cell.left > rightRailStart) && isMetadata(cell.text)),
-    );
-    const cells = line.cells.filter((cell) => !railCells.includes(cell));
-    const text = cells.map((cell) => cell.text).join(' ');
-    const { left, right } = cells.length > 0 ? getExtent(cells) : line;
-    const { baseline, fontSize, fontId } = cells[0] ?? line;
-    const { pageIndex, region } = line;
-    return { text, left, right, baseline, fontSize, fontId, cells, pageIndex, region, railCells };
-  });
-}
 
 /** A trailing hyphen stays unless a suffix follows, since it may belong to a compound word. */
 function joinWrappedText(text: string, nextText: string): string {
@@ -76,7 +25,10 @@ function joinWrappedText(text: string, nextText: string): string {
   return isJoinedWithoutSpace ? text + nextText : `${text} ${nextText}`;
 }
 
-function buildParagraph([first, ...otherRows]: [Row, ...Row[]], previous?: Row): Paragraph {
+function buildParagraph(
+  [first, ...otherRows]: [MainLine, ...MainLine[]],
+  previous?: MainLine,
+): Paragraph {
   const wrappedTexts = otherRows.map((row) => row.text).filter(Boolean);
   const text = wrappedTexts.reduce(joinWrappedText, removeMarker(first.text));
   const cells = first.cells.map((cell) => ({
@@ -93,7 +45,7 @@ function buildParagraph([first, ...otherRows]: [Row, ...Row[]], previous?: Row):
     fontSize,
     fontId,
     cells: wrappedTexts.length > 0 ? cells.slice(0, 1).map((cell) => ({ ...cell, text })) : cells,
-    railCells: [first, ...otherRows].flatMap((row) => row.railCells),
+    sideCells: [first, ...otherRows].flatMap((row) => row.sideCells),
     hasMarker: startsWithMarker(first.text),
     gapBefore: previous ? measureLineGap(previous, first) : Infinity,
   };
@@ -101,11 +53,11 @@ function buildParagraph([first, ...otherRows]: [Row, ...Row[]], previous?: Row):
 
 /** Stage 4: joins the wrapped lines of one section into paragraphs and list items. */
 export function joinParagraphs(lines: Line[], isList: boolean): Paragraph[] {
-  const rows = separateRails(lines);
+  const rows = separateSideCells(lines);
   const context = { textRight: getExtent(rows.flatMap((row) => row.cells)).right, isList };
-  const groups: [Row, ...Row[]][] = [];
+  const groups: [MainLine, ...MainLine[]][] = [];
 
-  const belongsToGroup = (group: [Row, ...Row[]], row: Row): boolean => {
+  const belongsToGroup = (group: [MainLine, ...MainLine[]], row: MainLine): boolean => {
     if (row.text === '') return measureLineGap(group.at(-1) ?? group[0], row) <= MAX_WRAP_GAP;
     const previous = group.findLast(({ text }) => text !== '');
     return previous !== undefined && isContinuation(group[0], previous, row, context);
@@ -118,7 +70,7 @@ export function joinParagraphs(lines: Line[], isList: boolean): Paragraph[] {
   return groups.map((group, index) => buildParagraph(group, groups[index - 1]?.at(-1)));
 }
 
-/** Returns the cells of a paragraph and its rails from left to right. */
+/** Returns the cells of a paragraph, its side cells included, from left to right. */
 export function getAllCells(paragraph: Paragraph): Cell[] {
-  return [...paragraph.cells, ...paragraph.railCells].sort((a, b) => a.left - b.left);
+  return [...paragraph.cells, ...paragraph.sideCells].sort((a, b) => a.left - b.left);
 }

@@ -1,7 +1,7 @@
 import { hasSameFont } from './geometry.js';
 import { buildLine, joinCells } from './lines.js';
 import type { Cell, Line } from './types.js';
-import { findDateRange, isDateText } from '../fields/dates.js';
+import { findDateRange, isDateText } from '../vocabulary/dates.js';
 import { findHeadingKind } from '../vocabulary/headings.js';
 
 /** Lines of the text beside a date can lie between the date's own lines. */

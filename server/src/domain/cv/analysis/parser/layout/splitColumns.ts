@@ -1,9 +1,9 @@
-import { groupIntoRows } from './buildCells.js';
 import { isTableHeader } from './flattenTable.js';
-import { findMaxBy, getExtent, getWidth } from './geometry.js';
+import { getExtent, getWidth, groupIntoRows } from './geometry.js';
 import { buildLine } from './lines.js';
 import type { Cell, Region } from './types.js';
-import { isDateText } from '../fields/dates.js';
+import { findMaxBy } from '../findMaxBy.js';
+import { isDateText } from '../vocabulary/dates.js';
 import { findHeadingKind } from '../vocabulary/headings.js';
 import { FIELD_LABEL_PATTERN } from '../vocabulary/labels.js';
 
@@ -27,7 +27,7 @@ function findGutterCandidates(cells: Cell[], headings: Set<Cell>): number[] {
     .map(([left]) => left - ALIGNMENT_TOLERANCE_PT);
 }
 
-/** Returns each stretch of consecutive rows in which no cell crosses `gutterX`. */
+/** Returns each sequence of rows in which no cell crosses `gutterX`. */
 function findUncrossedBands(rows: Cell[][], gutterX: number): Cell[][] {
   const bands: Cell[][] = [[]];
   for (const row of rows) {
@@ -52,7 +52,7 @@ function hasHeadedContent(cells: Cell[], headings: Set<Cell>): boolean {
 }
 
 /**
- * Tells columns from a rail of dates, labels or headings, which belongs to the rows beside it.
+ * Distinguishes independent columns from a side column of dates, labels or headings, which belongs to the rows beside it.
  * Columns each have a heading with content below it, or else their baselines are unrelated.
  */
 function areIndependentColumns(left: Cell[], right: Cell[], headings: Set<Cell>): boolean {

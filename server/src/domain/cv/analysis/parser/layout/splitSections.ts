@@ -1,8 +1,8 @@
 import { findHeadings } from './findHeadings.js';
-import { findMaxBy } from './geometry.js';
 import { joinWrappedHeadings } from './joinWrappedCells.js';
 import { buildLine } from './lines.js';
 import type { Line, Region } from './types.js';
+import { findMaxBy } from '../findMaxBy.js';
 import type { SectionKind } from '../vocabulary/headings.js';
 
 /** The text above the first heading is a `contact` section whose `heading` is empty. */

@@ -1,10 +1,9 @@
 import { getWidth, hasSameFont, hasSameSize } from './geometry.js';
-import { startsWithMarker } from './glyphs.js';
-import type { Cell, Line } from './types.js';
-import { findDateRange, isDateText } from '../fields/dates.js';
-
-/** A line whose `cells` and `text` exclude the dates and places set apart at its side. */
-export type Row = Line & { railCells: Cell[] };
+import { startsWithMarker } from './markers.js';
+import type { MainLine } from './separateSideCells.js';
+import type { Line } from './types.js';
+import { findDateRange, isDateText } from '../vocabulary/dates.js';
+import { startsWithLabel } from '../vocabulary/labels.js';
 
 export type WrapContext = {
   /** The right edge of the section's longest line. */
@@ -26,11 +25,6 @@ const MIN_WIDE_TEXT_SHARE = 0.7;
 const OPEN_ENDING_PATTERN =
   /(?:[,;&/|·•(–—-]|\b(?:and|or|of|the|an?|to|for|with|in|by|at|on|from))$/;
 const STATEMENT_OPENER_PATTERN = /^(?:\p{Lu}\p{Ll}+ed|Led|Built|Ran|Wrote|Taught|Cut|Grew|Won) /u;
-const LABEL_PATTERN = /^\p{Lu}[\p{L} &/-]{1,30}:(?: |$)/u;
-
-export function startsWithLabel(text: string): boolean {
-  return LABEL_PATTERN.test(text);
-}
 
 export function measureLineGap(previous: Line, next: Line): number {
   const isBelow = previous.pageIndex === next.pageIndex && next.baseline > previous.baseline;
@@ -38,7 +32,7 @@ export function measureLineGap(previous: Line, next: Line): number {
 }
 
 /** Whether the first word of `next` would have overflowed the end of `previous`. */
-function isLineFull(previous: Row, next: Row, textRight: number): boolean {
+function isLineFull(previous: MainLine, next: MainLine, textRight: number): boolean {
   const firstWord = next.text.split(' ')[0] ?? '';
   const wordWidth = (getWidth(next) / next.text.length) * (firstWord.length + 2);
   const { region } = previous;
@@ -57,11 +51,11 @@ function startsInLowerCase(text: string): boolean {
 }
 
 /** Decides between a wrap and a new item, when `previous` is full and `row` has a capital. */
-function readsAsOneItem(previous: Row, row: Row, isList: boolean): boolean {
+function isSameItem(previous: MainLine, row: MainLine, isList: boolean): boolean {
   const isNewStatement = /[.!?]$/.test(previous.text) || STATEMENT_OPENER_PATTERN.test(row.text);
   const hasDate =
     [previous, row].some(({ text }) => findDateRange(text)?.startDate) ||
-    row.railCells.some((cell) => isDateText(cell.text));
+    row.sideCells.some((cell) => isDateText(cell.text));
   const hasMixedFonts = previous.cells[0]?.firstFontText !== previous.text;
   const hasSeveralParts = (isList ? /[,;|·•]/ : / /).test(previous.text);
   return (
@@ -71,9 +65,9 @@ function readsAsOneItem(previous: Row, row: Row, isList: boolean): boolean {
 
 /** Whether `row` continues the paragraph that runs from `first` to `previous`. */
 export function isContinuation(
-  first: Row,
-  previous: Row,
-  row: Row,
+  first: MainLine,
+  previous: MainLine,
+  row: MainLine,
   { textRight, isList }: WrapContext,
 ): boolean {
   if (startsWithMarker(row.text) || !hasSameSize(previous, row)) return false;
@@ -92,5 +86,5 @@ export function isContinuation(
   );
   if (isStructured || startsWithLabel(row.text)) return false;
   if (OPEN_ENDING_PATTERN.test(previous.text)) return true;
-  return isFull && (startsInLowerCase(row.text) || readsAsOneItem(previous, row, isList));
+  return isFull && (startsInLowerCase(row.text) || isSameItem(previous, row, isList));
 }

@@ -1,7 +1,7 @@
 import { hasJobTitleWord } from './roles.js';
 import type { CvSectionKind } from '../../../../../schemas/cvContent.js';
 
-/** `other` is a section that the builder has no place for, such as awards or interests. */
+/** `other` is a section that the builder has no field for, such as awards or interests. */
 export type SectionKind = CvSectionKind | 'other';
 
 /** Each pattern matches a whole heading in lower case, with everything but letters removed. */

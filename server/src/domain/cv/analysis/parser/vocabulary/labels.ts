@@ -1,3 +1,5 @@
+import { splitFields } from './punctuation.js';
+
 const DATE_LABELS =
   'duration|dates?(?: of employment| employed)?|period|years?(?: of passing)?|from|to';
 const NAME_LABELS =
@@ -13,6 +15,16 @@ export const FIELD_LABEL_PATTERN = new RegExp(
 
 const DATE_LABEL_PATTERN = new RegExp(`^(?:${DATE_LABELS})\\b`, 'i');
 const DESCRIPTION_LABEL_PATTERN = new RegExp(`^${DESCRIPTION_LABELS}:?$`, 'i');
+const LABEL_PATTERN = /^\p{Lu}[\p{L} &/-]{1,30}:(?: |$)/u;
+
+export const CONTACT_LABEL_PATTERN =
+  /\b(?:(?:full )?name|e-?mail(?: address| id)?|(?:phone|tel(?:ephone)?|mobile|cell|contact)(?: number| no\.?)?|address|location|web(?:site)?|linkedin|github|portfolio|[cehmpt]) ?:/gi;
+
+export const DOCUMENT_TITLE_PATTERN =
+  /^(?:curriculum vitae|r[eé]sum[eé]|cv)(?: of| for)?\b\W*|\W+(?:curriculum vitae|r[eé]sum[eé]|cv)$/i;
+
+/** The visible text of a hyperlink, which is neither a name nor a town. */
+export const LINK_TEXT_PATTERN = /^\W*(?:linkedin|github|portfolio|website)$/i;
 
 export function startsWithFieldLabel(text: string): boolean {
   return text.includes(':') && FIELD_LABEL_PATTERN.test(text);
@@ -25,4 +37,17 @@ export function isDateLabel(text: string): boolean {
 /** Whether `text` only introduces an entry's description, as "Duties:" does. */
 export function isDescriptionLabel(text: string): boolean {
   return DESCRIPTION_LABEL_PATTERN.test(text);
+}
+
+export function startsWithLabel(text: string): boolean {
+  return LABEL_PATTERN.test(text);
+}
+
+export function removeLabel(text: string): string {
+  return startsWithLabel(text) ? text.slice(text.indexOf(':') + 1).trim() : text;
+}
+
+/** Splits a line of contact details into its values, without their labels. */
+export function splitContactFields(text: string): string[] {
+  return splitFields(text.replace(CONTACT_LABEL_PATTERN, '\t'));
 }

@@ -1,7 +1,7 @@
 import { scoreJobTitle, scoreQualification } from './roles.js';
-import { createWordSet } from './wordSet.js';
+import { createWordSet, listDisplayNames } from './wordSet.js';
 
-const PLACE_NAMES = createWordSet(`
+const LOCATION_NAMES = createWordSet(`
   remote hybrid online on-site onsite uk usa us uae u.s. u.k. england scotland wales
   northern_ireland korea turkey
   london manchester birmingham leeds glasgow edinburgh liverpool bristol sheffield cardiff belfast
@@ -27,24 +27,11 @@ const ADDRESS_PATTERN =
 const MAX_LOCATION_LENGTH = 50;
 const MAX_TOWN_WORD_COUNT = 3;
 
-/** Returns the English names of the two-letter region or language codes, in lower case. */
-export function listDisplayNames(type: 'region' | 'language'): Set<string> {
-  const letters = [
-    ...(type === 'region' ? 'ABCDEFGHIJKLMNOPQRSTUVWXYZ' : 'abcdefghijklmnopqrstuvwxyz'),
-  ];
-  const displayNames = new Intl.DisplayNames('en', { type, fallback: 'none' });
-  return new Set(
-    letters.flatMap((first) =>
-      letters.flatMap((second) => displayNames.of(first + second)?.toLowerCase() ?? []),
-    ),
-  );
-}
-
 const COUNTRY_NAMES = listDisplayNames('region');
 
-function isPlaceName(text: string): boolean {
+function isLocationName(text: string): boolean {
   const name = text.toLowerCase();
-  return PLACE_NAMES.has(name) || COUNTRY_NAMES.has(name);
+  return LOCATION_NAMES.has(name) || COUNTRY_NAMES.has(name);
 }
 
 export function isAddress(text: string): boolean {
@@ -60,18 +47,18 @@ export function isTownName(text: string): boolean {
   );
 }
 
-/** Matches a well-known place, or a town followed by its state or country. */
+/** Matches a well-known location, or a town followed by its state or country. */
 export function isLocation(text: string): boolean {
   if (text.length > MAX_LOCATION_LENGTH) return false;
   const [first = '', ...rest] = text.replace(/ \((?:remote|hybrid)\)$/i, '').split(/, ?/);
-  if (rest.length === 0) return isPlaceName(first);
+  if (rest.length === 0) return isLocationName(first);
 
   // "Boots, Leeds" is an employer and a city, so a town needs a state or a country after it.
   const isRegion = (name: string): boolean =>
     REGION_CODE_PATTERN.test(name) ||
     COUNTRY_NAMES.has(name.toLowerCase()) ||
     /^(?:UK|USA?|UAE|England|Scotland|Wales|California|Texas|Ontario)$/i.test(name);
-  return isPlaceName(first)
+  return isLocationName(first)
     ? rest.every((name) => isRegion(name) || isTownName(name))
     : isTownName(first) && rest.every(isRegion);
 }

@@ -11,3 +11,16 @@ export function createWordSet(list: string): Set<string> {
 export function splitWords(text: string): string[] {
   return text.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }
+
+/** Returns the English names of the two-letter region or language codes, in lower case. */
+export function listDisplayNames(type: 'region' | 'language'): Set<string> {
+  const letters = [
+    ...(type === 'region' ? 'ABCDEFGHIJKLMNOPQRSTUVWXYZ' : 'abcdefghijklmnopqrstuvwxyz'),
+  ];
+  const displayNames = new Intl.DisplayNames('en', { type, fallback: 'none' });
+  return new Set(
+    letters.flatMap((first) =>
+      letters.flatMap((second) => displayNames.of(first + second)?.toLowerCase() ?? []),
+    ),
+  );
+}

@@ -1,8 +1,8 @@
-import { groupIntoRows } from './buildCells.js';
+import { groupIntoRows } from './geometry.js';
 import type { Cell } from './types.js';
 
 /** Returns the cells of a first or last row that holds the page number: a header or a footer. */
-export function findPageFurniture(cells: Cell[], pageNumber: number, pageCount: number): Cell[] {
+export function findBoilerplate(cells: Cell[], pageNumber: number, pageCount: number): Cell[] {
   const pageNumberPattern = new RegExp(
     `^\\W*${pageNumber}\\W*$|\\bpage ${pageNumber}\\b|(?:^| )${pageNumber} ?(?:/|of) ?${pageCount}$`,
     'i',
