@@ -3,6 +3,8 @@ import { createHash } from 'node:crypto';
 type PdfOptions = {
   /** Encrypts the file. With an empty password it opens freely and only restricts editing. */
   userPassword?: string;
+  /** The clockwise angle at which a viewer shows each page. */
+  rotationDegrees?: number;
 };
 
 const PASSWORD_PADDING = Buffer.from(
@@ -13,8 +15,11 @@ const OWNER_ENTRY = Buffer.alloc(32, 1);
 const FILE_ID = Buffer.alloc(16, 2);
 const PRINT_ONLY_PERMISSIONS = -60;
 
+const IMAGE_OBJECT =
+  '<< /Subtype /Image /Width 1 /Height 1 /ColorSpace /DeviceGray /BitsPerComponent 8 /Length 1 >>\nstream\n0\nendstream';
+
 /** A page that holds one image and no text, as a scanner produces. */
-export const SCANNED_PAGE = 'q 595 0 0 842 0 0 cm BI /W 1 /H 1 /CS /G /BPC 8 /F /AHx ID 80> EI Q';
+export const SCANNED_PAGE = 'q 595 0 0 842 0 0 cm /Scan Do Q';
 
 function calculateMd5(...parts: Buffer[]): Buffer {
   return createHash('md5').update(Buffer.concat(parts)).digest();
@@ -72,17 +77,23 @@ export function renderTextPage(text: string): string {
 }
 
 /** Writes a PDF with one page for each content stream. */
-export function buildPdf(pageContents: string[], { userPassword }: PdfOptions = {}): Buffer {
+export function buildPdf(
+  pageContents: string[],
+  { userPassword, rotationDegrees = 0 }: PdfOptions = {},
+): Buffer {
   const fileKey = userPassword === undefined ? undefined : deriveFileKey(userPassword);
   const pageReferences = pageContents.map((_content, index) => `${4 + 2 * index} 0 R`);
+  const hasImage = pageContents.some((content) => content.includes(SCANNED_PAGE));
+  const imageResource = hasImage ? `/XObject << /Scan ${4 + 2 * pageContents.length} 0 R >>` : '';
   const objects = [
     '<< /Type /Catalog /Pages 2 0 R >>',
     `<< /Type /Pages /Count ${pageContents.length} /Kids [${pageReferences.join(' ')}] >>`,
     '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica /Encoding /WinAnsiEncoding >>',
     ...pageContents.flatMap((content, index) => [
-      `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Resources << /Font << /F1 3 0 R >> >> /Contents ${5 + 2 * index} 0 R >>`,
+      `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Rotate ${rotationDegrees} /Resources << /Font << /F1 3 0 R >> ${imageResource} >> /Contents ${5 + 2 * index} 0 R >>`,
       renderStream(content, 5 + 2 * index, fileKey),
     ]),
+    ...(hasImage ? [IMAGE_OBJECT] : []),
   ];
 
   let file = '%PDF-1.4\n';

@@ -1,7 +1,7 @@
 import { removeLabel, startsWithLabel } from './parser/vocabulary/labels.js';
+import { findFigures } from '../../evidence/findFigures.js';
 import type { CvWeakness, CvWeakStatement } from '../../../schemas/cvAnalysis.js';
 import type { CvContent, CvTextItem } from '../../../schemas/cvContent.js';
-import { findFigures } from '../../evidence/findFigures.js';
 
 /** `entryTitle` names the job or project that the statement describes. */
 type Statement = CvTextItem & { entryTitle: string };
@@ -13,14 +13,14 @@ const MAX_LIST_ITEM_WORD_COUNT = 3;
 const MAX_WEAK_STATEMENT_COUNT = 8;
 
 const WEAK_OPENER_PATTERN =
-  /^(?:I |was |I was )?(?:responsible for|responsibilities|duties|helped|helping|assisted|assisting|worked (?:on|with|in|as)|working (?:on|with)|involved in|participated in|took part in|tasked with|in charge of|dealt with|did|tried)\b/i;
+  /^(?:I |was |I was )?(?:responsible for|responsibilities|duties|help(?:ed|ing)?(?! ?desk)|assist(?:ed|ing)?|work(?:ed|ing)? (?:on|with|in|as)|involved in|participated in|took part in|tasked with|in charge of|dealt with|did|tried)\b/i;
 
 /** In care, teaching and service jobs, helping people is the work itself. */
 const HELPING_PEOPLE_PATTERN =
-  /^(?:I )?(?:help|assist)(?:ed|ing) (?:(?!with |in |to )\S+ ){0,2}(?:patients|residents|pupils|students|children|customers|clients|guests|families)\b/i;
+  /^(?:I )?(?:help|assist)(?:ed|ing)? (?:(?!with |in |to )\S+ ){0,2}(?:patients|residents|pupils|students|children|customers|clients|guests|families)\b/i;
 
 const VAGUE_CLAIM_PATTERN =
-  /\b(?:various|numerous|etc|a (?:wide )?(?:variety|range|number) of|a lot of|hard[- ]?working|team player|self[- ]starter|go-getter|results[- ](?:driven|oriented)|detail[- ]oriented|outside the box|synerg(?:y|ies)|proven track record|(?:excellent|good|great|strong) (?:communication|interpersonal|people) skills|as (?:needed|required))\b/i;
+  /\b(?:various|numerous|etc|a (?:wide )?(?:variety|range|number) of|a lot of|hard[- ]?working|team player|self[- ]starter|go-getter|results[- ](?:driven|oriented)|detail[- ]oriented|outside the box|synerg(?:y|ies)|proven track record|(?:excellent|good|great|strong) (?:communication|interpersonal|people) skills|as (?:needed|required))\b/gi;
 
 /**
  * Outcomes in any field: growth and savings, but also grades, audits, safety and recognition. To
@@ -31,7 +31,7 @@ const RESULT_PATTERN =
 
 /** Numbers that name something, such as a year, a class, a pay band or a product, measure nothing. */
 const NUMBERED_NAME_PATTERN =
-  /\b(?:years?|grades?|band|level|key stage|ward|tier|version|windows|office|iso) \d+(?: (?:and|to) \d+)?\b|\baged \d+(?: ?(?:to|[-–]) ?\d+)?|\b(?:19|20)\d\d\b/gi;
+  /\b(?:years?|grades?|band|level|key stage|ward|tier|version|windows|office|iso|covid)[ -]\d+(?: (?:and|to) \d+)?\b|\baged \d+(?: ?(?:to|[-–]) ?\d+)?|\b(?:19|20)\d\d\b/gi;
 
 export function countWords(text: string): number {
   return text.match(/\S+/g)?.length ?? 0;
@@ -41,8 +41,8 @@ export function hasWeakOpener(text: string): boolean {
   return WEAK_OPENER_PATTERN.test(text) && !HELPING_PEOPLE_PATTERN.test(text);
 }
 
-export function findVagueClaim(text: string): string | undefined {
-  return VAGUE_CLAIM_PATTERN.exec(text)?.[0];
+export function findVagueClaims(text: string): string[] {
+  return text.match(VAGUE_CLAIM_PATTERN) ?? [];
 }
 
 export function hasResult(text: string): boolean {
@@ -76,7 +76,7 @@ export function listStatements(content: CvContent): Statement[] {
 /** In order of importance. */
 const WEAKNESS_TESTS: [CvWeakness, (text: string) => boolean][] = [
   ['weak_opener', hasWeakOpener],
-  ['vague_claim', (text) => findVagueClaim(text) !== undefined],
+  ['vague_claim', (text) => findVagueClaims(text).length > 0],
   ['no_result', (text) => !hasResult(text) && !hasFigure(text)],
   ['too_long', (text) => countWords(text) > MAX_STATEMENT_WORD_COUNT],
 ];

@@ -1,30 +1,59 @@
 import { type getDocumentProxy, getResolvedPDFJS } from 'unpdf';
 
 import { ApiError } from '../../../domain/ApiError.js';
+import { findMaxBy } from '../../../domain/cv/analysis/parser/findMaxBy.js';
 import type { TextRun } from '../../../domain/cv/analysis/parser/layout/types.js';
 
 type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
+type TextItem = { transform: number[] };
 
 const MAX_PAGE_COUNT = 20;
 /** About three times the text of twenty dense pages. */
 const MAX_CHARACTER_COUNT = 400_000;
 const MIN_LETTER_COUNT = 15;
-/** Scanner apps add this text to each page image. */
-const SCANNER_STAMP_PATTERN = /scanned (?:with|by) [\w ]{0,12}?scan(?:ner)?|page \d+/gi;
+/** A scanner app can add a stamp or a file name to each page image, but never this much text. */
+const MIN_LETTER_COUNT_BESIDE_IMAGE = 150;
+/** The dictionary of an image is never compressed or encrypted. */
+const IMAGE_OBJECT_PATTERN = /\/Subtype\s*\/Image\b/;
+/** OCR follows the slight skew of a scanned page. */
+const MAX_SKEW_DEGREES = 10;
 
+/** Returns the direction of the text, anticlockwise from 0 to 359. */
+function getAngleDegrees({ transform: [scaleX = 1, shearY = 0] }: TextItem): number {
+  return (Math.round((Math.atan2(shearY, scaleX) * 180) / Math.PI) + 360) % 360;
+}
+
+function isUpright(item: TextItem, rotation: number): boolean {
+  const difference = Math.abs(getAngleDegrees(item) - rotation);
+  return Math.min(difference, 360 - difference) <= MAX_SKEW_DEGREES;
+}
+
+/** Ignores the page's own rotation, and turns the page so that most of its text is upright. */
 async function readPage(document: PdfDocument, pageNumber: number): Promise<TextRun[]> {
   const page = await document.getPage(pageNumber);
-  const viewport = page.getViewport({ scale: 1 });
-  const { items } = await page.getTextContent({ disableNormalization: true });
+  const content = await page.getTextContent({ disableNormalization: true });
+  const items = content.items
+    .filter((item) => 'str' in item)
+    .filter(({ str }) => str.trim() !== '');
+  const rotation =
+    findMaxBy(
+      [0, 90, 180, 270],
+      (angle) => items.filter((item) => isUpright(item, angle)).length,
+    ) ?? 0;
+  const viewport = page.getViewport({ scale: 1, rotation });
 
-  return items.flatMap((item) => {
-    if (!('str' in item) || item.str.trim() === '') return [];
+  return items.map((item) => {
     const [, , shearX, scaleY, x, y] = item.transform;
     const [left, baseline] = viewport.convertToViewportPoint(x, y);
-    const fontSize = Math.hypot(shearX, scaleY) || 1;
-    return [
-      { text: item.str, left, right: left + item.width, baseline, fontSize, fontId: item.fontName },
-    ];
+    return {
+      text: item.str,
+      left,
+      right: left + item.width,
+      baseline,
+      fontSize: Math.hypot(shearX, scaleY) || 1,
+      fontId: item.fontName,
+      isRotated: !isUpright(item, rotation),
+    };
   });
 }
 
@@ -61,21 +90,25 @@ function toReadError(error: unknown): ApiError {
 
 /** Returns the positioned text of each page, or throws an `ApiError` that names the cause. */
 export async function readPdfText(fileBytes: Uint8Array): Promise<TextRun[][]> {
+  // PDF.js detaches the buffer, so this comes first.
+  const hasImage = IMAGE_OBJECT_PATTERN.test(Buffer.from(fileBytes).toString('latin1'));
   const pages = await readPages(fileBytes).catch((error: unknown) => {
     throw toReadError(error);
   });
 
-  const text = pages.flatMap((runs) => runs.map((run) => run.text)).join('');
-  if (text.length > MAX_CHARACTER_COUNT) {
+  const pageTexts = pages.map((runs) => runs.map((run) => run.text).join(''));
+  const characterCount = pageTexts.join('').length;
+  if (characterCount > MAX_CHARACTER_COUNT) {
     throw new ApiError(
       'cv_too_complex',
-      `The PDF has ${text.length} characters; the limit is ${MAX_CHARACTER_COUNT}`,
+      `The PDF has ${characterCount} characters; the limit is ${MAX_CHARACTER_COUNT}`,
     );
   }
-  if (text.replace(SCANNER_STAMP_PATTERN, '').replace(/\P{L}/gu, '').length < MIN_LETTER_COUNT) {
+  const minLetterCount = hasImage ? MIN_LETTER_COUNT_BESIDE_IMAGE : MIN_LETTER_COUNT;
+  if (pageTexts.every((text) => text.replace(/\P{L}/gu, '').length < minLetterCount)) {
     throw new ApiError(
       'cv_no_text',
-      `The PDF has fewer than ${MIN_LETTER_COUNT} extractable letters`,
+      `No page of the PDF has ${minLetterCount} extractable letters`,
     );
   }
   return pages;

@@ -8,8 +8,8 @@ import {
   NO_STATEMENTS_OUTCOME,
   penalizeStatements,
 } from './check.js';
-import type { CvSectionKind } from '../../../../schemas/cvContent.js';
 import { countWords, MAX_STATEMENT_WORD_COUNT } from '../statements.js';
+import type { CvSectionKind } from '../../../../schemas/cvContent.js';
 
 const CORE_SECTION_KINDS: CvSectionKind[] = [
   'contact',
@@ -19,6 +19,8 @@ const CORE_SECTION_KINDS: CvSectionKind[] = [
   'skills',
 ];
 const MAX_PAGE_COUNT = 2;
+const CREDIT_PER_EXTRA_PAGE = 0.5;
+const CREDIT_PER_MISSING_SECTION = 1 / 3;
 const MIN_WORD_COUNT = 150;
 const MAX_BULLET_COUNT = 8;
 /** Older jobs may be listed without a description. */
@@ -35,7 +37,7 @@ export function findMissingSections(sectionKinds: CvSectionKind[]): CvSectionKin
 function evaluateSections({ sectionKinds }: CheckInput): CheckOutcome {
   const missingKinds = findMissingSections(sectionKinds);
   return {
-    credit: 1 - missingKinds.length / 3,
+    credit: 1 - missingKinds.length * CREDIT_PER_MISSING_SECTION,
     finding:
       missingKinds.length === 0
         ? 'All the main sections are there.'
@@ -43,10 +45,16 @@ function evaluateSections({ sectionKinds }: CheckInput): CheckOutcome {
   };
 }
 
-function evaluateLength({ layout: { pageCount }, extractedText }: CheckInput): CheckOutcome {
+function evaluateLength({
+  layout: { pageCount, headings },
+  extractedText,
+}: CheckInput): CheckOutcome {
   const wordCount = countWords(extractedText);
+  // An academic CV is expected to list everything.
+  const isAcademic = headings.some(({ heading }) => /publications/i.test(heading));
+  const extraPageCount = isAcademic ? 0 : Math.max(pageCount - MAX_PAGE_COUNT, 0);
   return {
-    credit: Math.min(wordCount / MIN_WORD_COUNT, 1 - (pageCount - MAX_PAGE_COUNT) / 2),
+    credit: Math.min(wordCount / MIN_WORD_COUNT, 1 - extraPageCount * CREDIT_PER_EXTRA_PAGE),
     finding: `${formatCount(pageCount, 'page')} and ${formatCount(wordCount, 'word')}.`,
   };
 }

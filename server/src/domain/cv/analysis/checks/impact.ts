@@ -5,7 +5,7 @@ import {
   formatList,
   penalizeStatements,
 } from './check.js';
-import { findVagueClaim, hasWeakOpener } from '../statements.js';
+import { findVagueClaims, hasWeakOpener } from '../statements.js';
 
 const MAX_OPENER_USE_COUNT = 2;
 const MAX_OPENER_SHARE = 0.2;
@@ -15,7 +15,7 @@ function evaluateVagueClaims({ content, statements }: CheckInput): CheckOutcome 
   const texts = [content.summary, ...statements].filter(Boolean);
   if (texts.length === 0) return { credit: 0, finding: 'We found no summary or bullet points.' };
 
-  const claims = texts.flatMap((text) => findVagueClaim(text)?.toLowerCase() ?? []);
+  const claims = texts.flatMap(findVagueClaims).map((claim) => claim.toLowerCase());
   const quotedClaims = [...new Set(claims)].slice(0, 3).map((claim) => `“${claim}”`);
   return {
     credit: 1 - claims.length * CREDIT_PER_VAGUE_CLAIM,

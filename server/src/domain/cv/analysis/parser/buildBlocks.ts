@@ -1,12 +1,13 @@
-import { splitEntries } from './fields/splitEntries.js';
+import { hasDateRange } from './fields/findHeaderLines.js';
+import { type Entry, splitEntries } from './fields/splitEntries.js';
 import { flattenGrid } from './layout/flattenGrid.js';
 import { flattenTable } from './layout/flattenTable.js';
 import { getAllCells, joinParagraphs, type Paragraph } from './layout/joinParagraphs.js';
-import { joinWrappedDates } from './layout/joinWrappedCells.js';
+import { joinWrappedDates } from './layout/joinSplitCells.js';
 import type { Section } from './layout/splitSections.js';
 import { findDateRange } from './vocabulary/dates.js';
 import { findHeadingKind, type SectionKind } from './vocabulary/headings.js';
-import { startsWithLabel } from './vocabulary/labels.js';
+import { BIRTH_DATE_LABEL_PATTERN, startsWithLabel } from './vocabulary/labels.js';
 import { hasSpokenLanguage, PROGRAMMING_LANGUAGE_PATTERN } from './vocabulary/languages.js';
 import { hasJobTitleWord } from './vocabulary/roles.js';
 
@@ -25,9 +26,13 @@ function findLabelKind(paragraph: Paragraph, nextParagraph?: Paragraph): Section
 }
 
 function correctKind({ kind, lines }: Section): SectionKind {
-  if (kind !== 'languages') return kind;
   const text = lines.map((line) => line.text).join(' ');
-  return PROGRAMMING_LANGUAGE_PATTERN.test(text) && !hasSpokenLanguage(text) ? 'skills' : kind;
+  if (kind === 'languages' && PROGRAMMING_LANGUAGE_PATTERN.test(text) && !hasSpokenLanguage(text))
+    return 'skills';
+  // In South Asia, "Personal Profile" heads a form with the date of birth and similar details.
+  return kind === 'summary' && lines.some((line) => BIRTH_DATE_LABEL_PATTERN.test(line.text))
+    ? 'contact'
+    : kind;
 }
 
 /** Moves a labelled line, such as "Certifications: …" under Skills, to a block of its own kind. */
@@ -49,14 +54,21 @@ function splitAtLabels(block: Block): Block[] {
   return blocks;
 }
 
+function isJobEntry({ header }: Entry): boolean {
+  const texts = header.flatMap(getAllCells).map((cell) => cell.text);
+  return texts.some(hasJobTitleWord) && texts.some((text) => findDateRange(text)?.startDate);
+}
+
 /** Finds jobs that stand under no heading, or under one outside the vocabulary. */
 function splitAtFirstJob(block: Block): Block[] {
   if (!UNSTRUCTURED_KINDS.includes(block.kind)) return [block];
   const emailIndex = block.paragraphs.findIndex((paragraph) => /\S@\S/.test(paragraph.text));
-  const firstJob = splitEntries(block.paragraphs.slice(emailIndex + 1)).find(({ header }) => {
-    const texts = header.flatMap(getAllCells).map((cell) => cell.text);
-    return texts.some(hasJobTitleWord) && texts.some((text) => findDateRange(text)?.startDate);
-  });
+  const entries = splitEntries(block.paragraphs.slice(emailIndex + 1));
+  if (!entries.some(isJobEntry)) return [block];
+  // Under a heading, a dated entry above a recognised job is a job too.
+  const firstJob = entries.find(
+    (entry) => isJobEntry(entry) || (block.kind === 'other' && entry.header.some(hasDateRange)),
+  );
   const index = block.paragraphs.findIndex((paragraph) => paragraph === firstJob?.header[0]);
   const firstParagraph = block.paragraphs[index];
   if (!firstParagraph) return [block];

@@ -1,13 +1,13 @@
 import type { Block } from './buildBlocks.js';
 import { readContact } from './fields/readContact.js';
+import { readEducation } from './fields/readEducation.js';
 import { readJobs } from './fields/readJobs.js';
 import { readCertifications, readLanguages, readSkills } from './fields/readLists.js';
-import { type Position, readPositions } from './fields/readPositions.js';
+import type { Position } from './fields/readPositions.js';
 import { readProjects } from './fields/readProjects.js';
 import { readSummary } from './fields/readSummary.js';
 import type { Paragraph } from './layout/joinParagraphs.js';
 import type { Line } from './layout/types.js';
-import { scoreQualification } from './vocabulary/roles.js';
 import type { CvContent, CvSectionKind, CvTextItem } from '../../../../schemas/cvContent.js';
 
 // The limits of `cvContentSchema`. Text beyond them is cut here and reported as unassigned.
@@ -80,21 +80,17 @@ export function buildContent(blocks: Block[], allLines: Line[]): CvContent {
 
   return {
     contact: { ...truncateFields(contact), links: buildTextItems('link', links, MAX_LINK_COUNT) },
-    summary: readSummary(blocks).slice(0, MAX_LONG_TEXT_LENGTH),
+    summary: readSummary(blocks, contact.headline).slice(0, MAX_LONG_TEXT_LENGTH),
     experience: buildEntries('job', readBlocks('experience', readJobs), (job) => ({
       title: job.role,
       company: job.organisation,
       ...getSharedFields(job),
     })),
-    education: buildEntries(
-      'education',
-      readBlocks('education', (paragraphs) => readPositions(paragraphs, scoreQualification)),
-      (entry) => ({
-        qualification: entry.role,
-        institution: entry.organisation,
-        ...getSharedFields(entry),
-      }),
-    ),
+    education: buildEntries('education', readBlocks('education', readEducation), (entry) => ({
+      qualification: entry.role,
+      institution: entry.organisation,
+      ...getSharedFields(entry),
+    })),
     skills: buildTextItems('skill', readBlocks('skills', readSkills), MAX_SKILL_COUNT),
     projects: buildEntries(
       'project',

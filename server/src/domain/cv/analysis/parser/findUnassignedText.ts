@@ -3,12 +3,16 @@ import { getAllCells } from './layout/joinParagraphs.js';
 import { findDateRange, removeDuration } from './vocabulary/dates.js';
 import {
   CONTACT_LABEL_PATTERN,
+  DOCUMENT_TITLE_PATTERN,
   FIELD_LABEL_PATTERN,
   isDescriptionLabel,
 } from './vocabulary/labels.js';
 import { splitFields } from './vocabulary/punctuation.js';
 import { splitWords } from './vocabulary/wordSet.js';
 import type { CvContent } from '../../../../schemas/cvContent.js';
+
+/** The words around the fields of "Worked as a Nurse at Acme" or "BSc from Leeds". */
+const JOINING_WORD_PATTERN = /\b(?:work(?:ed|ing)|an?|and|as|at|for|from|in|with)\b|^present$/gi;
 
 function listFieldTexts(value: unknown): string[] {
   if (typeof value === 'string') return [value];
@@ -44,7 +48,8 @@ class WordCounter {
     return removeDuration(isRangeAssigned ? text.replace(range.text, ' ') : text)
       .replace(FIELD_LABEL_PATTERN, '')
       .replace(CONTACT_LABEL_PATTERN, ' ')
-      .replace(/ (?:at|and) |^present$/gi, ' ');
+      .replace(DOCUMENT_TITLE_PATTERN, '')
+      .replace(JOINING_WORD_PATTERN, ' ');
   }
 
   private consumeWords(words: string[]): boolean {

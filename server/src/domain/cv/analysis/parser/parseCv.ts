@@ -3,7 +3,14 @@ import { buildContent, buildTextItems, MAX_LONG_TEXT_LENGTH } from './buildConte
 import { findUnassignedText } from './findUnassignedText.js';
 import { buildCells } from './layout/buildCells.js';
 import { findBoilerplate } from './layout/findBoilerplate.js';
-import { countBrokenGlyphs, countIcons, isIconName, isLetterSpaced } from './layout/glyphs.js';
+import {
+  cleanCellText,
+  cleanRunText,
+  countBrokenGlyphs,
+  countIcons,
+  isIconName,
+  isLetterSpaced,
+} from './layout/glyphs.js';
 import { splitColumns } from './layout/splitColumns.js';
 import { type Section, splitSections } from './layout/splitSections.js';
 import type { TextRun } from './layout/types.js';
@@ -37,6 +44,10 @@ const LONG_TEXT_CHUNK_PATTERN = new RegExp(
   'g',
 );
 
+function isDecoration(run: TextRun): boolean {
+  return run.isRotated || isIconName(run);
+}
+
 function hasContent(content: CvContent, kind: CvSectionKind): boolean {
   const { name, email, phone } = content.contact;
   return kind === 'contact' ? Boolean(name || email || phone) : content[kind].length > 0;
@@ -44,28 +55,24 @@ function hasContent(content: CvContent, kind: CvSectionKind): boolean {
 
 /** Turns the positioned text of each page into CV content. It accepts any input and never throws. */
 export function parseCv(pages: TextRun[][]): ParsedCv {
-  const pageParts = pages.map((pageRuns, pageIndex) => {
-    const cells = buildCells(pageRuns.filter((run) => !isIconName(run)));
-    const boilerplate = findBoilerplate(cells, pageIndex + 1, pages.length);
-    const regions = splitColumns(
-      cells.filter((cell) => !boilerplate.includes(cell)),
+  const pageCells = pages.map((runs) => buildCells(runs.filter((run) => !isDecoration(run))));
+  const boilerplate = findBoilerplate(pageCells);
+  const regions = pageCells.flatMap((cells, pageIndex) =>
+    splitColumns(
+      cells.filter((cell) => !boilerplate.has(cell)),
       pageIndex,
-    );
-    return { regions, boilerplateTexts: boilerplate.map((cell) => cell.text) };
-  });
-  const regions = pageParts.flatMap((page) => page.regions);
+    ),
+  );
   const lines = regions.flatMap((region) => region.lines);
   const sections = splitSections(regions);
   const blocks = buildBlocks(sections);
   const content = buildContent(blocks, lines);
 
   const runs = pages.flat();
-  const iconNames = runs.filter(isIconName).map((run) => run.text);
-  const unassignedTexts = [
-    ...findUnassignedText(blocks, content),
-    ...pageParts.flatMap((page) => page.boilerplateTexts),
-    ...iconNames,
-  ];
+  const excludedTexts = [...boilerplate, ...runs.filter(isDecoration)].map(({ text }) =>
+    cleanCellText(cleanRunText(text)),
+  );
+  const unassignedTexts = [...findUnassignedText(blocks, content), ...new Set(excludedTexts)];
   const runTexts = runs.map((run) => run.text);
   const rawText = runTexts.join('\n');
   return {
@@ -82,7 +89,7 @@ export function parseCv(pages: TextRun[][]): ParsedCv {
       hasColumns: regions.some((region) => region.isColumn),
       hasLetterSpacing: runTexts.some(isLetterSpaced),
       brokenGlyphCount: countBrokenGlyphs(rawText),
-      iconCount: countIcons(rawText) + iconNames.length,
+      iconCount: countIcons(rawText) + runs.filter(isIconName).length,
       headings: sections.slice(1).map(({ kind, heading }) => ({ kind, heading })),
     },
   };

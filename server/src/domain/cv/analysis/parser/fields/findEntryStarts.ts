@@ -103,9 +103,18 @@ function findUndatedStarts(paragraphs: Paragraph[], isHeader: boolean[]): number
 /** Returns the index of the first paragraph of each entry, in ascending order. */
 export function findEntryStarts(paragraphs: Paragraph[], isHeader: boolean[]): number[] {
   const datedIndexByStart = findDatedStarts(paragraphs, isHeader);
+  // A line that follows every date is part of the header, even in the font of its first line.
+  const hasLineBelowEveryDate =
+    datedIndexByStart.size > 1 &&
+    [...datedIndexByStart.values()].every(
+      (index) => isHeader[index + 1] && !datedIndexByStart.has(index + 1),
+    );
   const datedHeaders = [...datedIndexByStart].map(([firstIndex, datedIndex]) => {
     const startsWithDateLine = firstIndex === datedIndex && isDateLine(paragraphs[datedIndex]);
-    return { firstIndex, lastIndex: startsWithDateLine ? datedIndex + 1 : datedIndex };
+    return {
+      firstIndex,
+      lastIndex: startsWithDateLine || hasLineBelowEveryDate ? datedIndex + 1 : datedIndex,
+    };
   });
   const undatedStarts = findUndatedStarts(paragraphs, isHeader).filter((index) =>
     datedHeaders.every(({ firstIndex, lastIndex }) => index < firstIndex || index > lastIndex),

@@ -83,3 +83,14 @@ export function findHeaderLines(paragraphs: Paragraph[]): boolean[] {
     return !isProse(text) && !isUnmarkedBullet(paragraph, paragraphs[index - 1]);
   });
 }
+
+/** Returns a header line that holds `fields`, at the position of `paragraph`. */
+export function buildHeaderLine(paragraph: Paragraph, fields: string[]): Paragraph {
+  const text = fields.join(' | ');
+  return {
+    ...paragraph,
+    text,
+    hasMarker: false,
+    cells: [{ ...paragraph, text, firstSpanText: text }],
+  };
+}

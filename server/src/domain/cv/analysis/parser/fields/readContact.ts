@@ -1,4 +1,4 @@
-import { findNameCells, readNameText } from './readName.js';
+import { readName } from './readName.js';
 import { removeMarker } from '../layout/markers.js';
 import type { Cell, Line } from '../layout/types.js';
 import { isDateText } from '../vocabulary/dates.js';
@@ -54,8 +54,7 @@ function isLocationOrAddress(text: string): boolean {
 }
 
 /** The headline follows the name, on the same line or the next. */
-function findHeadline(lines: Line[], nameCells: Cell[]): string {
-  const lastNameCell = nameCells.at(-1);
+function findHeadline(lines: Line[], lastNameCell?: Cell): string {
   if (!lastNameCell) return '';
   const [, besideName] = splitFields(lastNameCell.text.replace(/ [-–—] /, '\t'));
   const nameLineIndex = lines.findIndex((line) => line.cells.includes(lastNameCell));
@@ -109,18 +108,17 @@ export function readContact(contactLines: Line[], allLines: Line[]): Contact {
   const cells = contactLines.flatMap((line) => line.cells);
   const allCells = allLines.flatMap((line) => line.cells);
   const email = findFirst(cells, findEmail) ?? findFirst(allCells, findEmail) ?? '';
-  const nameCells = findNameCells(cells, email);
-  const name = nameCells.map(readNameText).join(' ');
-  const headline = findHeadline(contactLines, nameCells);
+  const { name, credentials, lastCell } = readName(cells, email);
+  const headline = findHeadline(contactLines, lastCell);
   const findBodyPhone = (text: string): string | undefined =>
     isProse(text) ? undefined : findPhone(text, MIN_BODY_PHONE_DIGIT_COUNT);
 
   return {
     name,
-    headline,
+    headline: [headline, credentials].filter(Boolean).join(' | '),
     email,
     phone: findFirst(cells, findPhone) ?? findFirst(allCells, findBodyPhone) ?? '',
-    location: findLocation(contactLines, [name, headline]),
+    location: findLocation(contactLines, [name, headline, lastCell?.text ?? '']),
     links: cells
       .flatMap((cell) => splitContactFields(removeMarker(cell.text)))
       .flatMap((field) => field.split(' ').map(trimPunctuation))

@@ -1,26 +1,38 @@
 import type { Entry } from './splitEntries.js';
 import { getAllCells, type Paragraph } from '../layout/joinParagraphs.js';
 import type { Cell } from '../layout/types.js';
-import { type DateRange, findDateRange, isDateText, removeDuration } from '../vocabulary/dates.js';
-import { FIELD_LABEL_PATTERN } from '../vocabulary/labels.js';
+import {
+  type DateRange,
+  findDateRange,
+  isDatePart,
+  readDateText,
+  removeDuration,
+} from '../vocabulary/dates.js';
+import {
+  EMPLOYMENT_TYPE_PATTERN,
+  FIELD_LABEL_PATTERN,
+  startsWithFieldLabel,
+} from '../vocabulary/labels.js';
 import { isLink } from '../vocabulary/links.js';
-import { splitFields } from '../vocabulary/punctuation.js';
+import { removeBrackets, removeFullStop, splitFields } from '../vocabulary/punctuation.js';
 
-/** A piece of header text, with the cell and the paragraph that it came from. */
-export type Part = { text: string; cell: Cell; paragraph?: Paragraph };
+/** A piece of header text, and where it came from. A date beside the description has no paragraph. */
+export type Part = {
+  text: string;
+  cell: Cell;
+  paragraph?: Paragraph;
+  lineIndex?: number;
+  precedesLocation?: boolean;
+};
 
 /** `names` holds what is left after the dates, location and link: titles, employers and the like. */
 export type EntryHeader = DateRange & { names: Part[]; location: string; link?: Part };
 
-const EMPLOYMENT_TYPE_PATTERN = /^(?:(?:full|part)[- ]time|contract|permanent|temporary)$/i;
-
 /** Prefers a cell that holds only dates, since a name can contain a year. */
 function readDates(cells: Cell[]): DateRange & { sourceCells: Cell[] } {
-  const dateCells = cells.filter(
-    (cell) => isDateText(cell.text) || /^\W*present$/i.test(cell.text),
-  );
+  const dateCells = cells.filter((cell) => isDatePart(cell.text));
   const wrappedCells = dateCells.toSorted((a, b) => a.baseline - b.baseline).slice(0, 2);
-  const wrappedRange = findDateRange(wrappedCells.map((cell) => cell.text).join(' '));
+  const wrappedRange = readDateText(wrappedCells.map((cell) => cell.text).join(' '));
   if (wrappedRange) return { ...wrappedRange, sourceCells: wrappedCells };
 
   const datedCells = cells.filter((cell) => findDateRange(cell.text));
@@ -32,18 +44,17 @@ function readDates(cells: Cell[]): DateRange & { sourceCells: Cell[] } {
 }
 
 function removeDates(text: string): string {
-  if (isDateText(text)) return '';
-  const dateText = findDateRange(text)?.text ?? /^\W*present$/i.exec(text)?.[0] ?? '';
+  if (isDatePart(text)) return '';
+  const dateText = findDateRange(text)?.text ?? '';
   return removeDuration(text.replace(`(${dateText})`, '\t').replace(dateText, '\t'));
 }
 
 /** Splits a cell into fields, without a label, enclosing brackets or a sentence's full stop. */
 function readFields(text: string): string[] {
-  const plainText = text
-    .replace(FIELD_LABEL_PATTERN, (label) => (label.endsWith(':') ? '' : label))
-    .replace(/(?<=, .*\p{L}{4})(?<!corp)\.$/iu, '');
-  return splitFields(plainText)
-    .map((field) => field.replace(/^\(([^()]+)\)$/, '$1'))
+  const value = startsWithFieldLabel(text) ? text.replace(FIELD_LABEL_PATTERN, '') : text;
+  const isSemicolonList = value.split('; ').length > 2;
+  return splitFields(isSemicolonList ? value.replaceAll('; ', '\t') : value)
+    .map((field) => removeBrackets(field.includes(', ') ? removeFullStop(field) : field))
     .filter(
       (field) => /\p{L}/u.test(removeDuration(field)) && !EMPLOYMENT_TYPE_PATTERN.test(field),
     );
@@ -61,8 +72,8 @@ function orderNames(names: Part[], { header }: Entry): Part[] {
 /** Stage 6: reads the dates, link and names in the header of one entry. */
 export function readEntryHeader(entry: Entry): EntryHeader {
   const sources = [
-    ...entry.header.flatMap((paragraph) =>
-      getAllCells(paragraph).map((cell) => ({ cell, paragraph })),
+    ...entry.header.flatMap((paragraph, lineIndex) =>
+      getAllCells(paragraph).map((cell) => ({ cell, paragraph, lineIndex })),
     ),
     ...entry.sideCells.map((cell) => ({ cell })),
   ];

@@ -1,3 +1,4 @@
+import { buildHeaderLine } from './findHeaderLines.js';
 import { type Position, readPositions } from './readPositions.js';
 import type { Paragraph } from '../layout/joinParagraphs.js';
 import { findDateRange } from '../vocabulary/dates.js';
@@ -5,7 +6,7 @@ import { isTownName } from '../vocabulary/locations.js';
 import { scoreJobTitle } from '../vocabulary/roles.js';
 
 const JOB_SENTENCE_PATTERN =
-  /^(?:(?:currently|presently) )?work(?:ed|ing) (?:as|at|with|for|in) (?:an? )?(.{1,80}?) (?:as|at|with|for|in) (?:an? )?(.+)/i;
+  /^(?:(?:currently|presently) )?work(?:ed|ing) (as|at|with|for|in) (?:an? )?(.{1,80}?) (?:as|at|with|for|in) (?:an? )?(.+)/i;
 
 /** Returns the entry's only name when that is not a job title: an employer or a subheading. */
 function getLoneOrganisation({ role, organisation }: Position): string {
@@ -13,16 +14,13 @@ function getLoneOrganisation({ role, organisation }: Position): string {
   return scoreJobTitle(loneName) <= 0 ? loneName : '';
 }
 
+function inheritEmployer(job: Position, { organisation, location }: Position): Position {
+  return { ...job, organisation, location: job.location || location };
+}
+
 /** The first role under an employer takes the employer's dates if it has none. */
-function inheritEmployer(job: Position, employer: Position, isFirstRole: boolean): Position {
-  const { startDate, endDate } = isFirstRole && !job.endDate ? employer : job;
-  return {
-    ...job,
-    startDate,
-    endDate,
-    organisation: employer.organisation,
-    location: job.location || employer.location,
-  };
+function inheritDates(job: Position, { startDate, endDate }: Position): Position {
+  return job.endDate ? job : { ...job, startDate, endDate };
 }
 
 /** An undated "Acme   Ikeja" above a role with no employer is an employer and an unlisted town. */
@@ -39,7 +37,8 @@ function correctEmployerLine(position: Position, index: number, positions: Posit
 
 function isEmployerOf(position: Position, next: Position): boolean {
   const isNextLoneRole = next.role !== '' && next.organisation === '';
-  const isNextEmployer = !next.endDate && scoreJobTitle(next.role) <= 0;
+  const isDescribedRole = position.endDate !== '' && next.bullets.length > 0;
+  const isNextEmployer = !next.endDate && !isDescribedRole && scoreJobTitle(next.role) <= 0;
   return isNextLoneRole && !isNextEmployer && position.bullets.length <= 1;
 }
 
@@ -47,6 +46,7 @@ function isEmployerOf(position: Position, next: Position): boolean {
 function shareEmployers(positions: Position[]): Position[] {
   const jobs: Position[] = [];
   let employer: Position | undefined;
+  let employerIndex: number | undefined;
 
   positions.forEach((position, index) => {
     const next = positions[index + 1];
@@ -54,17 +54,18 @@ function shareEmployers(positions: Position[]): Position[] {
     const loneOrganisation = getLoneOrganisation(position);
     const isSubheading = loneOrganisation !== '' && !position.endDate;
 
-    if (loneOrganisation && next && isEmployerOf(position, next)) {
+    if (employer && employerIndex === index - 1) {
+      jobs.push(inheritEmployer(inheritDates(position, employer), employer));
+    } else if (loneOrganisation && next && isEmployerOf(position, next)) {
       employer = { ...position, organisation: loneOrganisation };
+      employerIndex = index;
     } else if (isSubheading && position.bullets.length === 0 && next) {
       employer = undefined;
     } else if (isSubheading && previous?.endDate) {
       // A subheading inside a description, such as "Key achievements".
       previous.bullets.push(...position.bullets);
     } else if (employer && !position.organisation) {
-      jobs.push(
-        inheritEmployer(position, employer, previous?.organisation !== employer.organisation),
-      );
+      jobs.push(inheritEmployer(position, employer));
     } else {
       employer = position.isOrganisationFirst ? position : undefined;
       jobs.push(position);
@@ -80,16 +81,14 @@ function completeDates(job: Position): Position {
 
 /** Rewrites "Worked as a Nurse at Acme from 2019 to 2021" as a header line of three fields. */
 function convertJobSentence(paragraph: Paragraph): Paragraph {
-  const [, firstName, rest = ''] = JOB_SENTENCE_PATTERN.exec(paragraph.text) ?? [];
+  const [, preposition, firstName = '', rest = ''] = JOB_SENTENCE_PATTERN.exec(paragraph.text) ?? [];
   const range = firstName ? findDateRange(rest) : undefined;
   if (!range?.startDate) return paragraph;
-  const text = [firstName, rest.slice(0, rest.indexOf(range.text)), range.text].join(' | ');
-  return {
-    ...paragraph,
-    text,
-    hasMarker: false,
-    cells: [{ ...paragraph, text, firstFontText: text }],
-  };
+  const names = [firstName, rest.slice(0, rest.indexOf(range.text))];
+  return buildHeaderLine(paragraph, [
+    ...(preposition === 'as' ? names : names.toReversed()),
+    range.text,
+  ]);
 }
 
 export function readJobs(paragraphs: Paragraph[]): Position[] {

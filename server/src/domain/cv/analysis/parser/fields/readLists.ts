@@ -1,8 +1,9 @@
 import { readEntryHeader } from './readEntryHeader.js';
 import { hasSameFont } from '../layout/geometry.js';
 import { getAllCells, type Paragraph } from '../layout/joinParagraphs.js';
+import type { Cell } from '../layout/types.js';
 import { findDateRange } from '../vocabulary/dates.js';
-import { removeLabel } from '../vocabulary/labels.js';
+import { removeLabel, startsWithLabel } from '../vocabulary/labels.js';
 import { PROFICIENCY_PATTERN } from '../vocabulary/languages.js';
 import { isLink } from '../vocabulary/links.js';
 import { isProse } from '../vocabulary/prose.js';
@@ -19,9 +20,22 @@ function splitList(text: string): string[] {
     .filter((item) => /[\p{L}\p{N}]/u.test(item));
 }
 
+/** A category such as "Tools" is set in another font than the list that follows it. */
+function isCategory(cell: Cell, next?: Cell): boolean {
+  return (
+    next !== undefined &&
+    !hasSameFont(cell, next) &&
+    splitList(cell.text).length === 1 &&
+    !startsWithLabel(cell.text) &&
+    !startsWithLabel(next.text) &&
+    splitList(next.text).length > 2
+  );
+}
+
 export function readSkills(paragraphs: Paragraph[]): string[] {
   return paragraphs
     .flatMap(getAllCells)
+    .filter((cell, index, cells) => !isCategory(cell, cells[index + 1]))
     .flatMap((cell) => splitList(removeLabel(cell.text)))
     .filter((skill) => !PROFICIENCY_PATTERN.test(skill));
 }

@@ -1,13 +1,12 @@
+import { chooseNames, type ChosenNames, scoreRoleSlots } from './chooseNames.js';
 import { type EntryHeader, type Part, readBullets, readEntryHeader } from './readEntryHeader.js';
 import { separateLocation, separateUnlistedTowns } from './separateLocation.js';
 import { type NameScorer, separateNames } from './separateNames.js';
 import { type Entry, splitEntries } from './splitEntries.js';
-import { findMaxBy } from '../findMaxBy.js';
 import { hasSameFont } from '../layout/geometry.js';
 import type { Paragraph } from '../layout/joinParagraphs.js';
 import type { DateRange } from '../vocabulary/dates.js';
 import { isLocation } from '../vocabulary/locations.js';
-import { hasOccupationSuffix } from '../vocabulary/roles.js';
 
 /** A job or a qualification: `role` is the title or degree, `organisation` the employer or school. */
 export type Position = DateRange & {
@@ -19,10 +18,6 @@ export type Position = DateRange & {
 };
 
 const MAX_LOCATION_WORD_COUNT = 5;
-/** Many employers end like an occupation too, so a suffix counts for less than a known word. */
-const SUFFIX_VOTE_WEIGHT = 0.25;
-/** Two lower-case words in a row mark a short line of description that has no list marker. */
-const PHRASE_PATTERN = / \p{Ll}{3,} \p{Ll}{3,}/u;
 
 /** A town outside the vocabulary is the name that follows the organisation on its line. */
 function findUnlistedLocation(names: Part[], organisation?: Part, role?: Part): Part | undefined {
@@ -39,21 +34,8 @@ function findUnlistedLocation(names: Part[], organisation?: Part, role?: Part): 
 function readPosition(
   entry: Entry,
   header: EntryHeader,
-  scoreName: NameScorer,
-  isRoleFirst: boolean,
+  { role, organisation }: ChosenNames,
 ): Position {
-  const candidates = header.names
-    .slice(0, 3)
-    .filter((name, index) => index < 2 || !PHRASE_PATTERN.test(name.text));
-  const orderedCandidates = isRoleFirst ? candidates : [...candidates.slice(1, 2), ...candidates];
-  const isLoneOrganisation = candidates.length === 1 && scoreName(candidates[0]?.text ?? '') < 0;
-  const role = isLoneOrganisation
-    ? undefined
-    : findMaxBy(orderedCandidates, (part) => Math.sign(scoreName(part.text)));
-  const organisation = findMaxBy(
-    candidates.filter((part) => part !== role),
-    (part) => Number(scoreName(part.text) < 0),
-  );
   const unlistedLocation = header.location
     ? undefined
     : findUnlistedLocation(header.names, organisation, role);
@@ -61,7 +43,7 @@ function readPosition(
   return {
     role: role?.text ?? '',
     organisation: organisation?.text ?? '',
-    isOrganisationFirst: organisation === candidates[0],
+    isOrganisationFirst: organisation === header.names[0],
     location: unlistedLocation?.text ?? header.location,
     startDate: header.startDate,
     endDate: header.endDate,
@@ -100,7 +82,7 @@ function readHeaders(
       roleStyle &&
       hasSameFont(first.cell, roleStyle.cell) &&
       names.every((name) => scoreName(name.text) >= 0);
-    return { entry, header: isFurtherRole ? header : { ...header, names } };
+    return { entry, header: isFurtherRole ? header : separateLocation({ ...header, names }) };
   });
 }
 
@@ -122,25 +104,14 @@ function mergeNamelessPositions(positions: Position[]): Position[] {
   return merged;
 }
 
-/** Positive when the header reads as a role and then an organisation, negative for the reverse. */
-function voteOnOrder({ names: [first, second] }: EntryHeader, scoreName: NameScorer): number {
-  if (!first || !second) return 0;
-  const suffixVote =
-    Number(hasOccupationSuffix(first.text)) - Number(hasOccupationSuffix(second.text));
-  return (
-    Math.sign(scoreName(first.text) - scoreName(second.text)) || suffixVote * SUFFIX_VOTE_WEIGHT
-  );
-}
-
-/** Where the vocabulary cannot tell the two names apart, the section's other entries decide. */
 export function readPositions(paragraphs: Paragraph[], scoreName: NameScorer): Position[] {
   const entries = readHeaders(paragraphs, scoreName);
-  const voteTotal = entries.reduce(
-    (total, { header }) => total + voteOnOrder(header, scoreName),
-    0,
+  const roleScoreBySlot = scoreRoleSlots(
+    entries.map(({ header }) => header),
+    scoreName,
   );
   const positions = entries.map(({ entry, header }) =>
-    readPosition(entry, header, scoreName, voteTotal >= 0),
+    readPosition(entry, header, chooseNames(header, scoreName, roleScoreBySlot)),
   );
   return separateUnlistedTowns(mergeNamelessPositions(positions), paragraphs);
 }

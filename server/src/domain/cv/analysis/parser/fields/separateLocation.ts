@@ -3,7 +3,7 @@ import type { EntryHeader } from './readEntryHeader.js';
 import type { Position } from './readPositions.js';
 import type { Paragraph } from '../layout/joinParagraphs.js';
 import { isLocation, isTownName } from '../vocabulary/locations.js';
-import { isLegalSuffix, scoreJobTitle } from '../vocabulary/roles.js';
+import { isLegalSuffix, scoreJobTitle, STRONG_NAME_SCORE } from '../vocabulary/roles.js';
 
 const CAMPUS_PATTERN = /^University (?:of \p{L}+,|at) [^,]+$/u;
 const TRAILING_NAME_PATTERN = /^(.+)(?:, | [-–—/] )(.+)$/;
@@ -25,31 +25,46 @@ function separateHyphenatedLocation(header: EntryHeader): EntryHeader | undefine
     : undefined;
 }
 
-/** Moves a location name to `location`: a whole name, or else the end of one, as in "Acme, Leeds". */
-export function separateLocation(header: EntryHeader): EntryHeader {
-  const hyphenatedHeader = separateHyphenatedLocation(header);
-  if (hyphenatedHeader) return hyphenatedHeader;
+function separateWholeLocation(header: EntryHeader): EntryHeader | undefined {
+  const location = header.names.findLast((name) => isLocation(name.text));
+  if (!location) return undefined;
+  const previous = header.names.findLast(
+    (name) =>
+      name !== location &&
+      name.paragraph === location.paragraph &&
+      name.cell.left <= location.cell.left,
+  );
+  const names = header.names
+    .filter((name) => name !== location)
+    .map((name) => (name === previous ? { ...name, precedesLocation: true } : name));
+  return { ...header, names, location: location.text };
+}
 
-  const locationPart = header.names.findLast((part) => isLocation(part.text));
-  if (locationPart) {
-    return {
-      ...header,
-      names: header.names.filter((part) => part !== locationPart),
-      location: locationPart.text,
-    };
-  }
-  for (const part of header.names) {
+function separateTrailingLocation(header: EntryHeader): EntryHeader | undefined {
+  for (const [index, part] of header.names.entries()) {
     const split = listSplits(part).find(
       ([name, location]) =>
         isLocation(location) &&
         !CAMPUS_PATTERN.test(part.text) &&
-        (header.names.length === 1 || scoreJobTitle(name) <= 0),
+        (header.names.length === 1 || scoreJobTitle(name) < STRONG_NAME_SCORE),
     );
     if (!split) continue;
-    const names = header.names.map((name) => (name === part ? { ...part, text: split[0] } : name));
-    return { ...header, names, location: split[1] };
+    const [text, location] = split;
+    const names = header.names.with(index, { ...part, text, precedesLocation: true });
+    return { ...header, names, location };
   }
-  return header;
+  return undefined;
+}
+
+/** Moves a location name to `location`: a whole name, or else the end of one, as in "Acme, Leeds". */
+export function separateLocation(header: EntryHeader): EntryHeader {
+  if (header.location) return header;
+  return (
+    separateHyphenatedLocation(header) ??
+    separateWholeLocation(header) ??
+    separateTrailingLocation(header) ??
+    header
+  );
 }
 
 function separateTown(position: Position): Position {

@@ -1,11 +1,12 @@
-import { groupIntoRows } from './geometry.js';
+import { groupIntoRows, hasSameFont } from './geometry.js';
 import { cleanCellText, cleanRunText } from './glyphs.js';
 import { isMarker } from './markers.js';
-import type { Cell, TextRun } from './types.js';
-import { isDateText } from '../vocabulary/dates.js';
+import type { Cell, TextRun, TextStyle } from './types.js';
+import { isDatePart } from '../vocabulary/dates.js';
 
 // Distances are multiples of the font size.
 const MIN_WORD_GAP = 0.13;
+const MAX_WORD_GAP = 0.65;
 const MIN_CELL_GAP = 1.05;
 const MIN_DATE_COLUMN_GAP = 0.4;
 const MAX_MARKER_GAP = 3.5;
@@ -29,10 +30,17 @@ function isOverprint(previous: TextRun, next: TextRun): boolean {
 function isDateBeforeTitle(group: TextRun[], previous: TextRun, next: TextRun): boolean {
   return (
     measureGap(previous, next) > MIN_DATE_COLUMN_GAP &&
-    next.fontId !== previous.fontId &&
+    !hasSameFont(previous, next) &&
     /^\p{Lu}/u.test(next.text) &&
-    isDateText(joinRuns(group))
+    isDatePart(joinRuns(group))
   );
+}
+
+function isSameCell(group: TextRun[], previous: TextRun, next: TextRun): boolean {
+  // Tabs align the colons of a form, as in "Employer      :  Acme".
+  if (/^:-?(?: |$)/.test(next.text) || /^:-?$/.test(previous.text)) return true;
+  const maxGap = group.length === 1 && isMarker(previous.text) ? MAX_MARKER_GAP : MIN_CELL_GAP;
+  return measureGap(previous, next) <= maxGap && !isDateBeforeTitle(group, previous, next);
 }
 
 function splitAtWideGaps(row: TextRun[]): TextRun[][] {
@@ -41,10 +49,7 @@ function splitAtWideGaps(row: TextRun[]): TextRun[][] {
     const group = groups.at(-1) ?? [];
     const previous = group.at(-1);
     if (previous && isOverprint(previous, run)) continue;
-    const isAfterMarker = group.length === 1 && previous && isMarker(previous.text);
-    const maxGap = isAfterMarker ? MAX_MARKER_GAP : MIN_CELL_GAP;
-    if (previous && measureGap(previous, run) <= maxGap && !isDateBeforeTitle(group, previous, run))
-      group.push(run);
+    if (previous && isSameCell(group, previous, run)) group.push(run);
     else groups.push([run]);
   }
   return groups;
@@ -63,14 +68,31 @@ function restoreLogicalOrder(pieces: string[]): string[] {
   return orderedPieces;
 }
 
+/** Two fields can touch, which shows only as a capitalised word that starts in another font. */
+function isWordBoundary(previous: TextRun, next: TextRun): boolean {
+  return (
+    measureGap(previous, next) >= MIN_WORD_GAP ||
+    (next.fontId !== previous.fontId &&
+      /\p{Ll}{3}$/u.test(previous.text) &&
+      /^\p{Lu}\S/u.test(next.text))
+  );
+}
+
 function joinRuns(runs: TextRun[]): string {
   const pieces = runs.flatMap((run, index) => {
     const previous = runs[index - 1];
-    return previous && measureGap(previous, run) >= MIN_WORD_GAP ? [' ', run.text] : [run.text];
+    return previous && isWordBoundary(previous, run) ? [' ', run.text] : [run.text];
   });
   const hasRightToLeftText =
     runs.length > 1 && runs.some((run) => RIGHT_TO_LEFT_PATTERN.test(run.text));
   return cleanCellText((hasRightToLeftText ? restoreLogicalOrder(pieces) : pieces).join(''));
+}
+
+/** A change of font inside a word is small capitals or a fallback glyph, and not a new field. */
+function isSpanBreak(previous: TextRun | undefined, next: TextRun, style: TextStyle): boolean {
+  if (!previous || isMarker(previous.text)) return false;
+  if (next.fontId === style.fontId) return measureGap(previous, next) > MAX_WORD_GAP;
+  return isWordBoundary(previous, next) || /^[\s,:]/.test(next.text);
 }
 
 function buildCell(runs: TextRun[]): Cell[] {
@@ -78,19 +100,14 @@ function buildCell(runs: TextRun[]): Cell[] {
   const text = joinRuns(runs);
   if (!styledRun || text === '') return [];
 
-  // A change of font inside a word is small capitals or a fallback glyph, and not a new field.
-  const fontChangeIndex = runs.findIndex((run, index) => {
-    const previous = runs[index - 1];
-    if (!previous || isMarker(previous.text) || run.fontId === styledRun.fontId) return false;
-    return measureGap(previous, run) >= MIN_WORD_GAP || /^[\s,:]/.test(run.text);
-  });
+  const breakIndex = runs.findIndex((run, index) => isSpanBreak(runs[index - 1], run, styledRun));
   return [
     {
       text,
       baseline: styledRun.baseline,
       fontSize: styledRun.fontSize,
       fontId: styledRun.fontId,
-      firstFontText: fontChangeIndex > 0 ? joinRuns(runs.slice(0, fontChangeIndex)) : text,
+      firstSpanText: breakIndex > 0 ? joinRuns(runs.slice(0, breakIndex)) : text,
       left: runs[0]?.left ?? styledRun.left,
       right: runs.reduce((right, run) => Math.max(right, run.right), styledRun.right),
     },

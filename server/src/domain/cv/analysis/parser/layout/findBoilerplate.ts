@@ -1,15 +1,32 @@
 import { groupIntoRows } from './geometry.js';
 import type { Cell } from './types.js';
 
-/** Returns the cells of a first or last row that holds the page number: a header or a footer. */
-export function findBoilerplate(cells: Cell[], pageNumber: number, pageCount: number): Cell[] {
+const REFERENCES_NOTE_PATTERN = /^references? (?:are )?(?:available )?(?:up)?on request\.?$/i;
+
+/** Returns the first or last row if it holds the page number. */
+function findPageNumberRows(rows: Cell[][], pageNumber: number, pageCount: number): Cell[][] {
   const pageNumberPattern = new RegExp(
     `^\\W*${pageNumber}\\W*$|\\bpage ${pageNumber}\\b|(?:^| )${pageNumber} ?(?:/|of) ?${pageCount}$`,
     'i',
   );
-  const rows = groupIntoRows(cells);
   return rows
     .filter((_row, index) => index === 0 || index === rows.length - 1)
-    .filter((row) => row.some((cell) => pageNumberPattern.test(cell.text)))
-    .flat();
+    .filter((row) => row.some((cell) => pageNumberPattern.test(cell.text)));
+}
+
+/** Returns the top rows that repeat those of the first page. */
+function findRepeatedRows(rows: Cell[][], firstPageRows: Cell[][]): Cell[][] {
+  const endIndex = rows.findIndex((row, index) => row[0]?.text !== firstPageRows[index]?.[0]?.text);
+  return rows.slice(0, Math.max(endIndex, 0));
+}
+
+/** Returns the cells that belong to no section: headers, footers and "References on request". */
+export function findBoilerplate(pages: Cell[][]): Set<Cell> {
+  const pageRows = pages.map(groupIntoRows);
+  const [firstPageRows = [], ...laterPageRows] = pageRows;
+  return new Set([
+    ...pageRows.flatMap((rows, index) => findPageNumberRows(rows, index + 1, pages.length)).flat(),
+    ...laterPageRows.flatMap((rows) => findRepeatedRows(rows, firstPageRows)).flat(),
+    ...pages.flat().filter((cell) => REFERENCES_NOTE_PATTERN.test(cell.text)),
+  ]);
 }

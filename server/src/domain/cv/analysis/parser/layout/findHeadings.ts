@@ -97,8 +97,9 @@ function findUnknownHeadings(candidates: Candidate[], reference: Candidate): Set
   const isStyleShared =
     candidates.filter(isPeer).length > knownCount * 2 ||
     candidates.some((candidate, index) => candidates[index - 1]?.kind && isPeer(candidate));
-  const firstKnownIndex = candidates.findIndex((candidate) => candidate.kind);
-  return new Set(isStyleShared ? [] : candidates.slice(firstKnownIndex).filter(isPeer));
+  // The name and headline can share the style, and they come before the email address.
+  const bodyIndex = candidates.findIndex(({ kind, line }) => kind || line.text.includes('@'));
+  return new Set(isStyleShared ? [] : candidates.slice(bodyIndex).filter(isPeer));
 }
 
 /** Learns the document's heading style from the known headings, and returns every heading line. */
@@ -107,11 +108,18 @@ export function findHeadings(lines: Line[]): Map<Line, SectionKind> {
   const reference = findReferenceHeading(candidates.filter((candidate) => candidate.kind));
   if (!reference) return new Map();
   const unknownHeadings = findUnknownHeadings(candidates, reference);
+  const secondaryHeadings = candidates.filter(
+    (candidate) => candidate.kind && isSecondaryHeading(candidate, reference),
+  );
 
   const classifyCandidate = (candidate: Candidate): SectionKind | undefined => {
     const { kind, text } = candidate;
-    if (!hasSameStyle(reference, candidate))
-      return isSecondaryHeading(candidate, reference) ? kind : undefined;
+    if (!hasSameStyle(reference, candidate)) {
+      const isSecondary = secondaryHeadings.some(
+        (heading) => hasSameFont(heading, candidate) && hasSameStyle(heading, candidate),
+      );
+      return isSecondary ? kind : undefined;
+    }
     if (kind || !hasHeadingShape(candidate)) return kind;
     return findQualifiedHeadingKind(text) ?? (unknownHeadings.has(candidate) ? 'other' : undefined);
   };

@@ -1,3 +1,4 @@
+import { hasSameFont } from './geometry.js';
 import { buildLine, joinCells } from './lines.js';
 import { removeMarker, startsWithMarker } from './markers.js';
 import type { Cell, Line } from './types.js';
@@ -24,6 +25,21 @@ function findColumnHeader(headers: Cell[], cell: Cell): Cell | undefined {
     headers,
     (header) => Math.min(header.right, cell.right) - Math.max(header.left, cell.left),
   );
+}
+
+/** Column names that wrap continue on an undated line, in a font that the rows do not use. */
+function joinWrappedHeader(lines: Line[]): Line[] {
+  const [first, second, third] = lines;
+  if (!first || !second || !third) return lines;
+  if (!hasSameFont(first, second) || hasSameFont(second, third) || findDateRange(second.text))
+    return lines;
+  const cells = first.cells.flatMap((header) =>
+    joinCells([
+      header,
+      ...second.cells.filter((cell) => findColumnHeader(first.cells, cell) === header),
+    ]),
+  );
+  return [...buildLine(cells, first.pageIndex, first.region), ...lines.slice(2)];
 }
 
 /** A row starts on each line that begins a date, since the other cells can wrap. */
@@ -54,7 +70,7 @@ function buildListItems(cells: Cell[]): Cell[] {
  * column names stays first. Any other section is returned unchanged.
  */
 export function flattenTable(lines: Line[]): Line[] {
-  const [headerLine, ...bodyLines] = lines;
+  const [headerLine, ...bodyLines] = joinWrappedHeader(lines);
   if (!headerLine || !isTableHeader(headerLine.cells)) return lines;
   const headers = headerLine.cells;
   const dateHeaders = headers.filter((header) => isDateLabel(header.text));

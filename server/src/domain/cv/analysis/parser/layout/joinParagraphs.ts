@@ -34,7 +34,7 @@ function buildParagraph(
   const cells = first.cells.map((cell) => ({
     ...cell,
     text: removeMarker(cell.text),
-    firstFontText: removeMarker(cell.firstFontText),
+    firstSpanText: removeMarker(cell.firstSpanText),
   }));
   const { left, right, baseline, fontSize, fontId } = first;
   return {

@@ -14,5 +14,5 @@ export function buildLine(cells: Cell[], pageIndex: number, region: Extent): Lin
 /** Returns one cell at the position of the first, or none when `cells` is empty. */
 export function joinCells(cells: Cell[], separator = ' '): Cell[] {
   const text = cells.map((cell) => cell.text).join(separator);
-  return cells.slice(0, 1).map((cell) => ({ ...cell, text, firstFontText: text }));
+  return cells.slice(0, 1).map((cell) => ({ ...cell, text, firstSpanText: text }));
 }

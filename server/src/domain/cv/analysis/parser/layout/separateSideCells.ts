@@ -1,6 +1,6 @@
 import { getExtent, getWidth } from './geometry.js';
 import type { Cell, Line } from './types.js';
-import { isDateText, isDurationText } from '../vocabulary/dates.js';
+import { isDatePart, isDateText, isDurationText } from '../vocabulary/dates.js';
 import { isLocation } from '../vocabulary/locations.js';
 
 /** A line whose `cells` and `text` exclude the dates and locations at its side. */
@@ -9,8 +9,12 @@ export type MainLine = Line & { sideCells: Cell[] };
 /** The right side starts beyond this share of the region's width. */
 const RIGHT_SIDE_START_SHARE = 0.7;
 
+function countCharacters(cells: Cell[]): number {
+  return cells.reduce((count, cell) => count + cell.text.length, 0);
+}
+
 function isMetadata(text: string): boolean {
-  return isDateText(text) || isDurationText(text) || isLocation(text) || /^present$/i.test(text);
+  return isDatePart(text) || isDurationText(text) || isLocation(text);
 }
 
 /**
@@ -30,11 +34,9 @@ function findDateColumnEnd(lines: Line[]): number {
     .flatMap((line) => line.cells)
     .filter((cell) => !cellsBesideDates.includes(cell));
   const startsInColumn = (cell: Cell): boolean => cell.left < columnEnd - cell.fontSize;
-  const crossingCount = otherCells.filter(
-    (cell) => startsInColumn(cell) && cell.right > columnEnd,
-  ).length;
-  const mainCount = otherCells.filter((cell) => !startsInColumn(cell)).length;
-  return crossingCount > mainCount ? -Infinity : columnEnd;
+  const crossingCells = otherCells.filter((cell) => startsInColumn(cell) && cell.right > columnEnd);
+  const mainCells = otherCells.filter((cell) => !startsInColumn(cell));
+  return countCharacters(crossingCells) > countCharacters(mainCells) ? -Infinity : columnEnd;
 }
 
 /** Separates the cells beside the main text, which would otherwise interrupt a wrapped sentence. */

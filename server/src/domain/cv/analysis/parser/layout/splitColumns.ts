@@ -121,9 +121,10 @@ function findColumnSplit(cells: Cell[], allHeadings: Set<Cell>): ColumnSplit | u
 
 /** Stage 2: divides the cells of one page into regions, in reading order. */
 export function splitColumns(pageCells: Cell[], pageIndex: number): Region[] {
-  const headings = new Set(
-    pageCells.filter((cell) => !cell.text.endsWith(':') && findHeadingKind(cell.text)),
-  );
+  const knownCells = pageCells.filter((cell) => findHeadingKind(cell.text));
+  // "Languages:" is a label, unless every heading ends with a colon.
+  const plainCells = knownCells.filter((cell) => !cell.text.endsWith(':'));
+  const headings = new Set(plainCells.length > 0 ? plainCells : knownCells);
 
   function buildRegions(cells: Cell[], depth: number, isColumn: boolean): Region[] {
     if (cells.length === 0) return [];

@@ -1,5 +1,5 @@
 import { findHeadings } from './findHeadings.js';
-import { joinWrappedHeadings } from './joinWrappedCells.js';
+import { joinHeadingNumber, joinWrappedHeadings } from './joinSplitCells.js';
 import { buildLine } from './lines.js';
 import type { Line, Region } from './types.js';
 import { findMaxBy } from '../findMaxBy.js';
@@ -12,7 +12,7 @@ export type Section = { kind: SectionKind; heading: string; lines: Line[] };
 export function splitSections(pageRegions: Region[]): Section[] {
   const regions = pageRegions.map((region) => ({
     ...region,
-    lines: joinWrappedHeadings(region.lines),
+    lines: joinWrappedHeadings(region.lines.flatMap(joinHeadingNumber)),
   }));
   const lines = regions.flatMap((region) => region.lines);
   const headings = findHeadings(lines);

@@ -6,14 +6,16 @@ export type TextRun = {
   baseline: number;
   fontSize: number;
   fontId: string;
+  /** Set for text at an angle to the rest of its page, such as a watermark. */
+  isRotated?: boolean;
 };
 
 export type TextStyle = Pick<TextRun, 'fontSize' | 'fontId'>;
 
 /** Runs on one baseline with no wide gap between them. `fontId` is that of the first run. */
 export type Cell = TextRun & {
-  /** The words before the first change of font, or all of `text` when the font is constant. */
-  firstFontText: string;
+  /** The words before the first change of font or run of spaces, or else all of `text`. */
+  firstSpanText: string;
 };
 
 export type Extent = { left: number; right: number };

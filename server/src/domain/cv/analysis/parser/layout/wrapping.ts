@@ -2,7 +2,7 @@ import { getWidth, hasSameFont, hasSameSize } from './geometry.js';
 import { startsWithMarker } from './markers.js';
 import type { MainLine } from './separateSideCells.js';
 import type { Line } from './types.js';
-import { findDateRange, isDateText } from '../vocabulary/dates.js';
+import { findDateRange, isDateText, isSplitDateRange } from '../vocabulary/dates.js';
 import { startsWithLabel } from '../vocabulary/labels.js';
 
 export type WrapContext = {
@@ -14,6 +14,7 @@ export type WrapContext = {
 
 // Distances are multiples of the font size.
 export const MAX_WRAP_GAP = 1.85;
+const MAX_DOUBLE_SPACED_GAP = 2.6;
 const COLUMN_BREAK_GAP = 1.5;
 const MIN_INDENT = 0.3;
 const MAX_INDENT = 3;
@@ -56,10 +57,13 @@ function isSameItem(previous: MainLine, row: MainLine, isList: boolean): boolean
   const hasDate =
     [previous, row].some(({ text }) => findDateRange(text)?.startDate) ||
     row.sideCells.some((cell) => isDateText(cell.text));
-  const hasMixedFonts = previous.cells[0]?.firstFontText !== previous.text;
+  const hasSeveralSpans = previous.cells[0]?.firstSpanText !== previous.text;
   const hasSeveralParts = (isList ? /[,;|·•]/ : / /).test(previous.text);
   return (
-    hasSeveralParts && !isNewStatement && !hasDate && (hasMixedFonts || hasSameFont(previous, row))
+    hasSeveralParts &&
+    !isNewStatement &&
+    !hasDate &&
+    (hasSeveralSpans || hasSameFont(previous, row))
   );
 }
 
@@ -71,9 +75,12 @@ export function isContinuation(
   { textRight, isList }: WrapContext,
 ): boolean {
   if (startsWithMarker(row.text) || !hasSameSize(previous, row)) return false;
-  if (measureLineGap(previous, row) > MAX_WRAP_GAP) return false;
 
+  const gap = measureLineGap(previous, row);
   const isFull = isLineFull(previous, row, textRight);
+  if (gap > MAX_WRAP_GAP)
+    return gap <= MAX_DOUBLE_SPACED_GAP && isFull && startsInLowerCase(row.text);
+  if (previous.cells.length === 1 && isSplitDateRange(previous.text, row.text)) return true;
   if (startsWithMarker(first.text)) {
     const indent = (row.left - first.left) / row.fontSize;
     if (indent < -MIN_INDENT) return false;

@@ -14,11 +14,11 @@ const DATE = [
   `(?:\\d{1,2}(?:st|nd|rd|th)? )?${MONTH}(?: \\d{1,2},)?[ ,/-]{0,2}${YEAR}`,
   `${MONTH} ?['’]\\d\\d`,
   `${SEASON} ${YEAR}`,
-  `(?:\\d{1,2}[/.])?${MONTH_NUMBER} ?[/.] ?${YEAR}`,
+  `(?:\\d{1,2}[/.-])?${MONTH_NUMBER}(?: ?[/.] ?|-)${YEAR}`,
   `${YEAR}(?:[/.-]| / )(?:0[1-9]|1[0-2])(?:[/.-]\\d\\d)?(?!\\d)`,
   YEAR,
 ].join('|');
-const SHORT_DATE = `(?:${MONTH_NUMBER}/|${MONTH} )\\d\\d`;
+const SHORT_DATE = `(?:${MONTH_NUMBER}/|${MONTH}[ -])\\d\\d`;
 /** A template's date that was never filled in still marks where an entry is. */
 const UNFILLED_DATE = `(?:${MONTH} |month )?(?:20XX|YYYY|year)`;
 const PRESENT = '(?:present|current(?:ly)?|now|today|ongoing|(?:till |to )?date)';
@@ -34,16 +34,17 @@ const DATE_RANGE_PATTERN = new RegExp(
     `(?<shortStart>${YEAR}|${SHORT_DATE})${CONNECTOR}(?<shortEnd>${SHORT_DATE}|\\d\\d|${PRESENT})`,
     `${UNFILLED_DATE} ?${DASH} ?(?:${UNFILLED_DATE}|${PRESENT})`,
     `since (?<since>${DATE})`,
-    `(?:(?:expected|graduated|class of|issued):? )?(?<single>${DATE})`,
+    `(?:(?:expected|graduated|class of|issued|in):? )?(?<single>${DATE})`,
   ].join('|')})(?![\\p{L}\\p{N}%+])`,
   'iu',
 );
 /** Every date matches this, and it is far cheaper than `DATE_RANGE_PATTERN`. */
 const DATE_HINT_PATTERN = new RegExp(
-  `${YEAR}|(?:['’/]|${MONTH} )\\d\\d|(?:20XX|YYYY|year) ?${DASH}`,
+  `${YEAR}|(?:['’/]|${MONTH}[ -])\\d\\d|(?:20XX|YYYY|year) ?${DASH}`,
   'i',
 );
 const OPEN_RANGE_PATTERN = new RegExp(`(?<=\\d) ?(?:${DASH}|to)(?: ?${MONTH})?$`, 'i');
+const OPEN_DASH_PATTERN = new RegExp(` ?${DASH}$`);
 const PRESENT_PATTERN = new RegExp(`^${PRESENT}$`, 'i');
 const YEAR_PATTERN = new RegExp(YEAR);
 const DURATION_PATTERN = /\(?\b\d+ (?:years?|yrs?|months?|mos?)(?:,? \d+ (?:months?|mos?))?\b\)?/i;
@@ -62,7 +63,7 @@ function normalizeDate(text: string, fallbackYear = ''): string {
   const year =
     YEAR_PATTERN.exec(text)?.[0] ?? (shortYear ? expandShortYear(shortYear) : fallbackYear);
   const namedMonth = MONTH_PREFIXES.findIndex((prefix) => text.toLowerCase().includes(prefix)) + 1;
-  const numberedMonth = /^\d{4} ?[/.-] ?(\d\d)|(\d{1,2}) ?[/.] ?(?:\d{4}|\d\d)$/.exec(text);
+  const numberedMonth = /^\d{4} ?[/.-] ?(\d\d)|(\d{1,2}) ?[/.-] ?(?:\d{4}|\d\d)$/.exec(text);
   const month = namedMonth || Number(numberedMonth?.[1] ?? numberedMonth?.[2] ?? 0);
   return year && month >= 1 && month <= 12 ? `${year}-${String(month).padStart(2, '0')}` : year;
 }
@@ -76,7 +77,11 @@ export function findDateRange(text: string): DateMatch | undefined {
   const endDate = since ? 'present' : normalizeDate(end ?? shortEnd ?? single ?? '');
   const endYear = YEAR_PATTERN.exec(endDate)?.[0];
   const startDate = normalizeDate(start ?? shortStart ?? since ?? '', start && endYear);
-  return { startDate, endDate, text: match[0] };
+  // "2017-19" is a range, but "2022-01" is a month.
+  const isYearAndMonth = /^\d{4}-\d\d$/.test(match[0]) && endDate < startDate;
+  return isYearAndMonth
+    ? { startDate: '', endDate: normalizeDate(match[0]), text: match[0] }
+    : { startDate, endDate, text: match[0] };
 }
 
 export function removeDuration(text: string): string {
@@ -93,4 +98,19 @@ export function isDateText(text: string): boolean {
   if (!match) return false;
   const otherText = removeDuration(text.replace(OPEN_RANGE_PATTERN, '').replace(match.text, ''));
   return !/[\p{L}\p{N}]{3}/u.test(otherText);
+}
+
+/** Whether a date range starts after other words in `text` and ends in `nextText`. */
+export function isSplitDateRange(text: string, nextText: string): boolean {
+  const range = OPEN_RANGE_PATTERN.test(text) ? findDateRange(`${text} ${nextText}`) : undefined;
+  return range !== undefined && !text.includes(range.text) && !isDateText(text);
+}
+
+/** Whether `text` is a date, or the "Present" that ends a wrapped range. */
+export function isDatePart(text: string): boolean {
+  return isDateText(text) || /^\W*present$/i.test(text);
+}
+/** Finds the range in a text that holds only dates, where "2021 –" runs to the present. */
+export function readDateText(text: string): DateRange | undefined {
+  return findDateRange(text.replace(OPEN_DASH_PATTERN, ' – present'));
 }

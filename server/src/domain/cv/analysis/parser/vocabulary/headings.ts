@@ -40,7 +40,7 @@ const HEADING_SOURCES: [SectionKind, string][] = [
   ],
   [
     'other',
-    '(selected|key)?(awards|honou?rs|achievements|accomplishments|publications)|interests|hobbies|references|referees|(extracurricular)?activities|extracurriculars?|(relevant)?coursework|patents|talks|presentations|conferences|(professional)?(memberships|affiliations)|leadership|(additional|other)information|miscellaneous|declaration|contributions',
+    '(selected|key)?(awards|honou?rs|achievements|accomplishments|publications)|(research|personal)?interests|grants|funding|hobbies|references|referees|(extracurricular)?activities|extracurriculars?|(relevant)?coursework|patents|talks|presentations|conferences|(professional)?(memberships|affiliations)|leadership|(additional|other)information|miscellaneous|declaration|contributions',
   ],
 ];
 
@@ -60,6 +60,8 @@ const QUALIFIED_HEADING_PATTERNS: [SectionKind, RegExp][] = [
   ['summary', /\bsummary$/i],
 ];
 
+/** Matches the number in "II. Experience" and "02 / Experience". */
+const SECTION_NUMBER_PATTERN = /^(?:[IVX]+\.|\W?\d{1,2}\W{0,2}) /;
 const MAX_HEADING_LENGTH = 60;
 
 function matchHeading(text: string): SectionKind | undefined {
@@ -71,7 +73,10 @@ function matchHeading(text: string): SectionKind | undefined {
 export function findHeadingKind(text: string): SectionKind | undefined {
   if (text.length > MAX_HEADING_LENGTH || /\d{2}.*\d|[.,]$|^[•\p{Ll}].* /u.test(text))
     return undefined;
-  const kinds = text.split(/[&/,+]| and /i).map(matchHeading);
+  const kinds = text
+    .replace(SECTION_NUMBER_PATTERN, '')
+    .split(/[&/,+]| and /i)
+    .map(matchHeading);
   return kinds.every(Boolean) ? (kinds.find((kind) => kind !== 'other') ?? 'other') : undefined;
 }
 

@@ -41,6 +41,7 @@ export function isAddress(text: string): boolean {
 export function isTownName(text: string): boolean {
   return (
     /^\p{Lu}[\p{L} .'’-]*$/u.test(text) &&
+    !text.includes(' - ') &&
     text.split(' ').length <= MAX_TOWN_WORD_COUNT &&
     scoreJobTitle(text) === 0 &&
     scoreQualification(text) === 0

@@ -33,10 +33,9 @@ const LEGAL_SUFFIXES = createWordSet(
   'inc llc llp ltd limited plc corp corporation gmbh ag pvt pty bv company employer',
 );
 
-const SCHOOL_WORDS = createWordSet(`
-  university universidad universität université college institute school academy polytechnic
-  conservatoire gymnasium seminary mit iit eth ucl lse
-`);
+/** Matches the stems that European languages share. */
+const SCHOOL_PATTERN =
+  /(?<!\p{L})(?:uni[vw]ers[iy][td]\p{L}*|coll?[eè]g(?:e|io)?|institut[eo]?|school|\p{L}*schule|[ée]cole|escuela|l[iy]c[eé](?:e|o|um)|academy|pol[iy]te\p{L}+|conservatoire|gymnasium|seminary|mit|iit|eth|ucl|lse)(?!\p{L})/iu;
 
 const ORGANISATION_WORDS = createWordSet(`
   agency airlines airways association associates bank cafe café capital center centre charity clinic
@@ -47,6 +46,11 @@ const ORGANISATION_WORDS = createWordSet(`
 
 const QUALIFICATION_PATTERN =
   /\b(?:bachelor|master|doctor|associate (?:of|degree|in)|diploma|degree|certificate|baccalaur|a[- ]levels?|gcses?|btec|nvq|hn[cd]|pgce|pgdip|ph\.? ?d|dphil|mba|ll[bm]|mbbs|[bm]\.? ?(?:sc|eng|tech|com|ed|phil|res|ba|sn|fa)\b|[bm]\.?[aes]\b|[hs]sc\b)/i;
+/** The level that can follow the noun of a title, as in "Engineer II". */
+const TITLE_LEVEL_PATTERN = / (?:I{1,3}|IV|\d)$/;
+
+/** The magnitude from which the score of a name needs no support from other entries. */
+export const STRONG_NAME_SCORE = 2;
 
 export function hasJobTitleWord(text: string): boolean {
   return splitWords(text).some((word) => JOB_TITLE_WORDS.has(word));
@@ -61,18 +65,20 @@ export function hasOccupationSuffix(text: string): boolean {
 export function scoreJobTitle(text: string): number {
   const words = splitWords(text);
   const hasWordIn = (wordSet: Set<string>): boolean => words.some((word) => wordSet.has(word));
-  const lastWord = splitWords(text.split(/[,(]| (?:of|for|in|[-–—]) /)[0] ?? '').at(-1) ?? '';
+  const [mainPhrase = ''] = text.split(/[,(]| (?:of|for|in|to|[-–—]) /);
+  const mainNoun = splitWords(mainPhrase.replace(TITLE_LEVEL_PATTERN, '')).at(-1) ?? '';
 
-  if (JOB_TITLE_WORDS.has(lastWord)) return 3;
+  if (JOB_TITLE_WORDS.has(mainNoun)) return 3;
   if (hasWordIn(LEGAL_SUFFIXES)) return -3;
-  const titleScore = hasWordIn(JOB_TITLE_WORDS) ? 2 : Number(hasWordIn(SENIORITY_WORDS));
-  return titleScore - (hasWordIn(ORGANISATION_WORDS) || hasWordIn(SCHOOL_WORDS) ? 2 : 0);
+  // Elsewhere, a title word can be part of an employer's name, as in "Baker Hughes".
+  const hasTitleWord = hasWordIn(JOB_TITLE_WORDS);
+  if (hasWordIn(ORGANISATION_WORDS) || SCHOOL_PATTERN.test(text)) return hasTitleWord ? 0 : -2;
+  return hasTitleWord || hasWordIn(SENIORITY_WORDS) ? 1 : 0;
 }
 
 /** Positive for text that reads as a qualification, negative for an institution. */
 export function scoreQualification(text: string): number {
-  const isSchool = splitWords(text).some((word) => SCHOOL_WORDS.has(word));
-  return (QUALIFICATION_PATTERN.test(text) ? 3 : 0) - (isSchool ? 2 : 0);
+  return (QUALIFICATION_PATTERN.test(text) ? 3 : 0) - (SCHOOL_PATTERN.test(text) ? 2 : 0);
 }
 
 export function isLegalSuffix(text: string): boolean {

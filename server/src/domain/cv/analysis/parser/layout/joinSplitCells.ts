@@ -71,3 +71,16 @@ export function joinWrappedHeadings(lines: Line[]): Line[] {
   }
   return joinedLines;
 }
+
+/** Joins a section number in a cell of its own to the known heading beside it. */
+export function joinHeadingNumber(line: Line): Line[] {
+  const [number, heading, ...otherCells] = line.cells;
+  if (!number || !heading || !/^\W?\d{1,2}\W?$/.test(number.text) || !findHeadingKind(heading.text))
+    return [line];
+  const text = `${number.text} ${heading.text}`;
+  return buildLine(
+    [{ ...heading, text, left: number.left }, ...otherCells],
+    line.pageIndex,
+    line.region,
+  );
+}
