@@ -81,6 +81,10 @@ async function readPages(fileBytes: Uint8Array): Promise<TextRun[][]> {
   }
 }
 
+function hasImageObject({ buffer, byteOffset, byteLength }: Uint8Array): boolean {
+  return IMAGE_OBJECT_PATTERN.test(Buffer.from(buffer, byteOffset, byteLength).toString('latin1'));
+}
+
 function toReadError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   return error instanceof Error && error.name === 'PasswordException'
@@ -91,7 +95,7 @@ function toReadError(error: unknown): ApiError {
 /** Returns the positioned text of each page, or throws an `ApiError` that names the cause. */
 export async function readPdfText(fileBytes: Uint8Array): Promise<TextRun[][]> {
   // PDF.js detaches the buffer, so this comes first.
-  const hasImage = IMAGE_OBJECT_PATTERN.test(Buffer.from(fileBytes).toString('latin1'));
+  const hasImage = hasImageObject(fileBytes);
   const pages = await readPages(fileBytes).catch((error: unknown) => {
     throw toReadError(error);
   });

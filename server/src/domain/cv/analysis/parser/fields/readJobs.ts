@@ -81,7 +81,8 @@ function completeDates(job: Position): Position {
 
 /** Rewrites "Worked as a Nurse at Acme from 2019 to 2021" as a header line of three fields. */
 function convertJobSentence(paragraph: Paragraph): Paragraph {
-  const [, preposition, firstName = '', rest = ''] = JOB_SENTENCE_PATTERN.exec(paragraph.text) ?? [];
+  const [, preposition, firstName = '', rest = ''] =
+    JOB_SENTENCE_PATTERN.exec(paragraph.text) ?? [];
   const range = firstName ? findDateRange(rest) : undefined;
   if (!range?.startDate) return paragraph;
   const names = [firstName, rest.slice(0, rest.indexOf(range.text))];

@@ -14,9 +14,15 @@ function findPageNumberRows(rows: Cell[][], pageNumber: number, pageCount: numbe
     .filter((row) => row.some((cell) => pageNumberPattern.test(cell.text)));
 }
 
+function joinRowText(row: Cell[] = []): string {
+  return row.map((cell) => cell.text).join(' ');
+}
+
 /** Returns the top rows that repeat those of the first page. */
 function findRepeatedRows(rows: Cell[][], firstPageRows: Cell[][]): Cell[][] {
-  const endIndex = rows.findIndex((row, index) => row[0]?.text !== firstPageRows[index]?.[0]?.text);
+  const endIndex = rows.findIndex(
+    (row, index) => joinRowText(row) !== joinRowText(firstPageRows[index]),
+  );
   return rows.slice(0, Math.max(endIndex, 0));
 }
 
