@@ -55,7 +55,7 @@ export const STEP_GUIDANCE: Record<CvEditingStep, StepGuidance> = {
     questions: ['Which tools or software do you use?', 'What do people ask for your help with?'],
   },
   extras: {
-    tip: 'All optional. Add anything that shows a skill your jobs do not.',
+    tip: 'All optional. Add anything that shows a skill you have not yet used at work.',
     studentTip: 'Coursework and personal projects show what you can do before your first job.',
     questions: [
       'What have you made or organised?',

@@ -51,7 +51,7 @@ export default function CvListScreen(): ReactElement {
           icon="document-text-outline"
           color={COLORS.cv}
           title="Create your first CV"
-          message="Write it step by step, with help when you want it."
+          message="Write it step by step with our help, then export a PDF."
         >
           <Button
             label="Create a CV"

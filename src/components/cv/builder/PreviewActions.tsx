@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Row } from '@/components/ui/Stack';
+import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { useCvEditor, useCvSelector } from '@/context/cv/CvEditorContext';
 import { getCurrentSuggestions } from '@/domain/cv/suggestions';
@@ -66,7 +68,16 @@ export function PreviewActions({ assistant }: { assistant: CvAssistant }): React
       </Row>
       <Sheet title={`For ${editor.getCv().targetRole}`} isOpen={isReviewing} onClose={closeReview}>
         <AssistantStatus assistant={assistant} />
-        {assistant.isPending ? <Skeleton heights={[220]} /> : <SuggestionQueue step="preview" />}
+        {assistant.isPending ? (
+          <>
+            <AppText color={COLORS.textSecondary}>
+              Reading your whole CV. Nothing changes until you accept a suggestion.
+            </AppText>
+            <Skeleton heights={[120, 44]} />
+          </>
+        ) : (
+          <SuggestionQueue step="preview" />
+        )}
         <UndoBanner />
         {!assistant.lastRequest && suggestionCount > 0 && (
           <Button
