@@ -11,12 +11,10 @@ export type OptionStatus = { color?: string; icon: IconName; label?: string };
 
 type OptionRowProps = { optionKey?: string; text: string; status?: OptionStatus };
 
-/** A longer text takes the row's width, and its status label goes under it. */
-const MAX_SHORT_TEXT_LENGTH = 14;
-
 /** The look of an answer, both while it is chosen and in the review. */
 export function OptionRow({ optionKey, text, status }: OptionRowProps): ReactElement {
-  const isLongText = text.length > MAX_SHORT_TEXT_LENGTH;
+  // A lettered option can be a whole sentence, which needs the row's width.
+  const isLabelBelow = !!optionKey;
   const statusLabel = !!status?.label && (
     <AppText variant="label" color={status.color}>
       {status.label}
@@ -36,11 +34,11 @@ export function OptionRow({ optionKey, text, status }: OptionRowProps): ReactEle
       )}
       <Column gap="none" isFlexible>
         <AppText>{text}</AppText>
-        {isLongText && statusLabel}
+        {isLabelBelow && statusLabel}
       </Column>
       {status && (
         <Row gap="xs">
-          {!isLongText && statusLabel}
+          {!isLabelBelow && statusLabel}
           <Icon name={status.icon} color={status.color} />
         </Row>
       )}

@@ -72,7 +72,7 @@ export function LongTurnView({ flow, cueCard, isPreparing }: LongTurnViewProps):
           </Column>
         </Card>
       )}
-      {flow.state.phase !== 'no_speech' && (
+      {!isCompact && flow.state.phase !== 'no_speech' && (
         <LiveTranscript recorder={flow.recorder} maxHeight={52} />
       )}
     </>
