@@ -1,5 +1,5 @@
-import { ApiError } from '../../ApiError.js';
 import { MAX_CV_FILE_BYTES } from '../../../schemas/cvAnalysis.js';
+import { ApiError } from '../../ApiError.js';
 
 /** Readers accept the header anywhere in the first kilobyte. */
 const HEADER_SEARCH_BYTES = 1024;

@@ -7,13 +7,13 @@ import { KEYWORD_CHECKS } from './checks/keywords.js';
 import { createKeywordMatcher } from './matchKeywords.js';
 import type { ParsedCv } from './parser/parseCv.js';
 import { listStatements } from './statements.js';
-import { calculateMean } from '../../calculateMean.js';
 import type {
   CvAnalysisResult,
   CvCheck,
   CvKeyword,
   CvScoreCategory,
 } from '../../../schemas/cvAnalysis.js';
+import { calculateMean } from '../../calculateMean.js';
 
 export type CvScores = Pick<
   CvAnalysisResult,

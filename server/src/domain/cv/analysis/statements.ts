@@ -1,7 +1,7 @@
 import { removeLabel, startsWithLabel } from './parser/vocabulary/labels.js';
-import { findFigures } from '../../evidence/findFigures.js';
 import type { CvWeakness, CvWeakStatement } from '../../../schemas/cvAnalysis.js';
 import type { CvContent, CvTextItem } from '../../../schemas/cvContent.js';
+import { findFigures } from '../../evidence/findFigures.js';
 
 /** `entryTitle` names the job or project that the statement describes. */
 type Statement = CvTextItem & { entryTitle: string };

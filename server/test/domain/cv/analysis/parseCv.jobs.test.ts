@@ -23,6 +23,7 @@ describe('parseCv: job headers', () => {
     '*Eastfield Hospital ~ Leeds ~ 2019 – 2021\nStaff Nurse',
     '*Staff Nurse\nEastfield Hospital-Boston, MA\n2019 to 2021',
     '*Eastfield Hospital\tRipon\nA large hospital that serves the whole county.\n*Staff Nurse\t2019 – 2021',
+    '*Staff Nurse\t2019 – 2021\nEastfield Hospital, Dayton, Ohio',
     '*Staff Nurse; Eastfield Hospital; Leeds; 2019 – 2021',
     '*Staff Nurse\t2019 – 2021\nEastfield Hospital // Leeds',
     '*Eastfield Hospital, Leeds, UK — Staff Nurse\n2019 – 2021',
@@ -76,6 +77,12 @@ describe('parseCv: job headers', () => {
     const { content } = parseCvBody('# Experience\n*Cashier\t2019 – 2021\nFabrikam - Salem, MA');
 
     expect(content.experience).toMatchObject([{ company: 'Fabrikam', location: 'Salem, MA' }]);
+  });
+
+  it('reads a short name before a country as the employer', () => {
+    const { content } = parseCvBody('# Experience\n*Cashier\t2019 – 2021\nFabrikam, Germany');
+
+    expect(content.experience).toMatchObject([{ company: 'Fabrikam', location: 'Germany' }]);
   });
 
   it('keeps the type of employment with the title', () => {

@@ -18,6 +18,8 @@ describe('parseCv: education', () => {
 
   it.each([
     'B.Com from Pune University in 2017',
+    '*B.Com, Pune University\t2017\nGPA 3.8',
+    '*B.Com\nPune University\tExpected Graduation: 2017',
     '• Passed B.Com from Pune University with first class marks in the year 2017.',
     '*Pune University\t2017\n• B.Com',
   ])('reads the entry %j', (text) => {

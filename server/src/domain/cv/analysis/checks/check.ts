@@ -1,5 +1,5 @@
-import type { ParsedCv } from '../parser/parseCv.js';
 import type { CvKeyword } from '../../../../schemas/cvAnalysis.js';
+import type { ParsedCv } from '../parser/parseCv.js';
 
 export type CheckInput = ParsedCv & {
   targetRole: string;

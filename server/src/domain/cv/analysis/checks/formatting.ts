@@ -8,8 +8,8 @@ import {
   NO_STATEMENTS_OUTCOME,
   penalizeStatements,
 } from './check.js';
-import { countWords, MAX_STATEMENT_WORD_COUNT } from '../statements.js';
 import type { CvSectionKind } from '../../../../schemas/cvContent.js';
+import { countWords, MAX_STATEMENT_WORD_COUNT } from '../statements.js';
 
 const CORE_SECTION_KINDS: CvSectionKind[] = [
   'contact',

@@ -1,11 +1,9 @@
 import type { Part } from './readEntryHeader.js';
 import { EMPLOYMENT_TYPE_PATTERN } from '../vocabulary/labels.js';
 import { removeBrackets, removeFullStop, trimPunctuation } from '../vocabulary/punctuation.js';
-import { isLegalSuffix } from '../vocabulary/roles.js';
+import { GRADE_PATTERN, isLegalSuffix } from '../vocabulary/roles.js';
 
 export type Split = [string, string];
-
-const GRADE_PATTERN = /^(?:2[:.][12]\b|(?:first|second)[- ]class|distinction|merit|C?GPA\b)/i;
 
 /** Whether `text` only qualifies the name before it, as "Ltd", "2:1" and "Part-time" do. */
 function isQualifier(text: string): boolean {

@@ -2,7 +2,7 @@ import { buildHeaderLine } from './findHeaderLines.js';
 import { type Position, readPositions } from './readPositions.js';
 import type { Paragraph } from '../layout/joinParagraphs.js';
 import { findDateRange } from '../vocabulary/dates.js';
-import { isTownName } from '../vocabulary/locations.js';
+import { isLocation, isRegionName, isTownName } from '../vocabulary/locations.js';
 import { scoreJobTitle } from '../vocabulary/roles.js';
 
 const JOB_SENTENCE_PATTERN =
@@ -74,6 +74,15 @@ function shareEmployers(positions: Position[]): Position[] {
   return jobs;
 }
 
+/** In a job with no other employer, "Siemens, Germany" is an employer and a country, not a town. */
+function completeEmployer(job: Position): Position {
+  const [name = '', region = ''] = job.location.split(', ');
+  const isEmployer = !job.organisation && isRegionName(region) && !isLocation(name);
+  return isEmployer
+    ? { ...job, organisation: name, location: job.location.slice(`${name}, `.length) }
+    : job;
+}
+
 /** A job with one date, such as a summer placement, starts and ends in that period. */
 function completeDates(job: Position): Position {
   return job.startDate || job.endDate === 'present' ? job : { ...job, startDate: job.endDate };
@@ -94,5 +103,7 @@ function convertJobSentence(paragraph: Paragraph): Paragraph {
 
 export function readJobs(paragraphs: Paragraph[]): Position[] {
   const positions = readPositions(paragraphs.map(convertJobSentence), scoreJobTitle);
-  return shareEmployers(positions.map(correctEmployerLine)).map(completeDates);
+  return shareEmployers(positions.map(correctEmployerLine))
+    .map(completeEmployer)
+    .map(completeDates);
 }

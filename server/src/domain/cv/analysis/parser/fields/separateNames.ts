@@ -2,6 +2,7 @@ import { listSplits, type Split } from './listSplits.js';
 import type { Part } from './readEntryHeader.js';
 import { findDateRange } from '../vocabulary/dates.js';
 import { startsWithFieldLabel } from '../vocabulary/labels.js';
+import { GRADE_PATTERN } from '../vocabulary/roles.js';
 
 /** Positive for the first field of an entry (a job title), negative for the second (an employer). */
 export type NameScorer = (text: string) => number;
@@ -14,6 +15,7 @@ function isPair([a, b]: Split, scoreName: NameScorer): boolean {
 /** Whether `first` clearly holds both fields, which makes `second` a town or a remark. */
 function hasBothFields(first: Part, second: Part, split: Split, scoreName: NameScorer): boolean {
   if (/ (?:at|@) /.test(first.text)) return true;
+  if (GRADE_PATTERN.test(second.text)) return isPair(split, scoreName);
   const startsWithEmployer = scoreName(split[0]) <= 0 && !first.text.startsWith(`${split[0]},`);
   const isSecondBesideDate =
     second.cell !== first.cell && Boolean(findDateRange(second.cell.text)?.startDate);

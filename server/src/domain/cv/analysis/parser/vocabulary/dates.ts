@@ -34,7 +34,7 @@ const DATE_RANGE_PATTERN = new RegExp(
     `(?<shortStart>${YEAR}|${SHORT_DATE})${CONNECTOR}(?<shortEnd>${SHORT_DATE}|\\d\\d|${PRESENT})`,
     `${UNFILLED_DATE} ?${DASH} ?(?:${UNFILLED_DATE}|${PRESENT})`,
     `since (?<since>${DATE})`,
-    `(?:(?:expected|graduated|class of|issued|in):? )?(?<single>${DATE})`,
+    `(?:(?:expected(?: graduation)?|graduated|class of|issued|in):? )?(?<single>${DATE})`,
   ].join('|')})(?![\\p{L}\\p{N}%+])`,
   'iu',
 );

@@ -51,6 +51,9 @@ const TITLE_LEVEL_PATTERN = / (?:I{1,3}|IV|\d)$/;
 
 /** The magnitude from which the score of a name needs no support from other entries. */
 export const STRONG_NAME_SCORE = 2;
+/** Matches the start of a remark on a qualification. */
+export const GRADE_PATTERN =
+  /^(?:2[:.][12]\b|(?:first|second)[- ]class|distinction|merit|minor in|C?GPA\b)/i;
 
 export function hasJobTitleWord(text: string): boolean {
   return splitWords(text).some((word) => JOB_TITLE_WORDS.has(word));
