@@ -45,7 +45,7 @@ export function CvActionsSheet({ cv, allNames, onClose }: CvActionsSheetProps): 
   const { name, targetRole, jobDescription } = cv;
   const isAtLimit = allNames.length >= MAX_CV_VERSION_COUNT;
 
-  // A failure shows a toast, which the sheet would cover.
+  // The query client shows a failure as a toast.
   const duplicateCv = (): Promise<void> =>
     duplication.mutateAsync({ name: `${name} copy` }).then(onClose, onClose);
   const deleteCv = (): Promise<void> => deletion.mutateAsync(cv.id).then(onClose, onClose);

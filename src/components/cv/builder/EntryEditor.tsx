@@ -1,4 +1,5 @@
-import { type ReactElement, useCallback } from 'react';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -7,7 +8,6 @@ import { ENTRY_FORMS } from '@/content/cv/entryForms';
 import { useCvEditor, useCvSelector } from '@/context/cv/CvEditorContext';
 import type { CvEntry, CvEntrySection } from '@/domain/cv/cvEntries';
 import { type CvPath, getPathSection, getValue, removeItem } from '@/domain/cv/cvPath';
-import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 
 import { BuilderScreen } from './BuilderScreen';
 import { CvDateField } from './CvDateField';
@@ -19,8 +19,9 @@ export function EntryEditor({ entryPath }: { entryPath: CvPath }): ReactElement 
   const isExportBlocked = useCvSelector((state) => state.isExportBlocked);
   const section = getPathSection(entryPath) as CvEntrySection;
   const form = ENTRY_FORMS[section];
-  const closeEntry = useCallback(() => editor.closeEntry(), [editor]);
-  useAndroidBackButton(closeEntry);
+  const closeEntry = (): void => editor.closeEntry();
+  // The back button and the back swipe return to the step instead of leaving the builder.
+  usePreventRemove(true, closeEntry);
 
   function finishEntry(): Promise<void> {
     editor.closeEntry();
