@@ -104,3 +104,12 @@ test('paywall', async ({ app, page, captureScreen }) => {
   await app.pressButton('Settings');
   await captureScreen('billing-settings-premium');
 });
+
+test('a launch that fails', async ({ app, page, captureScreen }) => {
+  await page.goto('/');
+  await app.setDevSetting('credentials', 'not JSON');
+
+  await page.reload();
+  await expect(app.getText('Something went wrong')).toBeVisible();
+  await captureScreen('crash');
+});

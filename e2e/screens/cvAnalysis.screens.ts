@@ -8,6 +8,17 @@ import { expect, test } from '../support/fixtures';
 const [NURSE] = PERSONAS;
 const WEAK_BULLETS = ['Responsible for the discharge process.', 'Helped with various audits.'];
 const UNKNOWN_SECTION_HTML = '<h2>Interests</h2><p>Fell running and a community choir.</p>';
+const PERFECT_RESULT = {
+  atsScore: 100,
+  compatibility: 100,
+  keywords: 100,
+  formatting: 100,
+  achievements: 100,
+  impact: 100,
+  weakStatements: [],
+  missingSections: [],
+  missingKeywords: [],
+};
 
 test('CV analysis', async ({ app, page, server, captureScreen }) => {
   const persona = {
@@ -96,4 +107,21 @@ test('CV analysis', async ({ app, page, server, captureScreen }) => {
   await app.setOffline(true);
   await expect(app.getText("You're offline")).toBeVisible();
   await captureScreen('cv-analysis-offline');
+});
+
+test('CV analysis with nothing to fix', async ({ app, page, captureScreen }) => {
+  const pdf = await printHtml(page, renderLayout(NURSE, LAYOUTS['title first']));
+  await page.route('**/cv/analyse', async (route) => {
+    const result = await (await route.fetch()).json();
+    const checks = result.checks.map((check) => ({ ...check, isPassed: true }));
+    const foundKeywords = result.expectedKeywords.map(({ term }) => term);
+    await route.fulfill({ json: { ...result, ...PERFECT_RESULT, checks, foundKeywords } });
+  });
+  await app.signUp({ targetRole: 'Ward Sister' });
+  await page.goto('/cv/analysis');
+  await choosePdf(app, 'Grace Mensah CV.pdf', pdf);
+
+  await app.pressButton('Check my CV');
+  await expect(app.getText('Nothing to fix')).toBeVisible();
+  await captureScreen('cv-analysis-nothing-to-fix');
 });

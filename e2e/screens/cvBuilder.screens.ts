@@ -21,6 +21,11 @@ test('CV list', async ({ app, captureScreen }) => {
   await app.pressButton('Actions for General');
   await captureScreen('cv-list-actions');
 
+  await app.pressButton('Rename');
+  await captureScreen('cv-list-rename');
+
+  await app.pressButton('Close');
+  await app.pressButton('Actions for General');
   await app.pressButton(/^Tailor for a job/);
   await app.getField('CV name').fill('Growth roles at a fintech with a rather long company name');
   await app.pressButton('Create tailored copy');
@@ -104,6 +109,13 @@ test('CV builder', async ({ app, page, server, captureScreen }) => {
   await expect(app.getButton('Try again')).toBeVisible();
   await captureScreen('cv-builder-failed');
 
+  await page.route('**/cv/suggest', (route) => route.fulfill({ json: { suggestions: [] } }), {
+    times: 1,
+  });
+  await app.pressButton('Try again');
+  await expect(app.getText('No changes to suggest')).toBeVisible();
+  await captureScreen('cv-builder-no-changes');
+
   await app.pressButton('Next: Projects and more');
   await app.setOffline(true);
   await captureScreen('cv-builder-extras-offline');
@@ -145,4 +157,18 @@ test('CV builder', async ({ app, page, server, captureScreen }) => {
   await app.pressButton('Suggest');
   await expect(app.getText('Shorten it to get suggestions')).toBeVisible();
   await captureScreen('cv-builder-too-long');
+});
+
+test('CV builder without its record or its database', async ({ app, page, captureScreen }) => {
+  await app.signUp();
+  await page.goto(`/cv/builder/${randomUUID()}`);
+  await expect(app.getText("This isn't here")).toBeVisible();
+  await captureScreen('cv-builder-not-found');
+
+  await app.pressButton('Go back');
+  await new CvDriver(app).createCv();
+  await app.stubDatabase('failure');
+  await app.getField('Headline (optional)').fill('Product Manager');
+  await expect(app.getText("We couldn't save your last change")).toBeVisible();
+  await captureScreen('cv-builder-not-saved');
 });

@@ -37,3 +37,19 @@ test('Home and Progress with three months of history', async ({ app, captureScre
   await expect(app.getText('Writing Task 2')).toBeVisible();
   await captureScreen('progress-history');
 });
+
+test('History with a failed and a pending query', async ({ app, page, captureScreen }) => {
+  await app.signUp();
+  await app.openTab('Progress');
+  await expect(app.getText('No bands yet')).toBeVisible();
+
+  await app.stubDatabase('failure');
+  await app.pressButton('History');
+  await expect(app.getText("We couldn't load this")).toBeVisible();
+  await captureScreen('progress-history-failed');
+
+  await app.stubDatabase('pending');
+  await app.selectOption('IELTS');
+  await expect(page.getByLabel('Loading')).toBeVisible();
+  await captureScreen('progress-history-loading');
+});

@@ -104,6 +104,15 @@ export class AppDriver {
     );
   }
 
+  /** Breaks every later statement. The preview sends each one to SQLite's worker as a message. */
+  async stubDatabase(outcome: 'failure' | 'pending') {
+    await this.page.evaluate((shouldFail) => {
+      Worker.prototype.postMessage = () => {
+        if (shouldFail) throw new Error('The disk is full');
+      };
+    }, outcome === 'failure');
+  }
+
   async setOffline(isOffline: boolean) {
     await this.page.context().setOffline(isOffline);
     // netinfo listens to the Network Information API, which emulation does not always notify.
