@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { insertCvVersion, listCvVersions } from '@/db/cv/cvVersionRepository';
 import {
@@ -13,14 +13,7 @@ import {
   buildTextItems,
   SUMMARY_REWRITE,
 } from '@test/support/cv/sampleCvs';
-import { advanceTime, createTestApp, fillField, pressButton } from '@test/support/testApp';
-
-async function doubleTapButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  fireEvent.press(button);
-  fireEvent.press(button);
-  await advanceTime();
-}
+import { createTestApp, doubleTapButton, fillField, pressButton } from '@test/support/testApp';
 
 describe('a double tap in the CV list', () => {
   async function launchList() {
@@ -46,6 +39,29 @@ describe('a double tap in the CV list', () => {
     await doubleTapButton('Duplicate');
 
     expect(await listCvVersions(app.database)).toHaveLength(2);
+  });
+
+  it('saves a new name', async () => {
+    const app = await launchList();
+    await pressButton('Actions for General');
+    await pressButton('Rename');
+    await fillField('CV name', 'Fintech');
+
+    await doubleTapButton('Save');
+
+    expect(await listCvVersions(app.database)).toMatchObject([{ name: 'Fintech' }]);
+  });
+
+  it('deletes one CV', async () => {
+    const app = await launchList();
+    await pressButton('Actions for General');
+    await pressButton('Duplicate');
+    await pressButton('Actions for General');
+    await pressButton('Delete');
+
+    await doubleTapButton('Delete CV');
+
+    expect(await listCvVersions(app.database)).toMatchObject([{ name: 'General copy' }]);
   });
 
   it('makes one tailored copy', async () => {
@@ -167,6 +183,16 @@ describe('a double tap in a CV analysis', () => {
     await doubleTapButton('Try again');
 
     expect(app.api.getRequestBodies(ANALYSE_ROUTE)).toHaveLength(2);
+  });
+
+  it('returns to the form after an unreadable file', async () => {
+    const app = await createAppWithFile();
+    app.api.stubFailure(ANALYSE_ROUTE, 'cv_no_text');
+    await submitFile(app);
+
+    await doubleTapButton('Choose another file');
+
+    expect(app.getPathname()).toBe('/cv/analysis');
   });
 
   it('imports one version', async () => {

@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { PurchaseCancelledError } from '@/services/billing/Billing';
 import { billingWithoutStore } from '@/services/billing/billingWithoutStore';
 import { buildAccount, PREMIUM_ENTITLEMENT } from '@test/support/account/factories';
-import { createTestApp, pressButton, selectOption, setOnline } from '@test/support/testApp';
+import {
+  createTestApp,
+  doubleTapButton,
+  pressButton,
+  selectOption,
+  setOnline,
+} from '@test/support/testApp';
 
 const PAYWALL_URL = '/paywall?kind=cvAnalyses';
 
@@ -68,8 +74,7 @@ describe('a purchase', () => {
     app.services.billing.purchase.mockReturnValue(new Promise(() => undefined));
     await selectOption(/^Monthly/);
 
-    await pressButton('Get Premium');
-    await pressButton('Get Premium');
+    await doubleTapButton('Get Premium');
 
     expect(app.services.billing.purchase.mock.calls).toEqual([['premium_monthly']]);
   });

@@ -29,6 +29,17 @@ export async function pressButton(name: string | RegExp) {
   await advanceTime();
 }
 
+/** Both presses arrive before the next render, which would disable or remove the button. */
+export async function doubleTapButton(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await advanceTime();
+  await advanceTime();
+}
+
 export async function selectOption(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('radio', { name }));
   await advanceTime();

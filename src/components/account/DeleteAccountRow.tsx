@@ -5,6 +5,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { getErrorMessage } from '@/domain/errors';
 import { useAuthController } from '@/hooks/account/useAuth';
+import { waitUntilSettled } from '@/queries/waitUntilSettled';
 
 export function DeleteAccountRow(): ReactElement {
   const authController = useAuthController();
@@ -40,7 +41,7 @@ export function DeleteAccountRow(): ReactElement {
         error={
           deletion.error ? `Nothing was deleted. ${getErrorMessage(deletion.error)}` : undefined
         }
-        onConfirm={() => deletion.mutate()}
+        onConfirm={() => waitUntilSettled(deletion.mutateAsync())}
         onClose={closeConfirmation}
       />
     </>

@@ -6,6 +6,7 @@ import { useServices } from '@/context/ServicesContext';
 import { getErrorMessage } from '@/domain/errors';
 import { useOAuthSignIn } from '@/hooks/account/useSignIn';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { waitUntilSettled } from '@/queries/waitUntilSettled';
 
 const BUTTON_PROPS = {
   apple: { label: 'Continue with Apple', icon: 'logo-apple', variant: 'light' },
@@ -26,7 +27,7 @@ export function OAuthButtons(): ReactElement {
           {...BUTTON_PROPS[provider]}
           isLoading={signIn.isPending && signIn.variables === provider}
           isDisabled={!isOnline || (signIn.isPending && signIn.variables !== provider)}
-          onPress={() => signIn.mutate(provider)}
+          onPress={() => waitUntilSettled(signIn.mutateAsync(provider))}
         />
       ))}
     </>

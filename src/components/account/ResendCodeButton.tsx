@@ -15,14 +15,14 @@ export function ResendCodeButton({ email }: { email: string }): ReactElement {
   const codeRequest = useRequestSignInCode();
   const isOnline = useIsOnline();
 
-  function resendCode(): void {
-    codeRequest.mutate(email, {
-      onSuccess: () => {
-        setSentAtMs(Date.now());
-        showToast({ message: 'We sent you a new code.', tone: 'success' });
-      },
-      onError: (error) => showToast({ message: getErrorMessage(error), tone: 'error' }),
-    });
+  async function resendCode(): Promise<void> {
+    try {
+      await codeRequest.mutateAsync(email);
+      setSentAtMs(Date.now());
+      showToast({ message: 'We sent you a new code.', tone: 'success' });
+    } catch (error) {
+      showToast({ message: getErrorMessage(error), tone: 'error' });
+    }
   }
 
   if (elapsedSec < CODE_RESEND_INTERVAL_SEC) {

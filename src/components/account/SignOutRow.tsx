@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { useAuthController } from '@/hooks/account/useAuth';
+import { waitUntilSettled } from '@/queries/waitUntilSettled';
 
 export function SignOutRow(): ReactElement {
   const authController = useAuthController();
@@ -23,7 +24,7 @@ export function SignOutRow(): ReactElement {
         title="Sign out?"
         message="Your practice and CVs will be here when you sign in again with the same account."
         confirmLabel="Yes, sign out"
-        onConfirm={() => signOut.mutate()}
+        onConfirm={() => waitUntilSettled(signOut.mutateAsync())}
         onClose={() => setIsConfirming(false)}
       />
     </>

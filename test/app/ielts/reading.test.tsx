@@ -4,11 +4,11 @@ import { READING_SETS } from '@/content/ielts/reading';
 import { listAttemptSummaries } from '@/db/ielts/attemptRepository';
 import { ieltsAttempts } from '@/db/ielts/schema';
 import { buildCorrectAnswers } from '@test/support/ielts/correctAnswers';
-import { doubleTapButton } from '@test/support/ielts/doubleTap';
 import { insertScoredSet, insertSetDraft } from '@test/support/ielts/setAttempts';
 import {
   advanceTime,
   createTestApp,
+  doubleTapButton,
   fillField,
   pressButton,
   selectOption,

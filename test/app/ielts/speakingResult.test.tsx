@@ -1,9 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { doubleTapButton } from '@test/support/ielts/doubleTap';
 import { createSpeakingApp } from '@test/support/ielts/speakingApp';
 import { buildSpeakingEvaluation, LAST_STEP_INDEX } from '@test/support/ielts/speakingFactories';
-import { pressButton, selectOption } from '@test/support/testApp';
+import { doubleTapButton, pressButton, selectOption } from '@test/support/testApp';
 
 const createFinishedApp = () => createSpeakingApp(LAST_STEP_INDEX + 1);
 

@@ -2,12 +2,12 @@ import { focusManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
 import { buildAccount } from '@test/support/account/factories';
-import { doubleTapButton } from '@test/support/ielts/doubleTap';
 import { createSpeakingApp } from '@test/support/ielts/speakingApp';
 import { PART_2_STEP_INDEX } from '@test/support/ielts/speakingFactories';
 import {
   advanceTime,
   createTestApp,
+  doubleTapButton,
   fillField,
   pressButton,
   setOnline,

@@ -2,7 +2,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAccount, PREMIUM_ENTITLEMENT } from '@test/support/account/factories';
 import { FakeApiFailure } from '@test/support/FakeApi';
-import { doubleTapButton } from '@test/support/ielts/doubleTap';
 import {
   EVALUATE_ROUTE,
   launchApp,
@@ -16,7 +15,13 @@ import {
   buildWritingDraft,
   ESSAY_TEXT,
 } from '@test/support/ielts/writingFactories';
-import { advanceTime, pressButton, selectOption, setOnline } from '@test/support/testApp';
+import {
+  advanceTime,
+  doubleTapButton,
+  pressButton,
+  selectOption,
+  setOnline,
+} from '@test/support/testApp';
 
 describe('evaluation', () => {
   it('shows the result when the pending response arrives', async () => {

@@ -2,14 +2,19 @@ import { screen } from '@testing-library/react-native';
 
 import { listAttemptSummaries } from '@/db/ielts/attemptRepository';
 import { buildAccount } from '@test/support/account/factories';
-import { doubleTapButton } from '@test/support/ielts/doubleTap';
 import { launchApp, RESULT_LABEL, submitShortAnswer } from '@test/support/ielts/writingApp';
 import {
   buildScoredEssay,
   buildWritingDraft,
   ESSAY_TEXT,
 } from '@test/support/ielts/writingFactories';
-import { fillField, pressButton, selectOption, setOnline } from '@test/support/testApp';
+import {
+  doubleTapButton,
+  fillField,
+  pressButton,
+  selectOption,
+  setOnline,
+} from '@test/support/testApp';
 
 const ESSAY_LIST_PATH = '/ielts/writing?taskKind=task_2';
 

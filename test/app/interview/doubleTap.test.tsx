@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { interviewSessions } from '@/db/interview/sessionSchema';
 import {
@@ -16,18 +16,7 @@ import {
   SESSION_PATH,
 } from '@test/support/interview/sessionApp';
 import { buildTurn, createSession } from '@test/support/interview/sessionFactories';
-import { advanceTime, fillField, pressButton } from '@test/support/testApp';
-
-/** Both presses arrive before the next render, which would disable or remove the button. */
-async function pressButtonTwice(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  act(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
-  await advanceTime();
-  await advanceTime();
-}
+import { doubleTapButton, fillField, pressButton } from '@test/support/testApp';
 
 async function listTurnStatuses(app) {
   return (await app.findStoredSession()).turns.map(({ status }) => status);
@@ -38,7 +27,7 @@ describe('a double tap', () => {
     const app = await createInterviewApp();
     await app.launch('/interview/setup');
 
-    await pressButtonTwice('Start interview');
+    await doubleTapButton('Start interview');
 
     expect(await app.database.select().from(interviewSessions)).toHaveLength(1);
   });
@@ -48,7 +37,7 @@ describe('a double tap', () => {
     await createSession(app.database);
     await app.launch(SESSION_PATH);
 
-    await pressButtonTwice('Join');
+    await doubleTapButton('Join');
 
     expect(await listTurnStatuses(app)).toEqual(['open']);
   });
@@ -58,7 +47,7 @@ describe('a double tap', () => {
     await app.joinSession();
     await fillField('Your answer', 'We shipped it.');
 
-    await pressButtonTwice('Send answer');
+    await doubleTapButton('Send answer');
 
     expect(await listTurnStatuses(app)).toEqual(['answered', 'open']);
   });
@@ -69,7 +58,7 @@ describe('a double tap', () => {
     await pressButton('Start answering');
     await emitDeviceEvent(() => app.services.microphone.emitSpeech(6000));
 
-    await pressButtonTwice('Finish answer');
+    await doubleTapButton('Finish answer');
 
     expect(await listTurnStatuses(app)).toEqual(['answered', 'open']);
   });
@@ -79,7 +68,7 @@ describe('a double tap', () => {
     await app.joinSession();
     await pressButton('Skip');
 
-    await pressButtonTwice('Skip question');
+    await doubleTapButton('Skip question');
 
     expect(await listTurnStatuses(app)).toEqual(['skipped', 'open']);
   });
@@ -89,7 +78,7 @@ describe('a double tap', () => {
     await app.joinSession({ turns: [buildTurn(0), buildTurn(1)] });
     await pressButton('End');
 
-    await pressButtonTwice('End and get my report');
+    await doubleTapButton('End and get my report');
 
     await screen.findByText('Maya is scoring your answers');
     expect(app.api.getRequestBodies(REPORT_ROUTE)).toHaveLength(1);
@@ -100,7 +89,7 @@ describe('a double tap', () => {
     await createEndedSession(app.database, { status: 'failed' });
     await app.launch(REPORT_PATH);
 
-    await pressButtonTwice('Try again');
+    await doubleTapButton('Try again');
 
     expect(app.api.getRequestBodies(REPORT_ROUTE)).toHaveLength(1);
   });
@@ -109,7 +98,7 @@ describe('a double tap', () => {
     const app = await launchWithReport(`${ANSWER_PATH}/retry`);
     await fillField('Your new answer', RETRY_TEXT);
 
-    await pressButtonTwice('Get feedback');
+    await doubleTapButton('Get feedback');
 
     const answerTexts = app.api.getRequestBodies(FEEDBACK_ROUTE).map(({ turn }) => turn.answerText);
     expect(answerTexts).toEqual(['Answer text 1.', RETRY_TEXT]);

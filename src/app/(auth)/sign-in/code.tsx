@@ -21,18 +21,19 @@ export default function CodeScreen(): ReactElement {
   const isOnline = useIsOnline();
   const isCodeRejected = getFailureCode(signIn.error) === 'invalid_sign_in_code';
 
-  function submitCode(completeCode: string): void {
-    signIn.mutate(
-      { email, code: completeCode },
-      { onError: (error) => getFailureCode(error) === 'invalid_sign_in_code' && setCode('') },
-    );
+  async function submitCode(completeCode: string): Promise<void> {
+    try {
+      await signIn.mutateAsync({ email, code: completeCode });
+    } catch (error) {
+      if (getFailureCode(error) === 'invalid_sign_in_code') setCode('');
+    }
   }
 
   function handleCodeChange(nextCode: string): void {
     if (signIn.isPending || nextCode === code) return;
     setCode(nextCode);
     signIn.reset();
-    if (nextCode.length === SIGN_IN_CODE_LENGTH && isOnline) submitCode(nextCode);
+    if (nextCode.length === SIGN_IN_CODE_LENGTH && isOnline) void submitCode(nextCode);
   }
 
   if (!email) return <Redirect href="/sign-in/email" />;

@@ -16,6 +16,7 @@ import {
 import type { CvAnalysis, CvAnalysisSummary, NewCvAnalysis } from '@/domain/cv/analysis/cvAnalysis';
 
 import { invalidateActivity } from '../../activity';
+import { waitUntilSettled } from '../../waitUntilSettled';
 
 const analysisKeys = {
   all: ['cvAnalyses'],
@@ -74,7 +75,6 @@ export function useDeleteCvAnalysis(
       return invalidateCvAnalyses(account);
     },
   });
-  // The query client shows the failure as a toast.
-  const deleteAnalysis = (): Promise<void> => mutation.mutateAsync().catch(() => undefined);
+  const deleteAnalysis = (): Promise<void> => waitUntilSettled(mutation.mutateAsync());
   return { deleteAnalysis, isDeleting: mutation.isPending };
 }
