@@ -22,9 +22,9 @@ export function Touchable({ onPress, isDisabled, style, ...props }: TouchablePro
   function handlePress(): void {
     if (isRunningRef.current) return;
     const result = onPress();
-    if (!(result instanceof Promise)) return;
+    // Also after a synchronous handler: a busy thread can receive both presses in one task.
     isRunningRef.current = true;
-    void result.finally(() => {
+    void Promise.resolve(result).finally(() => {
       isRunningRef.current = false;
     });
   }

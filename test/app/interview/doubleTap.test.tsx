@@ -42,6 +42,17 @@ describe('a double tap', () => {
     expect(await listTurnStatuses(app)).toEqual(['open']);
   });
 
+  it('on Not now goes back one screen', async () => {
+    const app = await createInterviewApp();
+    await app.launch();
+    await pressButton('New interview');
+    await pressButton('Start interview');
+
+    await doubleTapButton('Not now');
+
+    expect(app.getPathname()).toBe('/interview/setup');
+  });
+
   it('on Send answer sends one answer', async () => {
     const app = await createInterviewApp();
     await app.joinSession();
