@@ -52,19 +52,22 @@ export function normalizeTime(text: string): string {
     );
 }
 
-/** The day comes first, unless the second figure cannot be a month. */
-function convertNumericDate(text: string): string {
-  const match = /^(\d\d?)\/(\d\d?)$/.exec(text);
-  if (!match) return text;
+/**
+ * "4/8", "04.08" and "4-8" give "4 august". The day comes first, unless the second figure cannot be
+ * a month. Returns null for any other text.
+ */
+export function parseNumericDate(text: string): string | null {
+  const match = /^(\d\d?)[/.-](\d\d?)$/.exec(text);
+  if (!match) return null;
   const [first, second] = [Number(match[1]), Number(match[2])];
   const [day, monthNumber] = second > MONTHS.length ? [second, first] : [first, second];
   const month = MONTHS[monthNumber - 1];
-  return month ? `${day} ${month}` : text;
+  return month ? `${day} ${month}` : null;
 }
 
-/** "aug 4th", "the 4th of august" and "4/8" become "4 august". */
+/** "aug 4th" and "the 4th of august" become "4 august". */
 export function normalizeDate(text: string): string {
-  return convertNumericDate(text)
+  return text
     .replace(
       MONTH_ABBREVIATION_PATTERN,
       (match, prefix: string) => MONTHS.find((month) => month.startsWith(prefix)) ?? match,

@@ -2,11 +2,13 @@ import { countWords } from '@/domain/countWords';
 import type { TextQuestion, WordLimit } from '@/domain/ielts/questionSet';
 
 import { replaceNumberWords } from './numberWords';
-import { normalizeDate, normalizeMoney, normalizeTime } from './quantityForms';
+import { normalizeDate, normalizeMoney, normalizeTime, parseNumericDate } from './quantityForms';
 import { convertToBritishSpelling } from './spellingVariants';
 
 const OPTIONAL_PART_PATTERN = /\(([^)]*)\)/;
 const OUTER_PUNCTUATION_PATTERN = /^[ "“”]+|[ "“”.。,;!]+$/g;
+/** A comma before three figures separates thousands instead. */
+const DECIMAL_COMMA_PATTERN = /(\d),(\d\d?)(?!\d)/;
 const GAP_UNITS_PATTERN = /([£$€]?)____ ?([a-z%]*)/i;
 
 function normalizeCharacters(text: string): string {
@@ -24,6 +26,7 @@ function normalizeCharacters(text: string): string {
 function normalizeQuantities(text: string): string {
   const textWithFigures = replaceNumberWords(normalizeCharacters(text))
     .replace(/(\d)[, ](?=\d{3}\b)/g, '$1')
+    .replace(DECIMAL_COMMA_PATTERN, '$1.$2')
     .replace(/(\d) ?(?:%|per ?cent\b)/, '$1%');
   return normalizeTime(normalizeMoney(textWithFigures)).replace(/(\d)\.00(?!\d)/, '$1');
 }
@@ -61,5 +64,9 @@ export function isWithinWordLimit(text: string, wordLimit: WordLimit): boolean {
 
 /** Compares the wording only. `isWithinWordLimit` checks the length. */
 export function matchesAnswerKey(text: string, question: TextQuestion): boolean {
-  return getAcceptedAnswers(question).includes(normalizeAnswer(text));
+  // "19.06" is also a time and a decimal. Its date form can match only a key that names a month.
+  const answerForms = [normalizeAnswer(text), parseNumericDate(normalizeCharacters(text))];
+  return getAcceptedAnswers(question).some((acceptedAnswer) =>
+    answerForms.includes(acceptedAnswer),
+  );
 }

@@ -89,6 +89,9 @@ describe('dates', () => {
     'August the 4th',
     '4/8',
     '04/08',
+    '04.08',
+    '4.8.',
+    '04-08',
   ])('accepts %j for "4 August"', (text) => {
     expect(getVerdict(text, '4 August')).toBe('correct');
   });
@@ -97,8 +100,27 @@ describe('dates', () => {
     expect(getVerdict('6/19', '19 June')).toBe('correct');
   });
 
-  it.each(['14 August', '4 April', 'August', '8/4'])('rejects %j for "4 August"', (text) => {
-    expect(getVerdict(text, '4 August')).toBe('incorrect');
+  it.each(['14 August', '4 April', 'August', '8/4', '08.04', '4.80', '4:08', '4,8', '£4.08'])(
+    'rejects %j for "4 August"',
+    (text) => {
+      expect(getVerdict(text, '4 August')).toBe('incorrect');
+    },
+  );
+
+  it.each(['19 June', '7.06 pm', '(£)19.06'])(
+    'reads "19.06" in the form of the key %j',
+    (answerKey) => {
+      expect(getVerdict('19.06', answerKey)).toBe('correct');
+    },
+  );
+
+  it.each([
+    ['19 June', '19.06'],
+    ['19/06', '19.06'],
+    ['4.8', '4.08'],
+    ['3.4', '3/4'],
+  ])('rejects %j for %j, which names no month', (text, answerKey) => {
+    expect(getVerdict(text, answerKey)).toBe('incorrect');
   });
 });
 
@@ -146,6 +168,31 @@ describe('money', () => {
 
   it.each(['$4.50', '£45', '£4.15'])('rejects %j for "£4.50"', (text) => {
     expect(getVerdict(text, '£4.50')).toBe('incorrect');
+  });
+});
+
+describe('a decimal comma', () => {
+  it.each([
+    ['4,50', '(£)4.50'],
+    ['£4,50', '£4.50'],
+    ['4,5 pounds', '£4.50'],
+    ['4,50€', '€4.50'],
+    ['115,00', '115'],
+    ['1 500,25', '1,500.25'],
+    ['2,5%', '2.5%'],
+  ])('accepts %j for %j', (text, answerKey) => {
+    expect(getVerdict(text, answerKey)).toBe('correct');
+  });
+
+  it.each([
+    ['4,05', '(£)4.50'],
+    ['4,500', '(£)4.50'],
+    ['4, 50', '(£)4.50'],
+    ['4,50', '450'],
+    ['1,500', '1.500'],
+    ['12,16', '12'],
+  ])('rejects %j for %j', (text, answerKey) => {
+    expect(getVerdict(text, answerKey)).toBe('incorrect');
   });
 });
 
