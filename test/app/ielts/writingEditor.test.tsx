@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import * as attemptRepository from '@/db/ielts/attemptRepository';
 import { buildAccount } from '@test/support/account/factories';
@@ -12,6 +13,12 @@ async function advanceSystemTime(durationMs: number) {
   await advanceTime(1000);
   await advanceTime();
 }
+
+function mockKeyboardVisibility(isVisible: boolean) {
+  jest.mocked(useKeyboardState).mockImplementation((selector) => selector({ isVisible }));
+}
+
+afterEach(() => mockKeyboardVisibility(false));
 
 describe('the editor', () => {
   it('turns autocorrect and spell checking off', async () => {
@@ -113,6 +120,18 @@ describe('the editor', () => {
     await app.restartApp();
 
     expect(await screen.findByText(/^No free evaluations until/)).toBeOnTheScreen();
+  });
+
+  it('hides the quota banner while the keyboard is open', async () => {
+    const app = await openAttempt();
+    app.api.stubResponse('GET /account', buildAccount({ ieltsEvaluations: 5 }));
+    await app.restartApp();
+    await screen.findByText(/^No free evaluations until/);
+
+    mockKeyboardVisibility(true);
+    await fillField('Your answer', 'My first sentence.');
+
+    expect(screen.queryByText(/^No free evaluations until/)).not.toBeOnTheScreen();
   });
 
   it('disables Submit for an answer with no words', async () => {
