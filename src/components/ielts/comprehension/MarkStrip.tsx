@@ -1,65 +1,55 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { RadioOption } from '@/components/ui/RadioOption';
 import { Row } from '@/components/ui/Stack';
-import { COLORS, getTint } from '@/constants/colors';
-import { MIN_TARGET_SIZE, RADII } from '@/constants/layout';
+import { MIN_TARGET_SIZE, SCREEN_GUTTER } from '@/constants/layout';
 import type { QuestionMark } from '@/domain/ielts/comprehension/marking';
+
+import { MARK_BUTTON_PADDING, MarkButton } from './MarkButton';
 
 type MarkStripProps = {
   marks: QuestionMark[];
-  selectedNumber?: number;
+  selectedNumber: number;
   onSelect(mark: QuestionMark): void;
 };
 
+const STRIP_PADDING = SCREEN_GUTTER - MARK_BUTTON_PADDING;
+
+/** Ten touch targets are wider than a phone, so the row scrolls to centre the selected one. */
 export function MarkStrip({ marks, selectedNumber, onSelect }: MarkStripProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  const selectedCenterX = STRIP_PADDING + (selectedNumber - 0.5) * MIN_TARGET_SIZE;
+  const offsetX = Math.max(0, selectedCenterX - width / 2);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: offsetX });
+  }, [offsetX]);
+
   return (
-    <Row gap="none" role="radiogroup" aria-label="Questions by number">
-      {marks.map((mark) => {
-        const isCorrect = mark.verdict === 'correct';
-        const isSelected = mark.number === selectedNumber;
-        const color = isCorrect ? COLORS.success : COLORS.danger;
-        return (
-          <RadioOption
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      // On mount, the effect can run before there is content to scroll.
+      onContentSizeChange={() => scrollViewRef.current?.scrollTo({ x: offsetX, animated: false })}
+      style={styles.strip}
+    >
+      <Row gap="none" role="radiogroup" aria-label="Questions by number" style={styles.row}>
+        {marks.map((mark) => (
+          <MarkButton
             key={mark.number}
-            aria-label={`Question ${mark.number}, ${isCorrect ? 'correct' : 'incorrect'}`}
-            isSelected={isSelected}
+            mark={mark}
+            isSelected={mark.number === selectedNumber}
             onSelect={() => onSelect(mark)}
-            style={styles.target}
-          >
-            <View
-              style={[
-                styles.badge,
-                !isCorrect && styles.incorrect,
-                isSelected && { borderColor: color },
-              ]}
-            >
-              <AppText variant="label" color={color} maxFontSizeMultiplier={1.2}>
-                {mark.number}
-              </AppText>
-            </View>
-          </RadioOption>
-        );
-      })}
-    </Row>
+          />
+        ))}
+      </Row>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { flex: 1, height: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
-  badge: {
-    width: '90%',
-    aspectRatio: 1,
-    maxWidth: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-    borderWidth: 2,
-    borderColor: 'transparent',
-    backgroundColor: COLORS.surfaceRaised,
-  },
-  // The shape differs too, for people who cannot tell red from green.
-  incorrect: { borderRadius: 8, backgroundColor: getTint(COLORS.danger) },
+  strip: { flexGrow: 0, marginHorizontal: -SCREEN_GUTTER },
+  row: { paddingHorizontal: STRIP_PADDING },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -46,7 +46,12 @@ function FourSetRing({
   );
 }
 
-export function SetResult({ attempt, module }: SetResultProps): ReactElement {
+/** `children` is the grid of marks. */
+export function SetResult({
+  attempt,
+  module,
+  children,
+}: SetResultProps & { children: ReactNode }): ReactElement {
   const { data: summaries = [] } = useAttemptSummaries();
   return (
     <>
@@ -74,6 +79,7 @@ export function SetResult({ attempt, module }: SetResultProps): ReactElement {
           One set is a rough guide. Four sets make 40 questions, like the exam.
         </AppText>
       </Card>
+      <Card>{children}</Card>
       <SectionHeader title="By question type" />
       <Card>
         {attempt.questionTypeCounts.map(({ type, correctCount, incorrectCount }) => {

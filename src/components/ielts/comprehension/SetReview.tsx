@@ -13,6 +13,7 @@ import type { Question } from '@/domain/ielts/questionSet';
 import { type ReviewPane, useSetReview } from '@/hooks/ielts/comprehension/useSetReview';
 
 import { AttemptHeader } from '../AttemptHeader';
+import { MarkGrid } from './MarkGrid';
 import { MarkStrip } from './MarkStrip';
 import { QuestionReview } from './QuestionReview';
 import { ReviewFooter } from './ReviewFooter';
@@ -55,10 +56,10 @@ export function SetReview({
         </ScreenHeader>
       )}
       <SegmentedControl label="Show" options={paneOptions} value={pane} onChange={showPane} />
-      {pane !== 'source' && (
+      {pane === 'questions' && (
         <MarkStrip
           marks={marks}
-          selectedNumber={pane === 'questions' ? selectedMark.number : undefined}
+          selectedNumber={selectedMark.number}
           onSelect={(mark) => showQuestion(mark.number)}
         />
       )}
@@ -71,7 +72,11 @@ export function SetReview({
       footer={<ReviewFooter review={review} />}
       scrollViewProps={{ ref: review.scrollViewRef }}
     >
-      {pane === 'result' && <SetResult attempt={attempt} module={module} />}
+      {pane === 'result' && (
+        <SetResult attempt={attempt} module={module}>
+          <MarkGrid marks={marks} onSelect={(mark) => showQuestion(mark.number)} />
+        </SetResult>
+      )}
       {pane === 'questions' && (
         <QuestionReview mark={selectedMark} evidenceLabel={blocks[evidenceBlockIndex]?.label}>
           {renderReplayButton?.(evidenceBlockIndex)}
