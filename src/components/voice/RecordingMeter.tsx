@@ -12,18 +12,18 @@ import type { AnswerRecorder } from '@/voice/AnswerRecorder';
 
 import { Waveform } from './Waveform';
 
-type RecordingMeterProps = { recorder: AnswerRecorder; waveformHeight?: number };
+type RecordingMeterProps = { recorder: AnswerRecorder; isCompact?: boolean };
 
 /** The live microphone level and the answer's timer. */
-export function RecordingMeter({ recorder, waveformHeight }: RecordingMeterProps): ReactElement {
+export function RecordingMeter({ recorder, isCompact }: RecordingMeterProps): ReactElement {
   const { levels, elapsedSec, status, isNearMaxDuration } = useStore(recorder.store);
-  const defaultHeight = useIsTallWindow() ? 52 : 28;
+  const waveformHeight = useIsTallWindow() && !isCompact ? 52 : 28;
   const elapsedText = formatDuration(elapsedSec);
   const maxText = formatDuration(recorder.timings.maxAnswerMs / 1000);
 
   return (
     <Column gap="sm" style={styles.meter}>
-      <Waveform levels={levels} height={waveformHeight ?? defaultHeight} />
+      <Waveform levels={levels} height={waveformHeight} />
       <Row
         accessible
         role="timer"

@@ -152,6 +152,17 @@ describe('Part 1', () => {
     expect(await screen.findByText(SECOND_QUESTION)).toBeOnTheScreen();
   });
 
+  it('hides the recording meter once the turn has ended', async () => {
+    const app = await startListening();
+    app.api.stubFailure('POST /media/speech', 'provider_timeout');
+    await app.emitSpeech(6000);
+    await screen.findByRole('timer');
+
+    await pressButton('Finish answer');
+
+    expect(screen.queryByRole('timer')).not.toBeOnTheScreen();
+  });
+
   it('suggests tap-to-finish in continuous noise', async () => {
     const app = await startListening();
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
@@ -98,9 +98,18 @@ export function ScriptPlayerCard({
           onPress={isActive ? () => player.pause() : startPlayback}
         />
         <Column gap="none" isFlexible accessible>
-          <AppText variant="row" color={hasFailed ? COLORS.warning : undefined}>
-            {title}
-          </AppText>
+          <Row gap="sm">
+            <AppText
+              variant="row"
+              color={hasFailed ? COLORS.warning : undefined}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            {(status === 'loading' || status === 'slow') && (
+              <ActivityIndicator color={COLORS.ielts} aria-hidden />
+            )}
+          </Row>
           <AppText variant="secondary">
             {hint ?? (download.isSuccess ? 'Saved on your phone' : 'Answer as you listen.')}
           </AppText>
@@ -118,4 +127,4 @@ export function ScriptPlayerCard({
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: SPACING.md } });
+const styles = StyleSheet.create({ card: { padding: SPACING.md }, title: { flexShrink: 1 } });

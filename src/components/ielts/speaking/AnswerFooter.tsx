@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
@@ -27,6 +28,7 @@ const IDLE_CAPTIONS: Partial<Record<SpeakingPhase, string>> = {
 export function AnswerFooter({ flow, isLongTurn }: AnswerFooterProps): ReactElement {
   const { state, recorder, turnDetectionMode, dispatch } = flow;
   const isLoading = state.phase === 'loading_question';
+  const hasTurnEnded = useStore(recorder.store, ({ status }) => status === 'transcribing');
   const rejectionHint = REJECTION_HINTS[state.phase];
   const repeatButton = (
     <IconButton
@@ -45,8 +47,8 @@ export function AnswerFooter({ flow, isLongTurn }: AnswerFooterProps): ReactElem
         recorder={recorder}
         onSelectManualMode={turnDetectionMode === 'automatic' ? flow.selectManualMode : undefined}
       />
-      {state.phase === 'answering' && (
-        <RecordingMeter recorder={recorder} waveformHeight={isLongTurn ? 32 : undefined} />
+      {state.phase === 'answering' && !hasTurnEnded && (
+        <RecordingMeter recorder={recorder} isCompact={isLongTurn} />
       )}
       <RecorderControls
         recorder={recorder}

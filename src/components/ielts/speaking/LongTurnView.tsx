@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -11,13 +10,11 @@ import { COLORS } from '@/constants/colors';
 import { formatDuration } from '@/domain/formatting';
 import { type CueCard, PREPARATION_SEC } from '@/domain/ielts/speaking/speakingTest';
 import type { SpeakingTestFlow } from '@/hooks/ielts/speaking/useSpeakingTest';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 
 import { CueCardView } from './CueCardView';
 
 type LongTurnViewProps = { flow: SpeakingTestFlow; cueCard: CueCard; isPreparing: boolean };
-
-/** A shorter window has room for the cue card and the notes only. */
-const MIN_FULL_LAYOUT_HEIGHT = 720;
 
 function PreparationTimer({ remainingSec }: { remainingSec: number }): ReactElement {
   return (
@@ -42,7 +39,9 @@ function PreparationTimer({ remainingSec }: { remainingSec: number }): ReactElem
 /** Part 2. The cue card and the notes stay in view during the answer, as in the exam. */
 export function LongTurnView({ flow, cueCard, isPreparing }: LongTurnViewProps): ReactElement {
   const { notes, remainingPreparationSec } = flow.state.progress;
-  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+  const hasNotes = notes.trim() !== '';
+  // A short window has room for the cue card and the notes only.
+  const isCompact = !useIsTallWindow();
 
   if (isPreparing) {
     return (
@@ -63,8 +62,8 @@ export function LongTurnView({ flow, cueCard, isPreparing }: LongTurnViewProps):
 
   return (
     <>
-      <CueCardView cueCard={cueCard} isCompact={isCompact} />
-      {notes.trim() !== '' && (
+      <CueCardView cueCard={cueCard} isCompact={isCompact || hasNotes} />
+      {hasNotes && (
         <Card>
           <Column gap="none">
             <AppText variant="secondary">Your notes</AppText>
