@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { answerConcreteSet, getAnswerField, openSet } from '../support/ielts/questionSets';
+import { failPlayback, holdPlayback } from '../support/voice/audioPlayback';
 
 test('reading', async ({ app, page, captureScreen }) => {
   await app.signUp();
@@ -81,6 +82,18 @@ test('listening', async ({ app, page, captureScreen }) => {
   await page.getByRole('checkbox', { name: 'Laptops' }).click();
   await captureScreen('listening-playing');
 
+  await expect(app.getButton('Play again')).toBeVisible();
+  await captureScreen('listening-finished');
+
+  await holdPlayback(page);
+  await app.pressButton('Go back one line');
+  await expect(app.getText('Loading…')).toBeVisible();
+  await captureScreen('listening-loading');
+
+  await app.pressButton('Pause');
+  await expect(app.getText('Paused')).toBeVisible();
+  await captureScreen('listening-paused');
+
   await app.pressButton(/^Check answers/);
   await app.pressButton('Check anyway');
   await expect(app.getText('By question type')).toBeVisible();
@@ -92,6 +105,11 @@ test('listening', async ({ app, page, captureScreen }) => {
 
   await app.pressButton('Show in script');
   await captureScreen('listening-review-script');
+
+  await failPlayback(page);
+  await app.pressButton('Play this line');
+  await expect(app.getText("Couldn't play the audio")).toBeVisible();
+  await captureScreen('listening-review-failed');
 
   await app.pressButton('Back');
   await captureScreen('listening-list');

@@ -4,17 +4,19 @@ import { createSpeech } from '@test/support/voice/audioSignals';
 
 import { expect, test } from '../support/fixtures';
 import { SpeakingDriver } from '../support/ielts/SpeakingDriver';
+import { stubTranscript } from '../support/interviewSession';
 import { buildMicrophoneOptions, writeMicrophoneAudio } from '../support/voice/fakeMicrophone';
+import { injectSpeech, installInjectedMicrophone } from '../support/voice/injectedMicrophone';
 
 const AUDIO_NAME = 'ielts-speaking-screens';
 const TRANSCRIPT =
   'I grew up in a small town by the sea, um, where the people is very friendly. It was a very good place to be a child, because we could walk everywhere.';
 
 test.use(buildMicrophoneOptions(AUDIO_NAME));
+test.beforeAll(() => writeMicrophoneAudio(AUDIO_NAME, createSpeech(5600)));
 
 test('IELTS speaking', async ({ app, page, captureScreen }) => {
-  writeMicrophoneAudio(AUDIO_NAME, createSpeech(5600));
-  await page.route('**/media/speech', (route) => route.fulfill({ json: { text: TRANSCRIPT } }));
+  await stubTranscript(page, TRANSCRIPT);
   // The examiner speaks for as long as the request for her audio is pending.
   await page.route('**/media/tts', () => undefined);
   const speaking = new SpeakingDriver(app);
@@ -24,6 +26,13 @@ test('IELTS speaking', async ({ app, page, captureScreen }) => {
   await expect(app.getText('1 of 12 done')).toBeVisible();
   await captureScreen('speaking-1-list');
 
+  await app.pressButton(/^A difficult decision/);
+  await app.pressButton(/, Speaking · /);
+  await app.getText('Definitely history').scrollIntoViewIfNeeded();
+  await expect(app.getText('Recording no longer on this phone')).toBeVisible();
+  await captureScreen('speaking-result-no-recordings');
+
+  await app.pressButton('Back');
   await speaking.openFirstTest();
   await captureScreen('speaking-2-lobby');
 
@@ -109,6 +118,59 @@ test('IELTS speaking', async ({ app, page, captureScreen }) => {
   await app.pressButton(/^Voice and recordings/);
   await expect(app.getText('2 recordings')).toBeVisible();
   await captureScreen('speaking-voice-settings');
+});
+
+test('failures in IELTS speaking', async ({ app, page, captureScreen }) => {
+  const speaking = new SpeakingDriver(app);
+
+  async function speakAnswer() {
+    await injectSpeech(page, 7000);
+    await app.pressButton('Finish answer');
+  }
+
+  async function captureAnswerFailures(namePrefix: string) {
+    await stubTranscript(page, '');
+    await speakAnswer();
+    await expect(app.getText(/Move closer to the microphone/)).toBeVisible();
+    await captureScreen(`${namePrefix}-no-speech`);
+
+    await page.route('**/media/speech', (route) => route.abort());
+    await app.pressButton('Start answering');
+    await speakAnswer();
+    await expect(app.getButton('Retry')).toBeVisible();
+    await captureScreen(`${namePrefix}-transcription-failed`);
+
+    await stubTranscript(page, TRANSCRIPT);
+    await app.pressButton('Retry');
+  }
+
+  await installInjectedMicrophone(page);
+  await page.route('**/ielts/speaking/question', () => undefined);
+  await app.signUp();
+  await speaking.openList();
+  await speaking.openFirstTest();
+  await app.pressButton('Start the test');
+  await captureAnswerFailures('speaking-part-1');
+
+  await speaking.skipQuestions('Interview', [2, 3, 4, 5, 6]);
+  await app.pressButton('Start speaking');
+  await captureAnswerFailures('speaking-part-2');
+
+  await expect(app.getText('Helen is thinking')).toBeVisible();
+  await captureScreen('speaking-thinking');
+
+  await app.pressButton('End');
+  await page.unroute('**/ielts/speaking/question');
+  await page.goto('/settings/voice');
+  await app.pressButton('Delete recordings');
+  await app.pressButton('Yes, delete them');
+  await expect(app.getText('No recordings')).toBeVisible();
+  await page.goto('/ielts/speaking');
+  await app.pressButton(/^A skill you taught yourself/);
+  await app.pressButton('Continue the test');
+  await speaking.skipQuestions('Discussion', [1, 2, 3, 4]);
+  await expect(app.getText('The recordings are gone')).toBeVisible();
+  await captureScreen('speaking-recordings-missing');
 });
 
 test.describe('with the microphone refused', () => {

@@ -6,6 +6,7 @@ import {
   stubTranscript,
 } from '../support/interviewSession';
 import { createSyntheticSpeechTest } from '../support/microphone';
+import { holdPlayback } from '../support/voice/audioPlayback';
 import { injectSpeech, installInjectedMicrophone } from '../support/voice/injectedMicrophone';
 
 const test = createSyntheticSpeechTest([2500, 3500, 9000, 9000, 9000]);
@@ -15,13 +16,6 @@ const TRANSCRIPT = 'We were three weeks from launch, so I cut the reporting feat
 async function skipQuestion(app) {
   await app.pressButton('Call options');
   await app.pressButton(/^Skip this question/);
-}
-
-/** The fake provider's speech lasts half a second. This holds the interviewer's turn instead. */
-async function holdSpeech(page) {
-  await page.evaluate(() => {
-    HTMLMediaElement.prototype.play = async () => undefined;
-  });
 }
 
 test('the voice call', async ({ app, page, captureScreen }) => {
@@ -43,7 +37,7 @@ test('the voice call', async ({ app, page, captureScreen }) => {
 
   await app.pressButton('Close');
   await app.pressButton('Resume');
-  await holdSpeech(page);
+  await holdPlayback(page);
   await app.pressButton('Finish answer');
   await expect(app.getText('Maya is speaking')).toBeVisible();
   await captureScreen('call-follow-up');
@@ -101,7 +95,7 @@ test('the limits of a call', async ({ app, page, server, captureScreen }) => {
   await captureScreen('call-near-limit');
 
   releaseTurnRequests();
-  await holdSpeech(page);
+  await holdPlayback(page);
   await injectSpeech(page, 15_000);
   await expect(app.getText("Time's up")).toBeVisible();
   await expect(app.getText('Maya is speaking')).toBeVisible();
