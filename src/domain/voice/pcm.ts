@@ -15,9 +15,11 @@ export function getDurationMs(samples: Int16Array): number {
   return samples.length / SAMPLES_PER_MS;
 }
 
+// Hermes has no JIT, so these loops read `length` once and findPeak calls no Math function.
 export function convertToInt16(samples: Float32Array): Int16Array {
-  const output = new Int16Array(samples.length);
-  for (let index = 0; index < samples.length; index += 1) {
+  const { length } = samples;
+  const output = new Int16Array(length);
+  for (let index = 0; index < length; index += 1) {
     output[index] = Math.round(Math.max(-1, Math.min(1, samples[index] ?? 0)) * INT16_MAX);
   }
   return output;
@@ -34,9 +36,9 @@ export function concatenateSamples(chunks: Int16Array[]): Int16Array {
 }
 
 export function findPeak(samples: Int16Array, stride = 1): number {
+  const { length } = samples;
   let peak = 0;
-  for (let index = 0; index < samples.length; index += stride) {
-    // Calling Math.max and Math.abs for each sample is five times slower on Hermes.
+  for (let index = 0; index < length; index += stride) {
     const sample = samples[index] ?? 0;
     if (sample > peak) peak = sample;
     else if (-sample > peak) peak = -sample;
@@ -48,8 +50,9 @@ export function findPeak(samples: Int16Array, stride = 1): number {
 export function normalizeGain(samples: Int16Array): Int16Array {
   const gain = Math.min(MAX_GAIN, TARGET_PEAK / findPeak(samples));
   if (gain <= 1) return samples;
-  const output = new Int16Array(samples.length);
-  for (let index = 0; index < samples.length; index += 1) {
+  const { length } = samples;
+  const output = new Int16Array(length);
+  for (let index = 0; index < length; index += 1) {
     output[index] = (samples[index] ?? 0) * gain;
   }
   return output;
