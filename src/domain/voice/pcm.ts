@@ -74,8 +74,9 @@ export function trimSilence(samples: Int16Array): Int16Array {
 
 /** Halves the sample rate by averaging each pair of samples. */
 export function downsampleByTwo(samples: Int16Array): Int16Array {
-  const output = new Int16Array(Math.floor(samples.length / 2));
-  for (let index = 0; index < output.length; index += 1) {
+  const length = Math.floor(samples.length / 2);
+  const output = new Int16Array(length);
+  for (let index = 0; index < length; index += 1) {
     output[index] = ((samples[2 * index] ?? 0) + (samples[2 * index + 1] ?? 0)) / 2;
   }
   return output;
