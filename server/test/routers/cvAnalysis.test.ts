@@ -181,6 +181,19 @@ describe('POST /cv/analyse: keywords', () => {
 });
 
 describe('POST /cv/analyse: files', () => {
+  it('names a scanned page that follows a page of text', async () => {
+    const file = buildPdf([TEXT_PAGE, SCANNED_PAGE]);
+
+    const response = await analyseFile(await createUser(), { file });
+
+    expect(response.body.checks).toContainEqual(
+      expect.objectContaining({
+        isPassed: false,
+        finding: 'We read nothing on page 2. Software skips a scanned or blank page.',
+      }),
+    );
+  });
+
   it.each([
     ['over 5 MB', 'cv_too_large', Buffer.concat([SAMPLE_CV_PDF], 5 * 1024 * 1024 + 1)],
     ['that is a scan', 'cv_no_text', buildPdf([SCANNED_PAGE])],

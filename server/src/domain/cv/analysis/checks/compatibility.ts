@@ -42,7 +42,15 @@ function evaluateHeadings({ layout: { headings }, content }: CheckInput): CheckO
   };
 }
 
-function evaluateGlyphs({ layout: { brokenGlyphCount, iconCount } }: CheckInput): CheckOutcome {
+function evaluateGlyphs({ layout }: CheckInput): CheckOutcome {
+  const { pageCount, textlessPageNumbers, brokenGlyphCount, iconCount } = layout;
+  if (textlessPageNumbers.length > 0) {
+    const pageList = formatList(textlessPageNumbers.map((pageNumber) => `page ${pageNumber}`));
+    return {
+      credit: 1 - textlessPageNumbers.length / pageCount,
+      finding: `We read nothing on ${pageList}. Software skips a scanned or blank page.`,
+    };
+  }
   const problems = [
     ...(brokenGlyphCount > 0 ? [formatCount(brokenGlyphCount, 'letter')] : []),
     ...(iconCount > 0 ? [formatCount(iconCount, 'icon')] : []),
@@ -86,7 +94,7 @@ export const COMPATIBILITY_CHECKS: Check[] = [
   {
     id: 'plain_characters',
     title: 'Readable characters',
-    fix: 'Use a standard font, turn off ligatures and small capitals, and replace icons with words.',
+    fix: 'Use a standard font, turn off ligatures and small capitals, and replace icons and scans with typed text.',
     maxPoints: 20,
     evaluate: evaluateGlyphs,
   },

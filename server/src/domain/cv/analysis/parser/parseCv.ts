@@ -24,6 +24,8 @@ import {
 /** What the file's layout and fonts would do to another parser. */
 export type LayoutReport = {
   pageCount: number;
+  /** Scanned or blank pages, counted from 1. */
+  textlessPageNumbers: number[];
   hasColumns: boolean;
   hasLetterSpacing: boolean;
   brokenGlyphCount: number;
@@ -86,6 +88,7 @@ export function parseCv(pages: TextRun[][]): ParsedCv {
     extractedText: lines.map((line) => line.text).join('\n'),
     layout: {
       pageCount: pages.length,
+      textlessPageNumbers: pages.flatMap((page, index) => (page.length === 0 ? [index + 1] : [])),
       hasColumns: regions.some((region) => region.isColumn),
       hasLetterSpacing: runTexts.some(isLetterSpaced),
       brokenGlyphCount: countBrokenGlyphs(rawText),
