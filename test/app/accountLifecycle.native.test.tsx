@@ -10,6 +10,8 @@ import {
   buildWritingDraft,
   insertAttempts,
 } from '@test/support/ielts/writingFactories';
+import { createEndedSession } from '@test/support/interview/reportFactories';
+import { REPORT_ROUTE } from '@test/support/interview/sessionApp';
 import {
   advanceTime,
   createTestApp,
@@ -101,6 +103,32 @@ describe('an evaluation in flight', () => {
 
     await screen.findByText(/Please sign in again/);
     expect(screen.queryByText(/Something went wrong|We couldn't/)).toBeNull();
+  });
+});
+
+describe('a queued interview report in flight', () => {
+  async function signOutDuringRequest() {
+    const app = await createTestApp();
+    trackConnections(app);
+    await createEndedSession(app.database);
+    app.api.stubPendingResponse(REPORT_ROUTE);
+    await app.launch('/settings');
+    await signOut();
+    return app;
+  }
+
+  it('shows no failure on Welcome after a sign-out', async () => {
+    await signOutDuringRequest();
+
+    expect(screen.queryByText(/^We couldn't score/)).toBeNull();
+  });
+
+  it('can be retried after a sign-out', async () => {
+    const app = await signOutDuringRequest();
+
+    await signInWithGoogle(app);
+
+    expect(await screen.findByText(/^Not scored/)).toBeOnTheScreen();
   });
 });
 

@@ -16,7 +16,7 @@ import {
   saveReportFailure,
   storeReportRequest,
 } from '@/db/interview/reportRepository';
-import { type FailureCode, getFailureCode, RequestError } from '@/domain/errors';
+import { type FailureCode, getFailureCode, isInterruption, RequestError } from '@/domain/errors';
 import { buildReportRequest, type InterviewOutcome } from '@/domain/interview/report';
 import type { InterviewReport } from '@/generated';
 
@@ -54,7 +54,8 @@ async function requestReport(
     await saveReport(database, outcome.session, report);
     return report;
   } catch (error) {
-    await saveReportFailure(database, sessionId, getFailureCode(error));
+    // A sign-out closes the database; the next launch fails the session.
+    if (!isInterruption(error)) await saveReportFailure(database, sessionId, getFailureCode(error));
     throw error;
   }
 }
