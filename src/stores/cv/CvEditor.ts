@@ -51,7 +51,7 @@ export class CvEditor {
   readonly store: StoreApi<CvEditorState>;
 
   constructor(storedCv: CvVersion, step: CvStep) {
-    // A blank entry stays stored when the user leaves by the back gesture or closes the app.
+    // A blank entry stays stored if the app or the builder closes while the entry is open.
     const cv = { ...storedCv, content: removeBlankEntries(storedCv.content) };
     this.store = createStore<CvEditorState>(() => ({
       cv,

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { CvEditorContext, useCvSelector } from '@/context/cv/CvEditorContext';
 import type { CvVersion } from '@/domain/cv/cvVersion';
 import type { CvStep } from '@/generated';
@@ -9,6 +8,7 @@ import { useCvAssistant } from '@/hooks/cv/useCvAssistant';
 import { useCvAutosave } from '@/hooks/cv/useCvAutosave';
 import { CvEditor } from '@/stores/cv/CvEditor';
 
+import { BuilderLeaveGuard } from './BuilderLeaveGuard';
 import { EntryEditor } from './EntryEditor';
 import { StepIntroduction } from './StepIntroduction';
 import { ContactStep } from './steps/ContactStep';
@@ -47,13 +47,12 @@ function StepView({ step }: { step: CvStep }): ReactElement {
 export function CvBuilder({ cv, initialStep }: CvBuilderProps): ReactElement {
   const [editor] = useState(() => new CvEditor(cv, initialStep));
   const step = useStore(editor.store, (state) => state.step);
-  const hasSaveFailed = useStore(editor.store, (state) => state.hasSaveFailed);
   useCvAutosave(editor);
 
   return (
     <CvEditorContext value={editor}>
       <StepView key={step} step={step} />
-      <LeaveGuard isActive={hasSaveFailed} />
+      <BuilderLeaveGuard />
     </CvEditorContext>
   );
 }

@@ -1,4 +1,3 @@
-import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -20,8 +19,6 @@ export function EntryEditor({ entryPath }: { entryPath: CvPath }): ReactElement 
   const section = getPathSection(entryPath) as CvEntrySection;
   const form = ENTRY_FORMS[section];
   const closeEntry = (): void => editor.closeEntry();
-  // The back button and the back swipe return to the step instead of leaving the builder.
-  usePreventRemove(true, closeEntry);
 
   function finishEntry(): Promise<void> {
     editor.closeEntry();
