@@ -1,5 +1,10 @@
 import { useNavigation } from 'expo-router';
-import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import {
+  type NavigationAction,
+  StackActions,
+  usePreventRemove,
+  useRoute,
+} from 'expo-router/react-navigation';
 import { type ReactElement, useState } from 'react';
 
 import { ConfirmSheet } from './ConfirmSheet';
@@ -17,8 +22,20 @@ export function LeaveGuard({
   message = "They haven't been saved.",
 }: LeaveGuardProps): ReactElement {
   const navigation = useNavigation();
+  const route = useRoute();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+
+  function popCoveringScreens(): void {
+    const routes = navigation.getState()?.routes ?? [];
+    const coveringCount = routes.length - 1 - routes.findIndex(({ key }) => key === route.key);
+    if (coveringCount > 0) navigation.dispatch(StackActions.pop(coveringCount));
+  }
+
+  usePreventRemove(isActive, ({ data }) => {
+    // iOS presents no sheet from a covered screen.
+    popCoveringScreens();
+    setBlockedAction(data.action);
+  });
 
   function leaveScreen(): void {
     setBlockedAction(null);
