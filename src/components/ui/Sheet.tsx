@@ -88,7 +88,7 @@ function OpenSheet({
           </SheetScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
-      <ToastHost />
+      <ToastHost isActionHidden />
     </Modal>
   );
 }

@@ -15,17 +15,23 @@ const TOAST_DURATION_MS = 5000;
 /** Keeps the toast below the header, so that it never covers the back button. */
 const HEADER_CLEARANCE = 60;
 
+type ToastHostProps = {
+  /** For a sheet, which would stay open above the screen that the action opens. */
+  isActionHidden?: boolean;
+};
+
 /** A Modal covers the root view, so each has its own host, and the newest host shows the toast. */
-export function ToastHost(): ReactElement | null {
+export function ToastHost({ isActionHidden }: ToastHostProps): ReactElement | null {
   const hostId = useId();
   const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
   useEffect(() => registerToastHost(hostId), [hostId]);
 
-  return toast && <ToastBanner toast={toast} />;
+  return toast && <ToastBanner toast={toast} isActionHidden={isActionHidden} />;
 }
 
-function ToastBanner({ toast }: { toast: Toast }): ReactElement {
-  const { message, tone, action } = toast;
+function ToastBanner({ toast, isActionHidden }: ToastHostProps & { toast: Toast }): ReactElement {
+  const { message, tone } = toast;
+  const action = isActionHidden ? undefined : toast.action;
   const insets = useSafeAreaInsets();
   const entranceStyle = useEntranceStyle(-SPACING.xxl);
 
