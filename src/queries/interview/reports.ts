@@ -16,6 +16,7 @@ import {
   saveReportFailure,
   storeReportRequest,
 } from '@/db/interview/reportRepository';
+import { findSession } from '@/db/interview/sessionRepository';
 import { type FailureCode, getFailureCode, isInterruption, RequestError } from '@/domain/errors';
 import { buildReportRequest, type InterviewOutcome } from '@/domain/interview/report';
 import type { InterviewReport } from '@/generated';
@@ -106,12 +107,15 @@ export function useEvaluateQueuedInterviews(
 ): UseMutationResult<unknown, Error, void> {
   const { database } = useAccount();
   const evaluateInterview = useEvaluateInterview();
+
+  async function evaluateQueuedInterview(sessionId: string): Promise<void> {
+    const result = await evaluateInterview(sessionId);
+    // The user can delete the session during its evaluation.
+    if (await findSession(database, sessionId)) onResult(sessionId, result);
+  }
+
   return useMutation({
     mutationFn: async () =>
-      Promise.all(
-        (await listQueuedSessionIds(database)).map(async (sessionId) =>
-          onResult(sessionId, await evaluateInterview(sessionId)),
-        ),
-      ),
+      Promise.all((await listQueuedSessionIds(database)).map(evaluateQueuedInterview)),
   });
 }

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { interviewReports } from '@/db/interview/reportSchema';
-import { findSession, updateSession } from '@/db/interview/sessionRepository';
+import { deleteSession, findSession, updateSession } from '@/db/interview/sessionRepository';
 import { buildAccount } from '@test/support/account/factories';
 import {
   buildMetrics,
@@ -197,6 +197,19 @@ describe('an interview that ends offline', () => {
 
     expect(await screen.findByText(/^We couldn't score your interview/)).toBeOnTheScreen();
     expect(app.getPathname()).toBe('/');
+  });
+
+  it('is not announced if it was deleted during its evaluation', async () => {
+    const app = await createTestApp();
+    const resolveReport = app.api.stubPendingResponse(REPORT_ROUTE);
+    await createEndedSession(app.database);
+    await app.launch();
+    await deleteSession(app.database, SESSION_ID);
+
+    resolveReport(buildReport());
+    await advanceTime();
+
+    expect(screen.queryByRole('button', { name: 'View' })).toBeNull();
   });
 
   it('leaves the queue after a provider failure', async () => {
