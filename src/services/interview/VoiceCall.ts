@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_INTERVAL_MS } from '@/domain/doubleTap';
 import { getAcknowledgement } from '@/domain/interview/interviewerScript';
 import {
   getAudioActivity,
@@ -19,8 +20,6 @@ interface VoiceCallDependencies extends AnswerRecorderDependencies {
   getState(): InterviewState;
   dispatch(action: InterviewAction): void;
 }
-
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 const ACTION_TYPES_BY_PLAYBACK_RESULT = {
   ended: 'speech_ended',

@@ -22,8 +22,8 @@ import {
 } from '@/domain/cv/cvPath';
 import { getPathStep } from '@/domain/cv/cvSteps';
 import type { CvVersion } from '@/domain/cv/cvVersion';
-import { waitForDoubleTapInterval } from '@/domain/cv/doubleTap';
 import { type CvIssue, findCvIssues } from '@/domain/cv/validateCv';
+import { waitForDoubleTapInterval } from '@/domain/doubleTap';
 import type { CvStep } from '@/generated';
 
 type CvTransform = (cv: CvVersion) => CvVersion;

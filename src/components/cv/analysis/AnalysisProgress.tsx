@@ -13,7 +13,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { type CvAnalysis, formatFileSize } from '@/domain/cv/analysis/cvAnalysis';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/domain/cv/doubleTap';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/domain/doubleTap';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCvUpload } from '@/queries/cv/analysis/evaluation';
 

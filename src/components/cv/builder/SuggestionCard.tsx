@@ -9,8 +9,8 @@ import { COLORS } from '@/constants/colors';
 import { useCvEditor } from '@/context/cv/CvEditorContext';
 import { removeItem } from '@/domain/cv/cvPath';
 import { describeSuggestion } from '@/domain/cv/describeSuggestion';
-import { waitForDoubleTapInterval } from '@/domain/cv/doubleTap';
 import { applySuggestion } from '@/domain/cv/suggestions';
+import { waitForDoubleTapInterval } from '@/domain/doubleTap';
 import type { CvSuggestion } from '@/generated';
 import { playHaptic } from '@/services/haptics';
 

@@ -8,12 +8,12 @@ import { Sheet } from '@/components/ui/Sheet';
 import { COLORS } from '@/constants/colors';
 import { useCvEditor, useCvSelector } from '@/context/cv/CvEditorContext';
 import { removeItem } from '@/domain/cv/cvPath';
-import { waitForDoubleTapInterval } from '@/domain/cv/doubleTap';
 import {
   type AssignmentTarget,
   assignText,
   listAssignmentTargets,
 } from '@/domain/cv/unassignedText';
+import { waitForDoubleTapInterval } from '@/domain/doubleTap';
 import { formatCount } from '@/domain/formatting';
 import type { CvTextItem } from '@/generated';
 

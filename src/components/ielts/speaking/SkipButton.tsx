@@ -3,10 +3,8 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { SIDE_CONTROL_SIZE } from '@/components/voice/RecorderControls';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/domain/doubleTap';
 import type { SpeakingTestFlow } from '@/hooks/ielts/speaking/useSpeakingTest';
-
-/** Without it, the second tap of a double tap would skip the next question too. */
-const ENABLE_DELAY_MS = 400;
 
 /** Its state belongs to one question, so its `key` must change with the question. */
 export function SkipButton({ flow }: { flow: SpeakingTestFlow }): ReactElement {
@@ -14,8 +12,9 @@ export function SkipButton({ flow }: { flow: SpeakingTestFlow }): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const { phase } = flow.state;
 
+  // Without the delay, the second tap of a double tap would skip the next question too.
   useEffect(() => {
-    const timeoutId = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS);
+    const timeoutId = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timeoutId);
   }, []);
 

@@ -1,4 +1,4 @@
-export const DOUBLE_TAP_INTERVAL_MS = 300;
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** For a control whose successor appears under the finger and must ignore a double tap's second tap. */
 export function waitForDoubleTapInterval(): Promise<void> {
