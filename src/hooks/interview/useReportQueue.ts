@@ -1,30 +1,26 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
 
-import { type EvaluationResult, useEvaluateQueuedInterviews } from '@/queries/interview/reports';
-import { showToast } from '@/stores/toastStore';
+import { useAccount } from '@/context/AccountContext';
+import { listQueuedSessionIds } from '@/db/interview/reportRepository';
+import { findSession } from '@/db/interview/sessionRepository';
+import { useEvaluateInterview } from '@/queries/interview/reports';
 
-import { useIsOnline } from '../useIsOnline';
+import { useEvaluationQueue } from '../useEvaluationQueue';
 import { getReportHref } from './interviewRoutes';
 
-/** After `network` the session is still in the queue. */
-const SILENT_RESULTS: EvaluationResult[] = ['skipped', 'network', 'cancelled', 'unauthorized'];
-
-function announceResult(sessionId: string, result: EvaluationResult): void {
-  if (SILENT_RESULTS.includes(result)) return;
-  const action = { label: 'View', onPress: () => router.navigate(getReportHref(sessionId)) };
-  showToast(
-    result === 'scored'
-      ? { message: 'Your interview report is ready.', tone: 'success', action }
-      : { message: "We couldn't score your interview. It is saved.", tone: 'error', action },
-  );
-}
-
-/** Evaluates the interviews that ended without a connection, at launch and on each reconnection. */
 export function useReportQueue(): void {
-  const isOnline = useIsOnline();
-  const { mutate: evaluateQueue } = useEvaluateQueuedInterviews(announceResult);
-  useEffect(() => {
-    if (isOnline) evaluateQueue();
-  }, [isOnline, evaluateQueue]);
+  const { database } = useAccount();
+  const evaluateInterview = useEvaluateInterview();
+
+  useEvaluationQueue({
+    listQueuedIds: () => listQueuedSessionIds(database),
+    async evaluateRecord(sessionId) {
+      const outcome = await evaluateInterview(sessionId);
+      return outcome === 'network' ? 'skipped' : outcome;
+    },
+    findRecord: (sessionId) => findSession(database, sessionId),
+    openRecord: (sessionId) => router.navigate(getReportHref(sessionId)),
+    scoredMessage: 'Your interview report is ready.',
+    failedMessage: "We couldn't score your interview. It is saved.",
+  });
 }

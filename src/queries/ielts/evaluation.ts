@@ -2,7 +2,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { type OpenAccount, useAccount } from '@/context/AccountContext';
 import { claimAttempt, failAttempt, saveAttemptResult } from '@/db/ielts/attemptRepository';
-import { type FailureCode, getFailureCode } from '@/domain/errors';
+import { getFailureCode } from '@/domain/errors';
+import type { EvaluationOutcome } from '@/domain/evaluationOutcome';
 import { buildEvaluatedResult, type IeltsAttempt } from '@/domain/ielts/attempt';
 import type { IeltsEvaluation } from '@/generated';
 
@@ -13,9 +14,6 @@ export type Evaluator<Attempt extends IeltsAttempt> = (
   account: OpenAccount,
   attempt: Attempt,
 ) => Promise<IeltsEvaluation>;
-
-/** `skipped` means that the attempt was already being evaluated, or was scored or deleted. */
-export type EvaluationOutcome = 'scored' | 'skipped' | FailureCode;
 
 /** Takes a draft or failed attempt through `evaluating` to `scored` or `failed`. */
 export async function evaluateAttempt<Attempt extends IeltsAttempt>(

@@ -2,12 +2,13 @@ import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/re
 
 import { fetchIeltsEvaluation } from '@/api/ielts';
 import { type OpenAccount, useAccount } from '@/context/AccountContext';
-import { listQueuedWritingIds, returnAttemptToDraft } from '@/db/ielts/attemptRepository';
+import { returnAttemptToDraft } from '@/db/ielts/attemptRepository';
+import type { EvaluationOutcome } from '@/domain/evaluationOutcome';
 import { getTaskKind, type WritingAttempt } from '@/domain/ielts/writing/writingAttempt';
 import type { IeltsEvaluation } from '@/generated';
 
 import { invalidateAttempt } from './attempts';
-import { evaluateAttempt, type EvaluationOutcome } from './evaluation';
+import { evaluateAttempt } from './evaluation';
 
 export function evaluateWriting(
   { api }: OpenAccount,
@@ -41,7 +42,7 @@ export function useReturnToDraft(attemptId: string): UseMutationResult<void, Err
 }
 
 /** An attempt whose connection drops again returns to the queue, and counts as skipped. */
-async function evaluateQueuedAttempt(
+export async function evaluateQueuedAttempt(
   account: OpenAccount,
   attemptId: string,
 ): Promise<EvaluationOutcome> {
@@ -49,18 +50,4 @@ async function evaluateQueuedAttempt(
   if (outcome !== 'network' || onlineManager.isOnline()) return outcome;
   await storeAsDraft(account, attemptId, { isQueued: true });
   return 'skipped';
-}
-
-export function useEvaluateQueue(
-  onOutcome: (attemptId: string, outcome: EvaluationOutcome) => void,
-): UseMutationResult<unknown, Error, void> {
-  const account = useAccount();
-  return useMutation({
-    mutationFn: async () =>
-      Promise.all(
-        (await listQueuedWritingIds(account.database)).map(async (attemptId) =>
-          onOutcome(attemptId, await evaluateQueuedAttempt(account, attemptId)),
-        ),
-      ),
-  });
 }

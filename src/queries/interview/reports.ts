@@ -2,7 +2,6 @@ import {
   type MutationFilters,
   useIsMutating,
   useMutation,
-  type UseMutationResult,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -11,13 +10,12 @@ import { fetchInterviewReport } from '@/api/interviewReport';
 import { type OpenAccount, useAccount } from '@/context/AccountContext';
 import {
   findInterviewOutcome,
-  listQueuedSessionIds,
   saveReport,
   saveReportFailure,
   storeReportRequest,
 } from '@/db/interview/reportRepository';
-import { findSession } from '@/db/interview/sessionRepository';
-import { type FailureCode, getFailureCode, isInterruption, RequestError } from '@/domain/errors';
+import { getFailureCode, isInterruption, RequestError } from '@/domain/errors';
+import type { EvaluationOutcome } from '@/domain/evaluationOutcome';
 import { buildReportRequest, type InterviewOutcome } from '@/domain/interview/report';
 import type { InterviewReport } from '@/generated';
 
@@ -73,11 +71,8 @@ export function useIsEvaluating(sessionId: string): boolean {
   return useIsMutating(buildEvaluationFilters(sessionId)) > 0;
 }
 
-/** `skipped`: the session is already being evaluated. */
-export type EvaluationResult = 'scored' | 'skipped' | FailureCode;
-
 /** The returned function never rejects. */
-export function useEvaluateInterview(): (sessionId: string) => Promise<EvaluationResult> {
+export function useEvaluateInterview(): (sessionId: string) => Promise<EvaluationOutcome> {
   const account = useAccount();
   const { queryClient } = account;
   const { mutateAsync } = useMutation({
@@ -100,22 +95,4 @@ export function useEvaluateInterview(): (sessionId: string) => Promise<Evaluatio
     if (queryClient.isMutating(buildEvaluationFilters(sessionId)) > 0) return 'skipped';
     return mutateAsync(sessionId).then(() => 'scored', getFailureCode);
   };
-}
-
-export function useEvaluateQueuedInterviews(
-  onResult: (sessionId: string, result: EvaluationResult) => void,
-): UseMutationResult<unknown, Error, void> {
-  const { database } = useAccount();
-  const evaluateInterview = useEvaluateInterview();
-
-  async function evaluateQueuedInterview(sessionId: string): Promise<void> {
-    const result = await evaluateInterview(sessionId);
-    // The user can delete the session during its evaluation.
-    if (await findSession(database, sessionId)) onResult(sessionId, result);
-  }
-
-  return useMutation({
-    mutationFn: async () =>
-      Promise.all((await listQueuedSessionIds(database)).map(evaluateQueuedInterview)),
-  });
 }

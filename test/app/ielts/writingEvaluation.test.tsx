@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { ieltsAttempts } from '@/db/ielts/schema';
 import { buildAccount, PREMIUM_ENTITLEMENT } from '@test/support/account/factories';
 import { FakeApiFailure } from '@test/support/FakeApi';
 import {
@@ -196,6 +197,19 @@ describe('the offline queue', () => {
     await launchApp('/ielts', [buildWritingDraft({ submittedAt: new Date() })]);
 
     expect(await screen.findByText('Your writing has been marked.')).toBeOnTheScreen();
+  });
+
+  it('does not announce a draft that was deleted during its evaluation', async () => {
+    const app = await submitOffline();
+    const sendResponse = app.api.stubPendingResponse(EVALUATE_ROUTE);
+    await setOnline(true);
+    await screen.findByText('Marking your writing');
+
+    await app.database.delete(ieltsAttempts);
+    sendResponse(buildEvaluation());
+    await advanceTime();
+
+    expect(screen.queryByText('Your writing has been marked.')).toBeNull();
   });
 
   it('queues the draft again when the connection drops during its evaluation', async () => {

@@ -2,7 +2,13 @@ import { describe, expect, it } from 'vitest';
 
 import { parseCv } from '../../../src/domain/cv/analysis/parser/parseCv.js';
 import { readPdfText } from '../../../src/services/cv/analysis/readPdfText.js';
-import { buildPdf, renderTextPage, SAMPLE_CV_PDF, SAMPLE_CV_TEXT, SCANNED_PAGE } from '../../support/cv/buildPdf.js';
+import {
+  buildPdf,
+  renderTextPage,
+  SAMPLE_CV_PDF,
+  SAMPLE_CV_TEXT,
+  SCANNED_PAGE,
+} from '../../support/cv/buildPdf.js';
 
 const TEXT_PAGE = renderTextPage(SAMPLE_CV_TEXT);
 
@@ -34,7 +40,9 @@ describe('readPdfText', () => {
   it('refuses a scan that has one line of text on each page', async () => {
     const page = `${SCANNED_PAGE} ${renderTextPage('Amara Okafor CV, made with the free scanner app')}`;
 
-    await expect(parsePdf(buildPdf(Array(5).fill(page)))).rejects.toMatchObject({ code: 'cv_no_text' });
+    await expect(parsePdf(buildPdf(Array(5).fill(page)))).rejects.toMatchObject({
+      code: 'cv_no_text',
+    });
   });
 
   it('reads a CV that is followed by a scanned certificate', async () => {
@@ -44,7 +52,9 @@ describe('readPdfText', () => {
   });
 
   it('reads a CV of two lines that has no image', async () => {
-    const { content } = await parsePdf(buildPdf([renderTextPage('# Amara Okafor\namara@example.com')]));
+    const { content } = await parsePdf(
+      buildPdf([renderTextPage('# Amara Okafor\namara@example.com')]),
+    );
 
     expect(content.contact.name).toBe('Amara Okafor');
   });

@@ -1,10 +1,7 @@
 import { useAccount } from '@/context/AccountContext';
 import { getErrorMessage } from '@/domain/errors';
-import {
-  type CvEvaluationOutcome,
-  evaluateCvAnalysis,
-  retryCvAnalysis,
-} from '@/queries/cv/analysis/evaluation';
+import type { EvaluationOutcome } from '@/domain/evaluationOutcome';
+import { evaluateCvAnalysis, retryCvAnalysis } from '@/queries/cv/analysis/evaluation';
 import { playHaptic } from '@/services/haptics';
 import { showToast } from '@/stores/toastStore';
 
@@ -17,7 +14,7 @@ export function useCvEvaluation(): CvEvaluation {
   const account = useAccount();
   const { openPaywall } = useQuotaGate('cvAnalyses');
 
-  async function handleOutcome(analysisId: string, outcome: CvEvaluationOutcome): Promise<void> {
+  async function handleOutcome(analysisId: string, outcome: EvaluationOutcome): Promise<void> {
     if (outcome === 'skipped' || outcome === 'cancelled') return;
     playHaptic(outcome === 'scored' ? 'success' : 'warning');
     if (outcome === 'quota_exceeded' && (await openPaywall()))

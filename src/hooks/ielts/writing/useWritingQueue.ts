@@ -1,30 +1,19 @@
-import { useEffect } from 'react';
-
-import { useIsOnline } from '@/hooks/useIsOnline';
-import type { EvaluationOutcome } from '@/queries/ielts/evaluation';
-import { useEvaluateQueue } from '@/queries/ielts/writing';
-import { showToast } from '@/stores/toastStore';
+import { useAccount } from '@/context/AccountContext';
+import { findAttempt, listQueuedWritingIds } from '@/db/ielts/attemptRepository';
+import { useEvaluationQueue } from '@/hooks/useEvaluationQueue';
+import { evaluateQueuedAttempt } from '@/queries/ielts/writing';
 
 import { openAttempt } from '../useAttemptLauncher';
 
-function announceOutcome(attemptId: string, outcome: EvaluationOutcome): void {
-  if (outcome === 'skipped' || outcome === 'cancelled') return;
-  const action = {
-    label: 'View',
-    onPress: () => openAttempt({ module: 'writing', id: attemptId }),
-  };
-  showToast(
-    outcome === 'scored'
-      ? { message: 'Your writing has been marked.', tone: 'success', action }
-      : { message: "We couldn't mark your writing. It is saved.", tone: 'error', action },
-  );
-}
-
-/** Evaluates the writing that was submitted offline, at launch and on each reconnection. */
 export function useWritingQueue(): void {
-  const isOnline = useIsOnline();
-  const { mutate: evaluateQueue } = useEvaluateQueue(announceOutcome);
-  useEffect(() => {
-    if (isOnline) evaluateQueue();
-  }, [isOnline, evaluateQueue]);
+  const account = useAccount();
+
+  useEvaluationQueue({
+    listQueuedIds: () => listQueuedWritingIds(account.database),
+    evaluateRecord: (attemptId) => evaluateQueuedAttempt(account, attemptId),
+    findRecord: (attemptId) => findAttempt(account.database, attemptId),
+    openRecord: (attemptId) => openAttempt({ module: 'writing', id: attemptId }),
+    scoredMessage: 'Your writing has been marked.',
+    failedMessage: "We couldn't mark your writing. It is saved.",
+  });
 }

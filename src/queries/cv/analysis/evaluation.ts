@@ -8,15 +8,13 @@ import {
   readCvAnalysisRequest,
   saveCvAnalysisResult,
 } from '@/db/cv/analysis/analysisRepository';
-import { type FailureCode, getFailureCode } from '@/domain/errors';
+import { getFailureCode } from '@/domain/errors';
+import type { EvaluationOutcome } from '@/domain/evaluationOutcome';
 
 import { invalidateCvAnalyses } from './analyses';
 
 /** A request in flight. It is held in the query cache, so it outlives the screen that started it. */
 type CvUpload = { uploadFraction: number; cancel(): void };
-
-/** `skipped` means that the analysis was no longer in the `failed` status. */
-export type CvEvaluationOutcome = 'scored' | 'skipped' | FailureCode;
 
 const getUploadKey = (analysisId: string): string[] => ['cvUpload', analysisId];
 
@@ -24,7 +22,7 @@ const getUploadKey = (analysisId: string): string[] => ['cvUpload', analysisId];
 export async function evaluateCvAnalysis(
   account: OpenAccount,
   analysisId: string,
-): Promise<CvEvaluationOutcome> {
+): Promise<EvaluationOutcome> {
   const { api, database, queryClient } = account;
   const controller = new AbortController();
   const publishProgress = (uploadFraction: number): void => {
@@ -56,7 +54,7 @@ export async function evaluateCvAnalysis(
 export async function retryCvAnalysis(
   account: OpenAccount,
   analysisId: string,
-): Promise<CvEvaluationOutcome> {
+): Promise<EvaluationOutcome> {
   const isClaimed = await claimFailedCvAnalysis(account.database, analysisId);
   return isClaimed ? evaluateCvAnalysis(account, analysisId) : 'skipped';
 }
