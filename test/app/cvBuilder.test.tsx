@@ -146,7 +146,7 @@ describe('editing', () => {
   it('moves a section with the screen reader action', async () => {
     const app = await launchBuilder('template');
 
-    fireEvent(screen.getByLabelText('Reorder, position 1 of 7'), 'accessibilityAction', {
+    fireEvent(screen.getByLabelText('Reorder Summary, position 1 of 7'), 'accessibilityAction', {
       nativeEvent: { actionName: 'moveDown' },
     });
     await advanceTime();

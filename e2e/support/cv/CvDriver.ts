@@ -46,7 +46,7 @@ export class CvDriver {
   }
 
   getDragHandle(position: number): Locator {
-    return this.app.getButton(new RegExp(`^Reorder, position ${position} `));
+    return this.app.getButton(new RegExp(`^Reorder .+, position ${position} `));
   }
 
   /** Drags with the pointer, and waits until the item has settled at `toPosition`. */

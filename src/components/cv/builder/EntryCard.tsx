@@ -13,15 +13,20 @@ import { type CvEntry, hasText, joinParts, toEntryView } from '@/domain/cv/cvEnt
 import { type CvPath, getValue, isWithinPath } from '@/domain/cv/cvPath';
 
 import { RewriteText } from '../RewriteText';
+import type { DragHandleRenderer } from './SortableList';
 
-type EntryCardProps = { entryPath: CvPath; fallbackTitle: string; dragHandle: ReactElement };
+type EntryCardProps = {
+  entryPath: CvPath;
+  fallbackTitle: string;
+  renderDragHandle: DragHandleRenderer;
+};
 
 const MAX_BULLET_COUNT = 3;
 
 export function EntryCard({
   entryPath,
   fallbackTitle,
-  dragHandle,
+  renderDragHandle,
 }: EntryCardProps): ReactElement | null {
   const editor = useCvEditor();
   const { entry, issueMessage } = useCvSelector(({ cv, issues }) => ({
@@ -70,7 +75,7 @@ export function EntryCard({
           </Row>
         )}
       </Touchable>
-      <View style={styles.handle}>{dragHandle}</View>
+      <View style={styles.handle}>{renderDragHandle(title)}</View>
     </Card>
   );
 }

@@ -1,6 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import DraggableFlatList, {
+  type DragEndParams,
+  type RenderItemParams,
+} from 'react-native-draggable-flatlist';
 
 import { Icon } from '@/components/ui/Icon';
 import { LIST_CONTENT_STYLE } from '@/components/ui/Screen';
@@ -10,25 +13,30 @@ import type { CvPath } from '@/domain/cv/cvPath';
 import { useCvList } from '@/hooks/cv/useCvList';
 import { playHaptic } from '@/services/haptics';
 
+/** Screen readers announce the handle with `itemName`. */
+export type DragHandleRenderer = (itemName: string) => ReactElement;
+
 type SortableListProps = {
   listPath: CvPath;
   header: ReactElement;
   footer?: ReactElement;
   emptyState?: ReactElement;
-  renderItem(itemId: string, dragHandle: ReactElement): ReactElement;
+  renderItem(itemId: string, renderDragHandle: DragHandleRenderer): ReactElement;
 };
 
 type DragHandleProps = {
+  itemName: string;
   index: number;
   itemCount: number;
   onDrag(): void;
   onMove(toIndex: number): void;
 };
 
-// Scrolling starts within this distance, so the list's pan gesture does not take a swipe from it.
-const DRAG_ACTIVATION_DISTANCE = 20;
+// The list's pan gesture competes with scrolling, and the first to activate takes the touch.
+const IDLE_ACTIVATION_DISTANCE = 20;
+const DRAGGING_ACTIVATION_DISTANCE = 1;
 
-function DragHandle({ index, itemCount, onDrag, onMove }: DragHandleProps): ReactElement {
+function DragHandle({ itemName, index, itemCount, onDrag, onMove }: DragHandleProps): ReactElement {
   const actions = [
     ...(index > 0 ? [{ name: 'moveUp', label: 'Move up' }] : []),
     ...(index < itemCount - 1 ? [{ name: 'moveDown', label: 'Move down' }] : []),
@@ -37,7 +45,7 @@ function DragHandle({ index, itemCount, onDrag, onMove }: DragHandleProps): Reac
   return (
     <Pressable
       role="button"
-      aria-label={`Reorder, position ${index + 1} of ${itemCount}`}
+      aria-label={`Reorder ${itemName}, position ${index + 1} of ${itemCount}`}
       accessibilityActions={actions}
       onAccessibilityAction={({ nativeEvent }) =>
         onMove(nativeEvent.actionName === 'moveUp' ? index - 1 : index + 1)
@@ -59,11 +67,23 @@ export function SortableList({
   renderItem,
 }: SortableListProps): ReactElement {
   const { itemIds, move } = useCvList(listPath);
+  const [isDragging, setIsDragging] = useState(false);
+
+  function handleDragBegin(): void {
+    setIsDragging(true);
+    playHaptic('selection');
+  }
+
+  function handleDragEnd({ from, to }: DragEndParams<string>): void {
+    setIsDragging(false);
+    move(from, to);
+  }
 
   function renderRow({ item: itemId, drag, isActive }: RenderItemParams<string>): ReactElement {
     const index = itemIds.indexOf(itemId);
-    const handle = (
+    const renderDragHandle: DragHandleRenderer = (itemName) => (
       <DragHandle
+        itemName={itemName}
         index={index}
         itemCount={itemIds.length}
         onDrag={drag}
@@ -71,7 +91,9 @@ export function SortableList({
       />
     );
     return (
-      <View style={[styles.row, isActive && styles.activeRow]}>{renderItem(itemId, handle)}</View>
+      <View style={[styles.row, isActive && styles.activeRow]}>
+        {renderItem(itemId, renderDragHandle)}
+      </View>
     );
   }
 
@@ -80,9 +102,9 @@ export function SortableList({
       data={itemIds}
       keyExtractor={(itemId) => itemId}
       renderItem={renderRow}
-      onDragBegin={() => playHaptic('selection')}
-      onDragEnd={({ from, to }) => move(from, to)}
-      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      onDragBegin={handleDragBegin}
+      onDragEnd={handleDragEnd}
+      activationDistance={isDragging ? DRAGGING_ACTIVATION_DISTANCE : IDLE_ACTIVATION_DISTANCE}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}

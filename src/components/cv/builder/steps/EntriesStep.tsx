@@ -65,11 +65,11 @@ export function EntriesStep({ step, introduction }: EntriesStepProps): ReactElem
           />
         }
         emptyState={<EmptyListMessage icon={EMPTY_ICONS[section]} message={emptyMessage} />}
-        renderItem={(entryId, dragHandle) => (
+        renderItem={(entryId, renderDragHandle) => (
           <EntryCard
             entryPath={`${listPath}/${entryId}`}
             fallbackTitle={title}
-            dragHandle={dragHandle}
+            renderDragHandle={renderDragHandle}
           />
         )}
       />

@@ -9,17 +9,17 @@ import { useCvList } from '@/hooks/cv/useCvList';
 import { BuilderScreen } from '../BuilderScreen';
 import { EmptyListMessage } from '../EmptyListMessage';
 import { SkillInput } from '../SkillInput';
-import { SortableList } from '../SortableList';
+import { type DragHandleRenderer, SortableList } from '../SortableList';
 import { SortableRow } from '../SortableRow';
 
 const SKILLS_PATH = 'content/skills';
 
 function SkillRow({
   skillId,
-  dragHandle,
+  renderDragHandle,
 }: {
   skillId: string;
-  dragHandle: ReactElement;
+  renderDragHandle: DragHandleRenderer;
 }): ReactElement {
   const { text, issueMessage } = useCvField(`${SKILLS_PATH}/${skillId}/text`);
   const { remove } = useCvList(SKILLS_PATH);
@@ -32,7 +32,7 @@ function SkillRow({
         variant="plain"
         onPress={() => remove(skillId, 'Skill removed.')}
       />
-      {dragHandle}
+      {renderDragHandle(text)}
     </SortableRow>
   );
 }
@@ -54,7 +54,9 @@ export function SkillsStep({ introduction }: { introduction: ReactElement }): Re
             message="No skills yet. Type them above, or tap Suggest."
           />
         }
-        renderItem={(skillId, dragHandle) => <SkillRow skillId={skillId} dragHandle={dragHandle} />}
+        renderItem={(skillId, renderDragHandle) => (
+          <SkillRow skillId={skillId} renderDragHandle={renderDragHandle} />
+        )}
       />
     </BuilderScreen>
   );

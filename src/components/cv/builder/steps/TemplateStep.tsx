@@ -13,7 +13,7 @@ import { CV_TEMPLATES } from '@/domain/cv/print/templates';
 
 import { CvThumbnail } from '../../CvThumbnail';
 import { BuilderScreen } from '../BuilderScreen';
-import { SortableList } from '../SortableList';
+import { type DragHandleRenderer, SortableList } from '../SortableList';
 import { SortableRow } from '../SortableRow';
 
 function TemplateOptions(): ReactElement {
@@ -47,10 +47,10 @@ function TemplateOptions(): ReactElement {
 
 function SectionRow({
   section,
-  dragHandle,
+  renderDragHandle,
 }: {
   section: CvBodySection;
-  dragHandle: ReactElement;
+  renderDragHandle: DragHandleRenderer;
 }): ReactElement {
   const isEmpty = useCvSelector(({ cv }) => cv.content[section].length === 0);
   return (
@@ -58,7 +58,7 @@ function SectionRow({
       title={SECTION_TITLES[section]}
       note={isEmpty ? 'Empty, so not printed' : undefined}
     >
-      {dragHandle}
+      {renderDragHandle(SECTION_TITLES[section])}
     </SortableRow>
   );
 }
@@ -75,8 +75,8 @@ export function TemplateStep({ introduction }: { introduction: ReactElement }): 
             <SectionHeader title="Section order" />
           </Column>
         }
-        renderItem={(section, dragHandle) => (
-          <SectionRow section={section as CvBodySection} dragHandle={dragHandle} />
+        renderItem={(section, renderDragHandle) => (
+          <SectionRow section={section as CvBodySection} renderDragHandle={renderDragHandle} />
         )}
       />
     </BuilderScreen>
