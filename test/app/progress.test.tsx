@@ -13,7 +13,7 @@ import {
   createEndedSession,
 } from '@test/support/interview/reportFactories';
 import { buildTurn, createSession, SESSION_ID } from '@test/support/interview/sessionFactories';
-import { createTestApp, pressButton, selectOption } from '@test/support/testApp';
+import { createTestApp, pressButton, selectOption, setOnline } from '@test/support/testApp';
 
 async function insertAttempts(app, attempts) {
   for (const overrides of attempts)
@@ -46,6 +46,16 @@ describe('Home', () => {
     await app.launch();
 
     expect(screen.getByText('Start your first practice')).toBeOnTheScreen();
+  });
+
+  it('says that an essay submitted offline is waiting', async () => {
+    const app = await createTestApp();
+    await insertAttempts(app, [{ status: 'draft', overallBand: null, submittedAt: new Date() }]);
+    await setOnline(false);
+
+    await app.launch();
+
+    expect(screen.getByText('Waiting for a connection · Today')).toBeOnTheScreen();
   });
 
   it('shows the remaining quota on each tile', async () => {

@@ -27,7 +27,11 @@ export function AttemptRow({ attempt, accessory, onOpen }: AttemptRowProps): Rea
       iconColor={attempt.status === 'failed' ? COLORS.warning : COLORS.ielts}
       title={attempt.title}
       subtitle={`${formatAttemptName(attempt)} · ${formatAttemptStatus(attempt)}`}
-      value={isScored(attempt) ? buildBandValue(attempt.overallBand) : undefined}
+      value={
+        isScored(attempt)
+          ? { ...buildBandValue(attempt.overallBand), caption: 'Estimated' }
+          : undefined
+      }
       accessory={accessory}
       onPress={handlePress}
     />

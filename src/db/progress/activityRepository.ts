@@ -19,6 +19,10 @@ const INTERVIEW_STATUS = sql`CASE
   WHEN ${interviewSessions.status} = 'in_progress' AND ${interviewSessions.endedAt} IS NOT NULL
   THEN 'evaluating' ELSE ${interviewSessions.status} END`;
 
+const ATTEMPT_STATUS = sql`CASE
+  WHEN ${ieltsAttempts.status} = 'draft' AND ${ieltsAttempts.submittedAt} IS NOT NULL
+  THEN 'queued' ELSE ${ieltsAttempts.status} END`;
+
 /** Newest first. Each branch of the union selects the same columns in the same order. */
 export async function listActivities(
   database: Database,
@@ -48,7 +52,7 @@ export async function listActivities(
       kind: sql`${ieltsAttempts.module}`,
       taskKind: sql`${ieltsAttempts.taskKind}`,
       subject: ieltsAttempts.title,
-      status: sql`${ieltsAttempts.status}`,
+      status: ATTEMPT_STATUS,
       score: sql`${ieltsAttempts.overallBand}`,
       dateMs: sql`coalesce(${ieltsAttempts.submittedAt}, ${ieltsAttempts.updatedAt})`.as('date_ms'),
     })

@@ -8,7 +8,8 @@ import type { SessionStatus } from '@/domain/interview/session';
 import { getScoreColor } from '@/domain/scoreColor';
 import type { InterviewType } from '@/generated';
 
-type ActivityStatus = SessionStatus | AttemptStatus;
+/** `queued`: a draft that was submitted offline. */
+type ActivityStatus = SessionStatus | AttemptStatus | 'queued';
 
 /** One practice record of any area, without its long text. */
 export type Activity = {
@@ -31,6 +32,7 @@ export type PracticeCounts = Record<ActivityArea, number>;
 const UNFINISHED_STATUS_LABELS: Partial<Record<ActivityStatus, string>> = {
   in_progress: 'In progress',
   draft: 'In progress',
+  queued: 'Waiting for a connection',
   evaluating: 'Being scored',
   abandoned: 'Ended early',
   failed: 'Not scored',

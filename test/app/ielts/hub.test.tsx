@@ -105,7 +105,9 @@ describe('the hub', () => {
     await pressButton('Back');
 
     expect(await findButton(/^Writing, estimated band 6.5/)).toBeOnTheScreen();
-    expect(await findButton('Working from home, Writing Task 2 · Today, 6.5')).toBeOnTheScreen();
+    expect(
+      await findButton('Working from home, Writing Task 2 · Today, 6.5, Estimated'),
+    ).toBeOnTheScreen();
   });
 
   it('reopens a past attempt offline', async () => {
