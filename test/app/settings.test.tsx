@@ -8,7 +8,7 @@ import {
   OTHER_USER_ID,
   USER_ID,
 } from '@test/support/account/factories';
-import { signOut } from '@test/support/account/signOut';
+import { signOut } from '@test/support/account/signInSteps';
 import { createTestApp, fillField, pressButton, setOnline } from '@test/support/testApp';
 
 async function launchSettings() {
