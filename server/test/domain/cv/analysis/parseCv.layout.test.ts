@@ -123,12 +123,70 @@ describe('parseCv: headings', () => {
 });
 
 describe('parseCv: wrapped lines', () => {
+  /** Returns the text of a bullet whose later lines hang under its first. */
+  function parseWrappedBullet(text: string): string {
+    const [firstLine, ...otherLines] = text.split('\n');
+    const runs = [
+      ...buildTextRuns(`# Experience\n*Staff Nurse, Eastfield\t2021\n• ${firstLine}`),
+      ...buildTextRuns(otherLines.join('\n'), { left: 60, top: 92 }),
+    ];
+    return parseCv([runs]).content.experience[0].bullets[0].text;
+  }
+
   it('removes the hyphen of a word that wraps before its suffix', () => {
     const { content } = parseCvBody(
       '# Summary\nA nurse trained in pain manage-\nment and decision-\nmaking.',
     );
 
     expect(content.summary).toBe('A nurse trained in pain management and decision-making.');
+  });
+
+  it.each([
+    ['the joined word occurs elsewhere', 'Led work-\nshops and more workshops.', 'workshops and'],
+    ['its stem occurs elsewhere', 'Built a model for language mod-\neling.', 'modeling'],
+    ['other words break at syllables', 'Wrote require-\nments and sub-\nmissions.', 'submissions'],
+    ['it is U+2010', 'Trained in pain manage\u2010\nment, wound care and triage.', 'management'],
+  ])('removes a line-end hyphen when %s', (_condition, text, expectedText) => {
+    expect(parseWrappedBullet(text)).toContain(expectedText);
+  });
+
+  it.each([
+    ['no word breaks at a syllable', 'Led incident-\nresponse drills.', 'incident-response'],
+    [
+      'the compound is common',
+      'Set require-\nments for cross-\nfunctional teams.',
+      'cross-functional',
+    ],
+    [
+      'the compound occurs elsewhere',
+      'Set bed-rest require-\nments and bed-\nrest plans.',
+      'bed-rest plans',
+    ],
+    [
+      'both parts are words elsewhere',
+      'Set ward and round require-\nments for ward-\nround notes.',
+      'ward-round',
+    ],
+    ['only a plural resembles the word', 'Ran servers and server-\nside tools.', 'server-side'],
+  ])('keeps a line-end hyphen when %s', (_condition, text, expectedText) => {
+    expect(parseWrappedBullet(text)).toContain(expectedText);
+  });
+
+  it.each([
+    ['a suffix follows', 'Trained in pain manage\u00AD\nment.', 'management'],
+    [
+      'the word occurs elsewhere',
+      'Taught modeling and used mod\u00AD\neling daily.',
+      'modeling daily',
+    ],
+  ])('joins a word at a soft hyphen when %s', (_condition, text, expectedText) => {
+    expect(parseWrappedBullet(text)).toContain(expectedText);
+  });
+
+  it('keeps the space between two words that also form one word', () => {
+    expect(
+      parseWrappedBullet('Moved into audit in May and signed in\nto report to staff.'),
+    ).toContain('in to report');
   });
 
   it('joins the lines of a double-spaced bullet', () => {

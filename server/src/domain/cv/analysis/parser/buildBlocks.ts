@@ -2,6 +2,7 @@ import { hasDateRange } from './fields/findHeaderLines.js';
 import { type Entry, splitEntries } from './fields/splitEntries.js';
 import { flattenGrid } from './layout/flattenGrid.js';
 import { flattenTable } from './layout/flattenTable.js';
+import { collectHyphenationEvidence } from './layout/hyphenation.js';
 import { getAllCells, joinParagraphs, type Paragraph } from './layout/joinParagraphs.js';
 import { joinWrappedDates } from './layout/joinSplitCells.js';
 import type { Section } from './layout/splitSections.js';
@@ -90,6 +91,7 @@ function splitAtFirstJob(block: Block): Block[] {
 
 /** Joins each section's paragraphs, and corrects its kind where the content contradicts it. */
 export function buildBlocks(sections: Section[]): Block[] {
+  const evidence = collectHyphenationEvidence(sections.flatMap((section) => section.lines));
   const blocks = sections
     .map((section) => {
       const needsDates = section.kind === 'experience' || section.kind === 'education';
@@ -98,6 +100,7 @@ export function buildBlocks(sections: Section[]): Block[] {
       const paragraphs = joinParagraphs(
         flattenGrid(lines, needsDates),
         section.kind === 'skills' || section.kind === 'languages',
+        evidence,
       );
       return { ...section, kind: correctKind(section), paragraphs };
     })

@@ -1,4 +1,5 @@
 import { getExtent } from './geometry.js';
+import { type HyphenationEvidence, joinWrappedText } from './hyphenation.js';
 import { removeMarker, startsWithMarker } from './markers.js';
 import { type MainLine, separateSideCells } from './separateSideCells.js';
 import type { Cell, Line, TextRun } from './types.js';
@@ -14,23 +15,16 @@ export type Paragraph = TextRun & {
   gapBefore: number;
 };
 
-const SUFFIX_PATTERN =
-  /^(?:(?:[aei]?ti|si)ons?|ments?|ings?|it(?:y|ies)|ness|[ae]nces?|ical(?:ly)?|ures?|ous|ly)\b/u;
-
-/** A trailing hyphen stays unless a suffix follows, since it may belong to a compound word. */
-function joinWrappedText(text: string, nextText: string): string {
-  if (/\p{Ll}-$/u.test(text.slice(-2)) && SUFFIX_PATTERN.test(nextText))
-    return text.slice(0, -1) + nextText;
-  const isJoinedWithoutSpace = /\S[-/–—]$|[\p{Script=Han}，。、]$/u.test(text.slice(-2));
-  return isJoinedWithoutSpace ? text + nextText : `${text} ${nextText}`;
-}
-
 function buildParagraph(
   [first, ...otherRows]: [MainLine, ...MainLine[]],
+  evidence: HyphenationEvidence,
   previous?: MainLine,
 ): Paragraph {
   const wrappedTexts = otherRows.map((row) => row.text).filter(Boolean);
-  const text = wrappedTexts.reduce(joinWrappedText, removeMarker(first.text));
+  const text = wrappedTexts.reduce(
+    (joinedText, nextText) => joinWrappedText(joinedText, nextText, evidence),
+    removeMarker(first.text),
+  );
   const cells = first.cells.map((cell) => ({
     ...cell,
     text: removeMarker(cell.text),
@@ -52,7 +46,11 @@ function buildParagraph(
 }
 
 /** Stage 4: joins the wrapped lines of one section into paragraphs and list items. */
-export function joinParagraphs(lines: Line[], isList: boolean): Paragraph[] {
+export function joinParagraphs(
+  lines: Line[],
+  isList: boolean,
+  evidence: HyphenationEvidence,
+): Paragraph[] {
   const rows = separateSideCells(lines);
   const context = { textRight: getExtent(rows.flatMap((row) => row.cells)).right, isList };
   const groups: [MainLine, ...MainLine[]][] = [];
@@ -67,7 +65,7 @@ export function joinParagraphs(lines: Line[], isList: boolean): Paragraph[] {
     if (group && belongsToGroup(group, row)) group.push(row);
     else groups.push([row]);
   }
-  return groups.map((group, index) => buildParagraph(group, groups[index - 1]?.at(-1)));
+  return groups.map((group, index) => buildParagraph(group, evidence, groups[index - 1]?.at(-1)));
 }
 
 /** Returns the cells of a paragraph, its side cells included, from left to right. */
