@@ -46,6 +46,33 @@ describe('a CV analysis result', () => {
     expect(await screen.findByText(/Nothing to fix/)).toBeOnTheScreen();
   });
 
+  describe('with a bullet that states no result', () => {
+    const weakStatements = [
+      {
+        bulletId: 'bullet-1',
+        weakness: 'no_result' as const,
+        original: 'Ran the onboarding flow.',
+        suggestion: 'Ran the onboarding flow, improving [what changed].',
+      },
+    ];
+    const overrides = { weakStatements, checks: [], missingKeywords: [], missingSections: [] };
+
+    it('lists the rewrite as a fix while Achievements can rise', async () => {
+      await launchResult(buildCvAnalysisResult({ ...overrides, achievements: 80 }));
+
+      expect(await screen.findByText('No result stated')).toBeOnTheScreen();
+      expect(screen.queryByText('Optional polish')).toBeNull();
+    });
+
+    it('lists the rewrite as optional when Achievements is 100', async () => {
+      await launchResult(buildCvAnalysisResult({ ...overrides, achievements: 100 }));
+
+      expect(await screen.findByText('Optional polish')).toBeOnTheScreen();
+      expect(screen.getByText('Could add a result')).toBeOnTheScreen();
+      expect(screen.queryByText('Fix these first')).toBeNull();
+    });
+  });
+
   it('shows each check with its points and fix', async () => {
     await launchResult();
 

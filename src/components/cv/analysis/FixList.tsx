@@ -8,7 +8,12 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Row } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
 import { CATEGORY_LABELS, type ScoredCvAnalysis } from '@/domain/cv/analysis/cvAnalysis';
-import { type Fix, listFixes, MISSING_SECTION_TIPS } from '@/domain/cv/analysis/findings';
+import {
+  type Fix,
+  groupRewrites,
+  listFixes,
+  MISSING_SECTION_TIPS,
+} from '@/domain/cv/analysis/findings';
 import { formatCount } from '@/domain/formatting';
 import type { CvCheck } from '@/generated';
 
@@ -35,7 +40,7 @@ function CheckFixCard({ check, points }: { check: CvCheck; points: number }): Re
 function FixBlock({ fix, analysis }: { fix: Fix; analysis: ScoredCvAnalysis }): ReactNode {
   switch (fix.kind) {
     case 'statements':
-      return <WeakStatementCards statements={analysis.result.weakStatements} />;
+      return <WeakStatementCards result={analysis.result} group="scoring" />;
     case 'keywords':
       return <KeywordCard analysis={analysis} />;
     case 'sections':
@@ -66,6 +71,15 @@ export function FixList({ analysis }: { analysis: ScoredCvAnalysis }): ReactElem
         <FixBlock key={fix.id} fix={fix} analysis={analysis} />
       ))}
       {analysis.result.missingKeywords.length === 0 && <KeywordCard analysis={analysis} />}
+      {groupRewrites(analysis.result).optional.length > 0 && (
+        <>
+          <SectionHeader title="Optional polish" />
+          <AppText variant="secondary">
+            Enough of your points show a result, so these rewrites won’t raise your score.
+          </AppText>
+          <WeakStatementCards result={analysis.result} group="optional" />
+        </>
+      )}
     </>
   );
 }

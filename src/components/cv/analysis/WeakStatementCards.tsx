@@ -5,20 +5,22 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { COLORS } from '@/constants/colors';
-import { WEAKNESS_LABELS } from '@/domain/cv/analysis/findings';
+import { describeWeakness, groupRewrites } from '@/domain/cv/analysis/findings';
 import { formatCount } from '@/domain/formatting';
-import type { CvWeakStatement } from '@/generated';
+import type { CvAnalysisResult, CvWeakStatement } from '@/generated';
 
 import { RewriteText } from '../RewriteText';
 
 const COLLAPSED_COUNT = 1;
 
-function WeakStatementCard({ statement }: { statement: CvWeakStatement }): ReactElement {
-  const { weakness, original, suggestion } = statement;
+type WeakStatementCardProps = { statement: CvWeakStatement; label: string; labelColor: string };
+
+function WeakStatementCard({ statement, label, labelColor }: WeakStatementCardProps): ReactElement {
+  const { original, suggestion } = statement;
   return (
     <Card>
-      <AppText variant="overline" color={COLORS.warning}>
-        {WEAKNESS_LABELS[weakness]}
+      <AppText variant="overline" color={labelColor}>
+        {label}
       </AppText>
       <AppText
         aria-label={`You wrote: ${original}`}
@@ -34,11 +36,10 @@ function WeakStatementCard({ statement }: { statement: CvWeakStatement }): React
   );
 }
 
-export function WeakStatementCards({
-  statements,
-}: {
-  statements: CvWeakStatement[];
-}): ReactElement {
+type WeakStatementCardsProps = { result: CvAnalysisResult; group: 'scoring' | 'optional' };
+
+export function WeakStatementCards({ result, group }: WeakStatementCardsProps): ReactElement {
+  const statements = groupRewrites(result)[group];
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleStatements = isExpanded ? statements : statements.slice(0, COLLAPSED_COUNT);
   const hiddenCount = statements.length - visibleStatements.length;
@@ -46,7 +47,12 @@ export function WeakStatementCards({
   return (
     <>
       {visibleStatements.map((statement) => (
-        <WeakStatementCard key={statement.bulletId} statement={statement} />
+        <WeakStatementCard
+          key={statement.bulletId}
+          statement={statement}
+          label={describeWeakness(result, statement)}
+          labelColor={group === 'optional' ? COLORS.textSecondary : COLORS.warning}
+        />
       ))}
       {hiddenCount > 0 && (
         <Button

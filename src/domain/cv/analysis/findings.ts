@@ -1,4 +1,10 @@
-import type { CvAnalysisResult, CvCheck, CvSectionKind, CvWeakness } from '@/generated';
+import type {
+  CvAnalysisResult,
+  CvCheck,
+  CvSectionKind,
+  CvWeakness,
+  CvWeakStatement,
+} from '@/generated';
 
 import { SCORE_CATEGORIES } from './cvAnalysis';
 import { formatCount } from '../../formatting';
@@ -8,7 +14,7 @@ export type Fix = { id: string; points: number } & (
   { kind: 'statements' | 'keywords' | 'sections' } | { kind: 'check'; check: CvCheck }
 );
 
-export const WEAKNESS_LABELS: Record<CvWeakness, string> = {
+const WEAKNESS_LABELS: Record<CvWeakness, string> = {
   weak_opener: 'Weak opening',
   vague_claim: 'Too vague',
   no_result: 'No result stated',
@@ -29,16 +35,43 @@ const STATEMENT_CHECK_IDS = ['strong_openers', 'results', 'figures', 'achievemen
 /** The other failed checks appear only in the full list. */
 const MAX_CHECK_FIX_COUNT = 3;
 
+const MAX_CATEGORY_SCORE = 100;
+
 function calculatePoints(checks: CvCheck[]): number {
   const lostPoints = checks.reduce((sum, check) => sum + check.maxPoints - check.points, 0);
   return Math.ceil(lostPoints / SCORE_CATEGORIES.length);
+}
+
+/** Not every bullet needs a result, so adding one gains nothing once Achievements is at 100. */
+function isOptionalRewrite(result: CvAnalysisResult, { weakness }: CvWeakStatement): boolean {
+  return weakness === 'no_result' && result.achievements === MAX_CATEGORY_SCORE;
+}
+
+/** Splits the weak statements by whether rewriting them can raise the score. */
+export function groupRewrites(
+  result: CvAnalysisResult,
+): Record<'scoring' | 'optional', CvWeakStatement[]> {
+  return {
+    scoring: result.weakStatements.filter((statement) => !isOptionalRewrite(result, statement)),
+    optional: result.weakStatements.filter((statement) => isOptionalRewrite(result, statement)),
+  };
+}
+
+export function describeWeakness(result: CvAnalysisResult, statement: CvWeakStatement): string {
+  return isOptionalRewrite(result, statement)
+    ? 'Could add a result'
+    : WEAKNESS_LABELS[statement.weakness];
 }
 
 /** Returns the fixes with the most valuable first. Related checks share one block. */
 export function listFixes(result: CvAnalysisResult): Fix[] {
   const failedChecks = result.checks.filter((check) => !check.isPassed);
   const groups = [
-    { kind: 'statements' as const, items: result.weakStatements, checkIds: STATEMENT_CHECK_IDS },
+    {
+      kind: 'statements' as const,
+      items: groupRewrites(result).scoring,
+      checkIds: STATEMENT_CHECK_IDS,
+    },
     { kind: 'keywords' as const, items: result.missingKeywords, checkIds: ['keyword_coverage'] },
     { kind: 'sections' as const, items: result.missingSections, checkIds: ['core_sections'] },
   ].filter(({ items }) => items.length > 0);

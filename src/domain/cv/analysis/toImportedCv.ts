@@ -1,13 +1,14 @@
 import type { CvAnalysisResult, CvSuggestion } from '@/generated';
 
 import type { ScoredCvAnalysis } from './cvAnalysis';
-import { WEAKNESS_LABELS } from './findings';
+import { describeWeakness } from './findings';
 import { BULLET_SECTIONS } from '../cvEntries';
 import type { CvDetails, CvVersion } from '../cvVersion';
 
 type ImportedCv = CvDetails & Pick<CvVersion, 'content' | 'suggestions' | 'unassignedText'>;
 
-function listRewrites({ parsedCv, weakStatements }: CvAnalysisResult): CvSuggestion[] {
+function listRewrites(result: CvAnalysisResult): CvSuggestion[] {
+  const { parsedCv, weakStatements } = result;
   const bullets = BULLET_SECTIONS.flatMap((section) =>
     parsedCv[section].flatMap((entry) =>
       entry.bullets.map((bullet) => ({
@@ -26,7 +27,7 @@ function listRewrites({ parsedCv, weakStatements }: CvAnalysisResult): CvSuggest
       path,
       originalText: text,
       suggestedText: statement.suggestion,
-      reason: `${WEAKNESS_LABELS[statement.weakness]}.`,
+      reason: `${describeWeakness(result, statement)}.`,
     };
   });
 }
