@@ -7,7 +7,8 @@ import { expect, test } from '../support/fixtures';
 
 const [NURSE] = PERSONAS;
 const WEAK_BULLETS = ['Responsible for the discharge process.', 'Helped with various audits.'];
-const UNKNOWN_SECTION_HTML = '<h2>Interests</h2><p>Fell running and a community choir.</p>';
+const UNKNOWN_SECTION_HTML =
+  '<h2>Interests</h2><p>Fell running and a community choir.</p><h2>Awards</h2><p>Nurse of the year.</p>';
 const PERFECT_RESULT = {
   atsScore: 100,
   compatibility: 100,

@@ -229,6 +229,76 @@ describe('imported text without a section', () => {
 
     expect((await app.readCv()).unassignedText).toEqual([]);
   });
+
+  it('is reported in Preview as missing from the PDF', async () => {
+    await launchBuilder('preview', { unassignedText: IMPORTED_CV.unassignedText });
+
+    expect(screen.getByText('Some imported text is not in the PDF')).toBeOnTheScreen();
+    expect(screen.queryByText('Ready to export')).toBeNull();
+  });
+
+  describe('in several pieces', () => {
+    const unassignedText = buildTextItems('text', ['Talks\nPricing\nChurn\nHiring', 'Page 1']);
+
+    async function launchSheet() {
+      const app = await launchBuilder('contact', { ...IMPORTED_CV, unassignedText });
+      await pressButton('Place');
+      return app;
+    }
+
+    it('turns a section into a project named after its heading', async () => {
+      const app = await launchSheet();
+
+      await pressButton(/^Projects, As a new entry/);
+
+      expect((await app.readCv()).content.projects).toMatchObject([
+        { name: 'Talks', bullets: [{ text: 'Pricing' }, { text: 'Churn' }, { text: 'Hiring' }] },
+      ]);
+    });
+
+    it('expands a long section', async () => {
+      await launchSheet();
+
+      await pressButton('Show 1 more line');
+
+      expect(screen.getByText(/Hiring/)).toBeOnTheScreen();
+    });
+
+    it('keeps a skipped piece and acts on the next one', async () => {
+      const app = await launchSheet();
+
+      await pressButton('Skip');
+      await pressButton('Discard');
+
+      expect((await app.readCv()).unassignedText).toEqual([unassignedText[0]]);
+    });
+
+    it('returns to the first piece after the last is skipped', async () => {
+      await launchSheet();
+      await pressButton('Skip');
+
+      await pressButton('Skip');
+
+      expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+    });
+
+    it('discards all pieces at once', async () => {
+      const app = await launchSheet();
+
+      await pressButton('Discard all');
+
+      expect((await app.readCv()).unassignedText).toEqual([]);
+    });
+
+    it('restores all discarded pieces on Undo', async () => {
+      const app = await launchSheet();
+      await pressButton('Discard all');
+
+      await pressButton('Undo');
+
+      expect((await app.readCv()).unassignedText).toEqual(unassignedText);
+    });
+  });
 });
 
 describe('export', () => {

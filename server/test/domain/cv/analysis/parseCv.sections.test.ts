@@ -62,10 +62,29 @@ describe('parseCv: lists', () => {
     ]);
   });
 
-  it('returns a section that has no field as unassigned text', () => {
+  it('returns a section that has no field as one unassigned text', () => {
     const { unassignedText } = parseCvBody(`# Experience\n${JOB_TEXT}\n# Interests\nFell running`);
 
-    expect(listTexts(unassignedText)).toEqual(['Interests', 'Fell running']);
+    expect(listTexts(unassignedText)).toEqual(['Interests\nFell running']);
+  });
+
+  it('keeps unknown sections apart in the unassigned text', () => {
+    const { unassignedText } = parseCvBody(
+      `# Experience\n${JOB_TEXT}\n# Interests\n• Running\n• Choir\n# Awards\nNurse of the year`,
+    );
+
+    expect(listTexts(unassignedText)).toEqual([
+      'Interests\nRunning\nChoir',
+      'Awards\nNurse of the year',
+    ]);
+  });
+
+  it('groups the category labels of the skills into one unassigned text', () => {
+    const { unassignedText } = parseCvBody(
+      '# Skills\nClinical: Triage, Suturing\nSystems: Cerner, Epic',
+    );
+
+    expect(listTexts(unassignedText)).toEqual(['Clinical\nSystems']);
   });
 
   it('does not read the category above a list as a skill', () => {

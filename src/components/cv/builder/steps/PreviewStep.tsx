@@ -17,6 +17,7 @@ import { PAPER_FORMATS } from '@/domain/cv/paper';
 import { CV_TEMPLATES } from '@/domain/cv/print/templates';
 import type { CvAssistant } from '@/hooks/cv/useCvAssistant';
 import { useCvExport } from '@/hooks/cv/useCvExport';
+import type { CvEditorState } from '@/stores/cv/CvEditor';
 
 import { BuilderScreen } from '../BuilderScreen';
 import { PagePreview } from '../PagePreview';
@@ -44,15 +45,20 @@ function PaperSizeButton(): ReactElement {
   );
 }
 
+function selectExportWarning({ cv, issues: [issue] }: CvEditorState): string | undefined {
+  if (issue) return `${STEP_TITLES[getPathStep(issue.path)]} needs attention`;
+  return cv.unassignedText.length > 0 ? 'Some imported text is not in the PDF' : undefined;
+}
+
 function ExportReadiness(): ReactElement {
-  const issuePath = useCvSelector(({ issues }) => issues[0]?.path);
-  const { icon, color } = TONES[issuePath ? 'warning' : 'success'];
+  const warning = useCvSelector(selectExportWarning);
+  const { icon, color } = TONES[warning ? 'warning' : 'success'];
 
   return (
     <Row gap="xs" justify="center">
       <Icon name={icon} size={17} color={color} />
       <AppText variant="secondary" color={color} style={styles.readiness}>
-        {issuePath ? `${STEP_TITLES[getPathStep(issuePath)]} needs attention` : 'Ready to export'}
+        {warning ?? 'Ready to export'}
       </AppText>
     </Row>
   );

@@ -14,6 +14,9 @@ import type { CvContent } from '../../../../schemas/cvContent.js';
 /** The words around the fields of "Worked as a Nurse at Acme" or "BSc from Leeds". */
 const JOINING_WORD_PATTERN = /\b(?:work(?:ed|ing)|an?|and|as|at|for|from|in|with)\b|^present$/gi;
 
+/** The leftovers of these sections can belong to different entries, so they stay separate. */
+const ENTRY_KINDS: Block['kind'][] = ['experience', 'education', 'projects'];
+
 function listFieldTexts(value: unknown): string[] {
   if (typeof value === 'string') return [value];
   return Object.entries(value ?? {}).flatMap(([key, child]) =>
@@ -74,7 +77,8 @@ function findMissingPieces(text: string, counter: WordCounter): string[] {
 
 /**
  * Stage 8: returns the text that reached no field. It compares the result with the source, so no
- * reader has to report what it skipped.
+ * reader has to report what it skipped. The lines of one section form one text, and an unknown
+ * section starts with its heading.
  */
 export function findUnassignedText(blocks: Block[], content: CvContent): string[] {
   const headerCounter = new WordCounter([content.contact, content.summary]);
@@ -96,11 +100,12 @@ export function findUnassignedText(blocks: Block[], content: CvContent): string[
           .map((cell) => cell.text)
           .join(' '),
       );
-      return [heading, ...texts];
+      return [heading, ...texts].join('\n');
     }
     // Contact details are read line by line, and every other kind by paragraph.
     const cells =
       kind === 'contact' ? lines.flatMap((line) => line.cells) : paragraphs.flatMap(getAllCells);
-    return cells.flatMap((cell) => findMissingPieces(cell.text, counterByKind[kind]));
+    const pieces = cells.flatMap((cell) => findMissingPieces(cell.text, counterByKind[kind]));
+    return ENTRY_KINDS.includes(kind) ? pieces : pieces.join('\n');
   });
 }

@@ -42,8 +42,8 @@ export type ParsedCv = {
 };
 
 const LONG_TEXT_CHUNK_PATTERN = new RegExp(
-  `\\S.{0,${MAX_LONG_TEXT_LENGTH - 1}}(?= |$)|\\S{${MAX_LONG_TEXT_LENGTH}}`,
-  'g',
+  `\\S.{0,${MAX_LONG_TEXT_LENGTH - 1}}(?=\\s|$)|\\S{${MAX_LONG_TEXT_LENGTH}}`,
+  'gs',
 );
 
 function isDecoration(run: TextRun): boolean {
@@ -74,7 +74,10 @@ export function parseCv(pages: TextRun[][]): ParsedCv {
   const excludedTexts = [...boilerplate, ...runs.filter(isDecoration)].map(({ text }) =>
     cleanCellText(cleanRunText(text)),
   );
-  const unassignedTexts = [...findUnassignedText(blocks, content), ...new Set(excludedTexts)];
+  const unassignedTexts = [
+    ...findUnassignedText(blocks, content),
+    [...new Set(excludedTexts)].filter(Boolean).join('\n'),
+  ];
   const runTexts = runs.map((run) => run.text);
   const rawText = runTexts.join('\n');
   return {
