@@ -19,9 +19,9 @@ export function createProviderClient(settings: ProviderSettings): OpenAI {
     project: null,
     maxRetries: 0,
     logLevel: 'off',
-    // A redirect could send user data to an unchecked address. With both options, fetch also keeps
-    // no second copy of each request body.
-    fetchOptions: { redirect: 'error', window: null },
+    // A redirect could send user data to an unchecked address. With 'error' instead of 'manual',
+    // Node 20 ignores an abort of the response body once garbage collection has run.
+    fetchOptions: { redirect: 'manual' },
   });
 }
 

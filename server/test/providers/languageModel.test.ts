@@ -129,6 +129,14 @@ describe('the request', () => {
     expect(requests).toHaveLength(1);
   });
 
+  it('still times out on a stalled body after garbage collection', async () => {
+    const { generateReply } = await startModel(replyWithFault('stalled_body'), { timeoutMs: 500 });
+    const intervalId = setInterval(globalThis.gc, 50);
+    onTestFinished(() => clearInterval(intervalId));
+
+    await expect(generateReply()).rejects.toMatchObject({ code: 'provider_timeout' });
+  });
+
   it('is not sent when the caller has already aborted', async () => {
     const { requests, generateReply } = await startModel();
 
