@@ -22,13 +22,17 @@ export async function issueAuthToken(userId: string): Promise<string> {
 
 /** A token expires 30 days after its last use. The new expiry is written at most once a day. */
 export async function findUserIdByToken(token: string): Promise<string | null> {
-  const authToken = await AuthToken.findByPk(calculateSha256(token));
+  const tokenHash = calculateSha256(token);
+  const authToken = await AuthToken.findByPk(tokenHash, {
+    attributes: ['userId', 'expiresAt'],
+    raw: true,
+  });
   if (!authToken) return null;
 
   const remainingMs = authToken.expiresAt.getTime() - Date.now();
   if (remainingMs <= 0) return null;
   if (remainingMs < TOKEN_LIFETIME_MS - DAY_MS) {
-    await authToken.update({ expiresAt: calculateExpiry() });
+    await AuthToken.update({ expiresAt: calculateExpiry() }, { where: { tokenHash } });
   }
   return authToken.userId;
 }
