@@ -4,6 +4,9 @@ import { findChromium } from './dev/scripts/findChromium';
 import { API_URL, buildServerEnvironment, PREVIEW_URL } from './e2e/support/environment';
 import { SCREEN_PROFILES } from './e2e/support/screenProfiles';
 
+/** CI needs the walks' accessibility findings, not sharp pictures. */
+const SCREENSHOT_SCALE = process.env.CI ? 1 : 2;
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -29,7 +32,7 @@ export default defineConfig({
     ...Object.entries(SCREEN_PROFILES).map(([screenProfileName, { viewport }]) => ({
       name: `screens-${screenProfileName}`,
       testMatch: 'screens/*.screens.ts',
-      use: { viewport, deviceScaleFactor: 2, isMobile: true, screenProfileName },
+      use: { viewport, deviceScaleFactor: SCREENSHOT_SCALE, isMobile: true, screenProfileName },
     })),
   ],
   webServer: [
