@@ -1,3 +1,5 @@
+import { DOUBLE_TAP_INTERVAL_MS } from '@/domain/doubleTap';
+
 import { expect } from '../support/fixtures';
 import {
   holdTurnRequests,
@@ -101,6 +103,8 @@ test('the limits of a call', async ({ app, page, server, captureScreen }) => {
   await expect(app.getText('Maya is speaking')).toBeVisible();
   await captureScreen('call-time-up');
 
+  // A press within this interval of the end of a turn counts as a late press on Finish answer.
+  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
   await app.pressButton('Start answering');
   await server.setUsedQuota(token, 'interviews', 3);
   await injectSpeech(page, 6000);

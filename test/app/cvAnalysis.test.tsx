@@ -182,6 +182,15 @@ describe('a CV analysis that does not finish', () => {
     expect(await screen.findByLabelText('68 ATS score')).toBeOnTheScreen();
   });
 
+  it('disables Cancel while a double tap on the submit button can reach it', async () => {
+    const app = await createAppWithFile();
+    app.api.stubPendingResponse(ANALYSE_ROUTE);
+
+    await submitFile(app);
+
+    expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+  });
+
   it('keeps the file after a cancellation', async () => {
     const app = await createAppWithFile();
     app.api.stubPendingResponse(ANALYSE_ROUTE);

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -13,8 +13,8 @@ import { Column, Row } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { type CvAnalysis, formatFileSize } from '@/domain/cv/analysis/cvAnalysis';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/domain/doubleTap';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsWithinDoubleTapInterval } from '@/hooks/useIsWithinDoubleTapInterval';
 import { useCvUpload } from '@/queries/cv/analysis/evaluation';
 
 type StepProps = { label: string; state: 'done' | 'active' | 'pending'; detail?: string };
@@ -51,16 +51,20 @@ export function AnalysisProgress({ analysis }: { analysis: CvAnalysis }): ReactE
   useAnnouncement(isUploaded ? 'Reading and scoring your CV' : 'Sending your CV');
 
   // Cancel takes the position of the button that started the request, under a double tap's second tap.
-  const [mountTimeMs] = useState(Date.now);
-  function cancelUpload(): void {
-    if (Date.now() - mountTimeMs >= DOUBLE_TAP_INTERVAL_MS) upload?.cancel();
-  }
+  const isWithinDoubleTapInterval = useIsWithinDoubleTapInterval();
 
   return (
     <Screen
       header={<ScreenHeader title="CV check" />}
       glowCenterY={260}
-      footer={<Button label="Cancel" variant="secondary" onPress={cancelUpload} />}
+      footer={
+        <Button
+          label="Cancel"
+          variant="secondary"
+          isDisabled={isWithinDoubleTapInterval}
+          onPress={() => upload?.cancel()}
+        />
+      }
     >
       <MessageState
         icon="scan-outline"

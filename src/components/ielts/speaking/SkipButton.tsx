@@ -1,22 +1,17 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { SIDE_CONTROL_SIZE } from '@/components/voice/RecorderControls';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/domain/doubleTap';
 import type { SpeakingTestFlow } from '@/hooks/ielts/speaking/useSpeakingTest';
+import { useIsWithinDoubleTapInterval } from '@/hooks/useIsWithinDoubleTapInterval';
 
 /** Its state belongs to one question, so its `key` must change with the question. */
 export function SkipButton({ flow }: { flow: SpeakingTestFlow }): ReactElement {
-  const [isEnabled, setIsEnabled] = useState(false);
+  // The second tap of a double tap would skip the next question too.
+  const isWithinDoubleTapInterval = useIsWithinDoubleTapInterval();
   const [isConfirming, setIsConfirming] = useState(false);
   const { phase } = flow.state;
-
-  // Without the delay, the second tap of a double tap would skip the next question too.
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
 
   function handlePress(): void {
     const { transcript, transcriptionStatus } = flow.recorder.store.getState();
@@ -31,7 +26,7 @@ export function SkipButton({ flow }: { flow: SpeakingTestFlow }): ReactElement {
         icon="play-skip-forward-outline"
         label="Skip this question"
         size={SIDE_CONTROL_SIZE}
-        isDisabled={!isEnabled || phase === 'loading_question'}
+        isDisabled={isWithinDoubleTapInterval || phase === 'loading_question'}
         onPress={handlePress}
       />
       <ConfirmSheet
