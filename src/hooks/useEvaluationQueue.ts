@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 
 import type { EvaluationOutcome } from '@/domain/evaluationOutcome';
 import { showToast } from '@/stores/toastStore';
@@ -7,8 +7,8 @@ import { showToast } from '@/stores/toastStore';
 import { useIsOnline } from './useIsOnline';
 
 type EvaluationQueue = {
+  /** The records that were submitted offline, or whose last request failed with `network`. */
   listQueuedIds(): Promise<string[]>;
-  /** Resolves to `skipped` for a record that stays in the queue. */
   evaluateRecord(recordId: string): Promise<EvaluationOutcome>;
   findRecord(recordId: string): Promise<object | null>;
   openRecord(recordId: string): void;
@@ -16,7 +16,7 @@ type EvaluationQueue = {
   failedMessage: string;
 };
 
-const SILENT_OUTCOMES: EvaluationOutcome[] = ['skipped', 'cancelled', 'unauthorized'];
+const SILENT_OUTCOMES: EvaluationOutcome[] = ['skipped', 'network', 'cancelled', 'unauthorized'];
 
 async function evaluateAndAnnounce(queue: EvaluationQueue, recordId: string): Promise<void> {
   const outcome = await queue.evaluateRecord(recordId);
@@ -32,10 +32,12 @@ async function evaluateAndAnnounce(queue: EvaluationQueue, recordId: string): Pr
   );
 }
 
-/** Evaluates the records that were submitted offline, at launch and on each reconnection. */
+/** Evaluates the queued records at launch and on each reconnection. */
 export function useEvaluationQueue(queue: EvaluationQueue): void {
   const isOnline = useIsOnline();
   const { mutate: evaluateQueue } = useMutation({
+    // Runs are serial, so that a reconnection also retries a request that fails just after it.
+    scope: { id: useId() },
     mutationFn: async () => {
       const recordIds = await queue.listQueuedIds();
       await Promise.all(recordIds.map((recordId) => evaluateAndAnnounce(queue, recordId)));

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 
 import type { FailureCode } from '@/domain/errors';
@@ -105,18 +105,19 @@ export async function returnAttemptToDraft(
     .where(and(hasId(attemptId), inArray(ieltsAttempts.status, ['draft', 'failed'])));
 }
 
+/** The writing that was submitted offline, or whose last request the network failed. */
 export async function listQueuedWritingIds(database: Database): Promise<string[]> {
+  const { id, module, status, submittedAt, failureCode } = ieltsAttempts;
   const rows = await database
-    .select({ id: ieltsAttempts.id })
+    .select({ id })
     .from(ieltsAttempts)
     .where(
       and(
-        eq(ieltsAttempts.module, 'writing'),
-        eq(ieltsAttempts.status, 'draft'),
-        isNotNull(ieltsAttempts.submittedAt),
+        eq(module, 'writing'),
+        or(and(eq(status, 'draft'), isNotNull(submittedAt)), eq(failureCode, 'network')),
       ),
     );
-  return rows.map(({ id }) => id);
+  return rows.map((row) => row.id);
 }
 
 export async function saveAttemptResult(

@@ -14,10 +14,7 @@ export function useReportQueue(): void {
 
   useEvaluationQueue({
     listQueuedIds: () => listQueuedSessionIds(database),
-    async evaluateRecord(sessionId) {
-      const outcome = await evaluateInterview(sessionId);
-      return outcome === 'network' ? 'skipped' : outcome;
-    },
+    evaluateRecord: evaluateInterview,
     findRecord: (sessionId) => findSession(database, sessionId),
     openRecord: (sessionId) => router.navigate(getReportHref(sessionId)),
     scoredMessage: 'Your interview report is ready.',

@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { type OpenAccount, useAccount } from '@/context/AccountContext';
 import { claimAttempt, failAttempt, saveAttemptResult } from '@/db/ielts/attemptRepository';
-import { getFailureCode } from '@/domain/errors';
+import { getFailureCode, isInterruption } from '@/domain/errors';
 import type { EvaluationOutcome } from '@/domain/evaluationOutcome';
 import { buildEvaluatedResult, type IeltsAttempt } from '@/domain/ielts/attempt';
 import type { IeltsEvaluation } from '@/generated';
@@ -32,7 +32,7 @@ export async function evaluateAttempt<Attempt extends IeltsAttempt>(
   } catch (error) {
     const failureCode = getFailureCode(error);
     // A sign-out cancels the request and closes the database; the next launch fails the attempt.
-    if (failureCode !== 'cancelled') await failAttempt(account.database, attemptId, failureCode);
+    if (!isInterruption(error)) await failAttempt(account.database, attemptId, failureCode);
     return failureCode;
   } finally {
     await invalidateAttempt(account, attemptId);

@@ -224,6 +224,42 @@ describe('the offline queue', () => {
     expect(await screen.findByText('Saved as a draft')).toBeOnTheScreen();
   });
 
+  it('evaluates again when a request fails after the connection has returned', async () => {
+    const app = await submitOffline();
+    const sendResponse = app.api.stubPendingResponse(EVALUATE_ROUTE);
+    await setOnline(true);
+    await screen.findByText('Marking your writing');
+    for (const isOnline of [false, true]) await setOnline(isOnline);
+    app.api.stubResponse(EVALUATE_ROUTE, buildEvaluation());
+
+    await act(async () => sendResponse(Promise.reject(new FakeApiFailure())));
+
+    expect(await screen.findByLabelText(RESULT_LABEL)).toBeOnTheScreen();
+  });
+
+  it('stays queued after a connection that does not reach the server', async () => {
+    const app = await submitOffline();
+    app.api.stubFailure(EVALUATE_ROUTE);
+    await setOnline(true);
+    await advanceTime();
+    app.api.stubResponse(EVALUATE_ROUTE, buildEvaluation());
+
+    await app.restartApp();
+
+    expect(await screen.findByLabelText(RESULT_LABEL)).toBeOnTheScreen();
+  });
+
+  it('evaluates a draft whose connection returns while it is being saved', async () => {
+    await openAttempt();
+    await setOnline(false);
+    await pressButton('Submit');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Submit anyway' }));
+    await setOnline(true);
+
+    expect(await screen.findByLabelText(RESULT_LABEL)).toBeOnTheScreen();
+  });
+
   it('does not evaluate a draft that was reopened for editing', async () => {
     const app = await submitOffline();
     await pressButton('Edit my answer');

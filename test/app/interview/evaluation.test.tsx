@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { interviewReports } from '@/db/interview/reportSchema';
 import { deleteSession, findSession, updateSession } from '@/db/interview/sessionRepository';
 import { buildAccount } from '@test/support/account/factories';
+import { FakeApiFailure } from '@test/support/FakeApi';
 import {
   buildMetrics,
   buildReport,
@@ -186,6 +187,20 @@ describe('an interview that ends offline', () => {
     await setOnline(true);
 
     expect(await screen.findByText('A strong round')).toBeOnTheScreen();
+  });
+
+  it('is evaluated again when its request fails after the connection has returned', async () => {
+    const app = await endInterviewOffline();
+    await pressButton('Back');
+    const resolveReport = app.api.stubPendingResponse(REPORT_ROUTE);
+    await setOnline(true);
+    await advanceTime();
+    for (const isOnline of [false, true]) await setOnline(isOnline);
+    app.api.stubResponse(REPORT_ROUTE, buildReport());
+
+    resolveReport(Promise.reject(new FakeApiFailure()));
+
+    expect(await screen.findByText('Your interview report is ready.')).toBeOnTheScreen();
   });
 
   it('announces a 402 without opening the paywall over another screen', async () => {

@@ -9,6 +9,7 @@ import { COLORS } from '@/constants/colors';
 import { isQueued } from '@/domain/ielts/attemptStatus';
 import { getResponseName, type WritingAttempt } from '@/domain/ielts/writing/writingAttempt';
 import { useEvaluation } from '@/hooks/ielts/useEvaluation';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { evaluateWriting, useReturnToDraft } from '@/queries/ielts/writing';
 
 import { AttemptHeader } from '../AttemptHeader';
@@ -20,6 +21,9 @@ import { WritingResult } from './WritingResult';
 export function WritingAttemptView({ attempt }: { attempt: WritingAttempt }): ReactElement {
   const runEvaluation = useEvaluation(attempt.id, evaluateWriting);
   const returnToDraft = useReturnToDraft(attempt.id);
+  const isOnline = useIsOnline();
+  const isWaitingForConnection =
+    isQueued(attempt) || (attempt.failureCode === 'network' && !isOnline);
 
   if (attempt.details) return <WritingResult attempt={attempt} evaluation={attempt.details} />;
   if (!attempt.submittedAt) {
@@ -35,7 +39,7 @@ export function WritingAttemptView({ attempt }: { attempt: WritingAttempt }): Re
   );
   return (
     <Screen header={<AttemptHeader attempt={attempt} />}>
-      {isQueued(attempt) ? (
+      {isWaitingForConnection ? (
         <MessageState
           icon="cloud-upload-outline"
           color={COLORS.ielts}

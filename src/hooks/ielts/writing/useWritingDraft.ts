@@ -1,8 +1,8 @@
+import { onlineManager } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
 import { countWords } from '@/domain/countWords';
 import type { WritingAttempt, WritingProgress } from '@/domain/ielts/writing/writingAttempt';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSaveDraft } from '@/queries/ielts/attempts';
 import { useReturnToDraft } from '@/queries/ielts/writing';
 
@@ -23,7 +23,6 @@ export function useWritingDraft(
   const wordCount = useMemo(() => countWords(text), [text]);
   const draftSave = useSaveDraft<WritingProgress>(attempt.id);
   const returnToDraft = useReturnToDraft(attempt.id);
-  const isOnline = useIsOnline();
 
   function changeText(newText: string): void {
     setText(newText);
@@ -42,7 +41,7 @@ export function useWritingDraft(
       // The mutation reports the failure as a toast, and the text stays in the editor.
       return;
     }
-    if (isOnline) await runEvaluation();
+    if (onlineManager.isOnline()) await runEvaluation();
     else returnToDraft.mutate({ isQueued: true });
   }
 

@@ -1,7 +1,8 @@
 import { useAccount } from '@/context/AccountContext';
 import { findAttempt, listQueuedWritingIds } from '@/db/ielts/attemptRepository';
 import { useEvaluationQueue } from '@/hooks/useEvaluationQueue';
-import { evaluateQueuedAttempt } from '@/queries/ielts/writing';
+import { evaluateAttempt } from '@/queries/ielts/evaluation';
+import { evaluateWriting } from '@/queries/ielts/writing';
 
 import { openAttempt } from '../useAttemptLauncher';
 
@@ -10,7 +11,7 @@ export function useWritingQueue(): void {
 
   useEvaluationQueue({
     listQueuedIds: () => listQueuedWritingIds(account.database),
-    evaluateRecord: (attemptId) => evaluateQueuedAttempt(account, attemptId),
+    evaluateRecord: (attemptId) => evaluateAttempt(account, attemptId, evaluateWriting),
     findRecord: (attemptId) => findAttempt(account.database, attemptId),
     openRecord: (attemptId) => openAttempt({ module: 'writing', id: attemptId }),
     scoredMessage: 'Your writing has been marked.',
