@@ -117,6 +117,7 @@ export async function seedInterviews(database: Database): Promise<void> {
       status: 'in_progress',
       startedAt: addMinutes(endedAt, -6),
       endedAt,
+      elapsedSec: 360,
       problem: null,
       turns: TURNS,
     };

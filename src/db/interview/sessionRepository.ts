@@ -38,13 +38,13 @@ export async function insertSession(
 /** Writes what an interview changes. Of the turns, only `changedTurns` are written. */
 export async function updateSession(
   database: Database,
-  { id, mode, status, endedAt, problem, turns }: InterviewSession,
+  { id, mode, status, endedAt, elapsedSec, problem, turns }: InterviewSession,
   changedTurns: SessionTurn[] = turns,
 ): Promise<void> {
   await database.batch([
     database
       .update(interviewSessions)
-      .set({ mode, status, endedAt, problem, answerCount: countAnswers(turns) })
+      .set({ mode, status, endedAt, elapsedSec, problem, answerCount: countAnswers(turns) })
       .where(eq(interviewSessions.id, id)),
     database
       .delete(interviewTurns)

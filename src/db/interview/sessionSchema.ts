@@ -20,6 +20,7 @@ export const interviewSessions = sqliteTable('interview_sessions', {
   problem: text({ mode: 'json' }).$type<InterviewSession['problem']>(),
   jobDescription: text().notNull(),
   cvText: text().notNull(),
+  elapsedSec: integer().notNull().default(0),
 });
 
 export const interviewTurns = sqliteTable('interview_turns', {

@@ -7,6 +7,7 @@ import { CREATE_INTERVIEW_REPORT_TABLES } from './003-interview-reports';
 import { CREATE_CV_VERSION_TABLES } from './004-cv-versions';
 import { CREATE_CV_ANALYSIS_TABLES } from './005-cv-analyses';
 import { CREATE_IELTS_TABLES } from './006-ielts';
+import { ADD_INTERVIEW_ELAPSED_TIME } from './007-interview-elapsed-time';
 
 /** Forward-only. `user_version` counts the applied entries, so a released entry never changes. */
 const MIGRATIONS = [
@@ -16,6 +17,7 @@ const MIGRATIONS = [
   CREATE_CV_VERSION_TABLES,
   CREATE_CV_ANALYSIS_TABLES,
   CREATE_IELTS_TABLES,
+  ADD_INTERVIEW_ELAPSED_TIME,
 ];
 
 export async function migrateDatabase(connection: SqlConnection): Promise<void> {

@@ -10,6 +10,8 @@ import {
   resumeSession,
 } from './transitions';
 
+const CLOCK_SAVE_INTERVAL_SEC = 5;
+
 function submitDraft(state: InterviewState): InterviewState {
   const draft = getOpenTurn(state)?.answerText ?? '';
   if (!isValidAnswer(draft)) return state;
@@ -28,6 +30,18 @@ function skipQuestion(state: InterviewState): InterviewState {
   if (!getOpenTurn(state)) return state;
   const session = updateTurn(state.session, { ...EMPTY_ANSWER, status: 'skipped' });
   return advanceToNextQuestion({ ...state, session, isPaused: false, continuableTurnIndex: null });
+}
+
+function advanceClock(state: InterviewState): InterviewState {
+  if (state.phase === 'awaiting_join' || state.isPaused) return state;
+  const elapsedSec = state.elapsedSec + 1;
+  // Each change of `session` is a database write.
+  const isSaveDue = elapsedSec % CLOCK_SAVE_INTERVAL_SEC === 0;
+  return {
+    ...state,
+    elapsedSec,
+    session: isSaveDue ? { ...state.session, elapsedSec } : state.session,
+  };
 }
 
 /** An action that does not apply in the current phase returns the same state. */
@@ -65,6 +79,8 @@ export function reduceInterview(state: InterviewState, action: InterviewAction):
       };
     case 'question_skipped':
       return skipQuestion(state);
+    case 'second_elapsed':
+      return advanceClock(state);
     case 'ended':
       return enterPhase(state, 'ended', {
         session: endSession(session, action.endedAt),

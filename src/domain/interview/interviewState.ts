@@ -26,6 +26,8 @@ export type InterviewState = {
   inputMode: AnswerMode;
   /** Stops the speech and the microphone. Requests continue, and resuming restarts the phase. */
   isPaused: boolean;
+  /** The call clock. `session.elapsedSec` follows it at intervals. */
+  elapsedSec: number;
   /** What the interviewer has left to say, starting with the current text. */
   speechTexts: string[];
   /** Set when the request of `awaiting_question` or `awaiting_response` has failed. */
@@ -48,6 +50,7 @@ export type InterviewAction =
   | { type: 'answer_reopened' }
   | { type: 'answer_corrected'; turnIndex: number; text: string }
   | { type: 'question_skipped' }
+  | { type: 'second_elapsed' }
   | { type: 'ended'; endedAt: Date }
   | CallAction;
 
@@ -83,6 +86,7 @@ export function createInterviewState(
     phase: 'awaiting_join',
     inputMode: session.mode,
     isPaused: false,
+    elapsedSec: session.elapsedSec,
     speechTexts: [],
     failureCode: null,
     notice: null,

@@ -52,6 +52,8 @@ export type InterviewSession = SessionSetup & {
   status: SessionStatus;
   startedAt: Date;
   endedAt: Date | null;
+  /** The time spent in the interview, without pauses. */
+  elapsedSec: number;
   problem: DesignProblem | null;
   turns: SessionTurn[];
 };

@@ -1,7 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/context/AccountContext';
@@ -11,6 +9,7 @@ import type { InterviewSession } from '@/domain/interview/session';
 import { useProfile } from '@/queries/account/profile';
 import type { InterviewController } from '@/services/interview/InterviewController';
 
+import { useFocusLoss } from '../useFocusLoss';
 import { useIsOnline } from '../useIsOnline';
 import { createInterviewController } from './createInterviewController';
 
@@ -29,16 +28,14 @@ export function useInterviewSession(session: InterviewSession): LiveInterview {
 
   useEffect(() => {
     controller.start();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background') controller.dispatch({ type: 'paused' });
-    });
+    const intervalId = setInterval(() => controller.dispatch({ type: 'second_elapsed' }), 1000);
     return () => {
-      subscription.remove();
+      clearInterval(intervalId);
       controller.stop();
     };
   }, [controller]);
   // The paywall or a toast's action can open another screen over the call.
-  useFocusEffect(useCallback(() => () => controller.dispatch({ type: 'paused' }), [controller]));
+  useFocusLoss(useCallback(() => controller.dispatch({ type: 'paused' }), [controller]));
   useEffect(() => controller.setOnline(isOnline), [controller, isOnline]);
 
   return { state: useStore(controller.store), controller };

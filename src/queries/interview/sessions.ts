@@ -58,6 +58,7 @@ export function useCreateSession(): UseMutationResult<string, Error, Omit<Sessio
         status: 'in_progress',
         startedAt: new Date(),
         endedAt: null,
+        elapsedSec: 0,
         problem: null,
         turns: [],
       });

@@ -1,8 +1,8 @@
-import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
 import { LISTENING_SETS } from '@/content/ielts/listening';
 import type { PlaybackResult } from '@/services/voice/AudioPlayer';
+import { emitAppState } from '@test/support/appState';
 import { insertScoredSet, insertSetDraft } from '@test/support/ielts/setAttempts';
 import {
   advanceTime,
@@ -99,10 +99,10 @@ describe('listening audio', () => {
     await app.openDraft();
     await pressButton('Play');
 
-    act(() => focusManager.setFocused(false));
+    await emitAppState('background');
     resolveSpeech(SPEECH_RESPONSE);
     await advanceTime();
-    act(() => focusManager.setFocused(true));
+    await emitAppState('active');
 
     expect(app.audioPlayer.playedUris).toEqual([]);
   });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { createPhoneVoiceServices } from '@/services/voice/phoneVoiceServices';
+import { emitAppState } from '@test/support/appState';
 import { createInterviewApp, emitDeviceEvent } from '@test/support/interview/sessionApp';
 import { buildTurn } from '@test/support/interview/sessionFactories';
 import { advanceTime, pressButton } from '@test/support/testApp';
@@ -26,11 +27,6 @@ async function startListening() {
   await app.joinSession({ mode: 'voice', turns: [buildTurn(0)] });
   await emitDeviceEvent(() => players[0].emitEvent({ didJustFinish: true }));
   return app;
-}
-
-function emitAppState(status: 'background' | 'active') {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  return emitDeviceEvent(() => calls.forEach(([, listener]) => listener(status)));
 }
 
 it('stops each audio direction before it starts the other', async () => {

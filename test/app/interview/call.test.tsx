@@ -44,6 +44,15 @@ it('shows the transcript while the candidate talks', async () => {
   expect(screen.getByText(/^We shipped it\./)).toBeOnTheScreen();
 });
 
+it('stops the clock while the call is paused', async () => {
+  await startAnswer({ elapsedSec: 75 });
+
+  await pressButton('Pause call');
+  await advanceTime(10_000);
+
+  expect(screen.getByText(/ · 1:15$/)).toBeOnTheScreen();
+});
+
 it('falls back to text with a banner when the microphone is refused', async () => {
   const app = await createInterviewApp();
   app.services.microphone.permission = 'denied';

@@ -156,6 +156,18 @@ describe('a restart', () => {
     expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('Half an ans');
   });
 
+  it('continues the clock without the time spent away', async () => {
+    const app = await createInterviewApp();
+    await app.joinSession();
+    await advanceTime(12_000);
+    await app.launch(SESSION_PATH);
+    await advanceTime(60_000);
+
+    await pressButton('Rejoin');
+
+    expect(screen.getByText(/ · 0:10$/)).toBeOnTheScreen();
+  });
+
   it('before the response requests it for the stored answer', async () => {
     const app = await createInterviewApp();
     await app.joinSession();

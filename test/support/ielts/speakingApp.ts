@@ -65,3 +65,11 @@ export async function createSpeakingApp(answeredCount = 0, services = {}) {
     },
   };
 }
+
+/** Resolves when the examiner has finished speaking. */
+export async function startListening(answeredCount = 0) {
+  const app = await createSpeakingApp(answeredCount);
+  await app.startTest();
+  await app.finishExaminerSpeech();
+  return app;
+}

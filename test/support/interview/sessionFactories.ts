@@ -41,6 +41,7 @@ export function buildSession(overrides: Partial<InterviewSession> = {}): Intervi
     status: 'in_progress',
     startedAt: new Date('2026-03-02T10:00:00Z'),
     endedAt: null,
+    elapsedSec: 0,
     problem: null,
     turns: [],
     ...overrides,

@@ -6,7 +6,6 @@ import type { TurnDetection } from '@/hooks/interview/useTurnDetectionMode';
 type JoinedInterview = LiveInterview &
   SessionSheetControls & {
     turnDetection: TurnDetection;
-    joinedAtMs: number;
     retryRequest(): Promise<void>;
   };
 

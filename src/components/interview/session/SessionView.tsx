@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import type { InterviewSession } from '@/domain/interview/session';
 import { type LiveInterview, useInterviewSession } from '@/hooks/interview/useInterviewSession';
@@ -14,16 +14,13 @@ import { SessionContext } from './SessionContext';
 import { SessionSheets } from './SessionSheets';
 
 function JoinedSession({ interview }: { interview: LiveInterview }): ReactElement {
-  const [joinedAtMs] = useState(Date.now);
   const sheetControls = useSessionSheet(interview);
   const turnDetection = useTurnDetectionMode(interview);
   const retryRequest = useRequestRetry(interview);
   useAndroidBackButton(() => sheetControls.openSheet({ kind: 'end' }));
 
   return (
-    <SessionContext
-      value={{ ...interview, ...sheetControls, turnDetection, retryRequest, joinedAtMs }}
-    >
+    <SessionContext value={{ ...interview, ...sheetControls, turnDetection, retryRequest }}>
       {interview.state.inputMode === 'voice' ? <CallScreen /> : <ChatScreen />}
       <SessionSheets />
     </SessionContext>

@@ -3,10 +3,9 @@ import { useCallback, useState } from 'react';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import type { ListeningSet } from '@/domain/ielts/questionSet';
+import { useFocusLoss } from '@/hooks/useFocusLoss';
 import { downloadLine, findOrDownloadLine } from '@/queries/ielts/listeningAudio';
 import { ScriptPlayer } from '@/services/ielts/ScriptPlayer';
-
-import { useFocusLoss } from '../useFocusLoss';
 
 /** One player for the life of the component. It pauses when the screen or the app loses focus. */
 export function useScriptPlayer(set: ListeningSet, initialLineIndex = 0): ScriptPlayer {

@@ -17,12 +17,12 @@ import {
 } from '@/domain/ielts/speaking/speakingTest';
 import type { TurnDetectionMode } from '@/domain/voice/spokenAnswer';
 import { TURN_DETECTION_PREFERENCE } from '@/domain/voice/voicePreferences';
+import { useFocusLoss } from '@/hooks/useFocusLoss';
 import { usePreference } from '@/queries/account/preferences';
 import { useSaveDraft } from '@/queries/ielts/attempts';
 import { useMicrophonePermission } from '@/queries/voice/microphonePermission';
 import type { AnswerRecorder } from '@/voice/AnswerRecorder';
 
-import { useFocusLoss } from '../useFocusLoss';
 import { useAdaptedQuestion } from './useAdaptedQuestion';
 import { useExaminerSpeech } from './useExaminerSpeech';
 import { useSpokenAnswer } from './useSpokenAnswer';
