@@ -26,6 +26,16 @@ describe('parseCv: name', () => {
     });
   });
 
+  it.each(['RN', 'RN BSN', 'M.B.A.', 'FNP-BC'])(
+    'separates %j from a name in capitals',
+    (headline) => {
+      expect(parseContact(`# JANE DOE ${headline}\njanedoern@example.com`)).toMatchObject({
+        name: 'JANE DOE',
+        headline,
+      });
+    },
+  );
+
   it('puts credentials after an existing headline', () => {
     expect(parseContact('# Amara Okafor, RN\nWard Manager').headline).toBe('Ward Manager | RN');
   });
@@ -37,6 +47,7 @@ describe('parseCv: name', () => {
     'Marie Claire ROUX',
     'JOHN PAUL KING',
     'OKAFOR, AMARA',
+    'RAHMAN SHEIKH MD ALI',
   ])('keeps the name %j whole', (name) => {
     expect(parseContact(`# ${name}\nm.roux@example.com`).name).toBe(name);
   });

@@ -1,15 +1,14 @@
 import type { EntryHeader, Part } from './readEntryHeader.js';
 import type { NameScorer } from './separateNames.js';
 import { findMaxBy } from '../findMaxBy.js';
-import { hasOccupationSuffix, STRONG_NAME_SCORE } from '../vocabulary/roles.js';
+import { scoreNameForm, STRONG_NAME_SCORE } from '../vocabulary/roles.js';
 
 export type ChosenNames = { role?: Part; organisation?: Part };
 
 const MAX_CANDIDATE_COUNT = 3;
 /** A third name is often a remark, such as "Reporting to the Director". */
 const THIRD_NAME_WEIGHT = 0.5;
-// Both cues are weaker than any known word, whose score is a whole number.
-const OCCUPATION_SUFFIX_SCORE = 0.25;
+/** Weaker than any known word, whose score is a whole number. */
 const PRECEDES_LOCATION_SCORE = -0.5;
 /** Two lower-case words in a row mark a short line of description that has no list marker. */
 const PHRASE_PATTERN = / \p{Ll}{3,} \p{Ll}{3,}/u;
@@ -21,11 +20,7 @@ function listCandidates({ names }: EntryHeader): Part[] {
 }
 
 function scoreCandidate({ text, precedesLocation }: Part, scoreName: NameScorer): number {
-  return (
-    scoreName(text) +
-    (hasOccupationSuffix(text) ? OCCUPATION_SUFFIX_SCORE : 0) +
-    (precedesLocation ? PRECEDES_LOCATION_SCORE : 0)
-  );
+  return scoreName(text) + scoreNameForm(text) + (precedesLocation ? PRECEDES_LOCATION_SCORE : 0);
 }
 
 /** Identifies the line of the header that `name` is on, and its index in that line. */
@@ -56,6 +51,9 @@ export function chooseNames(
   const candidates = listCandidates(header);
   const [first, second] = candidates;
   if (!second) return scoreName(first?.text ?? '') < 0 ? { organisation: first } : { role: first };
+  // "University of Texas at Austin" has the same form as "Nurse at Acme".
+  if (first?.cell.text.includes(`${first.text} at ${second.text}`) && scoreName(first.text) >= 0)
+    return { role: first, organisation: second };
 
   const getSlotScore = (name: Part): number => roleScoreBySlot.get(getSlot(name, candidates)) ?? 0;
   const role = findMaxBy(

@@ -10,7 +10,7 @@ import { isLink } from '../vocabulary/links.js';
 import { isLocation } from '../vocabulary/locations.js';
 import { trimPunctuation } from '../vocabulary/punctuation.js';
 import { scoreJobTitle, STRONG_NAME_SCORE } from '../vocabulary/roles.js';
-import { splitWords } from '../vocabulary/wordSet.js';
+import { createWordSet, splitWords } from '../vocabulary/wordSet.js';
 
 /** `credentials` holds the letters after the name, and `lastCell` the end of both. */
 type PersonName = { name: string; credentials: string; lastCell?: Cell };
@@ -24,6 +24,18 @@ const MAX_NAME_LINE_GAP = 1.8;
 /** Matches "RN", "M.Ed.", "FNP-BC", "DPhil" and "PhD", but neither "McCoy" nor "III". */
 const CREDENTIAL_PATTERN =
   /^(?![IV]+$|[JS]R\b)(?:[A-Z]\.?[A-Z][A-Za-z.()-]{0,8}|[A-Z][a-z]{1,4}\.?[A-Z]\.?),?$/;
+
+/** Letters that are a credential even after a name in capitals. None is a common surname. */
+const KNOWN_CREDENTIALS = createWordSet(`
+  aca acca acma aprn bba bcom bds beng bsc bsn btech ccrn ceng cfa cgma cima cipd cisa cissp cma cna
+  cpa crna cscs dds dmd dnp dphil dpt dvm edd emt esq fca fcca fcps fnp frcs frm hnd jd lcsw llb llm
+  lpc lpn lvn mba mbbs mbchb mcipd md meng mph mphil mrcgp mrcp mrcs mrics msc msn msw mtech np
+  otr pgce pharmd phd phr pmp psyd qts rd rgn rmn rn rph rrt shrm
+`);
+
+function isKnownCredential(word: string): boolean {
+  return KNOWN_CREDENTIALS.has(splitWords(word.replaceAll('.', ''))[0] ?? '');
+}
 
 /** Without a comma, a short word in capitals could also be a surname, as in "Marie Claire ROUX". */
 function isUnseparatedCredential(word: string, name: string, email: string): boolean {
@@ -41,10 +53,13 @@ function splitCredentials(text: string, email: string): { name: string; credenti
   const words = text.split(' ');
   const index = words.findIndex((word, wordIndex) => {
     const name = words.slice(0, wordIndex).join(' ');
+    const laterWords = words.slice(wordIndex);
     return (
       wordIndex >= 2 &&
-      words.slice(wordIndex).every((laterWord) => CREDENTIAL_PATTERN.test(laterWord)) &&
-      (name.endsWith(',') || isUnseparatedCredential(word, name, email))
+      laterWords.every((laterWord) => CREDENTIAL_PATTERN.test(laterWord)) &&
+      (name.endsWith(',') ||
+        laterWords.every(isKnownCredential) ||
+        isUnseparatedCredential(word, name, email))
     );
   });
   if (index < 0) return { name: text, credentials: '' };

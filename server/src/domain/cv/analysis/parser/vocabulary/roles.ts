@@ -1,30 +1,42 @@
 import { createWordSet, splitWords } from './wordSet.js';
 
 const JOB_TITLE_WORDS = createWordSet(`
-  accountant actor actuary administrator adviser advisor advocate agent aide ambassador analyst
-  animator apprentice architect artist assessor assistant associate attendant attorney auditor
-  author babysitter baker banker barber barista barrister bartender beautician bookkeeper bricklayer
-  broker builder busser butcher buyer cadet captain caregiver carer carpenter cashier ceo cfo chair
-  chairperson chaplain chef chemist chief cio cleaner clerk clinician cmo cna coach concierge
-  consultant contractor contributor controller coo cook coordinator copywriter cosmetologist counsel
-  counsellor counselor courier creator cto curator dean dentist designer developer dietitian
-  director dishwasher dispatcher doctor doula driver economist editor educator electrician employee
-  engineer estimator evangelist examiner executive expert facilitator farmhand fellow firefighter
-  fitter florist foreman founder freelancer fundraiser gardener generalist groundskeeper guard guide
+  accountant actor actuary admin administrator adviser advisor advocate agent aide ambassador
+  analyst animator apprentice architect artist assessor assistant associate attendant attorney
+  auditor author babysitter baker banker barback barber barista barrister bartender beautician
+  bookkeeper bricklayer broker builder bursar busser butcher buyer cadet captain caregiver carer
+  carpenter cashier ceo cfo chair chairperson chaplain chef chemist chief cio cleaner clerk
+  clinician cmo cna coach colleague commis concierge constable consultant contractor contributor
+  controller coo cook coordinator copywriter corporal cosmetologist counsel counsellor counselor
+  courier creator cto curator dean deckhand dentist designer developer dietitian director dishwasher
+  dispatcher doctor doula driver economist editor educator electrician employee emt engineer
+  estimator evangelist examiner executive expert facilitator farmhand fellow firefighter fitter
+  florist foreman founder freelancer fundraiser gardener generalist groundskeeper guard guide
   hairdresser handler handyman hca head headteacher helper host hostess housekeeper hygienist
   illustrator inspector installer instructor intern internship interpreter investigator janitor
-  joiner journalist kitchenhand laborer labourer lawyer lead leader leadhand lecturer liaison
-  librarian lifeguard lpn machinist maintainer manager marketer master matron mechanic member mentor
-  merchandiser midwife musician nanny nqt nurse nutritionist officer operative operator optician
-  optometrist organiser organizer owner packer painter paralegal paramedic partner pharmacist
-  phlebotomist photographer physician physiotherapist picker pilot planner playworker plumber porter
-  postdoc practitioner preceptor president principal producer professor programmer psychologist
-  radiographer receptionist recruiter registrar rep reporter representative researcher rn roofer
-  salesman salesperson scientist sde secretary sergeant server sister soldier solicitor sonographer
-  specialist sre steward stocker storekeeper strategist student stylist superintendent supervisor
-  surgeon surveyor swe teacher technician technologist teller tester therapist trader trainee
-  trainer translator treasurer trustee tutor underwriter usher veterinarian volunteer vp waiter
-  waitress welder worker writer
+  joiner journalist journeyman keyholder kitchenhand laborer labourer lawyer lead leader leadhand
+  lecturer liaison librarian lieutenant lifeguard locum lpn machinist maid maintainer manager
+  marketer master matron mechanic medic member mentor merchandiser midwife millwright moderator
+  musician nanny nqt nurse nutritionist officer operative operator optician optometrist organiser
+  organizer owner packer painter paralegal paramedic paraprofessional partner pharmacist
+  phlebotomist photographer physician physiotherapist picker pilot pipefitter planner plasterer
+  playworker plumber porter postdoc practitioner preceptor presenter president principal producer
+  professor programmer psychologist radiographer receptionist recruiter registrar rep reporter
+  representative researcher rigger rn roofer runner salesman salesperson scaffolder scientist sde
+  seamstress secretary sergeant server sister soldier solicitor sommelier sonographer specialist sre
+  steward stocker storekeeper strategist student stylist superintendent supervisor surgeon surveyor
+  swe teacher technician technologist teller tester therapist trader trainee trainer translator
+  treasurer trustee tutor underwriter usher valet veterinarian volunteer vp waiter waitress welder
+  worker writer
+`);
+
+/** Job titles that are also surnames, as in "Baker Hughes" and "Thomas Cook". */
+const SURNAME_TITLE_WORDS = createWordSet('baker barber butcher carpenter cook dean porter');
+
+/** Words that can stand for a job title at its end, as in "Customer Service". */
+const WORK_AREA_WORDS = createWordSet(`
+  accounts administration crew devops entry experience hand marketing operations placement qa
+  reception resident sales service support tech
 `);
 
 const SENIORITY_WORDS = createWordSet('senior junior sr jr deputy graduate staff acting freelance');
@@ -38,16 +50,22 @@ const SCHOOL_PATTERN =
   /(?<!\p{L})(?:uni[vw]ers[iy][td]\p{L}*|coll?[eè]g(?:e|io)?|institut[eo]?|school|\p{L}*schule|[ée]cole|escuela|l[iy]c[eé](?:e|o|um)|academy|pol[iy]te\p{L}+|conservatoire|gymnasium|seminary|mit|iit|eth|ucl|lse)(?!\p{L})/iu;
 
 const ORGANISATION_WORDS = createWordSet(`
-  agency airlines airways association associates bank cafe café capital center centre charity clinic
-  club co consulting council foundation group holdings hospice hospital hotel industries infirmary
-  international lab laboratory labs ministry nhs partners restaurant services society software
-  solutions store stores studio studios systems technologies trust ventures
+  agency airlines airways army associates association bank bros brothers cafe café capital center
+  centre charity church clinic club co companies consulting council foundation group holdings
+  hospice hospital hotel industries infirmary inn international lab laboratory labs ministry motors
+  nhs partners police restaurant schools services society software solutions sons store stores
+  studio studios systems technologies trust ventures
 `);
 
 const QUALIFICATION_PATTERN =
   /\b(?:bachelor|master|doctor|associate (?:of|degree|in)|diploma|degree|certificate|baccalaur|a[- ]levels?|gcses?|btec|nvq|hn[cd]|pgce|pgdip|ph\.? ?d|dphil|mba|ll[bm]|mbbs|[bm]\.? ?(?:sc|eng|tech|com|ed|phil|res|ba|sn|fa)\b|[bm]\.?[aes]\b|[hs]sc\b)/i;
 /** The level that can follow the noun of a title, as in "Engineer II". */
 const TITLE_LEVEL_PATTERN = / (?:I{1,3}|IV|\d)$/;
+
+/** Matches "Key Holder" and "Archivist". */
+const OCCUPATION_SUFFIX_PATTERN = /\p{L}{3}(?:er|or|ist|ian|man|woman)(?: \(.*\))?$/iu;
+/** Matches "The Ivy" and "Nando's". */
+const EMPLOYER_FORM_PATTERN = /^the |['’]s$/i;
 
 /** The magnitude from which the score of a name needs no support from other entries. */
 export const STRONG_NAME_SCORE = 2;
@@ -59,9 +77,12 @@ export function hasJobTitleWord(text: string): boolean {
   return splitWords(text).some((word) => JOB_TITLE_WORDS.has(word));
 }
 
-/** Weak evidence of a job title outside the vocabulary, as in "Key Holder" or "Archivist". */
-export function hasOccupationSuffix(text: string): boolean {
-  return /\p{L}{3}(?:er|or|ist|ian|man|woman)(?: \(.*\))?$/iu.test(text);
+/** Evidence from the form of a name, which is weaker than any known word: between -1 and 1. */
+export function scoreNameForm(text: string): number {
+  const lastWord = splitWords(text).at(-1) ?? '';
+  if (EMPLOYER_FORM_PATTERN.test(text) || SURNAME_TITLE_WORDS.has(lastWord)) return -0.25;
+  if (WORK_AREA_WORDS.has(lastWord)) return 0.5;
+  return OCCUPATION_SUFFIX_PATTERN.test(text) ? 0.25 : 0;
 }
 
 /** Positive for text that reads as a job title, negative for an employer, and 0 when unknown. */
@@ -73,8 +94,10 @@ export function scoreJobTitle(text: string): number {
 
   if (JOB_TITLE_WORDS.has(mainNoun)) return 3;
   if (hasWordIn(LEGAL_SUFFIXES)) return -3;
-  // Elsewhere, a title word can be part of an employer's name, as in "Baker Hughes".
-  const hasTitleWord = hasWordIn(JOB_TITLE_WORDS);
+  // Elsewhere, a title word can be part of an employer's name, as in "Student Loans Group".
+  const hasTitleWord = words.some(
+    (word) => JOB_TITLE_WORDS.has(word) && !SURNAME_TITLE_WORDS.has(word),
+  );
   if (hasWordIn(ORGANISATION_WORDS) || SCHOOL_PATTERN.test(text)) return hasTitleWord ? 0 : -2;
   return hasTitleWord || hasWordIn(SENIORITY_WORDS) ? 1 : 0;
 }
