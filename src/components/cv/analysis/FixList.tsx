@@ -75,7 +75,7 @@ export function FixList({ analysis }: { analysis: ScoredCvAnalysis }): ReactElem
         <>
           <SectionHeader title="Optional polish" />
           <AppText variant="secondary">
-            Enough of your points show a result, so these rewrites won’t raise your score.
+            Enough of your points show a result, so adding more won’t raise your score.
           </AppText>
           <WeakStatementCards result={analysis.result} group="optional" />
         </>

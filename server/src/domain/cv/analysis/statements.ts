@@ -73,12 +73,12 @@ export function listStatements(content: CvContent): Statement[] {
     .filter(({ text }) => countWords(text) >= MIN_STATEMENT_WORD_COUNT && !isLabelledList(text));
 }
 
-/** In order of importance. */
+/** In order of importance. Only the last can cost no points. */
 const WEAKNESS_TESTS: [CvWeakness, (text: string) => boolean][] = [
   ['weak_opener', hasWeakOpener],
   ['vague_claim', (text) => findVagueClaims(text).length > 0],
-  ['no_result', (text) => !hasResult(text) && !hasFigure(text)],
   ['too_long', (text) => countWords(text) > MAX_STATEMENT_WORD_COUNT],
+  ['no_result', (text) => !hasResult(text) && !hasFigure(text)],
 ];
 
 /** Returns the statements that most need rewriting, each with its most important weakness. */

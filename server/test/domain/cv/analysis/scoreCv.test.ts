@@ -175,4 +175,10 @@ describe('findWeakStatements', () => {
       { bulletId: 'job-1-bullet-1', weakness: 'no_result', original: 'Ran the clinic.' },
     ]);
   });
+
+  it('reports the length of a long statement that also states no result', () => {
+    const { content } = parseCvBody(renderJob([`Ran the clinic${' and the ward'.repeat(14)}.`]));
+
+    expect(findWeakStatements(content)).toMatchObject([{ weakness: 'too_long' }]);
+  });
 });
