@@ -142,6 +142,22 @@ test('the email address, phone number and web addresses are links', async ({ pag
   ]);
 });
 
+test('right-to-left paragraphs and bullets end at the right margin', async ({ page }) => {
+  const content = buildCvContent({
+    summary: 'SAP خبير في أنظمة',
+    experience: [buildJob({ bullets: buildTextItems('bullet', ['قدت فريق الدعم']) })],
+  });
+
+  await printCv(page, buildCvVersion({ content }));
+
+  const sectionBox = await page.locator('.summary').boundingBox();
+  for (const locator of [page.getByText('SAP'), page.getByText('•')]) {
+    const box = await locator.boundingBox();
+    expect(box.x + box.width).toBeCloseTo(sectionBox.x + sectionBox.width, 0);
+    expect(box.x).toBeGreaterThan(sectionBox.width / 2);
+  }
+});
+
 test('Letter paper is 612 by 792 points', async ({ page }) => {
   const pdf = await printCv(page, buildCvVersion({ paperSize: 'letter' }));
 

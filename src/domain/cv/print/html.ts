@@ -5,8 +5,19 @@ const LIGATURE_PATTERN = /[\uFB00-\uFB06]/g;
 const INVISIBLE_PATTERN = /[^\P{Cc}\s]|[\u00AD\u200B\uFEFF\u202A-\u202E\u2066-\u2069]/gu;
 // An app's Share button appends these to a profile's address.
 const TRACKING_QUERY_PATTERN = /\?(?:utm_\w+=[^&#]*(?:&|$))+$/;
+// Hebrew, Arabic, Syriac, Thaana and N'Ko, with their presentation forms.
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 const WEB_ADDRESS_PATTERN =
   /^(https?:\/\/)?[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)+(?::\d+)?(?:[/?#]\S*)?$/iu;
+
+export type TextDirection = 'ltr' | 'rtl';
+
+/** Most words decide. `dir="auto"` would misread an Arabic sentence that starts with "SAP". */
+export function getDirection(...texts: string[]): TextDirection {
+  const words = texts.join(' ').match(/[\p{L}\p{M}]+/gu) ?? [];
+  const rightToLeftCount = words.filter((word) => RIGHT_TO_LEFT_PATTERN.test(word)).length;
+  return rightToLeftCount > words.length / 2 ? 'rtl' : 'ltr';
+}
 
 /** Also removes what pasted text carries and an applicant tracking system would misread. */
 export function escapeHtml(text: string): string {
@@ -22,7 +33,7 @@ export function escapeHtml(text: string): string {
 /** `bdi` stops a right-to-left value from reordering its neighbours. Blank text gives no markup. */
 export function renderText(text: string, className = ''): string {
   const html = escapeHtml(text);
-  return html && `<bdi class="${className}">${html}</bdi>`;
+  return html && `<bdi class="${className}" dir="${getDirection(text)}">${html}</bdi>`;
 }
 
 export function renderLink(text: string, href: string): string {

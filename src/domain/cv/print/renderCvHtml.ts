@@ -2,11 +2,13 @@ import type { CvContact, CvContent, CvLanguage } from '@/generated';
 
 import {
   escapeHtml,
+  getDirection,
   renderElement,
   renderInlineList,
   renderLink,
   renderText,
   renderWebLink,
+  type TextDirection,
 } from './html';
 import { type CvFonts, renderStylesheet } from './renderStylesheet';
 import { type CvEntry, joinParts, toEntryView } from '../cvEntries';
@@ -17,7 +19,7 @@ import { splitParagraphs } from '../parseText';
 export type PrintableCv = Pick<CvVersion, 'content' | 'sectionOrder' | 'templateId' | 'paperSize'>;
 
 /** `opening` never splits across pages. `continuation` follows it and may split. */
-type Block = { opening: string; continuation?: string };
+type Block = { opening: string; continuation?: string; direction: TextDirection };
 
 function renderHeader({ name, headline, email, phone, location, links }: CvContact): string {
   const contacts = renderInlineList([
@@ -35,7 +37,7 @@ function renderHeader({ name, headline, email, phone, location, links }: CvConta
 
 // Chromium draws list markers as paths, so the bullet is a real character.
 function renderBullet(text: string, className: string): string {
-  return renderElement('p', className, `<span class="marker">•</span>${renderText(text)}`);
+  return `<p class="${className}" dir="${getDirection(text)}"><span class="marker">•</span>${renderText(text)}</p>`;
 }
 
 function renderEntry(entry: CvEntry): Block {
@@ -58,21 +60,32 @@ function renderEntry(entry: CvEntry): Block {
   return {
     opening,
     continuation: otherLines.map((line) => renderBullet(line, 'bullet continued')).join(''),
+    direction: getDirection(title, subtitle, location, ...bullets.map((bullet) => bullet.text)),
   };
 }
 
-function renderLanguage({ name, proficiency }: CvLanguage): string {
-  return renderText(joinParts([name, proficiency.trim() && `(${proficiency.trim()})`], ' '));
+function formatLanguage({ name, proficiency }: CvLanguage): string {
+  return joinParts([name, proficiency.trim() && `(${proficiency.trim()})`], ' ');
+}
+
+function renderList(texts: string[]): Block {
+  return {
+    opening: renderInlineList(texts.map((text) => renderText(text))),
+    direction: getDirection(...texts),
+  };
 }
 
 function renderBlocks(content: CvContent, section: CvBodySection): Block[] {
   switch (section) {
     case 'summary':
-      return splitParagraphs(content.summary).map((line) => ({ opening: renderText(line) }));
+      return splitParagraphs(content.summary).map((line) => ({
+        opening: renderText(line),
+        direction: getDirection(line),
+      }));
     case 'skills':
-      return [{ opening: renderInlineList(content.skills.map((skill) => renderText(skill.text))) }];
+      return [renderList(content.skills.map((skill) => skill.text))];
     case 'languages':
-      return [{ opening: renderInlineList(content.languages.map(renderLanguage)) }];
+      return [renderList(content.languages.map(formatLanguage))];
     default:
       return content[section].map(renderEntry);
   }
@@ -82,9 +95,9 @@ function renderBlocks(content: CvContent, section: CvBodySection): Block[] {
 function renderSection(content: CvContent, section: CvBodySection): string {
   const blocks = renderBlocks(content, section)
     .filter((block) => block.opening)
-    .map(({ opening, continuation = '' }, index) => {
+    .map(({ opening, continuation = '', direction }, index) => {
       const heading = index === 0 ? `<h2>${SECTION_TITLES[section]}</h2>` : '';
-      return `<div class="unbreakable">${heading}<div class="block">${opening}</div></div>${continuation}`;
+      return `<div class="unbreakable" dir="${direction}">${heading}<div class="block">${opening}</div></div>${continuation}`;
     });
   return renderElement('section', section, blocks.join(''));
 }
@@ -101,7 +114,7 @@ export function renderCvHtml(cv: PrintableCv, fonts: CvFonts): string {
 <style>${renderStylesheet(templateId, paperSize, fonts)}</style>
 </head>
 <body>
-<header>${renderHeader(content.contact)}</header>
+<header dir="${getDirection(content.contact.name, content.contact.headline)}">${renderHeader(content.contact)}</header>
 ${sectionOrder.map((section) => renderSection(content, section)).join('')}
 </body>
 </html>`;

@@ -20,16 +20,14 @@ h1, h2, .title { font-weight: 600; }
 h1 { line-height: 1.15; }
 h2 { color: var(--accent); text-transform: uppercase; }
 .contacts, .details, .dates { color: #4B4B55; }
-/* A block takes its own direction, so a right-to-left paragraph aligns to the right. */
-.summary bdi { display: block; }
 .item { display: inline-block; }
 .unbreakable, .bullet { break-inside: avoid; page-break-inside: avoid; }
 .block { margin-top: 9pt; }
 h2 + .block { margin-top: 6pt; }
-.row { display: flex; justify-content: space-between; align-items: baseline; }
-.dates { flex: none; margin-left: 16pt; }
-.bullet { margin-top: 2pt; padding-left: 11pt; }
-.marker { display: inline-block; width: 11pt; margin-left: -11pt; }
+.row { display: flex; justify-content: space-between; align-items: baseline; gap: 16pt; }
+.dates { flex: none; }
+.bullet { margin-top: 2pt; padding-inline-start: 11pt; }
+.marker { display: inline-block; width: 11pt; margin-inline-start: -11pt; }
 `;
 
 function renderFontFace(weight: number, base64: string): string {

@@ -38,13 +38,13 @@ h2 { font-size: 9.5pt; margin-top: 17pt; padding-bottom: 3pt; border-bottom: 0.7
 
 const COMPACT_STYLESHEET = `
 body { font-size: 9pt; line-height: 1.36; }
-header { border-left: 3pt solid var(--accent); padding-left: 9pt; }
+header { border-inline-start: 3pt solid var(--accent); padding-inline-start: 9pt; }
 h1 { font-size: 19pt; color: var(--accent); }
 .headline { font-size: 10.5pt; font-weight: 600; margin-top: 1pt; }
 .contacts { margin-top: 2pt; }
-h2 { font-size: 9pt; margin-top: 10pt; padding: 2pt 0 2pt 6pt; background: #E7F3F1; }
+h2 { font-size: 9pt; margin-top: 10pt; padding: 2pt 6pt; background: #E7F3F1; }
 .block { margin-top: 7pt; }
-.block, .bullet.continued { padding-right: 6pt; margin-left: 6pt; }
+.block, .bullet.continued { margin-inline: 6pt; }
 .bullet { margin-top: 1pt; }
 .marker { color: var(--accent); }
 `;

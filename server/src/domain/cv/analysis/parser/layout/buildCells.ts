@@ -1,5 +1,6 @@
 import { groupIntoRows, hasSameFont } from './geometry.js';
 import { cleanCellText, cleanRunText } from './glyphs.js';
+import { restoreLogicalOrder } from './logicalOrder.js';
 import { isMarker } from './markers.js';
 import type { Cell, TextRun, TextStyle } from './types.js';
 import { isDatePart } from '../vocabulary/dates.js';
@@ -13,7 +14,6 @@ const MAX_MARKER_GAP = 3.5;
 const MAX_OVERPRINT_OFFSET = 0.15;
 
 const ICON_CHARACTER_PATTERN = /^[b-z!"#'()/:;<=?@[\]^_`{}~¡¢¤-¶¸-º¼-ÿ]$/;
-const RIGHT_TO_LEFT_PATTERN = /^[\p{Script=Arabic}\p{Script=Hebrew}\p{M}\s]+$/u;
 
 function measureGap(previous: TextRun, next: TextRun): number {
   return (next.left - previous.right) / Math.max(previous.fontSize, next.fontSize);
@@ -55,19 +55,6 @@ function splitAtWideGaps(row: TextRun[]): TextRun[][] {
   return groups;
 }
 
-/** Arabic and Hebrew runs arrive from left to right, so each sequence of them is reversed. */
-function restoreLogicalOrder(pieces: string[]): string[] {
-  const orderedPieces: string[] = [];
-  let insertIndex = 0;
-  pieces.forEach((piece, index) => {
-    const neighbours = piece === ' ' ? [pieces[index - 1], pieces[index + 1]] : [piece];
-    if (neighbours.every((text = '') => RIGHT_TO_LEFT_PATTERN.test(text)))
-      orderedPieces.splice(insertIndex, 0, piece);
-    else insertIndex = orderedPieces.push(piece);
-  });
-  return orderedPieces;
-}
-
 /** Two fields can touch, which shows only as a capitalised word that starts in another font. */
 function isWordBoundary(previous: TextRun, next: TextRun): boolean {
   return (
@@ -83,9 +70,7 @@ function joinRuns(runs: TextRun[]): string {
     const previous = runs[index - 1];
     return previous && isWordBoundary(previous, run) ? [' ', run.text] : [run.text];
   });
-  const hasRightToLeftText =
-    runs.length > 1 && runs.some((run) => RIGHT_TO_LEFT_PATTERN.test(run.text));
-  return cleanCellText((hasRightToLeftText ? restoreLogicalOrder(pieces) : pieces).join(''));
+  return cleanCellText(restoreLogicalOrder(pieces).join(''));
 }
 
 /** A change of font inside a word is small capitals or a fallback glyph, and not a new field. */
