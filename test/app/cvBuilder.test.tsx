@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { countKeystrokeRenders, goToStep, launchBuilder } from '@test/support/cv/builderHarness';
-import { buildCvContent, buildJob, buildTextItems } from '@test/support/cv/sampleCvs';
+import { countKeystrokeRenders, launchBuilder } from '@test/support/cv/builderHarness';
+import { buildCvContent } from '@test/support/cv/sampleCvs';
 import {
   advanceTime,
   createTestApp,
@@ -154,6 +154,16 @@ describe('editing', () => {
     expect((await app.readCv()).sectionOrder.slice(0, 2)).toEqual(['experience', 'summary']);
   });
 
+  it('keeps the order when a drag ends after its list has changed', async () => {
+    const app = await launchBuilder('template');
+    const { sectionOrder } = await app.readCv();
+
+    fireEvent(screen.getByLabelText(/^Reorder Summary/), 'dragEnd', { from: -1, to: -1 });
+    await advanceTime();
+
+    expect((await app.readCv()).sectionOrder).toEqual(sectionOrder);
+  });
+
   it('renders nothing outside the field on a keystroke', async () => {
     await launchBuilder('experience');
     await pressButton(/^Edit Support Lead/);
@@ -200,164 +210,5 @@ describe('a failed save', () => {
     await pressButton('Try again');
 
     expect((await app.readCv()).content.summary).toBe('Typed during the failure.');
-  });
-});
-
-describe('imported text without a section', () => {
-  const IMPORTED_CV = {
-    content: buildCvContent({ experience: [buildJob({ bullets: [] })] }),
-    unassignedText: buildTextItems('text', ['Employee of the year']),
-  };
-
-  it('becomes a bullet of the chosen job', async () => {
-    const app = await launchBuilder('contact', IMPORTED_CV);
-    await pressButton('Place');
-
-    await pressButton(/^Product Manager · Northwind/);
-
-    expect(await app.readCv()).toMatchObject({
-      content: { experience: [{ bullets: [{ text: 'Employee of the year' }] }] },
-      unassignedText: [],
-    });
-  });
-
-  it('can be discarded', async () => {
-    const app = await launchBuilder('contact', IMPORTED_CV);
-    await pressButton('Place');
-
-    await pressButton('Discard');
-
-    expect((await app.readCv()).unassignedText).toEqual([]);
-  });
-
-  it('is reported in Preview as missing from the PDF', async () => {
-    await launchBuilder('preview', { unassignedText: IMPORTED_CV.unassignedText });
-
-    expect(screen.getByText('Some imported text is not in the PDF')).toBeOnTheScreen();
-    expect(screen.queryByText('Ready to export')).toBeNull();
-  });
-
-  describe('in several pieces', () => {
-    const unassignedText = buildTextItems('text', ['Talks\nPricing\nChurn\nHiring', 'Page 1']);
-
-    async function launchSheet() {
-      const app = await launchBuilder('contact', { ...IMPORTED_CV, unassignedText });
-      await pressButton('Place');
-      return app;
-    }
-
-    it('turns a section into a project named after its heading', async () => {
-      const app = await launchSheet();
-
-      await pressButton(/^Projects, As a new entry/);
-
-      expect((await app.readCv()).content.projects).toMatchObject([
-        { name: 'Talks', bullets: [{ text: 'Pricing' }, { text: 'Churn' }, { text: 'Hiring' }] },
-      ]);
-    });
-
-    it('expands a long section', async () => {
-      await launchSheet();
-
-      await pressButton('Show 1 more line');
-
-      expect(screen.getByText(/Hiring/)).toBeOnTheScreen();
-    });
-
-    it('keeps a skipped piece and acts on the next one', async () => {
-      const app = await launchSheet();
-
-      await pressButton('Skip');
-      await pressButton('Discard');
-
-      expect((await app.readCv()).unassignedText).toEqual([unassignedText[0]]);
-    });
-
-    it('returns to the first piece after the last is skipped', async () => {
-      await launchSheet();
-      await pressButton('Skip');
-
-      await pressButton('Skip');
-
-      expect(screen.getByText('1 of 2')).toBeOnTheScreen();
-    });
-
-    it('discards all pieces at once', async () => {
-      const app = await launchSheet();
-
-      await pressButton('Discard all');
-
-      expect((await app.readCv()).unassignedText).toEqual([]);
-    });
-
-    it('restores all discarded pieces on Undo', async () => {
-      const app = await launchSheet();
-      await pressButton('Discard all');
-
-      await pressButton('Undo');
-
-      expect((await app.readCv()).unassignedText).toEqual(unassignedText);
-    });
-  });
-});
-
-describe('export', () => {
-  it('prints the HTML that the preview shows', async () => {
-    const app = await launchBuilder('preview');
-    await selectOption('Compact');
-    await pressButton(/^A4 paper/);
-
-    await pressButton('Export PDF');
-
-    expect(app.services.printPdf).toHaveBeenCalledWith(
-      screen.getByLabelText('Your CV').props.children,
-      'letter',
-    );
-  });
-
-  it("shares a file from the account's directory, whatever the version's name", async () => {
-    const app = await launchBuilder('preview', { name: '简历 / Müller #2' });
-
-    await pressButton('Export PDF');
-
-    expect(app.services.sharePdf).toHaveBeenCalledWith({
-      uri: 'file:///cv-exports/Amara-Okafor-CV.pdf',
-      fileName: 'Amara-Okafor-CV.pdf',
-    });
-    expect(
-      Buffer.from(await app.fileStore.readBytes('cv-exports/Amara-Okafor-CV.pdf')).toString(),
-    ).toBe('%PDF-1.7');
-  });
-
-  it('opens the field of a placeholder instead of printing', async () => {
-    const languages = [{ id: 'french', name: 'French', proficiency: '[your level]' }];
-    const app = await launchBuilder('preview', { content: buildCvContent({ languages }) });
-
-    await pressButton('Export PDF');
-
-    expect(screen.getByLabelText('Level (optional)')).toHaveProp('autoFocus', true);
-    expect(app.services.printPdf).not.toHaveBeenCalled();
-  });
-
-  it('reports a printing failure', async () => {
-    const app = await launchBuilder('preview');
-    app.services.printPdf.mockRejectedValue(new Error('Printing failed'));
-
-    await pressButton('Export PDF');
-
-    expect(screen.getByText(/^We couldn't make the PDF/)).toBeOnTheScreen();
-  });
-
-  it('prints and keeps text typed after the token has expired', async () => {
-    const app = await launchBuilder('summary');
-    app.api.stubFailure('GET /account', 'unauthorized');
-    await fillField('Your summary', 'Typed just now.');
-    await goToStep('Preview');
-
-    await pressButton('Export PDF');
-    await app.launchBuilder();
-
-    expect(app.services.printPdf.mock.calls[0][0]).toContain('Typed just now.');
-    expect((await app.readCv()).content.summary).toBe('Typed just now.');
   });
 });

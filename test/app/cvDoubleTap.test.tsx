@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { insertCvVersion, listCvVersions } from '@/db/cv/cvVersionRepository';
 import {
@@ -141,6 +141,17 @@ describe('a double tap in the builder', () => {
     await pressButton('Place');
 
     await doubleTapButton('Discard');
+
+    expect((await app.readCv()).unassignedText).toMatchObject([{ text: 'Employee of the year' }]);
+  });
+
+  it('assigns one piece of imported text when the second tap lands on another choice', async () => {
+    const unassignedText = buildTextItems('text', ['Talks:\nPricing', 'Employee of the year']);
+    const app = await launchBuilder('contact', { unassignedText });
+    await pressButton('Place');
+
+    fireEvent.press(screen.getByLabelText(/^Projects, As a new entry/));
+    await pressButton(/^Summary, As a paragraph/);
 
     expect((await app.readCv()).unassignedText).toMatchObject([{ text: 'Employee of the year' }]);
   });

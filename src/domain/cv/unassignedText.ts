@@ -8,16 +8,15 @@ import { parseSkills } from './parseText';
 export type AssignmentTarget = { path: CvPath; label: string; description: string };
 
 const PROJECTS_PATH = 'content/projects';
-const MAX_HEADING_LENGTH = 60;
 
-/** The parser returns a section as one item, with a line for its heading and for each paragraph. */
-export function listItemLines(item: CvTextItem): string[] {
-  return item.text.split('\n');
+/** The parser gives each paragraph a line, and starts a whole section with "Heading:". */
+export function splitHeading({ text }: CvTextItem): { heading?: string; lines: string[] } {
+  const [, heading, body = text] = /^(.+):\n([^]+)$/.exec(text) ?? [];
+  return { heading, lines: body.split('\n') };
 }
 
 export function listAssignmentTargets(content: CvContent, item: CvTextItem): AssignmentTarget[] {
-  const [heading = '', ...otherLines] = listItemLines(item);
-  const canBeProject = otherLines.length > 0 && heading.length <= MAX_HEADING_LENGTH;
+  const { heading, lines } = splitHeading(item);
   const projectTarget = {
     path: PROJECTS_PATH,
     label: 'Projects',
@@ -25,14 +24,14 @@ export function listAssignmentTargets(content: CvContent, item: CvTextItem): Ass
   };
 
   return [
-    ...(canBeProject ? [projectTarget] : []),
+    ...(heading ? [projectTarget] : []),
     { path: 'content/summary', label: 'Summary', description: 'As a paragraph' },
     { path: 'content/skills', label: 'Skills', description: 'Split at each comma' },
     ...BULLET_SECTIONS.flatMap((section) =>
       content[section].map((entry) => ({
         path: `content/${section}/${entry.id}/bullets`,
         label: formatEntryHeading(entry) || SECTION_TITLES[section],
-        description: `As ${otherLines.length > 0 ? 'points' : 'a point'} in ${SECTION_TITLES[section]}`,
+        description: `As ${lines.length > 1 ? 'points' : 'a point'} in ${SECTION_TITLES[section]}`,
       })),
     ),
   ];
@@ -40,6 +39,7 @@ export function listAssignmentTargets(content: CvContent, item: CvTextItem): Ass
 
 export function assignText(cv: CvVersion, item: CvTextItem, targetPath: CvPath): CvVersion {
   const { summary, skills } = cv.content;
+  const { heading = '', lines } = splitHeading(item);
   const remainingCv = removeItem(cv, 'unassignedText', item.id);
   const buildItems = (texts: string[]): CvTextItem[] =>
     texts.map((text, index) => ({ id: `${item.id}-${index}`, text }));
@@ -48,18 +48,16 @@ export function assignText(cv: CvVersion, item: CvTextItem, targetPath: CvPath):
     return setValue(remainingCv, targetPath, joinParts([summary, item.text], '\n'));
   }
   if (targetPath === PROJECTS_PATH) {
-    const [name = '', ...bullets] = listItemLines(item);
     const project = {
       id: item.id,
-      name,
+      name: heading,
       url: '',
       startDate: '',
       endDate: '',
-      bullets: buildItems(bullets),
+      bullets: buildItems(lines),
     };
     return appendItems(remainingCv, targetPath, [project]);
   }
-  const texts =
-    targetPath === 'content/skills' ? parseSkills(item.text, skills) : listItemLines(item);
+  const texts = targetPath === 'content/skills' ? parseSkills(lines.join('\n'), skills) : lines;
   return appendItems(remainingCv, targetPath, buildItems(texts));
 }

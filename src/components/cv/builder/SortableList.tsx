@@ -76,7 +76,8 @@ export function SortableList({
 
   function handleDragEnd({ from, to }: DragEndParams<string>): void {
     setIsDragging(false);
-    move(from, to);
+    // Both indexes are -1 when the list changes while the dropped row settles.
+    if (from !== to) move(from, to);
   }
 
   function renderRow({ item: itemId, drag, isActive }: RenderItemParams<string>): ReactElement {

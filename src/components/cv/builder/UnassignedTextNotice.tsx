@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -16,7 +16,7 @@ import {
   type AssignmentTarget,
   assignText,
   listAssignmentTargets,
-  listItemLines,
+  splitHeading,
 } from '@/domain/cv/unassignedText';
 import { waitForDoubleTapInterval } from '@/domain/doubleTap';
 import { formatCount } from '@/domain/formatting';
@@ -31,7 +31,7 @@ type ItemsProps = { items: CvTextItem[] };
 /** A long section starts collapsed, so that the choices below it stay in view. */
 function TextCard({ item, position }: { item: CvTextItem; position: string }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const lines = listItemLines(item);
+  const { heading, lines } = splitHeading(item);
   const visibleLines = isExpanded ? lines : lines.slice(0, COLLAPSED_LINE_COUNT);
   const hiddenCount = lines.length - visibleLines.length;
 
@@ -40,6 +40,7 @@ function TextCard({ item, position }: { item: CvTextItem; position: string }): R
       <AppText variant="overline" color={COLORS.textSecondary}>
         {position}
       </AppText>
+      {heading && <AppText variant="row">{heading}</AppText>}
       <AppText selectable>{visibleLines.join('\n')}</AppText>
       {hiddenCount > 0 && (
         <Button
@@ -57,15 +58,20 @@ function TextCard({ item, position }: { item: CvTextItem; position: string }): R
 function AssignmentOptions({ items }: ItemsProps): ReactElement | null {
   const editor = useCvEditor();
   const [selectedIndex, setSelectedIndex] = useState(0);
+  // The choices move with each piece, so the second tap of a double tap can land on another one.
+  const isLockedRef = useRef(false);
   const index = selectedIndex < items.length ? selectedIndex : 0;
   const item = items[index];
   if (!item) return null;
 
-  const assignItem = ({ path, label }: AssignmentTarget): Promise<void> => {
+  const assignItem = async ({ path, label }: AssignmentTarget): Promise<void> => {
+    if (isLockedRef.current) return;
+    isLockedRef.current = true;
     editor.editWithUndo(`Added to ${label}.`, [path, 'unassignedText'], (cv) =>
       assignText(cv, item, path),
     );
-    return waitForDoubleTapInterval();
+    await waitForDoubleTapInterval();
+    isLockedRef.current = false;
   };
 
   const discardItem = (): Promise<void> => {
@@ -92,7 +98,7 @@ function AssignmentOptions({ items }: ItemsProps): ReactElement | null {
             label="Skip"
             variant="secondary"
             isSmall
-            onPress={() => setSelectedIndex(index + 1)}
+            onPress={() => setSelectedIndex((index + 1) % items.length)}
             style={styles.button}
           />
         )}

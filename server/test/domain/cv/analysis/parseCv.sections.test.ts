@@ -65,7 +65,7 @@ describe('parseCv: lists', () => {
   it('returns a section that has no field as one unassigned text', () => {
     const { unassignedText } = parseCvBody(`# Experience\n${JOB_TEXT}\n# Interests\nFell running`);
 
-    expect(listTexts(unassignedText)).toEqual(['Interests\nFell running']);
+    expect(listTexts(unassignedText)).toEqual(['Interests:\nFell running']);
   });
 
   it('keeps unknown sections apart in the unassigned text', () => {
@@ -74,9 +74,19 @@ describe('parseCv: lists', () => {
     );
 
     expect(listTexts(unassignedText)).toEqual([
-      'Interests\nRunning\nChoir',
-      'Awards\nNurse of the year',
+      'Interests:\nRunning\nChoir',
+      'Awards:\nNurse of the year',
     ]);
+  });
+
+  it('divides a very long unknown section between its paragraphs', () => {
+    const item = '• Spoke about wound care at the yearly meeting of the ward sisters.';
+
+    const { unassignedText } = parseCvBody(
+      `# Experience\n${JOB_TEXT}\n# Awards${`\n${item}`.repeat(50)}`,
+    );
+
+    expect(listTexts(unassignedText).map((text) => text.slice(0, 6))).toEqual(['Awards', 'Spoke ']);
   });
 
   it('groups the category labels of the skills into one unassigned text', () => {

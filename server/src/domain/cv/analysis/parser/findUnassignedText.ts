@@ -7,7 +7,7 @@ import {
   FIELD_LABEL_PATTERN,
   isDescriptionLabel,
 } from './vocabulary/labels.js';
-import { splitFields } from './vocabulary/punctuation.js';
+import { splitFields, trimPunctuation } from './vocabulary/punctuation.js';
 import { splitWords } from './vocabulary/wordSet.js';
 import type { CvContent } from '../../../../schemas/cvContent.js';
 
@@ -78,7 +78,7 @@ function findMissingPieces(text: string, counter: WordCounter): string[] {
 /**
  * Stage 8: returns the text that reached no field. It compares the result with the source, so no
  * reader has to report what it skipped. The lines of one section form one text, and an unknown
- * section starts with its heading.
+ * section starts with its heading and a colon.
  */
 export function findUnassignedText(blocks: Block[], content: CvContent): string[] {
   const headerCounter = new WordCounter([content.contact, content.summary]);
@@ -100,7 +100,7 @@ export function findUnassignedText(blocks: Block[], content: CvContent): string[
           .map((cell) => cell.text)
           .join(' '),
       );
-      return [heading, ...texts].join('\n');
+      return texts.length > 0 ? [`${trimPunctuation(heading)}:`, ...texts].join('\n') : heading;
     }
     // Contact details are read line by line, and every other kind by paragraph.
     const cells =

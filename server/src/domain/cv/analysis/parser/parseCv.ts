@@ -41,8 +41,14 @@ export type ParsedCv = {
   layout: LayoutReport;
 };
 
+const PAGE_NUMBER_PATTERN = /^\W*(?:page )?\d{1,2}(?: ?(?:\/|of) ?\d{1,2})?\W*$/i;
+/** A chunk ends at a line break if it can, or else at a space. */
 const LONG_TEXT_CHUNK_PATTERN = new RegExp(
-  `\\S.{0,${MAX_LONG_TEXT_LENGTH - 1}}(?=\\s|$)|\\S{${MAX_LONG_TEXT_LENGTH}}`,
+  [
+    `\\S.{0,${MAX_LONG_TEXT_LENGTH - 1}}(?=\\n|$)`,
+    `\\S.{0,${MAX_LONG_TEXT_LENGTH - 1}}(?=\\s)`,
+    `\\S{${MAX_LONG_TEXT_LENGTH}}`,
+  ].join('|'),
   'gs',
 );
 
@@ -71,9 +77,10 @@ export function parseCv(pages: TextRun[][]): ParsedCv {
   const content = buildContent(blocks, lines);
 
   const runs = pages.flat();
-  const excludedTexts = [...boilerplate, ...runs.filter(isDecoration)].map(({ text }) =>
-    cleanCellText(cleanRunText(text)),
-  );
+  const bodyTexts = new Set(lines.flatMap((line) => line.cells.map((cell) => cell.text)));
+  const excludedTexts = [...boilerplate, ...runs.filter(isDecoration)]
+    .map(({ text }) => cleanCellText(cleanRunText(text)))
+    .filter((text) => !bodyTexts.has(text) && !PAGE_NUMBER_PATTERN.test(text));
   const unassignedTexts = [
     ...findUnassignedText(blocks, content),
     [...new Set(excludedTexts)].filter(Boolean).join('\n'),
