@@ -37,6 +37,28 @@ describe('readPdfText', () => {
     expect(unassignedText.at(-1).text).toBe('DRAFT');
   });
 
+  it('restores the hyphens of a font that maps them to soft hyphens', async () => {
+    const page = renderTextPage(
+      '# Summary\nA hands-on nurse, 2019 - 2024, trained in pain manage-\nment and triage.',
+    );
+
+    const { content } = await parsePdf(buildPdf([page], { hasSoftHyphenGlyph: true }));
+
+    expect(content.summary).toBe(
+      'A hands-on nurse, 2019 - 2024, trained in pain management and triage.',
+    );
+  });
+
+  it('joins a word at a soft hyphen that is drawn by an operator of its own', async () => {
+    const page = renderTextPage(
+      '# Summary\nA nurse with nine years of work in de-\nveloping new wards.',
+    ).replace('-) Tj', ') Tj (-) Tj');
+
+    const { content } = await parsePdf(buildPdf([page], { hasSoftHyphenGlyph: true }));
+
+    expect(content.summary).toContain('developing');
+  });
+
   it('refuses a scan that has one line of text on each page', async () => {
     const page = `${SCANNED_PAGE} ${renderTextPage('Amara Okafor CV, made with the free scanner app')}`;
 

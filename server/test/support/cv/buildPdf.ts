@@ -5,6 +5,8 @@ type PdfOptions = {
   userPassword?: string;
   /** The clockwise angle at which a viewer shows each page. */
   rotationDegrees?: number;
+  /** Maps the font's hyphen to U+00AD, as XeLaTeX and Typst can. */
+  hasSoftHyphenGlyph?: boolean;
 };
 
 const PASSWORD_PADDING = Buffer.from(
@@ -79,16 +81,17 @@ export function renderTextPage(text: string): string {
 /** Writes a PDF with one page for each content stream. */
 export function buildPdf(
   pageContents: string[],
-  { userPassword, rotationDegrees = 0 }: PdfOptions = {},
+  { userPassword, rotationDegrees = 0, hasSoftHyphenGlyph }: PdfOptions = {},
 ): Buffer {
   const fileKey = userPassword === undefined ? undefined : deriveFileKey(userPassword);
   const pageReferences = pageContents.map((_content, index) => `${4 + 2 * index} 0 R`);
   const hasImage = pageContents.some((content) => content.includes(SCANNED_PAGE));
   const imageResource = hasImage ? `/XObject << /Scan ${4 + 2 * pageContents.length} 0 R >>` : '';
+  const differences = hasSoftHyphenGlyph ? '/Differences [45 /uni00AD]' : '';
   const objects = [
     '<< /Type /Catalog /Pages 2 0 R >>',
     `<< /Type /Pages /Count ${pageContents.length} /Kids [${pageReferences.join(' ')}] >>`,
-    '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica /Encoding /WinAnsiEncoding >>',
+    `<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica /Encoding << /BaseEncoding /WinAnsiEncoding ${differences} >> >>`,
     ...pageContents.flatMap((content, index) => [
       `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Rotate ${rotationDegrees} /Resources << /Font << /F1 3 0 R >> ${imageResource} >> /Contents ${5 + 2 * index} 0 R >>`,
       renderStream(content, 5 + 2 * index, fileKey),

@@ -1,10 +1,11 @@
-import { type getDocumentProxy, getResolvedPDFJS } from 'unpdf';
+import { getResolvedPDFJS } from 'unpdf';
+import type { PDFPageProxy } from 'unpdf/pdfjs';
 
+import { canHaveLostHyphens, restoreSoftHyphens } from './restoreSoftHyphens.js';
 import { ApiError } from '../../../domain/ApiError.js';
 import { findMaxBy } from '../../../domain/cv/analysis/parser/findMaxBy.js';
 import type { TextRun } from '../../../domain/cv/analysis/parser/layout/types.js';
 
-type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
 type TextItem = { transform: number[] };
 
 const MAX_PAGE_COUNT = 20;
@@ -29,8 +30,7 @@ function isUpright(item: TextItem, rotation: number): boolean {
 }
 
 /** Ignores the page's own rotation, and turns the page so that most of its text is upright. */
-async function readPage(document: PdfDocument, pageNumber: number): Promise<TextRun[]> {
-  const page = await document.getPage(pageNumber);
+async function readPage(page: PDFPageProxy): Promise<TextRun[]> {
   const content = await page.getTextContent({ disableNormalization: true });
   const items = content.items
     .filter((item) => 'str' in item)
@@ -64,6 +64,8 @@ async function readPages(fileBytes: Uint8Array): Promise<TextRun[][]> {
     data: fileBytes,
     isEvalSupported: false,
     useSystemFonts: true,
+    // `getOperatorList` would decode every image.
+    maxImageSize: 0,
     // At any higher verbosity PDF.js prints warnings that can quote the file.
     verbosity: 0,
   }).promise;
@@ -75,7 +77,12 @@ async function readPages(fileBytes: Uint8Array): Promise<TextRun[][]> {
       );
     }
     const pageNumbers = Array.from({ length: document.numPages }, (_value, index) => index + 1);
-    return await Promise.all(pageNumbers.map((pageNumber) => readPage(document, pageNumber)));
+    const pages = await Promise.all(pageNumbers.map((pageNumber) => document.getPage(pageNumber)));
+    const pageRuns = await Promise.all(pages.map(readPage));
+    if (!canHaveLostHyphens(pageRuns.flat())) return pageRuns;
+    return await Promise.all(
+      pages.map((page, index) => restoreSoftHyphens(page, pageRuns[index] ?? [])),
+    );
   } finally {
     await document.destroy();
   }

@@ -10,17 +10,19 @@ export type HyphenationEvidence = {
   hasSyllableBreaks: boolean;
 };
 
-/** The letters before and after a line break, in lower case. */
-type LineBreak = { head: string; tail: string; hasHyphen: boolean };
+/** The letters before and after a line-end hyphen, in lower case. */
+type LineBreak = { head: string; tail: string };
 
 const MAX_WORD_LENGTH = 40;
 /** A stem must reach this far past the break, so that "clients" does not join "client-side". */
 const MIN_STEM_OVERLAP = 2;
+/** Matches what follows the suspended hyphen of "pre- and post-operative". */
+const SUSPENDED_COMPOUND_PATTERN = /^(?:and|or|to) \p{L}+[-‐]/u;
 
 function findLineBreak(text: string, nextText: string): LineBreak | undefined {
-  const [, head, hyphen] = /(\p{L}*\p{Ll})([-‐]?)$/u.exec(text.slice(-MAX_WORD_LENGTH)) ?? [];
+  const [, head] = /(\p{L}*\p{Ll})[-‐]$/u.exec(text.slice(-MAX_WORD_LENGTH)) ?? [];
   const [tail] = /^\p{Ll}+/u.exec(nextText.slice(0, MAX_WORD_LENGTH)) ?? [];
-  return head && tail ? { head: head.toLowerCase(), tail, hasHyphen: hyphen !== '' } : undefined;
+  return head && tail ? { head: head.toLowerCase(), tail } : undefined;
 }
 
 /** Whether a suffix follows, or the document has the joined word or its stem ("model"). */
@@ -35,27 +37,25 @@ export function collectHyphenationEvidence(lines: Line[]): HyphenationEvidence {
   for (const word of splitWords(lowerCaseText))
     countByWord.set(word, (countByWord.get(word) ?? 0) + 1);
 
-  const hasSyllableBreaks = lines.some((line, index) =>
-    line.cells.some((cell) => {
-      const lineBreak = findLineBreak(cell.text, lines[index + 1]?.text ?? '');
-      return (
-        lineBreak?.hasHyphen &&
-        !isCommonCompound(lineBreak.head, lineBreak.tail) &&
-        isSyllableBreak(lineBreak, countByWord)
-      );
-    }),
-  );
+  const lineBreaks = lines
+    .flatMap((line, index) =>
+      line.cells.flatMap((cell) => findLineBreak(cell.text, lines[index + 1]?.text ?? '') ?? []),
+    )
+    .filter(({ head, tail }) => !isCommonCompound(head, tail));
+  // A typesetter can break words with U+2010, while the author types U+002D.
+  const hasTypesetterHyphen =
+    /\p{L}\u2010\s/u.test(lowerCaseText) && !/\u2010\S/.test(lowerCaseText);
+  const hasSyllableBreaks =
+    hasTypesetterHyphen || lineBreaks.some((lineBreak) => isSyllableBreak(lineBreak, countByWord));
   return { countByWord, lowerCaseText, hasSyllableBreaks };
 }
 
 function isOneWord(lineBreak: LineBreak, evidence: HyphenationEvidence): boolean {
-  const { head, tail, hasHyphen } = lineBreak;
+  const { head, tail } = lineBreak;
   const { countByWord, lowerCaseText, hasSyllableBreaks } = evidence;
   // Each fragment counts once at the break itself.
   const isWordElsewhere = (fragment: string): boolean => (countByWord.get(fragment) ?? 0) > 1;
 
-  // PDF.js omits a soft hyphen from the extracted text, so only the fragments reveal it.
-  if (!hasHyphen) return isSuffix(tail) || (countByWord.has(head + tail) && !isWordElsewhere(tail));
   if (lowerCaseText.includes(`${head}-${tail}`)) return false;
   if (isSuffix(tail) || countByWord.has(head + tail)) return true;
   if (isCommonCompound(head, tail)) return false;
@@ -70,8 +70,8 @@ export function joinWrappedText(
   evidence: HyphenationEvidence,
 ): string {
   const lineBreak = findLineBreak(text, nextText);
-  if (lineBreak && isOneWord(lineBreak, evidence))
-    return (lineBreak.hasHyphen ? text.slice(0, -1) : text) + nextText;
+  if (lineBreak && SUSPENDED_COMPOUND_PATTERN.test(nextText)) return `${text} ${nextText}`;
+  if (lineBreak && isOneWord(lineBreak, evidence)) return text.slice(0, -1) + nextText;
   const isJoinedWithoutSpace = /\S[-‐/–—]$|[\p{Script=Han}，。、]$/u.test(text.slice(-2));
   return isJoinedWithoutSpace ? text + nextText : `${text} ${nextText}`;
 }
