@@ -54,7 +54,7 @@ export function createRouter(routes: Route[], context: AppContext): Router {
   for (const route of routes) {
     const limit = route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES;
     const handlers: RequestHandler[] = [];
-    if (!route.isPublic) handlers.push(authenticate);
+    if (!route.isPublic) handlers.push(authenticate(context));
     if (route.rateLimits) handlers.push(limitUserRate(context, route.rateLimits));
     if (route.body) handlers.push(express.json({ limit }));
     if (route.binaryBodyType) handlers.push(express.raw({ type: route.binaryBodyType, limit }));

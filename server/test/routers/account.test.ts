@@ -94,6 +94,18 @@ describe('a bearer token', () => {
 
     expect(response.status).toBe(200);
   });
+
+  it("is not renewed by the use of the user's other token", async () => {
+    const user = await createUser();
+    const otherDevice = { token: await issueAuthToken(user.id) };
+    advanceClock({ days: 29 });
+    await sendAuthenticatedGet(otherDevice, '/account');
+    advanceClock({ days: 1 });
+
+    const response = await sendAuthenticatedGet(user, '/account');
+
+    expect(response.status).toBe(401);
+  });
 });
 
 describe('POST /auth/sign-out', () => {
