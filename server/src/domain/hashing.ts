@@ -5,6 +5,6 @@ export function calculateSha256(value: string): string {
 }
 
 /** The parts are JSON-encoded, so `['ab', 'c']` and `['a', 'bc']` give different digests. */
-export function calculateHmac(secret: string, parts: string[]): string {
+export function calculateHmac(secret: string, parts: unknown[]): string {
   return createHmac('sha256', secret).update(JSON.stringify(parts)).digest('hex');
 }

@@ -4,8 +4,10 @@ export type QuoteFinder = (quote: string) => TextRange[];
 
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+(?:['’][\p{L}\p{M}]+)*/gu;
 
-function normalizeWord(word: string): string {
-  return word.normalize('NFKC').toLowerCase().replaceAll('’', "'");
+/** One `normalize` call for all words is several times faster than one per word. */
+function normalizeWords(words: string[]): string[] {
+  if (words.length === 0) return [];
+  return words.join('\n').normalize('NFKC').toLowerCase().replaceAll('’', "'").split('\n');
 }
 
 /**
@@ -14,10 +16,10 @@ function normalizeWord(word: string): string {
  */
 export function createQuoteFinder(text: string): QuoteFinder {
   const matches = findMatches(text, WORD_PATTERN);
-  const words = matches.map((match) => normalizeWord(match.text));
+  const words = normalizeWords(matches.map((match) => match.text));
 
   return (quote) => {
-    const quoteWords = (quote.match(WORD_PATTERN) ?? []).map(normalizeWord);
+    const quoteWords = normalizeWords(quote.match(WORD_PATTERN) ?? []);
     const ranges: TextRange[] = [];
     if (quoteWords.length === 0) return ranges;
 

@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { Op, type Transaction, type WhereOptions } from 'sequelize';
+import type { Transaction } from 'sequelize';
 
 import { getEntitlement } from './entitlements.js';
+import {
+  commitLease,
+  countActiveUnits,
+  findLatestUnit,
+  insertLease,
+  lockUser,
+} from './quotaLeases.js';
 import type { Config } from '../../config.js';
 import type { AppContext } from '../../context.js';
 import { ApiError } from '../../domain/ApiError.js';
@@ -9,7 +16,6 @@ import { getQuotaPeriod } from '../../domain/billing/quotaPeriod.js';
 import { calculateHmac } from '../../domain/hashing.js';
 import { QuotaLease } from '../../models/QuotaLease.js';
 import { retryDuringOutage } from '../../models/retryDuringOutage.js';
-import { User } from '../../models/User.js';
 import type { QuotaKind, QuotaLimits } from '../../schemas/account.js';
 
 /** Outlasts the slowest evaluation: 10 s of PDF parsing, a 45 s provider call and the commit. */
@@ -23,12 +29,6 @@ type QuotaRequest = {
   /** The validated request body. Its hash identifies a repeat. */
   input: unknown;
 };
-
-const IS_COMMITTED: WhereOptions<QuotaLease> = { expiresAt: null };
-
-function buildActiveLeaseFilter(): WhereOptions<QuotaLease> {
-  return { [Op.or]: [IS_COMMITTED, { expiresAt: { [Op.gt]: new Date() } }] };
-}
 
 export function getQuotaLimits(config: Config): QuotaLimits {
   return {
@@ -46,12 +46,12 @@ export async function assertQuotaAvailable(
   transaction?: Transaction,
 ): Promise<void> {
   const limit = getQuotaLimits(context.config)[kind];
-  const unitCount = await QuotaLease.count({
-    where: { userId, kind, period: getQuotaPeriod(new Date()), ...buildActiveLeaseFilter() },
-    distinct: true,
-    col: 'unit_id',
+  const period = getQuotaPeriod(new Date());
+  const unitCount = await countActiveUnits(
+    context.sequelize,
+    { userId, kind, period },
     transaction,
-  });
+  );
   if (unitCount < limit) return;
 
   const entitlement = await getEntitlement(userId, transaction);
@@ -60,35 +60,32 @@ export async function assertQuotaAvailable(
   }
 }
 
-function reserveLease(context: AppContext, request: QuotaRequest): Promise<QuotaLease> {
+/** Returns the lease's id. */
+function reserveLease(context: AppContext, request: QuotaRequest): Promise<string> {
+  const { sequelize } = context;
   const { userId, kind, recordId } = request;
-  const inputHash = calculateHmac(context.config.APP_SECRET, [JSON.stringify(request.input)]);
+  const inputHash = calculateHmac(context.config.APP_SECRET, [request.input]);
   const requestKey = { userId, kind, recordId, inputHash };
 
-  return context.sequelize.transaction(async (transaction) => {
-    const user = await User.findByPk(userId, { lock: transaction.LOCK.UPDATE, transaction });
-    if (!user) throw new ApiError('unauthorized', 'The account no longer exists');
+  return sequelize.transaction(async (transaction) => {
+    if (!(await lockUser(sequelize, userId, transaction))) {
+      throw new ApiError('unauthorized', 'The account no longer exists');
+    }
 
-    const earlierLeases = await QuotaLease.findAll({
-      where: { ...requestKey, ...buildActiveLeaseFilter() },
-      order: [['id', 'DESC']],
-      transaction,
-    });
-    const [latestLease] = earlierLeases;
-    const unitLeaseCount = earlierLeases.filter(
-      (lease) => lease.unitId === latestLease?.unitId,
-    ).length;
-    const repeatedLease = unitLeaseCount <= MAX_FREE_REPEAT_COUNT ? latestLease : undefined;
-    if (!repeatedLease) await assertQuotaAvailable(context, userId, kind, transaction);
+    const latestUnit = await findLatestUnit(sequelize, requestKey, transaction);
+    const repeatedUnit =
+      latestUnit && latestUnit.leaseCount <= MAX_FREE_REPEAT_COUNT ? latestUnit : undefined;
+    if (!repeatedUnit) await assertQuotaAvailable(context, userId, kind, transaction);
 
-    return QuotaLease.create(
+    return insertLease(
+      sequelize,
       {
         ...requestKey,
-        unitId: repeatedLease?.unitId ?? randomUUID(),
-        period: repeatedLease?.period ?? getQuotaPeriod(new Date()),
+        unitId: repeatedUnit?.unitId ?? randomUUID(),
+        period: repeatedUnit?.period ?? getQuotaPeriod(new Date()),
         expiresAt: new Date(Date.now() + LEASE_DURATION_MS),
       },
-      { transaction },
+      transaction,
     );
   });
 }
@@ -102,7 +99,7 @@ export async function runWithQuotaUnit<Result>(
   request: QuotaRequest,
   evaluate: () => Promise<Result>,
 ): Promise<Result> {
-  const where = { id: (await reserveLease(context, request)).id };
+  const id = await reserveLease(context, request);
   const timeoutMs = context.config.DATABASE_TIMEOUT_MS;
 
   let result: Result;
@@ -110,10 +107,12 @@ export async function runWithQuotaUnit<Result>(
     result = await evaluate();
   } catch (error) {
     // A lease that cannot be released expires by itself, and must not hide the first error.
-    await retryDuringOutage(timeoutMs, () => QuotaLease.destroy({ where })).catch(() => undefined);
+    await retryDuringOutage(timeoutMs, () => QuotaLease.destroy({ where: { id } })).catch(
+      () => undefined,
+    );
     throw error;
   }
-  await retryDuringOutage(timeoutMs, () => QuotaLease.update({ expiresAt: null }, { where }));
+  await retryDuringOutage(timeoutMs, () => commitLease(context.sequelize, id));
   return result;
 }
 
@@ -123,5 +122,5 @@ export async function hasEvaluatedRecord(
   kind: QuotaKind,
   recordId: string,
 ): Promise<boolean> {
-  return (await QuotaLease.count({ where: { userId, kind, recordId, ...IS_COMMITTED } })) > 0;
+  return (await QuotaLease.count({ where: { userId, kind, recordId, expiresAt: null } })) > 0;
 }
