@@ -15,7 +15,7 @@ export const BIRD_NAVIGATION: ReadingSet = {
   topic: 'Zoology',
   paragraphs: [
     {
-      text: 'Every autumn, billions of birds leave their breeding grounds for warmer regions, and the following spring many return to the same hedge or the same barn. The distances can be extraordinary. Bar-tailed godwits fitted with satellite transmitters have flown from Alaska to New Zealand, some eleven thousand kilometres, without once stopping to feed. For most of history such journeys were not even suspected, and it was seriously proposed that swallows spent the winter in the mud at the bottom of ponds. Only when naturalists began attaching numbered rings to birds’ legs did the routes become clear, and with them a harder question: how do the travellers know where to go?',
+      text: "Every autumn, billions of birds leave their breeding grounds for warmer regions, and the following spring many return to the same hedge or the same barn. The distances can be extraordinary. Bar-tailed godwits fitted with satellite transmitters have flown from Alaska to New Zealand, some eleven thousand kilometres, without once stopping to feed. For most of history such journeys were not even suspected, and it was seriously proposed that swallows spent the winter in the mud at the bottom of ponds. Only when naturalists began attaching numbered rings to birds' legs did the routes become clear, and with them a harder question: how do the travellers know where to go?",
     },
     {
       text: 'Part of the answer is inherited. A young cuckoo, raised by foster parents of another species, sets off for Africa weeks after the adult cuckoos have gone, so it cannot be following them. Songbirds reared in captivity become restless at the season when they would normally migrate, and hop persistently towards one side of their cage. Researchers have recorded this behaviour by placing a bird in a paper funnel with an ink pad at the bottom; the footprints show its preferred heading. The restlessness lasts roughly as long as the natural journey would, which suggests that a beginner is born with a simple instruction to fly in a certain direction for a certain time.',
@@ -27,7 +27,7 @@ export const BIRD_NAVIGATION: ReadingSet = {
       text: 'Many small species, however, travel at night, when the air is cooler and calmer. Experiments in planetariums have established that they are guided by the stars, although they do not hatch with a chart of the heavens in their heads. Instead, young birds watch the night sky during their first summer and identify the point around which it appears to rotate. When an artificial sky was made to turn around a different star, birds raised beneath it later treated that star as north. The arrangement has an advantage over a fixed, inherited pattern, since the apparent positions of the stars alter over thousands of years.',
     },
     {
-      text: 'The most mysterious compass is the magnetic one, which continues to function when the sky is completely overcast. It does not work like the instrument carried by walkers. Rather than distinguishing north from south, it detects the angle at which the Earth’s magnetic field meets the ground, telling the bird whether it is heading towards a pole or towards the equator. Curiously, it requires light, and the leading hypothesis is that it depends on a protein in the eye. It is also delicate: in robins, it has been disrupted by the weak radio noise that electrical equipment produces in cities.',
+      text: "The most mysterious compass is the magnetic one, which continues to function when the sky is completely overcast. It does not work like the instrument carried by walkers. Rather than distinguishing north from south, it detects the angle at which the Earth's magnetic field meets the ground, telling the bird whether it is heading towards a pole or towards the equator. Curiously, it requires light, and the leading hypothesis is that it depends on a protein in the eye. It is also delicate: in robins, it has been disrupted by the weak radio noise that electrical equipment produces in cities.",
     },
     {
       text: 'A compass alone is not enough for a traveller who has been blown off course. In a classic experiment, thousands of migrating starlings were caught in the Netherlands and released in Switzerland. The young birds carried on in their original direction, and many ended up in Spain or southern France. The adults, by contrast, changed course towards their usual winter home. Evidently they had acquired something like a map. What it consists of is still debated, although smell appears to be involved in some species: seabirds deprived of this sense have difficulty over the open ocean, but recover their bearings once the coastline is in view.',
@@ -81,7 +81,7 @@ export const BIRD_NAVIGATION: ReadingSet = {
     {
       format: 'single_choice',
       type: 'matching_features',
-      prompt: 'It gives a false result if the bird’s sense of time is altered.',
+      prompt: "It gives a false result if the bird's sense of time is altered.",
       options: FEATURE_OPTIONS,
       answerKey: 'A',
       explanation:
@@ -96,7 +96,7 @@ export const BIRD_NAVIGATION: ReadingSet = {
       options: FEATURE_OPTIONS,
       answerKey: 'B',
       explanation:
-        '"The point around which it appears to rotate" is the centre of the night sky’s movement.',
+        '"The point around which it appears to rotate" is the centre of the night sky\'s movement.',
       evidenceQuote:
         'young birds watch the night sky during their first summer and identify the point around which it appears to rotate',
     },

@@ -25,7 +25,7 @@ export const LANGUAGE_REVIVAL: ReadingSet = {
       text: 'The most celebrated revival is that of Hebrew, which for many centuries was used mainly for worship and scholarship, and is now the everyday language of millions. Its example has inspired activists everywhere, yet it makes a poor model for them. Hebrew had an enormous written literature, a large number of people who had studied it since childhood, and a population of immigrants who needed some common means of communication. Most threatened languages have none of these advantages, and their communities already share another language. Measured against such an exceptional case, almost any other project will be judged a failure, however much it has achieved.',
     },
     {
-      text: 'More relevant lessons come from New Zealand. By the 1970s, few Māori children were growing up fluent, and most good speakers were middle-aged or older. The response, beginning in the early 1980s, was the ‘language nest’, a nursery in which elders cared for small children and spoke to them only in Māori. No formal lessons were involved. The idea was soon taken up in Hawaii, and in both places parents went on to demand schools in which their children could continue. Where speakers are too few even for a nursery, an alternative developed in California pairs one elder with one adult apprentice, and the two spend many hours a week on ordinary tasks such as cooking.',
+      text: "More relevant lessons come from New Zealand. By the 1970s, few Māori children were growing up fluent, and most good speakers were middle-aged or older. The response, beginning in the early 1980s, was the 'language nest', a nursery in which elders cared for small children and spoke to them only in Māori. No formal lessons were involved. The idea was soon taken up in Hawaii, and in both places parents went on to demand schools in which their children could continue. Where speakers are too few even for a nursery, an alternative developed in California pairs one elder with one adult apprentice, and the two spend many hours a week on ordinary tasks such as cooking.",
     },
     {
       text: 'Schools, nevertheless, cannot do the job alone. Irish has been a compulsory subject in the Republic of Ireland for about a century, and a large minority of the population report that they can speak it, but only a small percentage do so daily outside the education system. Pupils anywhere may come to associate a language with examinations and abandon it at the school gate. What keeps it alive is having somewhere to use it: a workplace, a sports club and, above all, the home. Governments like to pay for bilingual road signs, which are visible and easily counted, but the same money would achieve more if it were spent on supporting young families.',
@@ -122,7 +122,7 @@ export const LANGUAGE_REVIVAL: ReadingSet = {
     {
       format: 'single_choice',
       type: 'multiple_choice',
-      prompt: 'What is the writer’s view of the way learners change a language?',
+      prompt: "What is the writer's view of the way learners change a language?",
       options: [
         { key: 'A', text: 'It can be prevented by careful correction.' },
         { key: 'B', text: 'It is welcomed by most older speakers.' },
@@ -137,7 +137,7 @@ export const LANGUAGE_REVIVAL: ReadingSet = {
     {
       format: 'single_choice',
       type: 'multiple_choice',
-      prompt: 'What is the writer’s main point in the final paragraph?',
+      prompt: "What is the writer's main point in the final paragraph?",
       options: [
         { key: 'A', text: 'Archives should be made more complete.' },
         { key: 'B', text: 'Tools cannot replace everyday use between people.' },

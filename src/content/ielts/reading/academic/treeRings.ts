@@ -12,7 +12,7 @@ export const TREE_RINGS: ReadingSet = {
       text: 'Most children know that the age of a tree can be found by counting the rings in its stump. In regions with distinct seasons, a tree adds a layer of wood beneath its bark each year, beginning with large, pale cells in spring and ending with small, dark ones in late summer. Less familiar is the fact that the rings vary in width according to the conditions in which they grew. A good year leaves a broad band and a bad year a narrow one, so that over several decades a pattern builds up which is as distinctive as a bar code, and which is shared by trees of the same species across a wide area.',
     },
     {
-      text: 'The science based on this observation, dendrochronology, was founded by an astronomer. Andrew Ellicott Douglass, working in Arizona in the early twentieth century, hoped that trees would reveal a connection between sunspots and the Earth’s weather. His lasting achievement lay elsewhere. He realised that the inner rings of a living tree could be matched with the outer rings of an older timber, and those of that timber with one older still. By this procedure, called cross-dating, a continuous sequence can be extended far into the past. In 1929 a charred beam closed the last gap in his record, and dozens of ancient settlements in the American Southwest could suddenly be given calendar dates.',
+      text: "The science based on this observation, dendrochronology, was founded by an astronomer. Andrew Ellicott Douglass, working in Arizona in the early twentieth century, hoped that trees would reveal a connection between sunspots and the Earth's weather. His lasting achievement lay elsewhere. He realised that the inner rings of a living tree could be matched with the outer rings of an older timber, and those of that timber with one older still. By this procedure, called cross-dating, a continuous sequence can be extended far into the past. In 1929 a charred beam closed the last gap in his record, and dozens of ancient settlements in the American Southwest could suddenly be given calendar dates.",
     },
     {
       text: 'Sequences have since been constructed in many parts of the world. In central Europe, oaks and pines recovered from river gravels and other deposits have yielded a record stretching back more than twelve thousand years. Living trees need not be felled to contribute: a hollow drill removes a core thinner than a pencil, and the tree seals the wound. Back in the laboratory, the sample is sanded until individual cells are visible, and each ring is measured under a microscope. Software then suggests positions at which the series might fit the master sequence, although the final judgement is still made by an experienced specialist.',
@@ -34,17 +34,17 @@ export const TREE_RINGS: ReadingSet = {
     {
       format: 'single_choice',
       type: 'multiple_choice',
-      prompt: 'What was Douglass’s original reason for studying trees?',
+      prompt: "What was Douglass's original reason for studying trees?",
       options: [
         { key: 'A', text: 'To date ancient settlements' },
-        { key: 'B', text: 'To investigate the sun’s influence on weather' },
+        { key: 'B', text: "To investigate the sun's influence on weather" },
         { key: 'C', text: 'To improve the management of forests' },
         { key: 'D', text: 'To find the oldest living species' },
       ],
       answerKey: 'B',
       explanation: 'He hoped to link sunspots with weather. Dating settlements was a later result.',
       evidenceQuote:
-        'hoped that trees would reveal a connection between sunspots and the Earth’s weather',
+        "hoped that trees would reveal a connection between sunspots and the Earth's weather",
     },
     {
       format: 'single_choice',

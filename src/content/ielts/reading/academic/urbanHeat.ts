@@ -102,11 +102,11 @@ export const URBAN_HEAT: ReadingSet = {
     {
       format: 'text',
       type: 'short_answer',
-      prompt: 'To what were the project’s fixed sensors attached?',
+      prompt: "To what were the project's fixed sensors attached?",
       wordLimit: TWO_WORDS,
       answerKey: ['lamp posts', 'lampposts', 'lamp-posts'],
       explanation:
-        'The airport had the official station. The project’s own sensors were on lamp posts.',
+        "The airport had the official station. The project's own sensors were on lamp posts.",
       evidenceQuote: 'the project team fixed several hundred sensors to lamp posts',
     },
     {

@@ -12,13 +12,13 @@ export const VALUE_OF_FORGETTING: ReadingSet = {
       text: 'Few people boast about their ability to forget. We apologise for it, buy products that promise to prevent it, and worry that each mislaid name is a sign of decline. Behind this anxiety lies an assumption that memory is a kind of recording device, and that a perfect one would retain everything. I believe this assumption is mistaken. Serious memory loss caused by disease is, of course, a tragedy. But the ordinary forgetting experienced by healthy people is better understood as a service that the brain performs on our behalf, and we would be considerably worse off without it.',
     },
     {
-      text: 'The scientific study of the subject began in the late nineteenth century, when the German psychologist Hermann Ebbinghaus set about memorising long lists of meaningless syllables. He chose them because real words carry associations that make some easier to learn than others. By testing himself after various intervals, he found that loss is rapid at first and then slows, so that whatever survives the first few days has a reasonable chance of lasting much longer. His method, with its single participant, would not satisfy a modern journal. Nevertheless, his ‘forgetting curve’ has been reproduced many times, and its general shape is not in doubt.',
+      text: "The scientific study of the subject began in the late nineteenth century, when the German psychologist Hermann Ebbinghaus set about memorising long lists of meaningless syllables. He chose them because real words carry associations that make some easier to learn than others. By testing himself after various intervals, he found that loss is rapid at first and then slows, so that whatever survives the first few days has a reasonable chance of lasting much longer. His method, with its single participant, would not satisfy a modern journal. Nevertheless, his 'forgetting curve' has been reproduced many times, and its general shape is not in doubt.",
     },
     {
       text: 'Why should memory fade in this particular way? One persuasive answer is that the curve mirrors the world. A person you met yesterday is quite likely to cross your path again tomorrow; someone you last saw ten years ago is not. The same holds for words in newspaper headlines and for the senders of messages. A system that keeps recent and frequently used information close to hand, while letting the rest sink out of reach, is therefore making a sensible prediction about what will be needed. Consider a driver who uses the same large car park every day. If she recalled every space she had ever occupied with equal clarity, she would have great trouble finding her car.',
     },
     {
-      text: 'Forgetting also helps us to think. To form a concept such as ‘dog’, a child must disregard the countless features that distinguish one animal from another and keep what they have in common. Engineers who design learning software face a comparable problem. A program that stores its training examples too faithfully performs superbly on those examples and badly on anything new, so designers deliberately limit the detail it can retain. Such comparisons between brains and machines are often pushed too far, but this one seems to me illuminating. In both cases, losing the particulars is the price of grasping the pattern.',
+      text: "Forgetting also helps us to think. To form a concept such as 'dog', a child must disregard the countless features that distinguish one animal from another and keep what they have in common. Engineers who design learning software face a comparable problem. A program that stores its training examples too faithfully performs superbly on those examples and badly on anything new, so designers deliberately limit the detail it can retain. Such comparisons between brains and machines are often pushed too far, but this one seems to me illuminating. In both cases, losing the particulars is the price of grasping the pattern.",
     },
     {
       text: 'There are emotional benefits as well. For most people, the feelings attached to unpleasant events weaken more quickly than those attached to happy ones, which is one reason why a disastrous holiday can become a favourite story. Some critics regard this as self-deception and suggest that we would be wiser if we saw the past exactly as it was. I doubt it. Friendships and marriages could hardly survive if every quarrel remained as painful as on the day it took place, and few people would attempt anything difficult a second time if the embarrassment of the first failure never wore off.',
@@ -58,7 +58,7 @@ export const VALUE_OF_FORGETTING: ReadingSet = {
       ],
       answerKey: 'A',
       explanation:
-        'If all her earlier parking spaces stayed clear in her mind, she could not pick out today’s.',
+        "If all her earlier parking spaces stayed clear in her mind, she could not pick out today's.",
       evidenceQuote:
         'If she recalled every space she had ever occupied with equal clarity, she would have great trouble finding her car.',
     },
@@ -80,7 +80,7 @@ export const VALUE_OF_FORGETTING: ReadingSet = {
     {
       format: 'single_choice',
       type: 'yes_no_not_given',
-      prompt: 'The limitations of Ebbinghaus’s method make his main finding unreliable.',
+      prompt: "The limitations of Ebbinghaus's method make his main finding unreliable.",
       options: YES_NO_NOT_GIVEN_OPTIONS,
       answerKey: 'N',
       explanation:
@@ -113,7 +113,7 @@ export const VALUE_OF_FORGETTING: ReadingSet = {
       options: YES_NO_NOT_GIVEN_OPTIONS,
       answerKey: 'Y',
       explanation:
-        '"In my view" signals the writer’s opinion that schools make "too little use" of spaced study.',
+        '"In my view" signals the writer\'s opinion that schools make "too little use" of spaced study.',
       evidenceQuote: 'Schools, in my view, make too little use of this finding.',
     },
     {
@@ -125,7 +125,7 @@ export const VALUE_OF_FORGETTING: ReadingSet = {
       explanation:
         '"Disregard" becomes "ignoring", and "what they have in common" becomes "shared features".',
       evidenceQuote:
-        'To form a concept such as ‘dog’, a child must disregard the countless features',
+        "To form a concept such as 'dog', a child must disregard the countless features",
     },
     {
       format: 'text',

@@ -20,19 +20,19 @@ export const HISTORY_OF_THE_PENCIL: ReadingSet = {
   topic: 'Section 3: General interest',
   paragraphs: [
     {
-      text: 'Some time in the sixteenth century, people in Borrowdale, a valley in the north-west of England, came across a strange black substance in the ground. According to local tradition, it was exposed when a storm blew down a tree. It was shiny, slightly greasy and left a dark mark on whatever it touched, and shepherds were soon using it to identify their sheep. Because it resembled lead, it became known as black lead, and we still speak of the ‘lead’ in a pencil today. In fact, it was graphite, a form of carbon, and the Borrowdale deposit was so pure and solid that it could simply be sawn into sticks.',
+      text: "Some time in the sixteenth century, people in Borrowdale, a valley in the north-west of England, came across a strange black substance in the ground. According to local tradition, it was exposed when a storm blew down a tree. It was shiny, slightly greasy and left a dark mark on whatever it touched, and shepherds were soon using it to identify their sheep. Because it resembled lead, it became known as black lead, and we still speak of the 'lead' in a pencil today. In fact, it was graphite, a form of carbon, and the Borrowdale deposit was so pure and solid that it could simply be sawn into sticks.",
     },
     {
       text: 'Artists across Europe were delighted with the new material, but the government had another use for it: lining the moulds in which cannonballs were made. Its price rose so high that the mine was placed under armed guard, and workers were searched before they went home. At times the owners dug out enough to last several years and then closed the mine, in order to keep the supply low. None of this prevented a lively illegal trade, and in the middle of the eighteenth century Parliament passed a law that made stealing graphite a serious crime.',
     },
     {
-      text: 'Raw graphite breaks easily and dirties the fingers, so early users wrapped the sticks in string, which could be unwound as the point wore down. Later, carpenters began to glue them inside pieces of wood. The method used in factories today is not very different. Grooves are cut in a thin, flat board, a lead is laid in each, and a second board is glued on top, after which the ‘sandwich’ is cut into individual pencils. Cedar has long been the preferred timber, as it can be sharpened without splitting. Most pencils are given six sides, a shape that wastes less wood than a round one and stops them rolling off the desk.',
+      text: "Raw graphite breaks easily and dirties the fingers, so early users wrapped the sticks in string, which could be unwound as the point wore down. Later, carpenters began to glue them inside pieces of wood. The method used in factories today is not very different. Grooves are cut in a thin, flat board, a lead is laid in each, and a second board is glued on top, after which the 'sandwich' is cut into individual pencils. Cedar has long been the preferred timber, as it can be sharpened without splitting. Most pencils are given six sides, a shape that wastes less wood than a round one and stops them rolling off the desk.",
     },
     {
       text: 'The greatest advance came about because of a war. In the 1790s, France was fighting Britain and could no longer obtain English graphite. An engineer named Nicolas-Jacques Conté was asked to find an alternative. He ground low-quality graphite to a powder, mixed it with clay and water, and baked thin rods of the paste in a kiln. The result was more than a substitute. By altering the proportions, manufacturers could for the first time control exactly how a pencil behaved: the more clay it contained, the harder the point and the paler the line. The range of grades found in any art shop is based on this discovery.',
     },
     {
-      text: 'One of the pencil’s chief attractions is that its marks can be removed. For two centuries, people did this with lumps of bread, until it was noticed in about 1770 that a substance from South American trees worked better. It was named ‘rubber’ after the action of rubbing out. In 1858, an American obtained a patent for a pencil with an eraser in the end, and later sold the rights for a fortune. The buyer was less fortunate. The country’s highest court eventually ruled that joining two existing objects together did not amount to an invention, leaving anyone free to copy the idea.',
+      text: "One of the pencil's chief attractions is that its marks can be removed. For two centuries, people did this with lumps of bread, until it was noticed in about 1770 that a substance from South American trees worked better. It was named 'rubber' after the action of rubbing out. In 1858, an American obtained a patent for a pencil with an eraser in the end, and later sold the rights for a fortune. The buyer was less fortunate. The country's highest court eventually ruled that joining two existing objects together did not amount to an invention, leaving anyone free to copy the idea.",
     },
     {
       text: 'The end of the pencil has been predicted many times, following the arrival of the typewriter, the ballpoint pen and the computer. Nevertheless, billions are still made each year. A pencil needs no battery, cannot leak and does not dry out if it is forgotten in a drawer. Divers write with pencils on plastic boards, and scientists in polar regions depend on them in temperatures at which ink freezes. Many libraries allow nothing else in the rooms where rare books are read. The Borrowdale mine closed long ago, but the simple tool that it gave the world shows no sign of following it.',
@@ -94,13 +94,13 @@ export const HISTORY_OF_THE_PENCIL: ReadingSet = {
       options: TRUE_FALSE_NOT_GIVEN_OPTIONS,
       answerKey: 'NG',
       explanation:
-        'Nothing is said about Conté’s earnings. The "fortune" belongs to the story of the eraser.',
+        'Nothing is said about Conté\'s earnings. The "fortune" belongs to the story of the eraser.',
       evidenceQuote: 'An engineer named Nicolas-Jacques Conté was asked to find an alternative.',
     },
     {
       format: 'single_choice',
       type: 'true_false_not_given',
-      prompt: 'Increasing the amount of clay makes a pencil’s mark lighter.',
+      prompt: "Increasing the amount of clay makes a pencil's mark lighter.",
       options: TRUE_FALSE_NOT_GIVEN_OPTIONS,
       answerKey: 'T',
       explanation: '"Paler" means lighter in colour.',

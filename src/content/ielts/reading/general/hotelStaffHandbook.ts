@@ -14,7 +14,7 @@ export const HOTEL_STAFF_HANDBOOK: ReadingSet = {
     },
     {
       heading: 'Probation',
-      text: 'All new employees complete a probationary period of three months. You will have an informal meeting with your supervisor after six weeks and a written review at the end. If you have not quite reached the required standard, the period may be extended once, by up to a month. During probation, either you or the hotel may end your employment with one week’s notice. Afterwards, the notice period is four weeks.',
+      text: "All new employees complete a probationary period of three months. You will have an informal meeting with your supervisor after six weeks and a written review at the end. If you have not quite reached the required standard, the period may be extended once, by up to a month. During probation, either you or the hotel may end your employment with one week's notice. Afterwards, the notice period is four weeks.",
     },
     {
       heading: 'Uniform and appearance',
@@ -22,7 +22,7 @@ export const HOTEL_STAFF_HANDBOOK: ReadingSet = {
     },
     {
       heading: 'Shifts',
-      text: 'Rotas are published on the staff app two weeks in advance. You may exchange a shift with a colleague who does the same job, as long as the duty manager approves the change at least forty-eight hours beforehand. Always record your arrival and departure by touching your pass on the reader, since your wages are calculated from these records. Anyone whose shift finishes after 11 pm is entitled to a taxi home at the hotel’s expense; ask reception to order it.',
+      text: "Rotas are published on the staff app two weeks in advance. You may exchange a shift with a colleague who does the same job, as long as the duty manager approves the change at least forty-eight hours beforehand. Always record your arrival and departure by touching your pass on the reader, since your wages are calculated from these records. Anyone whose shift finishes after 11 pm is entitled to a taxi home at the hotel's expense; ask reception to order it.",
     },
     {
       heading: 'Sickness',
@@ -73,8 +73,8 @@ export const HOTEL_STAFF_HANDBOOK: ReadingSet = {
       prompt: 'Late finishes: the hotel pays for a ____',
       wordLimit: TWO_WORDS,
       answerKey: ['taxi (home)'],
-      explanation: '"At the hotel’s expense" means that the hotel pays.',
-      evidenceQuote: 'entitled to a taxi home at the hotel’s expense',
+      explanation: '"At the hotel\'s expense" means that the hotel pays.',
+      evidenceQuote: "entitled to a taxi home at the hotel's expense",
     },
     {
       format: 'text',

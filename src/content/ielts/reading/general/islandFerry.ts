@@ -29,7 +29,7 @@ export const ISLAND_FERRY: ReadingSet = {
     },
     {
       heading: 'Explorer ticket',
-      text: 'This £27 ticket is designed for day visitors. It includes the return crossing, unlimited travel on the island’s buses and admission to Skerra Castle. Both crossings must be made on the same date. It is available from April to October only, as the castle is closed for the rest of the year. Ask for your free walking map when you board.',
+      text: "This £27 ticket is designed for day visitors. It includes the return crossing, unlimited travel on the island's buses and admission to Skerra Castle. Both crossings must be made on the same date. It is available from April to October only, as the castle is closed for the rest of the year. Ask for your free walking map when you board.",
     },
     {
       heading: 'Regular traveller card',
@@ -37,7 +37,7 @@ export const ISLAND_FERRY: ReadingSet = {
     },
     {
       heading: 'Vehicles, bicycles and pets',
-      text: 'Roads on Skerra are narrow, and we encourage visitors to leave their cars in the long-stay car park in Mill Street, five minutes’ walk from the terminal. If you do take a vehicle, it must be booked in advance, and you may not remain in it during the crossing. Bicycles are carried free. Dogs are welcome on the outside decks and in the main lounge if kept on a lead, but only assistance dogs may enter the café.',
+      text: "Roads on Skerra are narrow, and we encourage visitors to leave their cars in the long-stay car park in Mill Street, five minutes' walk from the terminal. If you do take a vehicle, it must be booked in advance, and you may not remain in it during the crossing. Bicycles are carried free. Dogs are welcome on the outside decks and in the main lounge if kept on a lead, but only assistance dogs may enter the café.",
     },
     {
       heading: 'Bad weather',
@@ -56,7 +56,7 @@ export const ISLAND_FERRY: ReadingSet = {
       options: FEATURE_OPTIONS,
       answerKey: 'C',
       explanation: '"Admission to Skerra Castle" is entry to an attraction.',
-      evidenceQuote: 'unlimited travel on the island’s buses and admission to Skerra Castle',
+      evidenceQuote: "unlimited travel on the island's buses and admission to Skerra Castle",
     },
     {
       format: 'single_choice',
@@ -105,7 +105,7 @@ export const ISLAND_FERRY: ReadingSet = {
         { key: 'B', text: 'It contacts passengers who have reservations.' },
         { key: 'C', text: 'It provides a free meal.' },
         { key: 'D', text: 'It offers passengers their money back.' },
-        { key: 'E', text: 'It arranges a place on another company’s boat.' },
+        { key: 'E', text: "It arranges a place on another company's boat." },
       ],
       answerKey: ['B', 'D'],
       explanations: [

@@ -10,7 +10,7 @@ export const STUDY_SUPPORT_POLICY: ReadingSet = {
   paragraphs: [
     {
       heading: 'Who can apply',
-      text: 'Halden & Rowe encourages employees to gain qualifications that will help them in their present job or prepare them for another role in the company. The study support scheme is open to all permanent staff, whether full-time or part-time, who have completed twelve months’ service. It does not cover training that the company requires you to take, such as data protection courses, which is arranged and paid for by your department. You may receive support for only one qualification at a time.',
+      text: "Halden & Rowe encourages employees to gain qualifications that will help them in their present job or prepare them for another role in the company. The study support scheme is open to all permanent staff, whether full-time or part-time, who have completed twelve months' service. It does not cover training that the company requires you to take, such as data protection courses, which is arranged and paid for by your department. You may receive support for only one qualification at a time.",
     },
     {
       heading: 'What we pay for',
@@ -91,9 +91,9 @@ export const STUDY_SUPPORT_POLICY: ReadingSet = {
       prompt: 'An employee who resigns eighteen months after completing a course must repay',
       options: [
         { key: 'A', text: 'nothing.' },
-        { key: 'B', text: 'all of the company’s contribution to tuition.' },
+        { key: 'B', text: "all of the company's contribution to tuition." },
         { key: 'C', text: 'the examination fees only.' },
-        { key: 'D', text: 'half of the company’s contribution to tuition.' },
+        { key: 'D', text: "half of the company's contribution to tuition." },
       ],
       answerKey: 'D',
       explanation: 'Eighteen months falls in the second year after finishing.',
@@ -124,7 +124,7 @@ export const STUDY_SUPPORT_POLICY: ReadingSet = {
       format: 'text',
       type: 'summary_completion',
       prompt:
-        'If you are accepted, pass the college’s ____ to the company so that the fees can be paid.',
+        "If you are accepted, pass the college's ____ to the company so that the fees can be paid.",
       wordLimit: TWO_WORDS,
       answerKey: ['invoice', 'bill'],
       explanation: 'The company pays the college directly, so it needs the invoice.',

@@ -32,10 +32,10 @@ export const WAREHOUSE_SAFETY: ReadingSet = {
       text: 'Most of the accidents recorded here last year were simple slips and trips, and nearly all could have been avoided. Put plastic wrapping and straps in the cages provided as soon as you remove them, instead of leaving them until the end of the job. Empty pallets should be stacked flat, never leaned against a wall. If you spill a harmless liquid, mop it up at once. If you do not know what a substance is, do not touch it: place cones around the area and call your team leader.',
     },
     {
-      text: 'We want to hear about every accident, however minor, and also about near misses, in which something went wrong but nobody was hurt. Today’s lucky escape may be tomorrow’s injury. Fill in one of the cards kept beside the canteen door, leaving out your name if you prefer. Nobody will be disciplined for admitting an honest mistake. The safety committee reads all the cards every Friday, and the action it has taken is displayed on the noticeboard the following week.',
+      text: "We want to hear about every accident, however minor, and also about near misses, in which something went wrong but nobody was hurt. Today's lucky escape may be tomorrow's injury. Fill in one of the cards kept beside the canteen door, leaving out your name if you prefer. Nobody will be disciplined for admitting an honest mistake. The safety committee reads all the cards every Friday, and the action it has taken is displayed on the noticeboard the following week.",
     },
     {
-      text: 'The fire alarm is tested every Tuesday at 10 am, when it rings for about ten seconds. If it sounds at any other time, or for longer, switch off your machinery and leave by the nearest exit, without stopping to collect belongings from your locker. Go directly to the visitors’ car park, where a fire marshal will check your name against the attendance list. Do not go back inside when the bell stops; wait until the site manager announces that it is safe.',
+      text: "The fire alarm is tested every Tuesday at 10 am, when it rings for about ten seconds. If it sounds at any other time, or for longer, switch off your machinery and leave by the nearest exit, without stopping to collect belongings from your locker. Go directly to the visitors' car park, where a fire marshal will check your name against the attendance list. Do not go back inside when the bell stops; wait until the site manager announces that it is safe.",
     },
   ],
   questions: [
@@ -121,7 +121,7 @@ export const WAREHOUSE_SAFETY: ReadingSet = {
       prompt: 'What does the guide say about reporting a near miss?',
       options: [
         { key: 'A', text: 'It must be done on a Friday.' },
-        { key: 'B', text: 'It requires a team leader’s signature.' },
+        { key: 'B', text: "It requires a team leader's signature." },
         { key: 'C', text: 'It is necessary only if equipment is damaged.' },
         { key: 'D', text: 'It can be done anonymously.' },
       ],
