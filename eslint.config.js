@@ -81,6 +81,7 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         { name: 'date-fns', message: 'Import a subpath: the index bundles every function.' },
+        { name: 'zod', message: 'Import zod/v3: the index bundles every locale.' },
       ],
     },
   },

@@ -1,5 +1,5 @@
 import axios, { type AxiosRequestConfig, isAxiosError, isCancel } from 'axios';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { RequestError } from '@/domain/errors';
 import { zErrorResponse } from '@/generated/zod.gen';

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
@@ -7,7 +6,8 @@ import { isYesterday } from 'date-fns/isYesterday';
 export function formatDay(date: Date): string {
   if (isToday(date)) return 'Today';
   if (isYesterday(date)) return 'Yesterday';
-  return format(date, isSameYear(date, new Date()) ? 'd MMM' : 'd MMM yyyy');
+  const year = isSameYear(date, new Date()) ? undefined : 'numeric';
+  return date.toLocaleDateString('en-GB', { day: 'numeric', month: 'short', year });
 }
 
 /** "1:08" */

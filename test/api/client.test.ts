@@ -1,5 +1,5 @@
 import axios, { AxiosError } from 'axios';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createApiClient } from '@/api/client';
 import { FakeApi } from '@test/support/FakeApi';

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -30,7 +29,8 @@ const USAGE_LABELS: Record<QuotaKind, string> = {
 function formatPlanPeriod(status: BillingStatus): string {
   if (!isPremium(status)) return `Renews ${formatRenewalDate()}`;
   const { expiresAt } = status.entitlement;
-  return expiresAt ? `Until ${format(expiresAt, 'd MMMM yyyy')}` : 'No end date';
+  if (!expiresAt) return 'No end date';
+  return `Until ${new Date(expiresAt).toLocaleDateString('en-GB', { day: 'numeric', month: 'long', year: 'numeric' })}`;
 }
 
 export function PlanCard(): ReactElement {

@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +9,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { targetRoleRule } from '@/domain/account/profile';
 import { createCvNameSchema, type CvDetails } from '@/domain/cv/cvVersion';
 import { jobDescriptionRule } from '@/domain/jobDescriptionRule';
+import { createFormResolver } from '@/hooks/createFormResolver';
 import { playHaptic } from '@/services/haptics';
 
 type CvDetailsFormProps = {
@@ -35,11 +35,11 @@ export function CvDetailsForm({
     name: createCvNameSchema(takenNames),
     targetRole: targetRoleRule,
     jobDescription: isJobDescriptionRequired
-      ? jobDescriptionRule.min(1, 'Paste the job advert')
+      ? jobDescriptionRule.refine((text) => text !== '', 'Paste the job advert')
       : jobDescriptionRule,
   });
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(schema),
+    resolver: createFormResolver(schema),
     defaultValues: initialDetails,
   });
   const saveError = formState.errors.root?.message;

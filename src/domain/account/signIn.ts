@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { zEmailAddress } from '@/generated/zod.gen';
 
@@ -8,7 +8,9 @@ export const SIGN_IN_CODE_LENGTH = 6;
 export const CODE_RESEND_INTERVAL_SEC = 30;
 
 export const emailFormSchema = z.object({
-  email: buildTextRule(zEmailAddress, 'Enter an address like name@example.com.').toLowerCase(),
+  email: buildTextRule(zEmailAddress, 'Enter an address like name@example.com.').transform(
+    (email) => email.toLowerCase(),
+  ),
 });
 
 /** Accepts typed digits, and pasted text such as "123 456" or a whole line of the email. */

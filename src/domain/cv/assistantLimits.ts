@@ -22,7 +22,7 @@ export function assertContentWithinLimits(content: CvContent): void {
   const title = section === 'contact' ? 'Contact' : SECTION_TITLES[section];
   const maximum = Number(issue.maximum);
   const excess =
-    issue.origin === 'array'
+    issue.type === 'array'
       ? `a list of more than ${formatCount(maximum, 'item')}`
       : `a field of more than ${formatCount(maximum, 'character')}`;
   throw new ContentLimitError(`${title} has ${excess}. Shorten it to get suggestions.`);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { CvContent, CvSectionKind, CvSuggestion, CvTextItem } from '@/generated';
 
@@ -82,7 +82,7 @@ function isNameTaken(name: string, takenNames: string[]): boolean {
   return takenNames.some((takenName) => getNameKey(takenName) === getNameKey(name));
 }
 
-export function createCvNameSchema(takenNames: string[]): z.ZodString {
+export function createCvNameSchema(takenNames: string[]): z.ZodType<string> {
   return z
     .string()
     .trim()

@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import type { CvContact, CvContent, CvStep } from '@/generated';
 import { zCvLongText, zCvShortText } from '@/generated/zod.gen';
 
@@ -29,7 +27,7 @@ const REQUIRED_FIELD_MESSAGES: Record<CvEntrySection, Record<string, string>> = 
 };
 
 const MIN_PHONE_DIGIT_COUNT = 5;
-const emailSchema = z.email({ pattern: /^[^\s@]+@[^\s@]+\.[^\s@]+$/ });
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
 function findContactIssues({ name, email, phone }: CvContact): CvIssue[] {
   const phoneDigitCount = phone.match(/\p{Nd}/gu)?.length ?? 0;
@@ -37,7 +35,7 @@ function findContactIssues({ name, email, phone }: CvContact): CvIssue[] {
     [!name.trim(), 'name', 'Add your name'],
     [!email.trim() && !phone.trim(), 'email', 'Add an email address or a phone number'],
     [
-      !!email.trim() && !emailSchema.safeParse(email.trim()).success,
+      !!email.trim() && !EMAIL_PATTERN.test(email.trim()),
       'email',
       'Enter an email address like name@example.com',
     ],

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
 import { emailFormSchema } from '@/domain/account/signIn';
 import { getErrorMessage, getFailureCode } from '@/domain/errors';
+import { createFormResolver } from '@/hooks/createFormResolver';
 
 import { useRequestSignInCode } from './useSignIn';
 
@@ -16,7 +16,10 @@ type EmailForm = {
 };
 
 export function useEmailForm(): EmailForm {
-  const form = useForm({ resolver: zodResolver(emailFormSchema), defaultValues: { email: '' } });
+  const form = useForm({
+    resolver: createFormResolver(emailFormSchema),
+    defaultValues: { email: '' },
+  });
   const codeRequest = useRequestSignInCode();
   const [lastSentEmail, setLastSentEmail] = useState<string>();
 

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 
 import { type ProfileFields, profileFormSchema } from '@/domain/account/profile';
+import { createFormResolver } from '@/hooks/createFormResolver';
 import { useSaveProfile } from '@/queries/account/profile';
 
 import { useAndroidBackButton } from '../useAndroidBackButton';
@@ -26,7 +26,7 @@ export function useOnboarding(): Onboarding {
   const saveProfile = useSaveProfile();
   const [stepIndex, setStepIndex] = useState(0);
   const form = useForm<ProfileFields>({
-    resolver: zodResolver(profileFormSchema),
+    resolver: createFormResolver(profileFormSchema),
     defaultValues: { displayName: '', targetRole: '' },
     mode: 'onTouched',
   });

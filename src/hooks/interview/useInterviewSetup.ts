@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useIsFocused } from 'expo-router';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { type SetupFields, setupFormSchema } from '@/domain/interview/setupForm';
+import { createFormResolver } from '@/hooks/createFormResolver';
 import { useProfile } from '@/queries/account/profile';
 import { useCreateSession } from '@/queries/interview/sessions';
 import { useMicrophonePermission } from '@/queries/voice/microphonePermission';
@@ -24,7 +24,7 @@ export function useInterviewSetup(defaultValues: SetupFields): InterviewSetup {
   // "Not now" on the join screen deletes the session, and with it the stored job description.
   const isSessionOpen = !useIsFocused() && createSession.isSuccess;
   const form = useForm<SetupFields>({
-    resolver: zodResolver(setupFormSchema),
+    resolver: createFormResolver(setupFormSchema),
     mode: 'onChange',
     defaultValues,
   });

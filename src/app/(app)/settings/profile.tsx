@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
@@ -10,6 +9,7 @@ import { PickerField } from '@/components/ui/PickerField';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { type ProfileFields, profileFormSchema } from '@/domain/account/profile';
+import { createFormResolver } from '@/hooks/createFormResolver';
 import { navigateBack } from '@/hooks/navigateBack';
 import { useProfile, useSaveProfile } from '@/queries/account/profile';
 
@@ -22,7 +22,7 @@ const PICKER_FIELDS = [
 export default function EditProfileScreen(): ReactElement {
   const saveProfile = useSaveProfile();
   const { control, handleSubmit, formState } = useForm<ProfileFields>({
-    resolver: zodResolver(profileFormSchema),
+    resolver: createFormResolver(profileFormSchema),
     defaultValues: useProfile(),
   });
   const submitProfile = handleSubmit((fields) =>

@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -16,6 +15,7 @@ import { buildTextRule } from '@/domain/buildTextRule';
 import { canWriteFromEntries, type CvEditingStep } from '@/domain/cv/cvSteps';
 import { formatLengthMessage } from '@/domain/cv/formatLengthMessage';
 import { zCvAnswerText } from '@/generated/zod.gen';
+import { createFormResolver } from '@/hooks/createFormResolver';
 import type { CvAssistant } from '@/hooks/cv/useCvAssistant';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
@@ -43,7 +43,7 @@ export function QuestionsSheet({
   const areAnswersOptional = useCvSelector(({ cv }) => canWriteFromEntries(cv.content, step));
   const isOnline = useIsOnline();
   const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: { answers: questions.map(() => '') },
   });
 

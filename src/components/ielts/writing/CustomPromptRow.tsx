@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -9,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { COLORS } from '@/constants/colors';
 import { buildCustomAttempt, customPromptFormSchema } from '@/domain/ielts/writing/customPrompt';
+import { createFormResolver } from '@/hooks/createFormResolver';
 import type { LaunchAttempt } from '@/hooks/ielts/useAttemptLauncher';
 import { useIeltsTrack } from '@/hooks/ielts/useIeltsTrack';
 
@@ -19,7 +19,7 @@ export function CustomPromptRow({ launchAttempt }: CustomPromptRowProps): ReactE
   const [isOpen, setIsOpen] = useState(false);
   const track = useIeltsTrack();
   const form = useForm({
-    resolver: zodResolver(customPromptFormSchema),
+    resolver: createFormResolver(customPromptFormSchema),
     defaultValues: { promptText: '' },
   });
 

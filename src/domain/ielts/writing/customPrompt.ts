@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { buildTextRule } from '@/domain/buildTextRule';
 import type { IeltsTrack } from '@/generated';

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
@@ -14,6 +13,7 @@ import {
 } from '@/domain/cv/analysis/cvAnalysis';
 import type { CvVersionSummary } from '@/domain/cv/cvVersion';
 import { getFailureMessage } from '@/domain/errors';
+import { createFormResolver } from '@/hooks/createFormResolver';
 import { useInsertCvAnalysis } from '@/queries/cv/analysis/analyses';
 import type { PickedPdf } from '@/services/cv/cvServices';
 import { printCv } from '@/services/cv/printCv';
@@ -60,7 +60,7 @@ export function useCvAnalysisForm(initialTarget: CvTarget, cv?: CvVersionSummary
   const [file, setFile] = useState<PickedPdf | null>(null);
   const [fileProblem, setFileProblem] = useState<FileProblem | null>(null);
   const { control, handleSubmit, reset, formState } = useForm({
-    resolver: zodResolver(cvTargetSchema),
+    resolver: createFormResolver(cvTargetSchema),
     defaultValues: initialTarget,
   });
 
