@@ -58,6 +58,16 @@ describe('Home', () => {
     expect(screen.getByText('Waiting for a connection · Today')).toBeOnTheScreen();
   });
 
+  it('says that an interview ended offline is waiting', async () => {
+    const app = await createTestApp();
+    await createEndedSession(app.database);
+    await setOnline(false);
+
+    await app.launch();
+
+    expect(screen.getByText(/^Waiting for a connection/)).toBeOnTheScreen();
+  });
+
   it('shows the remaining quota on each tile', async () => {
     const app = await createTestApp();
     app.api.stubResponse('GET /account', buildAccount({ ieltsEvaluations: 1 }));

@@ -49,9 +49,14 @@ export function getActivityTitle(activity: Activity): string {
   }
 }
 
-export function getActivitySubtitle({ area, subject, status, dateMs }: Activity): string {
+export function getActivitySubtitle(
+  { area, subject, status, dateMs }: Activity,
+  isOnline: boolean,
+): string {
+  // An interview that has ended stays `evaluating` until a connection lets it be scored.
+  const isQueued = area === 'interview' && status === 'evaluating' && !isOnline;
   const description = area === 'ielts' ? 'Estimated band' : subject;
-  return `${UNFINISHED_STATUS_LABELS[status] ?? description} · ${formatDay(new Date(dateMs))}`;
+  return `${UNFINISHED_STATUS_LABELS[isQueued ? 'queued' : status] ?? description} · ${formatDay(new Date(dateMs))}`;
 }
 
 export function getActivityScore({

@@ -11,6 +11,7 @@ import {
   getActivityScore,
   getActivitySubtitle,
 } from '@/domain/progress/activity';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { INTERVIEW_TYPE_ICONS } from '../interviewTypeIcons';
 
@@ -20,7 +21,8 @@ type HistoryRowProps = { interview: InterviewActivity; onDelete(): void };
 
 export function HistoryRow({ interview, onDelete }: HistoryRowProps): ReactElement {
   const title = INTERVIEW_TYPE_LABELS[interview.kind];
-  const subtitle = getActivitySubtitle(interview);
+  const isOnline = useIsOnline();
+  const subtitle = getActivitySubtitle(interview, isOnline);
 
   return (
     <ListRow
