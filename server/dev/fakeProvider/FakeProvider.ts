@@ -93,7 +93,7 @@ export class FakeProvider {
 
     const buildReply = this.replyBuilders[promptName] ?? DEFAULT_REPLY_BUILDERS[promptName];
     if (!buildReply) throw new Error(`No reply builder for prompt ${promptName}`);
-    const reply = JSON.stringify(buildReply(call.input as never));
+    const reply = JSON.stringify(await buildReply(call.input as never));
     await simulateLatency(this.latency, 'model', estimateTokenCount(reply));
     response.json({ choices: [{ finish_reason: 'stop', message: { content: reply } }] });
   }

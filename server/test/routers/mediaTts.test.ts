@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { advanceClock } from '../support/clock.js';
 import { countStatuses, sendInParallel } from '../support/statuses.js';
@@ -87,8 +87,7 @@ describe('POST /media/tts', () => {
   });
 
   it("stores shared audio as the user's own once the shared cache is full", async () => {
-    const limit = vi.spyOn(context.config, 'SHARED_AUDIO_LIMIT_MB', 'get').mockReturnValue(0.01);
-    onTestFinished(() => limit.mockRestore());
+    vi.spyOn(context.config, 'SHARED_AUDIO_LIMIT_MB', 'get').mockReturnValue(0.01);
     const audioUrl = await requestAudioUrl(await createUser(), buildSharedRequest());
 
     advanceClock({ minutes: 60 });

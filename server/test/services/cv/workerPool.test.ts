@@ -1,19 +1,25 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { parsePdfInWorker } from '../../../src/services/cv/analysis/workerPool.js';
 import { buildPdf, SAMPLE_CV_PDF } from '../../support/cv/buildPdf.js';
 
 const SLOW_PDF = buildPdf(['q Q '.repeat(5_000_000)]);
+const TOO_COMPLEX = { code: 'cv_too_complex' };
 const { signal } = new AbortController();
 
 describe('parsePdfInWorker', () => {
-  it.each([
-    ['time', { timeoutMs: 1, maxMemoryGrowthBytes: Infinity }],
-    ['memory', { timeoutMs: Infinity, maxMemoryGrowthBytes: 1 }],
-  ])('refuses a file that passes the %s limit', async (_name, limits) => {
-    await expect(parsePdfInWorker(SLOW_PDF, signal, limits)).rejects.toMatchObject({
-      code: 'cv_too_complex',
-    });
+  it('refuses a file that passes the time limit', async () => {
+    const limits = { timeoutMs: 1, maxMemoryGrowthBytes: Infinity };
+
+    await expect(parsePdfInWorker(SLOW_PDF, signal, limits)).rejects.toMatchObject(TOO_COMPLEX);
+  });
+
+  it('refuses a file that passes the memory limit', async () => {
+    // The real figure can also fall, when an earlier test's memory is freed.
+    vi.spyOn(process.memoryUsage, 'rss').mockReturnValueOnce(100).mockReturnValue(111);
+    const limits = { timeoutMs: Infinity, maxMemoryGrowthBytes: 10 };
+
+    await expect(parsePdfInWorker(SLOW_PDF, signal, limits)).rejects.toMatchObject(TOO_COMPLEX);
   });
 
   it('parses the next file after a worker was terminated', async () => {
