@@ -1,0 +1,7 @@
+import { defineConfig } from 'vitest/config';
+
+import baseConfig from './vitest.config.js';
+
+export default defineConfig({
+  test: { ...baseConfig.test, include: ['test/**/*.restart.ts'] },
+});
