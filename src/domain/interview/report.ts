@@ -77,10 +77,6 @@ export function describeReportFailure(
   isPremium: boolean,
 ): string {
   const savedAnswers = describeSavedAnswers(answerCount);
-  if (failureCode === 'quota_exceeded') {
-    return `${savedAnswers}. Get Premium to score them now, or come back when your free interviews renew.`;
-  }
-
   const quotaNote = UNKNOWN_OUTCOME_CODES.includes(failureCode)
     ? ", and trying again won't use an extra free interview"
     : ", and this didn't use a free interview";

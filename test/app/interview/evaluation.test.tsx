@@ -122,6 +122,16 @@ describe('evaluating an interview', () => {
     expect(screen.getByText('Answer text 1.')).toBeOnTheScreen();
   });
 
+  it('does not ask for Premium once the quota has renewed', async () => {
+    const app = await launchApp();
+    app.api.stubFailure(REPORT_ROUTE, 'quota_exceeded');
+    await endInterview(app);
+
+    await app.launch(REPORT_PATH);
+
+    expect(await screen.findByText('Ready to be scored')).toBeOnTheScreen();
+  });
+
   it('continues when the paywall closes with a unit available', async () => {
     const app = await launchApp();
     app.api.stubFailure(REPORT_ROUTE, 'quota_exceeded');

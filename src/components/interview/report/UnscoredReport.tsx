@@ -6,7 +6,7 @@ import { MessageState } from '@/components/ui/MessageState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { COLORS } from '@/constants/colors';
-import { isPremium } from '@/domain/billing/quota';
+import { type BillingStatus, getRemainingQuota, isPremium } from '@/domain/billing/quota';
 import {
   describeReportFailure,
   describeSavedAnswers,
@@ -24,34 +24,53 @@ type UnscoredStatus = Exclude<EvaluationStatus, 'evaluating'>;
 
 type UnscoredReportProps = InterviewOutcome & { status: UnscoredStatus; onRetry(): unknown };
 
-const STATUS_CONTENT: Record<UnscoredStatus, { icon: IconName; title: string; action?: string }> = {
-  failed: {
-    icon: 'cloud-offline-outline',
-    title: "We couldn't score this yet",
-    action: 'Try again',
-  },
-  offline: { icon: 'cloud-offline-outline', title: 'Waiting for a connection' },
-  quota_exceeded: {
+type StatusDescription = { icon: IconName; title: string; message: string; action?: string };
+
+function describeStatus(
+  { session, failureCode, status }: UnscoredReportProps,
+  billingStatus: BillingStatus,
+): StatusDescription {
+  const answerCount = countAnswers(session.turns);
+  const savedAnswers = describeSavedAnswers(answerCount);
+  if (status === 'offline') {
+    return {
+      icon: 'cloud-offline-outline',
+      title: 'Waiting for a connection',
+      message: `${savedAnswers}. We'll score them as soon as you're back online with Aplomb open.`,
+    };
+  }
+  if (status === 'failed') {
+    return {
+      icon: 'cloud-offline-outline',
+      title: "We couldn't score this yet",
+      message: describeReportFailure(
+        failureCode ?? 'cancelled',
+        answerCount,
+        isPremium(billingStatus),
+      ),
+      action: 'Try again',
+    };
+  }
+  if (getRemainingQuota(billingStatus, 'interviews') > 0) {
+    return {
+      icon: 'lock-open-outline',
+      title: 'Ready to be scored',
+      message: `${savedAnswers}, and you have interviews available again.`,
+      action: 'Score my answers',
+    };
+  }
+  return {
     icon: 'lock-closed-outline',
     title: "You've used your free interviews",
+    message: `${savedAnswers}. Get Premium to score them now, or come back when your free interviews renew.`,
     action: 'Score my answers',
-  },
-};
+  };
+}
 
-export function UnscoredReport({
-  session,
-  failureCode,
-  status,
-  onRetry,
-}: UnscoredReportProps): ReactElement {
+export function UnscoredReport(props: UnscoredReportProps): ReactElement {
+  const { session, onRetry } = props;
   const isOnline = useIsOnline();
-  const billingStatus = useBillingStatus();
-  const { icon, title, action } = STATUS_CONTENT[status];
-  const answerCount = countAnswers(session.turns);
-  const message =
-    status === 'offline'
-      ? `${describeSavedAnswers(answerCount)}. We'll score them as soon as you're back online with Aplomb open.`
-      : describeReportFailure(failureCode ?? 'cancelled', answerCount, isPremium(billingStatus));
+  const { icon, title, message, action } = describeStatus(props, useBillingStatus());
   useAnnouncement(title);
 
   return (
