@@ -14,29 +14,45 @@ import { Waveform } from './Waveform';
 
 type RecordingMeterProps = { recorder: AnswerRecorder; isCompact?: boolean };
 
-/** The live microphone level and the answer's timer. */
+const COMPACT_LEVEL_COUNT = 24;
+
+/** The live microphone level and the answer's timer, which share one row when compact. */
 export function RecordingMeter({ recorder, isCompact }: RecordingMeterProps): ReactElement {
   const { levels, elapsedSec, status, isNearMaxDuration } = useStore(recorder.store);
-  const waveformHeight = useIsTallWindow() && !isCompact ? 52 : 28;
+  const isTallWindow = useIsTallWindow();
   const elapsedText = formatDuration(elapsedSec);
   const maxText = formatDuration(recorder.timings.maxAnswerMs / 1000);
 
+  const timer = (
+    <Row
+      accessible
+      role="timer"
+      aria-label={`${elapsedText} of ${maxText}`}
+      gap="sm"
+      justify="center"
+    >
+      <View style={[styles.indicator, status === 'recording' && styles.activeIndicator]} />
+      <AppText variant="number" color={isNearMaxDuration ? COLORS.warning : COLORS.text}>
+        {elapsedText}
+      </AppText>
+      <AppText variant="secondary">of {maxText}</AppText>
+    </Row>
+  );
+
+  if (isCompact || !isTallWindow) {
+    return (
+      <Row gap="lg">
+        <Column isFlexible>
+          <Waveform levels={levels.slice(-COMPACT_LEVEL_COUNT)} height={28} />
+        </Column>
+        {timer}
+      </Row>
+    );
+  }
   return (
     <Column gap="sm" style={styles.meter}>
-      <Waveform levels={levels} height={waveformHeight} />
-      <Row
-        accessible
-        role="timer"
-        aria-label={`${elapsedText} of ${maxText}`}
-        gap="sm"
-        justify="center"
-      >
-        <View style={[styles.indicator, status === 'recording' && styles.activeIndicator]} />
-        <AppText variant="number" color={isNearMaxDuration ? COLORS.warning : COLORS.text}>
-          {elapsedText}
-        </AppText>
-        <AppText variant="secondary">of {maxText}</AppText>
-      </Row>
+      <Waveform levels={levels} height={52} />
+      {timer}
     </Column>
   );
 }

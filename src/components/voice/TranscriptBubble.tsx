@@ -26,11 +26,19 @@ export function TranscriptBubble({ label = 'You', children }: TranscriptBubblePr
 type LiveTranscriptProps = { recorder: AnswerRecorder; maxHeight?: number };
 
 /** The transcript as it grows. Past `maxHeight` it scrolls to keep the newest words in view. */
-export function LiveTranscript({ recorder, maxHeight = 208 }: LiveTranscriptProps): ReactElement {
+export function LiveTranscript({
+  recorder,
+  maxHeight = 208,
+}: LiveTranscriptProps): ReactElement | null {
   const transcript = useStore(recorder.store, (state) => state.transcript);
   const isGrowing = useStore(
     recorder.store,
     (state) => state.status === 'recording' || state.transcriptionStatus !== 'complete',
+  );
+  const isStalled = useStore(
+    recorder.store,
+    ({ transcriptionStatus }) =>
+      transcriptionStatus === 'failed' || transcriptionStatus === 'offline',
   );
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const lineHeight = TEXT_STYLES.reading.lineHeight * fontScale;
@@ -38,6 +46,8 @@ export function LiveTranscript({ recorder, maxHeight = 208 }: LiveTranscriptProp
   const maxLineCount = Math.max(1, Math.floor(maxHeight / lineHeight));
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollToEnd = (): void => scrollViewRef.current?.scrollToEnd();
+  // RecorderNotice explains why there are no words.
+  if (isStalled && !transcript) return null;
 
   return (
     <TranscriptBubble>

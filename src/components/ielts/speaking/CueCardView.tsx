@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import type { CueCard } from '@/domain/ielts/speaking/speakingTest';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 
 const PAPER_COLOR = '#F7F4EC';
 const PAPER_LABEL_COLOR = '#68665F';
@@ -14,6 +15,12 @@ const PAPER_LABEL_COLOR = '#68665F';
 type CueCardViewProps = { cueCard: CueCard; isCompact: boolean };
 
 export function CueCardView({ cueCard, isCompact }: CueCardViewProps): ReactElement {
+  const isTallWindow = useIsTallWindow();
+  const textProps = {
+    variant: isTallWindow ? 'body' : 'label',
+    color: COLORS.textOnLight,
+  } as const;
+
   return (
     <Card style={[styles.card, isCompact && styles.compactCard]}>
       {!isCompact && (
@@ -24,26 +31,26 @@ export function CueCardView({ cueCard, isCompact }: CueCardViewProps): ReactElem
       <AppText variant={isCompact ? 'row' : 'section'} role="heading" color={COLORS.textOnLight}>
         {cueCard.task}
       </AppText>
-      <AppText color={COLORS.textOnLight}>You should say:</AppText>
+      <AppText {...textProps}>You should say:</AppText>
       <Column gap="none">
         {cueCard.points.map((point) => (
           <Row key={point} align="flex-start">
-            <AppText aria-hidden color={COLORS.textOnLight}>
+            <AppText aria-hidden {...textProps}>
               •
             </AppText>
-            <AppText color={COLORS.textOnLight} style={styles.point}>
+            <AppText {...textProps} style={styles.point}>
               {point}
             </AppText>
           </Row>
         ))}
       </Column>
-      <AppText color={COLORS.textOnLight}>{cueCard.finalPoint}</AppText>
+      <AppText {...textProps}>{cueCard.finalPoint}</AppText>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, padding: SPACING.xl, backgroundColor: PAPER_COLOR },
-  compactCard: { gap: SPACING.xs, padding: SPACING.lg },
+  compactCard: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   point: { flex: 1 },
 });

@@ -63,7 +63,13 @@ export function LongTurnView({ flow, cueCard, isPreparing }: LongTurnViewProps):
   return (
     <>
       <CueCardView cueCard={cueCard} isCompact={isCompact || hasNotes} />
-      {hasNotes && (
+      {hasNotes && isCompact && (
+        <AppText variant="label">
+          <AppText variant="secondary">Your notes: </AppText>
+          {notes}
+        </AppText>
+      )}
+      {hasNotes && !isCompact && (
         <Card>
           <Column gap="none">
             <AppText variant="secondary">Your notes</AppText>
