@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -11,18 +11,22 @@ import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 
 const PAPER_COLOR = '#F7F4EC';
 const PAPER_LABEL_COLOR = '#68665F';
+/** In a short window, a taller card takes smaller type so that the notes stay in view. */
+const MAX_SHORT_WINDOW_CARD_HEIGHT = 230;
 
 type CueCardViewProps = { cueCard: CueCard; isCompact: boolean };
 
 export function CueCardView({ cueCard, isCompact }: CueCardViewProps): ReactElement {
   const isTallWindow = useIsTallWindow();
-  const textProps = {
-    variant: isTallWindow ? 'body' : 'label',
-    color: COLORS.textOnLight,
-  } as const;
+  const [isTextSmall, setIsTextSmall] = useState(false);
+  const textProps = { variant: isTextSmall ? 'label' : 'body', color: COLORS.textOnLight } as const;
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (!isTallWindow && layout.height > MAX_SHORT_WINDOW_CARD_HEIGHT) setIsTextSmall(true);
+  }
 
   return (
-    <Card style={[styles.card, isCompact && styles.compactCard]}>
+    <Card onLayout={handleLayout} style={[styles.card, isCompact && styles.compactCard]}>
       {!isCompact && (
         <AppText variant="overline" color={PAPER_LABEL_COLOR}>
           Cue card

@@ -64,8 +64,8 @@ export function LongTurnView({ flow, cueCard, isPreparing }: LongTurnViewProps):
     <>
       <CueCardView cueCard={cueCard} isCompact={isCompact || hasNotes} />
       {hasNotes && isCompact && (
-        <AppText variant="label">
-          <AppText variant="secondary">Your notes: </AppText>
+        <AppText>
+          <AppText color={COLORS.textSecondary}>Your notes: </AppText>
           {notes}
         </AppText>
       )}
