@@ -22,7 +22,7 @@ test('a reading set is marked offline, explained and added to the history', asyn
 
   await app.pressButton('Back');
   await app.pressButton('Back');
-  await expect(app.getButton(new RegExp(`^${SET_TITLE}.*7\\.0, Estimated$`))).toBeVisible();
+  await expect(app.getButton(new RegExp(`^${SET_TITLE}.*Estimated band, 7\\.0$`))).toBeVisible();
 });
 
 test('the passage and the questions keep their scroll positions', async ({ app }) => {

@@ -16,6 +16,8 @@ export function buildBandValue(band: number): { text: string; color: string } {
 }
 
 export function AttemptRow({ attempt, accessory, onOpen }: AttemptRowProps): ReactElement {
+  const description = `${formatAttemptName(attempt)} · ${formatAttemptStatus(attempt)}`;
+
   function handlePress(): void {
     onOpen?.();
     openAttempt(attempt);
@@ -26,12 +28,8 @@ export function AttemptRow({ attempt, accessory, onOpen }: AttemptRowProps): Rea
       icon={isScored(attempt) ? MODULE_ICONS[attempt.module] : 'time-outline'}
       iconColor={attempt.status === 'failed' ? COLORS.warning : COLORS.ielts}
       title={attempt.title}
-      subtitle={`${formatAttemptName(attempt)} · ${formatAttemptStatus(attempt)}`}
-      value={
-        isScored(attempt)
-          ? { ...buildBandValue(attempt.overallBand), caption: 'Estimated' }
-          : undefined
-      }
+      subtitle={isScored(attempt) ? `${description}\nEstimated band` : description}
+      value={isScored(attempt) ? buildBandValue(attempt.overallBand) : undefined}
       accessory={accessory}
       onPress={handlePress}
     />

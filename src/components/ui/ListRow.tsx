@@ -16,7 +16,7 @@ type ListRowProps = {
   title: string;
   subtitle?: string;
   /** A score or a status, shown before the chevron. */
-  value?: { text: string; color: string; caption?: string };
+  value?: { text: string; color: string };
   isDestructive?: boolean;
   isDisabled?: boolean;
   onPress?: () => unknown;
@@ -45,12 +45,9 @@ export function ListRow({
         {!!subtitle && <AppText variant="secondary">{subtitle}</AppText>}
       </Column>
       {value && (
-        <Column gap="none" align="flex-end">
-          <AppText variant="number" color={value.color}>
-            {value.text}
-          </AppText>
-          {!!value.caption && <AppText variant="caption">{value.caption}</AppText>}
-        </Column>
+        <AppText variant="number" color={value.color}>
+          {value.text}
+        </AppText>
       )}
       {onPress && !accessory && <Icon name="chevron-forward" size={18} color={COLORS.textMuted} />}
     </>
@@ -60,7 +57,7 @@ export function ListRow({
     <View style={styles.row}>
       {onPress ? (
         <Touchable
-          aria-label={[title, subtitle, value?.text, value?.caption].filter(Boolean).join(', ')}
+          aria-label={[title, subtitle, value?.text].filter(Boolean).join(', ')}
           isDisabled={isDisabled}
           onPress={onPress}
           style={styles.content}

@@ -106,7 +106,7 @@ describe('the hub', () => {
 
     expect(await findButton(/^Writing, estimated band 6.5/)).toBeOnTheScreen();
     expect(
-      await findButton('Working from home, Writing Task 2 · Today, 6.5, Estimated'),
+      await findButton('Working from home, Writing Task 2 · Today Estimated band, 6.5'),
     ).toBeOnTheScreen();
   });
 
