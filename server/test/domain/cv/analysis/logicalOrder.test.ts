@@ -14,6 +14,22 @@ describe('restoreLogicalOrder', () => {
     );
   });
 
+  it('keeps the order of a Cyrillic line that has one right-to-left word', () => {
+    const pieces = ['Переводила', ' ', 'книгу', ' ', FIRST_WORD];
+
+    expect(restoreLogicalOrder(pieces)).toEqual(pieces);
+  });
+
+  it.each([
+    ['Devanagari', ['अन', '\u0941', 'भव']],
+    ['Thai', ['ผ', '\u0E39', '\u0E49']],
+  ])(
+    'keeps the order of a %s line whose combining marks are separate pieces',
+    (_script, pieces) => {
+      expect(restoreLogicalOrder(pieces)).toEqual(pieces);
+    },
+  );
+
   it('reads a right-to-left bullet from its marker to its full stop', () => {
     const pieces = ['.', SECOND_WORD, ' ', 'SAP', ' ', 'HANA', ' ', FIRST_WORD, ' ', '•'];
 

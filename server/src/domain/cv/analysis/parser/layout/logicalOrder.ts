@@ -1,5 +1,7 @@
+const RIGHT_TO_LEFT_SCRIPT_PATTERN = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
+/** Also matches a piece of combining marks alone, whatever their script. */
 const RIGHT_TO_LEFT_PATTERN = /^[\p{Script=Arabic}\p{Script=Hebrew}\p{M}\s]+$/u;
-const LEFT_TO_RIGHT_PATTERN = /^(?!.*[\p{Script=Arabic}\p{Script=Hebrew}]).*[\p{Script=Latin}\d]/u;
+const LEFT_TO_RIGHT_PATTERN = /^(?!.*[\p{Script=Arabic}\p{Script=Hebrew}]).*[\p{L}\d]/u;
 const MIRRORED_BRACKETS = new Map([
   ['(', ')'],
   [')', '('],
@@ -20,11 +22,11 @@ function reverseSequences(pieces: string[], pattern: RegExp): string[] {
 
 /** `pieces` run from left to right. The script of most of their text gives the line's direction. */
 export function restoreLogicalOrder(pieces: string[]): string[] {
+  if (!pieces.some((piece) => RIGHT_TO_LEFT_SCRIPT_PATTERN.test(piece))) return pieces;
+
   const countCharacters = (pattern: RegExp): number =>
     pieces.filter((piece) => piece !== ' ' && pattern.test(piece)).join('').length;
-  const rightToLeftCount = countCharacters(RIGHT_TO_LEFT_PATTERN);
-  if (rightToLeftCount === 0) return pieces;
-  if (rightToLeftCount <= countCharacters(LEFT_TO_RIGHT_PATTERN))
+  if (countCharacters(RIGHT_TO_LEFT_PATTERN) <= countCharacters(LEFT_TO_RIGHT_PATTERN))
     return reverseSequences(pieces, RIGHT_TO_LEFT_PATTERN);
 
   const mirroredPieces = pieces.toReversed().map((piece) => MIRRORED_BRACKETS.get(piece) ?? piece);
