@@ -48,6 +48,9 @@ describe('parseCv: name', () => {
     'JOHN PAUL KING',
     'OKAFOR, AMARA',
     'RAHMAN SHEIKH MD ALI',
+    'XIAO YU MENG',
+    'TAN AH BENG',
+    'ANA MARIA CIMA',
   ])('keeps the name %j whole', (name) => {
     expect(parseContact(`# ${name}\nm.roux@example.com`).name).toBe(name);
   });

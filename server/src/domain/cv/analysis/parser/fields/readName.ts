@@ -25,12 +25,12 @@ const MAX_NAME_LINE_GAP = 1.8;
 const CREDENTIAL_PATTERN =
   /^(?![IV]+$|[JS]R\b)(?:[A-Z]\.?[A-Z][A-Za-z.()-]{0,8}|[A-Z][a-z]{1,4}\.?[A-Z]\.?),?$/;
 
-/** Letters that are a credential even after a name in capitals. None is a common surname. */
+/** Credentials even after a name in capitals. Those that are also names, as MENG is, are omitted. */
 const KNOWN_CREDENTIALS = createWordSet(`
-  aca acca acma aprn bba bcom bds beng bsc bsn btech ccrn ceng cfa cgma cima cipd cisa cissp cma cna
-  cpa crna cscs dds dmd dnp dphil dpt dvm edd emt esq fca fcca fcps fnp frcs frm hnd jd lcsw llb llm
-  lpc lpn lvn mba mbbs mbchb mcipd md meng mph mphil mrcgp mrcp mrcs mrics msc msn msw mtech np
-  otr pgce pharmd phd phr pmp psyd qts rd rgn rmn rn rph rrt shrm
+  aca acca acma aprn bba bcom bds bsc bsn btech ccrn cfa cgma cipd cisa cissp cma cna cpa crna cscs
+  dds dmd dnp dphil dpt dvm edd emt esq fca fcca fcps fnp frcs frm hnd jd lcsw llb llm lpc lpn lvn
+  mba mbbs mbchb mcipd md mph mphil mrcgp mrcp mrcs mrics msc msn msw mtech np otr pgce pharmd phd
+  phr pmp psyd qts rd rgn rmn rn rph rrt shrm
 `);
 
 function isKnownCredential(word: string): boolean {
