@@ -224,6 +224,12 @@ describe('parseCv: boilerplate', () => {
     expect(parseCv(pages.map((text) => buildTextRuns(text))).unassignedText).toEqual([]);
   });
 
+  it('does not drop a last line in another script whose only digit is the page number', () => {
+    const { unassignedText } = parseCvBody('# Summary\nИнженер\nСтаж работы 1 год');
+
+    expect(listTexts(unassignedText)).toEqual(['Стаж работы 1 год']);
+  });
+
   it('keeps the note on references out of the skills', () => {
     const { content } = parseCvBody('# Skills\nTriage\nReferences available on request.');
 

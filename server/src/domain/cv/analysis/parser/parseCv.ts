@@ -41,7 +41,7 @@ export type ParsedCv = {
   layout: LayoutReport;
 };
 
-const PAGE_NUMBER_PATTERN = /^\W*(?:page )?\d{1,2}(?: ?(?:\/|of) ?\d{1,2})?\W*$/i;
+const PAGE_NUMBER_PATTERN = /^[^\p{L}\d]*(?:page )?\d{1,2}(?: ?(?:\/|of) ?\d{1,2})?[^\p{L}\d]*$/iu;
 /** A chunk ends at a line break if it can, or else at a space. */
 const LONG_TEXT_CHUNK_PATTERN = new RegExp(
   [
