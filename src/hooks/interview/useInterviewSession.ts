@@ -1,4 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -28,12 +29,15 @@ export function useInterviewSession(session: InterviewSession): LiveInterview {
 
   useEffect(() => {
     controller.start();
-    const intervalId = setInterval(() => controller.dispatch({ type: 'second_elapsed' }), 1000);
-    return () => {
-      clearInterval(intervalId);
-      controller.stop();
-    };
+    return () => controller.stop();
   }, [controller]);
+  // The clock saves the session, which a screen above this one can also have open.
+  useFocusEffect(
+    useCallback(() => {
+      const intervalId = setInterval(() => controller.dispatch({ type: 'second_elapsed' }), 1000);
+      return () => clearInterval(intervalId);
+    }, [controller]),
+  );
   // The paywall or a toast's action can open another screen over the call.
   useFocusLoss(useCallback(() => controller.dispatch({ type: 'paused' }), [controller]));
   useEffect(() => controller.setOnline(isOnline), [controller, isOnline]);

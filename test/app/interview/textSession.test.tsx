@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { buildAccount, PREMIUM_ENTITLEMENT } from '@test/support/account/factories';
 import {
@@ -38,6 +39,31 @@ describe('the conversation', () => {
     expect((await app.findStoredSession()).turns).toMatchObject([
       { status: 'open', answerText: '' },
     ]);
+  });
+
+  it('does not overwrite the session from under a second screen that has rejoined it', async () => {
+    const app = await createInterviewApp();
+    await app.joinSession();
+    act(() => router.navigate('/interview/history'));
+    await pressButton(/^Behavioural/);
+    await pressButton('Rejoin');
+    await advanceTime(2000);
+    await sendAnswer('I led the launch.');
+
+    await advanceTime(3500);
+
+    expect((await app.findStoredSession()).turns).toHaveLength(2);
+  });
+
+  it('stops the clock under another screen', async () => {
+    const app = await createInterviewApp();
+    await app.joinSession({ elapsedSec: 75 });
+    act(() => router.navigate('/paywall'));
+
+    await advanceTime(10_000);
+    await pressButton('Close');
+
+    expect(screen.getByText(/ · 1:15$/)).toBeOnTheScreen();
   });
 
   it('keeps the design problem on screen', async () => {
