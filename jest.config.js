@@ -17,7 +17,7 @@ const sharedProjectConfig = {
 
 module.exports = {
   // The first screen test of a worker also transforms every route.
-  testTimeout: 180_000,
+  testTimeout: 360_000,
   maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [
