@@ -3,6 +3,7 @@ import { create } from 'zustand';
 export type Toast = {
   message: string;
   tone?: 'success' | 'error' | 'info';
+  /** Offered only on the tabs. */
   action?: { label: string; onPress(): void };
 };
 

@@ -2,12 +2,13 @@ import { act, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
 import { showToast } from '@/stores/toastStore';
+import { createInterviewApp } from '@test/support/interview/sessionApp';
 import { createTestApp, pressButton } from '@test/support/testApp';
 
 async function showToastOverSheet(message, action?) {
   const app = await createTestApp();
-  await app.launch('/settings');
-  await pressButton(/^Delete account/);
+  await app.launch('/cvs');
+  await pressButton('New CV');
   act(() => showToast({ message, action }));
 }
 
@@ -20,7 +21,7 @@ it('shows a toast inside the open sheet', async () => {
 it('keeps showing a toast after its sheet closes', async () => {
   await showToastOverSheet('Not saved');
 
-  await pressButton('Keep my account');
+  await pressButton('Close');
 
   expect(screen.getByText('Not saved')).toBeOnTheScreen();
 });
@@ -34,7 +35,19 @@ it('offers no action inside a sheet, which would cover the screen that the actio
 it('offers the action once the sheet has closed', async () => {
   await showToastOverSheet('Your report is ready', { label: 'View', onPress: jest.fn() });
 
-  await pressButton('Keep my account');
+  await pressButton('Close');
 
   expect(screen.getByRole('button', { name: 'View' })).toBeOnTheScreen();
+});
+
+it('offers no action over an interview, which could then be opened a second time', async () => {
+  const app = await createInterviewApp();
+  await app.joinSession();
+
+  act(() =>
+    showToast({ message: 'Your report is ready', action: { label: 'View', onPress: jest.fn() } }),
+  );
+
+  expect(screen.getByText('Your report is ready')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'View' })).toBeNull();
 });

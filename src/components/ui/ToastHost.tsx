@@ -1,3 +1,4 @@
+import { useSegments } from 'expo-router';
 import { type ReactElement, useEffect, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -31,7 +32,9 @@ export function ToastHost({ isActionHidden }: ToastHostProps): ReactElement | nu
 
 function ToastBanner({ toast, isActionHidden }: ToastHostProps & { toast: Toast }): ReactElement {
   const { message, tone } = toast;
-  const action = isActionHidden ? undefined : toast.action;
+  // A screen opened over work in progress could open that record again, and each would overwrite it.
+  const isOnTab = useSegments().some((segment) => segment === '(tabs)');
+  const action = isOnTab && !isActionHidden ? toast.action : undefined;
   const insets = useSafeAreaInsets();
   const entranceStyle = useEntranceStyle(-SPACING.xxl);
 

@@ -38,7 +38,7 @@ export function useInterviewSession(session: InterviewSession): LiveInterview {
       return () => clearInterval(intervalId);
     }, [controller]),
   );
-  // The paywall or a toast's action can open another screen over the call.
+  // The paywall can open over the call.
   useFocusLoss(useCallback(() => controller.dispatch({ type: 'paused' }), [controller]));
   useEffect(() => controller.setOnline(isOnline), [controller, isOnline]);
 
