@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import type { AppContext } from '../context.js';
 import type { Route } from './route.js';
 import { ApiError } from '../domain/ApiError.js';
-import { authenticate } from '../middleware/authenticate.js';
+import { authenticateUser } from '../middleware/authenticateUser.js';
 import { limitUserRate } from '../middleware/limitUserRate.js';
 
 const DEFAULT_MAX_BODY_BYTES = 512 * 1024;
@@ -54,7 +54,7 @@ export function createRouter(routes: Route[], context: AppContext): Router {
   for (const route of routes) {
     const limit = route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES;
     const handlers: RequestHandler[] = [];
-    if (!route.isPublic) handlers.push(authenticate(context));
+    if (!route.isPublic) handlers.push(authenticateUser(context));
     if (route.rateLimits) handlers.push(limitUserRate(context, route.rateLimits));
     if (route.body) handlers.push(express.json({ limit }));
     if (route.binaryBodyType) handlers.push(express.raw({ type: route.binaryBodyType, limit }));

@@ -5,7 +5,7 @@ import { ApiError } from '../domain/ApiError.js';
 import { findUserIdByToken } from '../services/account/authTokens.js';
 
 /** Sets `userId` and `token` in `response.locals`. */
-export function authenticate(context: AppContext): RequestHandler {
+export function authenticateUser(context: AppContext): RequestHandler {
   return async (request, response, next) => {
     const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
     const userId = token ? await findUserIdByToken(context, token) : null;
